@@ -1,0 +1,64 @@
+/** Dependencies that are published only as ES modules, JSX or TypeScript. */
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@ark',
+  '@expo',
+  '@formatjs',
+  '@maplibre',
+  '@op-engineering',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'ark',
+  'burnt',
+  'expo',
+  'is-network-error',
+  'jest-expo',
+  'p-retry',
+  'react-error-boundary',
+  'react-native',
+  'saxen',
+  'standard-navigation',
+  'swissgrid',
+  'thumbhash',
+];
+
+const sharedOptions = {
+  clearMocks: true,
+  modulePathIgnorePatterns: ['<rootDir>/(generated|dist|dev/dist|.cache)/'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+};
+
+const reactNativeOptions = {
+  ...sharedOptions,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
+};
+
+const NATIVE_TEST_PATTERN = '**/native/**/*.test.{ts,tsx}';
+
+module.exports = {
+  // The first render in a run with an empty cache includes the Babel transform of React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/native/'],
+    },
+    {
+      ...reactNativeOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.tsx', NATIVE_TEST_PATTERN],
+    },
+    {
+      ...reactNativeOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: [NATIVE_TEST_PATTERN],
+    },
+  ],
+};
