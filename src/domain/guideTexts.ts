@@ -1,0 +1,9 @@
+/** Model-written texts in one language. Every string is exactly one sentence. */
+export interface GuideTexts {
+  /** By the id of a daily work. */
+  works: Record<string, { description: string[]; lookingPrompt: string }>;
+  /** Two sentences, by the id of an artist of a daily work. */
+  artists: Record<string, string[]>;
+  /** By the catalogue's German term, such as `Umrissradierung`. */
+  techniques: Record<string, string>;
+}

@@ -1,0 +1,36 @@
+import type { WorkSummary } from '../domain/work';
+
+const COMMONS_WIKI_URL = 'https://commons.wikimedia.org/wiki';
+
+/** Wikimedia rejects every other thumbnail width. */
+const STANDARD_WIDTHS = [1920, 1280, 960, 500, 330, 250, 120, 60, 40] as const;
+const MIN_STANDARD_WIDTH = 20;
+
+const MAX_WIDTH_BY_RENDITION = { thumbnail: 500, display: 1280, zoom: 1920 } as const;
+
+/** The zoom view decodes its image at full size, and a larger bitmap can crash Android. */
+const MAX_PIXEL_COUNT = 12_000_000;
+
+export type ImageRendition = keyof typeof MAX_WIDTH_BY_RENDITION;
+
+export type CommonsScan = Pick<WorkSummary, 'commonsFileName' | 'scanWidth' | 'scanHeight'>;
+
+function selectWidth({ scanWidth, scanHeight }: CommonsScan, rendition: ImageRendition): number {
+  const aspectRatio = scanWidth && scanHeight ? scanWidth / scanHeight : 1;
+  const maxWidth = Math.min(
+    MAX_WIDTH_BY_RENDITION[rendition],
+    scanWidth ?? Infinity,
+    Math.sqrt(MAX_PIXEL_COUNT * aspectRatio),
+  );
+  return STANDARD_WIDTHS.find((width) => width <= maxWidth) ?? MIN_STANDARD_WIDTH;
+}
+
+/** Returns a URL that redirects to a JPEG no wider than the scan. */
+export function buildCommonsImageUrl(scan: CommonsScan, rendition: ImageRendition): string {
+  const fileName = encodeURIComponent(scan.commonsFileName);
+  return `${COMMONS_WIKI_URL}/Special:FilePath/${fileName}?width=${selectWidth(scan, rendition)}`;
+}
+
+export function buildCommonsPageUrl(commonsFileName: string): string {
+  return `${COMMONS_WIKI_URL}/File:${encodeURIComponent(commonsFileName)}`;
+}
