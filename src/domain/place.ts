@@ -1,5 +1,6 @@
 import type { CantonCode } from './canton';
 import type { Coordinates } from './coordinates';
+import type { IsoDate } from './zurichTime';
 
 export const PLACE_CATEGORIES = [
   'townscape',
@@ -30,4 +31,25 @@ export interface Place extends Coordinates {
   description: string;
   /** ISO date of the inventory file. */
   updatedAt: string;
+  /**
+   * Set when the name and category come from `content/`, in which case a refresh keeps both. A
+   * tour stop is also kept when its inventory no longer lists it.
+   */
+  curation?: 'label' | 'tour-stop';
+}
+
+/** What a map pin or a list row needs. */
+export type PlaceSummary = Omit<Place, 'description' | 'updatedAt' | 'curation'>;
+
+/** Describes the inventory file that a source's saved places come from. */
+export interface PlaceSourceState {
+  sourceId: PlaceSourceId;
+  date: IsoDate;
+  /** Null for places from the snapshot. */
+  etag: string | null;
+  placeCount: number;
+}
+
+export function isPlaceFromSource(place: Pick<Place, 'id'>, sourceId: PlaceSourceId): boolean {
+  return place.id.startsWith(`${sourceId}-`);
 }

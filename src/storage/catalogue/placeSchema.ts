@@ -1,0 +1,24 @@
+import { PLACE_SEARCH_INDEX_STATEMENT } from './searchIndexSchema';
+
+export const PLACE_SCHEMA_STATEMENTS = [
+  `CREATE TABLE IF NOT EXISTS places (
+    id TEXT PRIMARY KEY,
+    category TEXT NOT NULL,
+    name TEXT NOT NULL,
+    municipality TEXT NOT NULL,
+    canton TEXT NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    is_approximate INTEGER NOT NULL,
+    description TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    curation TEXT,
+    sort_key TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TABLE IF NOT EXISTS place_sources (
+    id TEXT PRIMARY KEY,
+    date TEXT NOT NULL,
+    etag TEXT
+  ) STRICT`,
+  PLACE_SEARCH_INDEX_STATEMENT,
+];

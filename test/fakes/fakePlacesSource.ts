@@ -1,0 +1,34 @@
+import type { PlaceSourceId } from '../../src/domain/place';
+import type {
+  FetchPlacesOptions,
+  PlaceRecord,
+  PlacesSource,
+} from '../../src/services/placesSource';
+
+/** Answers "not modified" until a test sets another response. */
+export function createFakePlacesSource(id: PlaceSourceId) {
+  const requests: FetchPlacesOptions[] = [];
+  let handleRequest: PlacesSource['fetchPlaces'] = async () => ({ status: 'not-modified' });
+
+  return {
+    id,
+    requests,
+    fetchPlaces(options: FetchPlacesOptions) {
+      requests.push(options);
+      return handleRequest(options);
+    },
+    setPlaces(records: PlaceRecord[], { date = '2026-12-01', etag = '"fake"' } = {}) {
+      handleRequest = async () => ({ status: 'modified', records, date, etag });
+    },
+    simulateFailure(error = new Error('Request failed with HTTP status 500')) {
+      handleRequest = () => Promise.reject(error);
+    },
+    /** Leaves each request pending until its signal aborts. */
+    simulateTimeout() {
+      handleRequest = ({ signal }) =>
+        new Promise((_resolve, reject) => {
+          signal.addEventListener('abort', () => reject(new Error('Request was cancelled')));
+        });
+    },
+  };
+}
