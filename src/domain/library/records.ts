@@ -1,0 +1,61 @@
+import type { IsoDate } from '../zurichTime';
+
+/** An instant as `Date.prototype.toISOString` formats it. These strings sort chronologically. */
+export type IsoTimestamp = string;
+
+export interface Favourite {
+  workId: string;
+  createdAt: IsoTimestamp;
+}
+
+export interface Collection {
+  id: string;
+  name: string;
+  /** In insertion order, without duplicates. */
+  workIds: string[];
+  createdAt: IsoTimestamp;
+  updatedAt: IsoTimestamp;
+}
+
+export interface Exhibition {
+  id: string;
+  title: string;
+  intro: string;
+  /** In presentation order, without duplicates. */
+  workIds: string[];
+  createdAt: IsoTimestamp;
+  updatedAt: IsoTimestamp;
+}
+
+/** The fields of a journal entry that the editor supplies. */
+export interface JournalEntryInput {
+  id: string;
+  date: IsoDate;
+  workId: string | null;
+  placeId: string | null;
+  text: string;
+}
+
+export interface JournalEntry extends JournalEntryInput {
+  createdAt: IsoTimestamp;
+  updatedAt: IsoTimestamp;
+}
+
+export interface WishlistItem {
+  placeId: string;
+  /** An empty string when there is no note. */
+  note: string;
+  addedAt: IsoTimestamp;
+  updatedAt: IsoTimestamp;
+}
+
+export interface HistoryEntry {
+  workId: string;
+  viewedAt: IsoTimestamp;
+}
+
+export interface QuizResult {
+  id: string;
+  score: number;
+  completedAt: IsoTimestamp;
+}

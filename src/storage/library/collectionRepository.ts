@@ -1,0 +1,109 @@
+import { RecordNotFoundError } from '../../domain/library/errors';
+import { assertCount, parseText } from '../../domain/library/limits';
+import type { Collection } from '../../domain/library/records';
+import type { Database, SqlExecutor } from '../database';
+
+type CollectionRow = Omit<Collection, 'workIds'> & { workIds: string };
+
+const SELECT_COLLECTIONS = `SELECT id, name, work_ids AS workIds, created_at AS createdAt,
+  updated_at AS updatedAt FROM collections`;
+
+function parseRow(row: CollectionRow): Collection {
+  return { ...row, workIds: JSON.parse(row.workIds) as string[] };
+}
+
+function validateCollection(collection: Collection): Collection {
+  const workIds = [...new Set(collection.workIds)];
+  assertCount('collectionWorks', workIds.length);
+  return { ...collection, name: parseText('collectionName', collection.name), workIds };
+}
+
+/** Returns the newest collection first. */
+export async function listCollections(database: SqlExecutor): Promise<Collection[]> {
+  const rows = await database.query<CollectionRow>(
+    `${SELECT_COLLECTIONS} ORDER BY created_at DESC, rowid DESC`,
+  );
+  return rows.map(parseRow);
+}
+
+export async function getCollection(database: SqlExecutor, id: string): Promise<Collection | null> {
+  const [row] = await database.query<CollectionRow>(`${SELECT_COLLECTIONS} WHERE id = ?`, [id]);
+  return row ? parseRow(row) : null;
+}
+
+/** Every write passes through here. Rejects with `TextLengthError` or `CapacityError`. */
+export async function upsertCollections(
+  database: SqlExecutor,
+  collections: Collection[],
+): Promise<void> {
+  await database.execute(
+    `INSERT INTO collections (id, name, work_ids, created_at, updated_at)
+     SELECT value ->> 'id', value ->> 'name', value -> 'workIds', value ->> 'createdAt',
+       value ->> 'updatedAt'
+     FROM jsonb_each(?) ORDER BY key
+     ON CONFLICT DO UPDATE SET name = excluded.name, work_ids = excluded.work_ids,
+       updated_at = max(updated_at, excluded.updated_at)`,
+    [JSON.stringify(collections.map(validateCollection))],
+  );
+}
+
+/** Does nothing when a collection with this id exists. */
+export function createCollection(
+  database: Database,
+  { id, name, workIds = [] }: { id: string; name: string; workIds?: string[] },
+  now: Date,
+): Promise<void> {
+  const createdAt = now.toISOString();
+  return database.runTransaction(async (transaction) => {
+    if (await getCollection(transaction, id)) return;
+    await upsertCollections(transaction, [{ id, name, workIds, createdAt, updatedAt: createdAt }]);
+  });
+}
+
+function updateCollection(
+  database: Database,
+  id: string,
+  now: Date,
+  getChanges: (collection: Collection) => Partial<Collection>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const collection = await getCollection(transaction, id);
+    if (!collection) throw new RecordNotFoundError('collection', id);
+    await upsertCollections(transaction, [
+      { ...collection, ...getChanges(collection), updatedAt: now.toISOString() },
+    ]);
+  });
+}
+
+export function renameCollection(
+  database: Database,
+  id: string,
+  name: string,
+  now: Date,
+): Promise<void> {
+  return updateCollection(database, id, now, () => ({ name }));
+}
+
+export function addWorkToCollection(
+  database: Database,
+  id: string,
+  workId: string,
+  now: Date,
+): Promise<void> {
+  return updateCollection(database, id, now, ({ workIds }) => ({ workIds: [...workIds, workId] }));
+}
+
+export function removeWorkFromCollection(
+  database: Database,
+  id: string,
+  workId: string,
+  now: Date,
+): Promise<void> {
+  return updateCollection(database, id, now, ({ workIds }) => ({
+    workIds: workIds.filter((storedId) => storedId !== workId),
+  }));
+}
+
+export function deleteCollection(database: SqlExecutor, id: string): Promise<void> {
+  return database.execute('DELETE FROM collections WHERE id = ?', [id]);
+}

@@ -1,0 +1,138 @@
+import { RecordNotFoundError } from '../../domain/library/errors';
+import { assertCount, parseText } from '../../domain/library/limits';
+import type { Exhibition } from '../../domain/library/records';
+import type { Database, SqlExecutor } from '../database';
+
+type ExhibitionRow = Omit<Exhibition, 'workIds'> & { workIds: string };
+
+interface NewExhibition {
+  id: string;
+  title: string;
+  intro?: string;
+  workIds?: string[];
+}
+
+const SELECT_EXHIBITIONS = `SELECT id, title, intro, work_ids AS workIds, created_at AS createdAt,
+  updated_at AS updatedAt FROM exhibitions`;
+
+function parseRow(row: ExhibitionRow): Exhibition {
+  return { ...row, workIds: JSON.parse(row.workIds) as string[] };
+}
+
+function validateExhibition(exhibition: Exhibition): Exhibition {
+  const workIds = [...new Set(exhibition.workIds)];
+  assertCount('exhibitionWorks', workIds.length);
+  return {
+    ...exhibition,
+    title: parseText('exhibitionTitle', exhibition.title),
+    intro: parseText('exhibitionIntro', exhibition.intro),
+    workIds,
+  };
+}
+
+/** Returns the newest exhibition first. */
+export async function listExhibitions(database: SqlExecutor): Promise<Exhibition[]> {
+  const rows = await database.query<ExhibitionRow>(
+    `${SELECT_EXHIBITIONS} ORDER BY created_at DESC, rowid DESC`,
+  );
+  return rows.map(parseRow);
+}
+
+export async function getExhibition(database: SqlExecutor, id: string): Promise<Exhibition | null> {
+  const [row] = await database.query<ExhibitionRow>(`${SELECT_EXHIBITIONS} WHERE id = ?`, [id]);
+  return row ? parseRow(row) : null;
+}
+
+/** Every write passes through here. Rejects with `TextLengthError` or `CapacityError`. */
+export async function upsertExhibitions(
+  database: SqlExecutor,
+  exhibitions: Exhibition[],
+): Promise<void> {
+  await database.execute(
+    `INSERT INTO exhibitions (id, title, intro, work_ids, created_at, updated_at)
+     SELECT value ->> 'id', value ->> 'title', value ->> 'intro', value -> 'workIds',
+       value ->> 'createdAt', value ->> 'updatedAt'
+     FROM jsonb_each(?) ORDER BY key
+     ON CONFLICT DO UPDATE SET title = excluded.title, intro = excluded.intro,
+       work_ids = excluded.work_ids, updated_at = max(updated_at, excluded.updated_at)`,
+    [JSON.stringify(exhibitions.map(validateExhibition))],
+  );
+}
+
+/** Does nothing when an exhibition with this id exists. */
+export function createExhibition(
+  database: Database,
+  { id, title, intro = '', workIds = [] }: NewExhibition,
+  now: Date,
+): Promise<void> {
+  const createdAt = now.toISOString();
+  return database.runTransaction(async (transaction) => {
+    if (await getExhibition(transaction, id)) return;
+    await upsertExhibitions(transaction, [
+      { id, title, intro, workIds, createdAt, updatedAt: createdAt },
+    ]);
+  });
+}
+
+function updateExhibition(
+  database: Database,
+  id: string,
+  now: Date,
+  getChanges: (exhibition: Exhibition) => Partial<Exhibition>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const exhibition = await getExhibition(transaction, id);
+    if (!exhibition) throw new RecordNotFoundError('exhibition', id);
+    await upsertExhibitions(transaction, [
+      { ...exhibition, ...getChanges(exhibition), updatedAt: now.toISOString() },
+    ]);
+  });
+}
+
+export function updateExhibitionTexts(
+  database: Database,
+  id: string,
+  { title, intro }: Pick<Exhibition, 'title' | 'intro'>,
+  now: Date,
+): Promise<void> {
+  return updateExhibition(database, id, now, () => ({ title, intro }));
+}
+
+export function addWorkToExhibition(
+  database: Database,
+  id: string,
+  workId: string,
+  now: Date,
+): Promise<void> {
+  return updateExhibition(database, id, now, ({ workIds }) => ({ workIds: [...workIds, workId] }));
+}
+
+export function removeWorkFromExhibition(
+  database: Database,
+  id: string,
+  workId: string,
+  now: Date,
+): Promise<void> {
+  return updateExhibition(database, id, now, ({ workIds }) => ({
+    workIds: workIds.filter((storedId) => storedId !== workId),
+  }));
+}
+
+/** A stale `orderedWorkIds` neither adds nor removes a work: omitted works move to the end. */
+export function reorderExhibitionWorks(
+  database: Database,
+  id: string,
+  orderedWorkIds: readonly string[],
+  now: Date,
+): Promise<void> {
+  return updateExhibition(database, id, now, ({ workIds }) => ({
+    workIds: [
+      ...orderedWorkIds.filter((workId) => workIds.includes(workId)),
+      ...workIds.filter((workId) => !orderedWorkIds.includes(workId)),
+    ],
+  }));
+}
+
+export function deleteExhibition(database: SqlExecutor, id: string): Promise<void> {
+  return database.execute('DELETE FROM exhibitions WHERE id = ?', [id]);
+}

@@ -1,0 +1,114 @@
+import type { Database } from '../database';
+
+/** The statements that upgrade the schema by one version. */
+export type Migration = readonly string[];
+
+/**
+ * The migration at index n produces version n + 1. Append new migrations; never edit a released one.
+ *
+ * Work and place ids have no foreign key, because a reference outlives its catalogue record.
+ * `work_ids` and `stops` are JSON arrays: each is short, ordered, and read and written whole.
+ * Limits are not CHECK constraints, so that raising one needs no table rebuild.
+ */
+export const LIBRARY_MIGRATIONS: readonly Migration[] = [
+  [
+    `CREATE TABLE settings (
+      key TEXT PRIMARY KEY,
+      value TEXT NOT NULL
+    ) STRICT`,
+
+    `CREATE TABLE favourites (
+      work_id TEXT PRIMARY KEY,
+      created_at TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX favourites_by_created_at ON favourites (created_at)',
+
+    `CREATE TABLE collections (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      work_ids TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX collections_by_created_at ON collections (created_at)',
+
+    `CREATE TABLE exhibitions (
+      id TEXT PRIMARY KEY,
+      title TEXT NOT NULL,
+      intro TEXT NOT NULL,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      work_ids TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX exhibitions_by_created_at ON exhibitions (created_at)',
+
+    `CREATE TABLE journal_entries (
+      id TEXT PRIMARY KEY,
+      date TEXT NOT NULL,
+      work_id TEXT,
+      place_id TEXT,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      text TEXT NOT NULL,
+      draft_text TEXT
+    ) STRICT`,
+    'CREATE INDEX journal_entries_by_date ON journal_entries (date, created_at)',
+    'CREATE INDEX journal_entries_by_work ON journal_entries (work_id, date, created_at)',
+    'CREATE INDEX journal_entries_by_place ON journal_entries (place_id, date, created_at)',
+
+    `CREATE TABLE wishlist_items (
+      place_id TEXT PRIMARY KEY,
+      note TEXT NOT NULL,
+      added_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX wishlist_items_by_added_at ON wishlist_items (added_at)',
+
+    `CREATE TABLE history_entries (
+      sequence_number INTEGER PRIMARY KEY,
+      work_id TEXT NOT NULL UNIQUE,
+      viewed_at TEXT NOT NULL
+    ) STRICT`,
+
+    `CREATE TABLE quiz_results (
+      id TEXT PRIMARY KEY,
+      score INTEGER NOT NULL,
+      completed_at TEXT NOT NULL
+    ) STRICT`,
+
+    `CREATE TABLE day_plans (
+      id TEXT PRIMARY KEY,
+      title TEXT NOT NULL,
+      date TEXT NOT NULL,
+      start_minute_of_day INTEGER NOT NULL,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      stops TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX day_plans_by_date ON day_plans (date, created_at)',
+
+    // A separate table, so that saving a plan or removing a stop cannot lose an event id.
+    `CREATE TABLE stop_events (
+      plan_id TEXT NOT NULL REFERENCES day_plans (id) ON DELETE CASCADE,
+      stop_id TEXT NOT NULL,
+      calendar_event_id TEXT NOT NULL,
+      PRIMARY KEY (plan_id, stop_id)
+    ) STRICT`,
+  ],
+];
+
+/** Applies each migration after `currentVersion` in its own transaction. */
+export async function applyMigrations(
+  database: Database,
+  migrations: readonly Migration[],
+  currentVersion: number,
+): Promise<void> {
+  for (const [index, statements] of migrations.entries()) {
+    const version = index + 1;
+    if (version <= currentVersion) continue;
+    await database.runTransaction(async (transaction) => {
+      for (const statement of statements) await transaction.execute(statement);
+      await transaction.execute(`PRAGMA user_version = ${version}`);
+    });
+  }
+}
