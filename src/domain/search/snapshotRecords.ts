@@ -3,7 +3,14 @@ import type { Place } from '../place';
 import type { Work, WorkSummary } from '../work';
 import type { SearchText } from './searchText';
 
-export interface SnapshotWork extends Work, WorkSummary, SearchText {}
+export interface SnapshotWork extends Work, WorkSummary, SearchText {
+  /** 0 with a bundled image, else 1 with a title, else 2. */
+  browseTier: number;
+  /** The number of words in the title, without stop words. */
+  titleWordCount: number;
+  centuryMask: number;
+  themeMask: number;
+}
 
 export interface SnapshotArtist extends Artist, SearchText {
   workCount: number;

@@ -1,3 +1,19 @@
+export type SearchIndexName = 'work_search' | 'artist_search' | 'place_search';
+
+// The indexed text is already normalised, so the tokenizer only splits it. No query uses phrases
+// or BM25, so the index stores neither word offsets nor column sizes.
+const INDEX_DEFINITION =
+  'name, aliases, context, tokenize = ascii, detail = column, columnsize = 0';
+
+/** It stores its content, so that a refresh can delete the rows of one inventory. */
 export const PLACE_SEARCH_INDEX_STATEMENT = `
-  CREATE VIRTUAL TABLE IF NOT EXISTS place_search
-  USING fts5(place_id UNINDEXED, name, aliases, context, tokenize = ascii, detail = column, columnsize = 0)`;
+  CREATE VIRTUAL TABLE place_search USING fts5(place_id UNINDEXED, ${INDEX_DEFINITION})`;
+
+/** In the indexes of works and artists, `rowid` is the record's `position`. */
+export const SEARCH_INDEX_STATEMENTS = [
+  `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '')`,
+  `CREATE VIRTUAL TABLE artist_search USING fts5(${INDEX_DEFINITION}, content = '')`,
+  'CREATE VIRTUAL TABLE work_search_terms USING fts5vocab(work_search, row)',
+  'CREATE VIRTUAL TABLE artist_search_terms USING fts5vocab(artist_search, row)',
+  'CREATE VIRTUAL TABLE place_search_terms USING fts5vocab(place_search, row)',
+];

@@ -1,0 +1,32 @@
+import type { Artist } from '../../src/domain/artist';
+import { CENTURIES } from '../../src/domain/search/filterMasks';
+import type { Work } from '../../src/domain/work';
+
+const ADULT_AGE = 18;
+
+function getCentury(year: number): number {
+  return Math.floor(year / 100) + 1;
+}
+
+/** With one bound unknown, only the century of the other is certain. */
+function listCenturiesBetween(firstYear: number | null, lastYear: number | null): number[] {
+  const bounds = [firstYear, lastYear].filter((year) => year !== null).map(getCentury);
+  return CENTURIES.filter(
+    (century) => century >= Math.min(...bounds) && century <= Math.max(...bounds),
+  );
+}
+
+/** Returns the centuries of the work's date, or those of its artists' adult lives when undated. */
+export function listWorkCenturies(
+  { yearFrom, yearTo }: Pick<Work, 'yearFrom' | 'yearTo'>,
+  artists: readonly Pick<Artist, 'birthYear' | 'deathYear'>[],
+): number[] {
+  if (yearFrom !== null) return listCenturiesBetween(yearFrom, yearTo);
+  // "Before 1800" is in the 18th century.
+  if (yearTo !== null) return [getCentury(yearTo - 1)];
+
+  const centuries = artists.flatMap(({ birthYear, deathYear }) =>
+    listCenturiesBetween(birthYear === null ? null : birthYear + ADULT_AGE, deathYear),
+  );
+  return CENTURIES.filter((century) => centuries.includes(century));
+}

@@ -1,0 +1,31 @@
+import type { CantonCode } from '../canton';
+import type { ColourId } from '../colour';
+import type { ThemeId } from '../theme';
+import type { WorkKind } from '../work';
+
+export const PAGE_SIZE = 40;
+
+/** Filters combine with AND. */
+export interface WorkFilters {
+  artistId?: string;
+  /** 18 is 1700–1799. */
+  century?: number;
+  canton?: CantonCode;
+  colour?: ColourId;
+  theme?: ThemeId;
+}
+
+export interface WorkQuery {
+  kind?: WorkKind;
+  /** Any string. One without letters or digits matches every work. */
+  text: string;
+  filters: WorkFilters;
+}
+
+export interface ResultPage<Item> {
+  items: Item[];
+  /** The number of items on all pages. */
+  totalCount: number;
+  /** The text that was searched for, when the typed text matched nothing and was corrected. */
+  correctedText: string | null;
+}

@@ -1,0 +1,15 @@
+import type { Artist } from '../../domain/artist';
+import type { SqlExecutor } from '../database';
+
+export const ARTIST_REFERENCE_COLUMNS =
+  'artists.id, artists.name, artists.birth_year AS birthYear, artists.death_year AS deathYear';
+
+export async function getArtist(database: SqlExecutor, id: string): Promise<Artist | null> {
+  const [row] = await database.query<{ artistJson: string }>(
+    `SELECT json_remove(record, '$.searchName', '$.searchAliases', '$.searchContext', '$.workCount')
+       AS artistJson
+     FROM artists WHERE id = ?`,
+    [id],
+  );
+  return row ? (JSON.parse(row.artistJson) as Artist) : null;
+}

@@ -1,0 +1,91 @@
+import type { Connection, ConnectionReason } from '../../domain/connection';
+import { buildThemeMask } from '../../domain/search/filterMasks';
+import type { WorkDetail } from '../../domain/work';
+import type { SqlValue } from '../../services/sqlite';
+import type { SqlExecutor } from '../database';
+import { getWorkSummaries } from './workRepository';
+import { WORK_CONDITIONS } from './workSource';
+
+const CONNECTION_COUNT = 12;
+/** Leaves room for the other reasons when a work has many artists or themes. */
+const MAX_REASONS_PER_TYPE = 2;
+
+interface Relation {
+  reason: ConnectionReason;
+  /** The parameter of the condition for `reason.type`. */
+  parameter: SqlValue;
+}
+
+async function listRelations(database: SqlExecutor, work: WorkDetail): Promise<Relation[]> {
+  const relations: Relation[] = [];
+  const [place] = await database.query<{ name: string }>('SELECT name FROM places WHERE id = ?', [
+    work.placeId,
+  ]);
+  if (place) {
+    relations.push({ reason: { type: 'place', placeName: place.name }, parameter: work.placeId });
+  }
+  for (const artist of work.artists.slice(0, MAX_REASONS_PER_TYPE)) {
+    relations.push({ reason: { type: 'artist', artistName: artist.name }, parameter: artist.id });
+  }
+  for (const theme of work.themes.slice(0, MAX_REASONS_PER_TYPE)) {
+    relations.push({ reason: { type: 'theme', theme }, parameter: buildThemeMask([theme]) });
+  }
+  if (work.canton) {
+    relations.push({ reason: { type: 'canton', canton: work.canton }, parameter: work.canton });
+  }
+  return relations;
+}
+
+async function listRelatedIds(
+  database: SqlExecutor,
+  workId: string,
+  { reason, parameter }: Relation,
+): Promise<string[]> {
+  // The distance in browse order breaks ties, so that similar works get different connections.
+  const rows = await database.query<{ id: string }>(
+    `SELECT works.id FROM works AS origin CROSS JOIN works
+     WHERE origin.id = ? AND works.position != origin.position AND ${WORK_CONDITIONS[reason.type]}
+     ORDER BY works.browse_tier,
+       (works.kind = origin.kind) + (works.canton IS origin.canton)
+         + (works.theme_mask & origin.theme_mask != 0) DESC,
+       abs(works.position - origin.position), works.position
+     LIMIT ?`,
+    [workId, parameter, CONNECTION_COUNT],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Takes one unused work from each group in turn, and returns the reasons by work id. */
+function interleaveGroups(
+  groups: readonly { reason: ConnectionReason; workIds: string[] }[],
+): Map<string, ConnectionReason> {
+  const reasons = new Map<string, ConnectionReason>();
+  for (let round = 0; round < CONNECTION_COUNT; round++) {
+    for (const { reason, workIds } of groups) {
+      const workId = workIds.find((id) => !reasons.has(id));
+      if (workId !== undefined) reasons.set(workId, reason);
+      if (reasons.size === CONNECTION_COUNT) return reasons;
+    }
+  }
+  return reasons;
+}
+
+/** Lists up to 12 other works with alternating reasons, preferring bundled and titled ones. */
+export async function listConnections(
+  database: SqlExecutor,
+  work: WorkDetail,
+): Promise<Connection[]> {
+  const relations = await listRelations(database, work);
+  const groups = await Promise.all(
+    relations.map(async (relation) => ({
+      reason: relation.reason,
+      workIds: await listRelatedIds(database, work.id, relation),
+    })),
+  );
+  const reasons = interleaveGroups(groups);
+  const relatedWorks = await getWorkSummaries(database, [...reasons.keys()]);
+  return relatedWorks.flatMap((relatedWork) => {
+    const reason = reasons.get(relatedWork.id);
+    return reason ? [{ work: relatedWork, reason }] : [];
+  });
+}

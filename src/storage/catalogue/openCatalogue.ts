@@ -1,0 +1,93 @@
+import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
+import type { SqliteDriver } from '../../services/sqlite';
+import { type Database, openDatabase } from '../database';
+import { CATALOGUE_SCHEMA_STATEMENTS } from './catalogueSchema';
+import { importSnapshotPlaces } from './placeImport';
+import { createRecoveringDatabase, isCorruptionError } from './recoveringDatabase';
+import { replaceArtists, replaceWorks } from './snapshotImport';
+
+export const CATALOGUE_FILE_NAME = 'catalogue.db';
+
+/** The statements are their own version, so no schema change can forget to increase a number. */
+const SCHEMA_VERSION = CATALOGUE_SCHEMA_STATEMENTS.join(';');
+
+/** Returns the schema version of the file, after creating the schema when the file is new. */
+function initializeSchema(database: Database): Promise<string> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.execute(
+      'CREATE TABLE IF NOT EXISTS versions (schema_version TEXT NOT NULL, snapshot_version TEXT)',
+    );
+    const [row] = await transaction.query<{ schemaVersion: string }>(
+      'SELECT schema_version AS schemaVersion FROM versions',
+    );
+    if (row) return row.schemaVersion;
+
+    for (const statement of CATALOGUE_SCHEMA_STATEMENTS) await transaction.execute(statement);
+    await transaction.execute('INSERT INTO versions (schema_version) VALUES (?)', [SCHEMA_VERSION]);
+    return SCHEMA_VERSION;
+  });
+}
+
+async function importSnapshotIfChanged(
+  database: Database,
+  snapshot: CatalogueSnapshot,
+): Promise<void> {
+  const { version } = snapshot.manifest;
+  const rows = await database.query('SELECT 1 FROM versions WHERE snapshot_version = ?', [version]);
+  if (rows.length > 0) return;
+
+  await database.runTransaction(async (transaction) => {
+    await transaction.execute('UPDATE versions SET snapshot_version = NULL');
+    await replaceWorks(transaction, snapshot);
+    await replaceArtists(transaction, snapshot);
+  });
+  await importSnapshotPlaces(database, snapshot);
+  // Written last, so that the next launch repeats an interrupted import.
+  await database.execute('UPDATE versions SET snapshot_version = ?', [version]);
+}
+
+/** Returns null, with the connection closed, when the file is unreadable or has another schema. */
+async function openCurrentFile(
+  driver: SqliteDriver,
+  snapshot: CatalogueSnapshot,
+): Promise<Database | null> {
+  const database = await openDatabase(driver, CATALOGUE_FILE_NAME).catch(() => null);
+  if (!database) return null;
+
+  const schemaVersion = await initializeSchema(database).catch(() => null);
+  if (schemaVersion !== SCHEMA_VERSION) {
+    await database.close();
+    return null;
+  }
+  try {
+    await importSnapshotIfChanged(database, snapshot);
+    return database;
+  } catch (error) {
+    await database.close();
+    if (isCorruptionError(error)) return null;
+    throw error;
+  }
+}
+
+async function rebuildFile(driver: SqliteDriver, snapshot: CatalogueSnapshot): Promise<Database> {
+  await driver.deleteDatabase(CATALOGUE_FILE_NAME);
+  const database = await openDatabase(driver, CATALOGUE_FILE_NAME);
+  try {
+    await initializeSchema(database);
+    await importSnapshotIfChanged(database, snapshot);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/** Opens the catalogue with the content of `snapshot`. The file is derived, so it can be rebuilt. */
+export async function openCatalogue(
+  driver: SqliteDriver,
+  snapshot: CatalogueSnapshot,
+): Promise<Database> {
+  const database =
+    (await openCurrentFile(driver, snapshot)) ?? (await rebuildFile(driver, snapshot));
+  return createRecoveringDatabase(database, () => rebuildFile(driver, snapshot));
+}

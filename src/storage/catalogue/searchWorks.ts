@@ -1,0 +1,42 @@
+import type { SearchTerm } from '../../domain/search/searchTerms';
+import type { ResultPage, WorkQuery } from '../../domain/search/workQuery';
+import type { WorkSummary } from '../../domain/work';
+import type { SqlExecutor } from '../database';
+import { buildMatchTier } from './matchExpression';
+import { selectPositionPage } from './resultPage';
+import type { SqlFragment } from './sqlFragment';
+import { WORK_SUMMARY_COLUMNS } from './workRepository';
+import { buildWorkSource } from './workSource';
+
+function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
+  const source = buildWorkSource(terms, query);
+  if (terms.length === 0) {
+    return { sql: `SELECT position, 0 AS sort_key ${source.sql}`, parameters: source.parameters };
+  }
+  // Within a tier, titles with as many words as the query are first.
+  const tier = buildMatchTier('work_search', terms);
+  return {
+    sql: `SELECT position, 2 * ${tier.sql} + (title_word_count != ?) AS sort_key ${source.sql}`,
+    parameters: [...tier.parameters, terms.length, ...source.parameters],
+  };
+}
+
+/** Returns the best matches first, and equal ones in browse order: bundled first, untitled last. */
+export async function searchWorks(
+  database: SqlExecutor,
+  query: WorkQuery,
+  pageIndex: number,
+): Promise<ResultPage<WorkSummary>> {
+  const page = await selectPositionPage(database, {
+    indexName: 'work_search',
+    text: query.text,
+    pageIndex,
+    buildMatches: (terms) => buildWorkMatches(terms, query),
+  });
+  const items = await database.query<WorkSummary>(
+    `SELECT ${WORK_SUMMARY_COLUMNS}
+     FROM json_each(?) CROSS JOIN work_records ON position = value ORDER BY key`,
+    [JSON.stringify(page.items)],
+  );
+  return { ...page, items };
+}

@@ -1,0 +1,96 @@
+import { parseSearchTerms, type SearchTerm } from '../../domain/search/searchTerms';
+import { isCorrectable, listSingleEdits } from '../../domain/search/typingErrors';
+import type { SqlExecutor } from '../database';
+import { buildMatchExpression } from './matchExpression';
+import type { SearchIndexName } from './searchIndexSchema';
+
+/** One mistyped word and one that is still being typed. */
+const MAX_UNKNOWN_WORD_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 8;
+/** An edit of this length may also be the start of a word. A shorter one must be a whole word. */
+const MIN_PREFIX_LENGTH = 6;
+
+async function hasMatch(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  terms: readonly SearchTerm[],
+): Promise<boolean> {
+  const rows = await database.query(
+    `SELECT 1 FROM ${indexName} WHERE ${indexName} MATCH ? LIMIT 1`,
+    [buildMatchExpression(terms)],
+  );
+  return rows.length > 0;
+}
+
+async function listUnknownWords(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  words: readonly string[],
+): Promise<string[]> {
+  const rows = await database.query<{ value: string }>(
+    `SELECT value FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM ${indexName}_terms WHERE term = value)`,
+    [JSON.stringify(words)],
+  );
+  return rows.map((row) => row.value);
+}
+
+/** Returns indexed words that `word` could be a typing error of, the most probable first. */
+async function listCandidates(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  word: string,
+): Promise<string[]> {
+  // `~` sorts after every ASCII letter and digit, so the range holds the words with that prefix.
+  const rows = await database.query<{ term: string }>(
+    `SELECT term FROM json_each(?) CROSS JOIN ${indexName}_terms
+     WHERE term >= value AND term <= iif(length(value) >= ?, value || '~', value)
+     GROUP BY term ORDER BY max(term = value) DESC, doc DESC, term LIMIT ?`,
+    [JSON.stringify(listSingleEdits(word)), MIN_PREFIX_LENGTH, MAX_CANDIDATE_COUNT],
+  );
+  return rows.map((row) => row.term);
+}
+
+/** Returns `terms` with one word replaced so that they match a record, or null. */
+async function correctTerms(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  terms: readonly SearchTerm[],
+): Promise<SearchTerm[] | null> {
+  const words = terms.map((term) => term.word).filter(isCorrectable);
+  const unknownWords = await listUnknownWords(database, indexName, words);
+  if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return null;
+
+  for (const unknownWord of unknownWords) {
+    for (const candidate of await listCandidates(database, indexName, unknownWord)) {
+      const correctedTerms = terms.map((term) =>
+        term.word === unknownWord ? { word: candidate, transliteration: candidate } : term,
+      );
+      if (await hasMatch(database, indexName, correctedTerms)) return correctedTerms;
+    }
+  }
+  return null;
+}
+
+/**
+ * Returns the rows of `selectRows` for `text`, or for its correction when `text` matches nothing in
+ * the whole index. The correction thus depends on neither the filters nor the page.
+ */
+export async function selectWithCorrection<Row>(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  text: string,
+  selectRows: (terms: readonly SearchTerm[]) => Promise<Row[]>,
+): Promise<{ rows: Row[]; correctedText: string | null }> {
+  const terms = parseSearchTerms(text);
+  const rows = await selectRows(terms);
+  const needsCorrection =
+    rows.length === 0 && terms.length > 0 && !(await hasMatch(database, indexName, terms));
+  const correctedTerms = needsCorrection ? await correctTerms(database, indexName, terms) : null;
+  if (!correctedTerms) return { rows, correctedText: null };
+
+  return {
+    rows: await selectRows(correctedTerms),
+    correctedText: correctedTerms.map((term) => term.word).join(' '),
+  };
+}

@@ -1,0 +1,81 @@
+import type { ArtistReference } from '../../domain/artist';
+import type { SnapshotWork } from '../../domain/search/snapshotRecords';
+import type { WorkDetail, WorkSummary } from '../../domain/work';
+import type { SqlExecutor } from '../database';
+import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
+
+const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
+  'id',
+  'kind',
+  'title',
+  'artistName',
+  'yearFrom',
+  'yearTo',
+  'canton',
+  'source',
+  'shelfMark',
+  'commonsFileName',
+  'scanWidth',
+  'scanHeight',
+  'thumbHash',
+];
+
+const INDEX_FIELDS: Exclude<keyof SnapshotWork, keyof WorkDetail>[] = [
+  'searchName',
+  'searchAliases',
+  'searchContext',
+  'browseTier',
+  'titleWordCount',
+  'centuryMask',
+  'themeMask',
+];
+
+/** Selects a WorkSummary from a row of `work_records`. */
+export const WORK_SUMMARY_COLUMNS = SUMMARY_FIELDS.map(
+  (field) => `record ->> '$.${field}' AS ${field}`,
+).join(', ');
+
+const INDEX_FIELD_PATHS = INDEX_FIELDS.map((field) => `'$.${field}'`).join(', ');
+
+export async function getWork(database: SqlExecutor, id: string): Promise<WorkDetail | null> {
+  const [row] = await database.query<{ workJson: string }>(
+    `SELECT json_remove(record, ${INDEX_FIELD_PATHS}) AS workJson
+     FROM works JOIN work_records USING (position) WHERE id = ?`,
+    [id],
+  );
+  if (!row) return null;
+
+  const work = JSON.parse(row.workJson) as Omit<WorkDetail, 'artists'>;
+  const artists = await database.query<ArtistReference>(
+    `SELECT ${ARTIST_REFERENCE_COLUMNS}
+     FROM json_each(?) CROSS JOIN artists ON artists.id = value ORDER BY key`,
+    [JSON.stringify(work.artistIds)],
+  );
+  return { ...work, artists };
+}
+
+/** Returns the works in the order of `ids`. An id that is not in the catalogue is omitted. */
+export function getWorkSummaries(
+  database: SqlExecutor,
+  ids: readonly string[],
+): Promise<WorkSummary[]> {
+  return database.query(
+    `SELECT ${WORK_SUMMARY_COLUMNS}
+     FROM json_each(?) CROSS JOIN works ON works.id = value JOIN work_records USING (position)
+     ORDER BY key`,
+    [JSON.stringify(ids)],
+  );
+}
+
+/** Returns the works that depict any of `placeIds`: the oldest first, undated ones last. */
+export function listWorksByPlaces(
+  database: SqlExecutor,
+  placeIds: readonly string[],
+): Promise<WorkSummary[]> {
+  return database.query(
+    `SELECT ${WORK_SUMMARY_COLUMNS} FROM works JOIN work_records USING (position)
+     WHERE place_id IN (SELECT value FROM json_each(?))
+     ORDER BY coalesce(yearFrom, yearTo) NULLS LAST, position`,
+    [JSON.stringify(placeIds)],
+  );
+}

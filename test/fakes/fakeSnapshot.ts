@@ -1,0 +1,94 @@
+import { EMPTY_GAZETTEER } from '../../catalogue/classification/gazetteer';
+import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
+import type { Artist } from '../../src/domain/artist';
+import type { GuideTexts } from '../../src/domain/guideTexts';
+import { type Language, LANGUAGES } from '../../src/domain/language';
+import type { Place, PlaceSourceId } from '../../src/domain/place';
+import {
+  getGuideTextsFileName,
+  OUTLINES_FILE_NAME,
+  TOURS_FILE_NAME,
+} from '../../src/domain/snapshot';
+import type { Tour } from '../../src/domain/tour';
+import type { Work } from '../../src/domain/work';
+import type { CatalogueSnapshot } from '../../src/services/catalogueSnapshot';
+import { buildPlace, buildWorkDetail } from '../builders';
+
+const EMPTY_GUIDE_TEXTS: GuideTexts = { works: {}, artists: {}, techniques: {} };
+
+export interface FakeSnapshotOptions {
+  /** Those with `bundled: true` are the daily works. */
+  works?: Work[];
+  artists?: Artist[];
+  /** The date of each inventory is the `updatedAt` of its first place. */
+  places?: Place[];
+  tours?: Tour[];
+  guideTexts?: Partial<Record<Language, GuideTexts>>;
+  version?: string;
+  hasImages?: boolean;
+  missingSources?: string[];
+}
+
+function buildDailyWork(work: Work, artists: Artist[]) {
+  const references = work.artistIds
+    .flatMap((artistId) => artists.filter((artist) => artist.id === artistId))
+    .map(({ id, name, birthYear, deathYear }) => ({ id, name, birthYear, deathYear }));
+  return buildWorkDetail({ ...work, artists: references });
+}
+
+function buildImages(dailyWorks: Work[]) {
+  return Object.fromEntries(
+    dailyWorks.map((work, index) => [
+      work.id,
+      { display: 2 * index + 1, thumbnail: 2 * index + 2, width: 1200, height: 900 },
+    ]),
+  );
+}
+
+function getSourceDate(places: Place[], sourceId: PlaceSourceId) {
+  return (places.find((place) => place.id.startsWith(sourceId)) ?? buildPlace()).updatedAt;
+}
+
+/** An in-memory snapshot whose records pass through the real build step. */
+export function createFakeSnapshot({
+  works = [],
+  artists = [],
+  places = [],
+  tours = [],
+  guideTexts = {},
+  version = 'test-version',
+  hasImages = true,
+  missingSources = [],
+}: FakeSnapshotOptions = {}): CatalogueSnapshot {
+  const records = buildSnapshotRecords({ works, artists, places, gazetteer: EMPTY_GAZETTEER });
+  const dailyWorks = works
+    .filter((work) => work.bundled)
+    .map((work) => buildDailyWork(work, artists));
+  const files = new Map<string, unknown>([
+    ['works-0.snapshot', records.works],
+    ['artists-0.snapshot', records.artists],
+    ['places-0.snapshot', records.places],
+    [TOURS_FILE_NAME, tours],
+    [OUTLINES_FILE_NAME, { type: 'FeatureCollection', features: [] }],
+  ]);
+  for (const language of LANGUAGES) {
+    files.set(getGuideTextsFileName(language), guideTexts[language] ?? EMPTY_GUIDE_TEXTS);
+  }
+
+  return {
+    manifest: {
+      version,
+      workFileNames: ['works-0.snapshot'],
+      artistFileNames: ['artists-0.snapshot'],
+      placeFileNames: ['places-0.snapshot'],
+      placeSourceDates: { kgs: getSourceDate(places, 'kgs'), isos: getSourceDate(places, 'isos') },
+      missingSources,
+    },
+    dailyWorks,
+    images: hasImages ? buildImages(dailyWorks) : {},
+    async readFile(fileName) {
+      if (!files.has(fileName)) throw new Error(`Snapshot has no file named ${fileName}`);
+      return JSON.stringify(files.get(fileName));
+    },
+  };
+}
