@@ -1,24 +1,41 @@
+import { assignCanton } from './assignCanton';
+import { assignThemes } from './assignThemes';
+import type { ClassifiableRecord } from './classifiableRecord';
+import { findMentions } from './findMentions';
 import type { Gazetteer } from './gazetteer';
-import { isCantonCode } from '../../src/domain/canton';
-import type { Place } from '../../src/domain/place';
+import { buildPlaceIndex, linkPlace } from './linkPlace';
+import { buildToponymIndex } from './toponymIndex';
+import type { Place, PlaceCategory } from '../../src/domain/place';
 import type { Work } from '../../src/domain/work';
 
-export interface ClassifiableRecord extends Pick<
-  Work,
-  'id' | 'source' | 'title' | 'catalogueText' | 'shelfMark'
-> {
-  /** The record's own place field, or an empty string. */
-  depictedLocation: string;
-}
+/** An excavation or an archive shares its name with a town but is not what a view of it shows. */
+const DEPICTABLE_CATEGORIES: PlaceCategory[] = ['townscape', 'castle', 'monastery', 'museum'];
 
-export type Classification = Pick<Work, 'canton' | 'themes' | 'placeId'>;
+type Classification = Pick<Work, 'canton' | 'themes' | 'placeId'>;
 
 export function createWorkClassifier(
   gazetteer: Gazetteer,
   places: Place[],
 ): (record: ClassifiableRecord) => Classification {
+  const depictablePlaces = places.filter(({ category }) =>
+    DEPICTABLE_CATEGORIES.includes(category),
+  );
+  const toponymIndex = buildToponymIndex(gazetteer, depictablePlaces);
+  const placeIndex = buildPlaceIndex(depictablePlaces);
+
   return (record) => {
-    const code = /^GS-GRAF-ANSI-([A-Z]{2})-/.exec(record.shelfMark)?.[1] ?? '';
-    return { canton: isCantonCode(code) ? code : null, themes: [], placeId: null };
+    const themes = assignThemes(record);
+    if (isTakenAbroad(record)) return { canton: null, themes, placeId: null };
+
+    const titleMentions = findMentions(record.title, toponymIndex);
+    const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
+    const canton = assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions]);
+    const place = canton && linkPlace(record, canton, titleMentions, placeIndex);
+    return { canton, themes, placeId: place?.id ?? null };
   };
+}
+
+/** Schwarzenbach's titles begin with the country. */
+function isTakenAbroad({ source, title }: ClassifiableRecord): boolean {
+  return source === 'schwarzenbach' && !title.startsWith('Schweiz');
 }

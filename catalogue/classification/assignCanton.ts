@@ -1,0 +1,76 @@
+import type { Mention } from './findMentions';
+import type { Referent } from './toponymIndex';
+import { TOPONYM_RULES } from './toponymRules';
+import { type CantonCode, isCantonCode } from '../../src/domain/canton';
+
+/** The views are shelved by canton, and those from abroad by country. */
+const REGION_CODE_PATTERN = /^GS-GRAF-ANSI-(?!CH-)([A-Z]+)-/;
+
+/** A name is ambiguous unless one canton's referent outweighs all others by this factor. */
+const DOMINANCE_FACTOR = 4;
+
+/** Multiplies a referent's weight for each other piece of evidence for its canton. */
+const CORROBORATION_FACTOR = 100;
+
+/** Gives a hamlet without a recorded population a weight that corroboration can multiply. */
+const BASE_WEIGHT = 25;
+
+/** Returns null when the work shows no place, a foreign place or an ambiguous one. */
+export function assignCanton(shelfMark: string, mentions: Mention[]): CantonCode | null {
+  const regionCode = REGION_CODE_PATTERN.exec(shelfMark)?.[1];
+  if (regionCode !== undefined) return isCantonCode(regionCode) ? regionCode : null;
+
+  const { cantons, defaultCantons } = TOPONYM_RULES.series;
+  return (
+    findSeriesCanton(cantons, shelfMark) ??
+    resolveMentions(mentions, findSeriesCanton(defaultCantons, shelfMark))
+  );
+}
+
+function findSeriesCanton(
+  cantonsBySeries: Record<string, CantonCode>,
+  shelfMark: string,
+): CantonCode | null {
+  const entry = Object.entries(cantonsBySeries).find(([series]) =>
+    `${shelfMark}-`.startsWith(`${series}-`),
+  );
+  return entry?.[1] ?? null;
+}
+
+function resolveMentions(mentions: Mention[], defaultCanton: CantonCode | null): CantonCode | null {
+  const principal = findPrincipalMention(mentions);
+  if (principal === undefined) return defaultCanton;
+
+  const otherCantons = mentions
+    .filter(({ referents, isObscure }) => referents !== principal.referents && !isObscure)
+    .map(({ referents }) => findDominantCanton(referents, []));
+  return findDominantCanton(principal.referents, [defaultCanton, ...new Set(otherCantons)]);
+}
+
+function findPrincipalMention(mentions: Mention[]): Mention | undefined {
+  const depicted = mentions.filter(({ role }) => role !== 'viewpoint');
+  return (
+    depicted.find(({ role }) => role === 'canton') ??
+    depicted.find(({ isObscure }) => !isObscure) ??
+    depicted[0] ??
+    mentions.find(({ isObscure }) => !isObscure)
+  );
+}
+
+function findDominantCanton(
+  referents: Referent[],
+  corroboratingCantons: (CantonCode | null)[],
+): CantonCode | null {
+  const getWeight = (referent: Referent): number => {
+    const evidenceCount = corroboratingCantons.filter(
+      (canton) => canton === referent.canton,
+    ).length;
+    return (BASE_WEIGHT + referent.prominence) * CORROBORATION_FACTOR ** evidenceCount;
+  };
+  const maxWeight = Math.max(...referents.map(getWeight));
+  const contenders = referents.filter(
+    (referent) => getWeight(referent) * DOMINANCE_FACTOR > maxWeight,
+  );
+  const [canton = null, ...rivalCantons] = new Set(contenders.map((referent) => referent.canton));
+  return rivalCantons.length === 0 ? canton : null;
+}

@@ -1,0 +1,51 @@
+import type { ClassifiableRecord } from './classifiableRecord';
+import themesJson from '../../content/themes.json';
+import { normalizeText } from '../../src/domain/search/normalizeText';
+import { THEME_IDS, type ThemeId } from '../../src/domain/theme';
+
+/**
+ * Each string lists normalised terms, separated by spaces. A term matches whole words; `*` stands
+ * for any letters and `-` joins the words of a phrase.
+ */
+interface ThemeRule {
+  /** Searched in the title and the catalogue text. */
+  keywords: string[];
+  /** Searched in the title only, because descriptions mention them in passing. */
+  titleKeywords?: string[];
+  /** Removed from the text before the search. */
+  exceptions?: string[];
+}
+
+const THEME_RULES: Record<ThemeId, ThemeRule> = themesJson;
+
+const THEME_PATTERNS = THEME_IDS.map((themeId) => {
+  const { keywords, titleKeywords = [], exceptions = [] } = THEME_RULES[themeId];
+  return {
+    themeId,
+    titlePattern: compileTerms([...keywords, ...titleKeywords]),
+    textPattern: compileTerms(keywords),
+    exceptionPattern: compileTerms(exceptions, 'g'),
+  };
+});
+
+export function assignThemes(record: ClassifiableRecord): ThemeId[] {
+  const title = normalizeText(getSubject(record));
+  const text = normalizeText(record.catalogueText);
+  return THEME_PATTERNS.filter(
+    ({ titlePattern, textPattern, exceptionPattern }) =>
+      titlePattern.test(title.replace(exceptionPattern, '')) ||
+      textPattern.test(text.replace(exceptionPattern, '')),
+  ).map(({ themeId }) => themeId);
+}
+
+/** Schwarzenbach's titles read "country, location: subject", and the location is often not in view. */
+function getSubject({ source, title }: ClassifiableRecord): string {
+  return source === 'schwarzenbach' ? title.slice(title.indexOf(':') + 1) : title;
+}
+
+function compileTerms(termLists: string[], flags = ''): RegExp {
+  const alternatives = termLists
+    .flatMap((termList) => termList.split(' '))
+    .map((term) => term.replaceAll('-', ' ').replaceAll('*', '\\w*'));
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`, flags);
+}

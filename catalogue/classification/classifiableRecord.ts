@@ -1,0 +1,9 @@
+import type { Work } from '../../src/domain/work';
+
+export interface ClassifiableRecord extends Pick<
+  Work,
+  'id' | 'source' | 'title' | 'catalogueText' | 'shelfMark'
+> {
+  /** The record's own place field, or an empty string. */
+  depictedLocation: string;
+}

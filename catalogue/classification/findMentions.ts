@@ -1,0 +1,88 @@
+import { getMentionRole, type MentionRole } from './mentionRole';
+import { CURATED_PROMINENCE, type Referent, type ToponymIndex } from './toponymIndex';
+import { getToponymKey } from './toponymKey';
+import { TOPONYM_RULES } from './toponymRules';
+import { isCantonCode } from '../../src/domain/canton';
+import { normalizeText } from '../../src/domain/search/normalizeText';
+
+const MAX_NAME_WORD_COUNT = 5;
+const MIN_WELL_KNOWN_PROMINENCE = 200;
+
+const CLAUSE_SEPARATOR_PATTERN = /[,;:=()[\]|]/;
+const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
+const CAPITALISED_LAST_WORD_PATTERN = /\p{Lu}\S*$/u;
+
+/** The ending of a German compound that is named after a place, as a toponym key spells it. */
+const COMPOUND_SUFFIX_PATTERN = /(er)?(see|tal|gletscher|(bach)?fale?|schlucht|strase|pas(hohe)?)$/;
+
+/** The next word is a name. */
+const NAME_INTRODUCTION_PATTERN =
+  /\b(in|zu|be[iy]|a|\w*schloss|burg|ruinen?|dorf|kloster|gutshof|(pres|vue|village|chateau|abbaye|abbatiale|couvent|basilique|ruines?|castello|castle)( (d[eiu]?|des|of))?( la?)?)$/;
+
+const CANTONS_BY_KEY = new Map(
+  Object.entries(TOPONYM_RULES.cantonNames).map(([name, canton]) => [getToponymKey(name), canton]),
+);
+
+export interface Mention {
+  role: MentionRole;
+  /** Empty for a foreign place. */
+  referents: Referent[];
+  /** True for a hamlet or a minor peak, whose name may as well be a common noun or a surname. */
+  isObscure: boolean;
+}
+
+/** Returns the place names in `text` in reading order, preferring the longest at each word. */
+export function findMentions(text: string, index: ToponymIndex): Mention[] {
+  return text
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .flatMap((clause) => findClauseMentions(clause.match(WORD_PATTERN) ?? [], index));
+}
+
+function findClauseMentions(words: string[], index: ToponymIndex): Mention[] {
+  const mentions: Mention[] = [];
+  for (let start = 0; start < words.length; start++) {
+    const precedingText = normalizeText(words.slice(0, start).join(' '));
+    for (let end = Math.min(words.length, start + MAX_NAME_WORD_COUNT); end > start; end--) {
+      const mention = lookUpName(words.slice(start, end).join(' '), precedingText, index);
+      if (mention === null) continue;
+
+      const isWholeClause = end - start === words.length;
+      if (!mention.isObscure || isWholeClause || NAME_INTRODUCTION_PATTERN.test(precedingText)) {
+        mentions.push(mention);
+        start = end - 1;
+        break;
+      }
+    }
+  }
+  return mentions;
+}
+
+function lookUpName(name: string, precedingText: string, index: ToponymIndex): Mention | null {
+  if (!CAPITALISED_LAST_WORD_PATTERN.test(name)) return null;
+  const key = getToponymKey(name);
+  const role = getMentionRole(precedingText);
+
+  const canton = isCantonCode(name) ? name : CANTONS_BY_KEY.get(key);
+  if (canton !== undefined) {
+    const referents = [{ name, canton, prominence: CURATED_PROMINENCE }];
+    return createMention(role === 'viewpoint' ? role : 'canton', referents);
+  }
+
+  const referents = index.get(key);
+  if (referents !== undefined) return createMention(role, referents);
+
+  const stemReferents = index.get(key.replace(COMPOUND_SUFFIX_PATTERN, ''));
+  if (stemReferents === undefined || areAllObscure(stemReferents)) return null;
+  return createMention(role === 'viewpoint' ? role : 'surroundings', stemReferents);
+}
+
+function createMention(role: MentionRole, referents: Referent[]): Mention {
+  return { role, referents, isObscure: areAllObscure(referents) };
+}
+
+function areAllObscure(referents: Referent[]): boolean {
+  return (
+    referents.length > 0 &&
+    referents.every(({ prominence }) => prominence < MIN_WELL_KNOWN_PROMINENCE)
+  );
+}

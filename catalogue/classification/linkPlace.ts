@@ -1,0 +1,84 @@
+import type { ClassifiableRecord } from './classifiableRecord';
+import type { Mention } from './findMentions';
+import { isTopographicView } from './isTopographicView';
+import { getProperName } from './properName';
+import { getToponymKeyVariants } from './toponymKey';
+import type { CantonCode } from '../../src/domain/canton';
+import { type Coordinates, getDistanceKm } from '../../src/domain/coordinates';
+import type { Place, PlaceCategory } from '../../src/domain/place';
+import { normalizeText } from '../../src/domain/search/normalizeText';
+
+/** A place further than this from a settlement in the title is a namesake. */
+const MAX_DISTANCE_KM = 12;
+
+/** "Thun" is the town, and "Thun, Schloss" is the castle. */
+const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
+  castle: /\b(\w*schloss(es|ruine)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
+  monastery:
+    /\b(\w*klosters?|klosterkirche|abtei|kart(h)?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
+};
+
+const BUILDING_OUT_OF_VIEW_PATTERN = /\b(vom|gegen d\w+|rue du) \w+/g;
+
+/** Toponym key -> the places of that name. */
+export type PlaceIndex = ReadonlyMap<string, Place[]>;
+
+export function buildPlaceIndex(places: Place[]): PlaceIndex {
+  const index = new Map<string, Place[]>();
+  for (const place of places) {
+    for (const key of new Set(getToponymKeyVariants(getProperName(place)))) {
+      index.set(key, [...(index.get(key) ?? []), place]);
+    }
+  }
+  return index;
+}
+
+/** Returns the building that the title names, otherwise the townscape that it begins with. */
+export function linkPlace(
+  record: ClassifiableRecord,
+  canton: CantonCode,
+  titleMentions: Mention[],
+  index: PlaceIndex,
+): Place | undefined {
+  const mentions = titleMentions
+    .filter(({ role }) => role === 'subject' || role === 'surroundings')
+    .map((mention) => restrictToCanton(mention, canton));
+  const settlementCentres = mentions.flatMap((mention) => findSettlementCentre(mention) ?? []);
+  const findCandidates = (mention: Mention): Place[] =>
+    findPlacesByName(mention, index).filter(
+      (place) =>
+        place.canton === canton &&
+        settlementCentres.every((centre) => getDistanceKm(centre, place) <= MAX_DISTANCE_KM),
+    );
+
+  const namedBuilding = mentions
+    .filter((mention) => findSettlementCentre(mention) === undefined)
+    .flatMap(findCandidates)
+    .find(({ category }) => category !== 'townscape');
+  if (namedBuilding !== undefined) return namedBuilding;
+
+  const title = normalizeText(record.title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
+  const candidates = mentions.slice(0, 1).flatMap(findCandidates);
+  return (
+    candidates.find(({ category }) => BUILDING_WORD_PATTERNS[category]?.test(title)) ??
+    candidates.find(({ category }) => category === 'townscape' && isTopographicView(record))
+  );
+}
+
+function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
+  const referents = mention.referents.filter((referent) => referent.canton === canton);
+  return { ...mention, referents };
+}
+
+/** Returns undefined unless the mention's most prominent referent is a well-known settlement. */
+function findSettlementCentre({ referents, isObscure }: Mention): Coordinates | undefined {
+  if (isObscure) return undefined;
+  return referents.toSorted((a, b) => b.prominence - a.prominence)[0]?.settlementCentre;
+}
+
+function findPlacesByName({ role, referents }: Mention, index: PlaceIndex): Place[] {
+  if (role !== 'subject') return [];
+  return referents
+    .flatMap(({ name }) => getToponymKeyVariants(name))
+    .flatMap((key) => index.get(key) ?? []);
+}
