@@ -1,8 +1,7 @@
 import type { Artist } from '../../src/domain/artist';
 import type { Place } from '../../src/domain/place';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
-import { normalizeText } from '../../src/domain/search/normalizeText';
-import { buildPlaceSearchText } from '../../src/domain/search/searchText';
+import { buildPlaceSearchText, buildSearchText } from '../../src/domain/search/searchText';
 import type {
   SnapshotArtist,
   SnapshotPlace,
@@ -12,6 +11,7 @@ import { splitKeywords } from '../../src/domain/search/words';
 import type { Work } from '../../src/domain/work';
 import type { Gazetteer } from '../classification/gazetteer';
 import { listWorkCenturies } from './workCenturies';
+import { createWorkSearchTextBuilder } from './workSearchText';
 
 interface CatalogueRecords {
   works: Work[];
@@ -31,44 +31,50 @@ function getBrowseTier(work: Work): number {
   return work.title === '' ? 2 : 1;
 }
 
-/** Adds the fields that the app indexes, and returns each list in browse order. */
-export function buildSnapshotRecords({
-  works,
-  artists,
-  places,
-}: CatalogueRecords): SnapshotRecords {
+function buildWorkRecords({ works, artists, gazetteer }: CatalogueRecords): SnapshotWork[] {
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
+  const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer);
+
+  return works
+    .map((work) => {
+      const workArtists = work.artistIds.flatMap((artistId) => artistsById.get(artistId) ?? []);
+      return {
+        ...work,
+        artistName: workArtists[0]?.name ?? '',
+        browseTier: getBrowseTier(work),
+        titleWordCount: new Set(splitKeywords(work.title)).size,
+        centuryMask: buildCenturyMask(listWorkCenturies(work, workArtists)),
+        themeMask: buildThemeMask(work.themes),
+        ...buildWorkSearchText(work, workArtists),
+      };
+    })
+    .sort((first, second) => first.browseTier - second.browseTier);
+}
+
+function buildArtistRecords({ works, artists }: CatalogueRecords): SnapshotArtist[] {
   const workCounts = new Map<string, number>();
-  for (const id of works.flatMap((work) => work.artistIds))
-    workCounts.set(id, (workCounts.get(id) ?? 0) + 1);
+  for (const artistId of works.flatMap((work) => work.artistIds)) {
+    workCounts.set(artistId, (workCounts.get(artistId) ?? 0) + 1);
+  }
+  const collator = new Intl.Collator('de');
+
+  return artists
+    .map((artist) => ({
+      ...artist,
+      workCount: workCounts.get(artist.id) ?? 0,
+      ...buildSearchText({ names: [artist.name], context: artist.places }),
+    }))
+    .sort(
+      (first, second) =>
+        second.workCount - first.workCount || collator.compare(first.name, second.name),
+    );
+}
+
+/** Adds the fields that the app indexes, and returns each list in browse order. */
+export function buildSnapshotRecords(records: CatalogueRecords): SnapshotRecords {
   return {
-    works: works
-      .map((work) => {
-        const workArtists = work.artistIds.flatMap((id) => artistsById.get(id) ?? []);
-        return {
-          ...work,
-          artistName: workArtists[0]?.name ?? '',
-          browseTier: getBrowseTier(work),
-          titleWordCount: new Set(splitKeywords(work.title)).size,
-          centuryMask: buildCenturyMask(listWorkCenturies(work, workArtists)),
-          themeMask: buildThemeMask(work.themes),
-          searchName: normalizeText(
-            [work.title, ...workArtists.map((artist) => artist.name)].join(' '),
-          ),
-          searchAliases: normalizeText(work.themes.join(' ')),
-          searchContext: normalizeText(work.catalogueText),
-        };
-      })
-      .sort((a, b) => a.browseTier - b.browseTier),
-    artists: artists
-      .map((artist) => ({
-        ...artist,
-        workCount: workCounts.get(artist.id) ?? 0,
-        searchName: normalizeText(artist.name),
-        searchAliases: '',
-        searchContext: normalizeText(artist.places.join(' ')),
-      }))
-      .sort((a, b) => b.workCount - a.workCount || a.name.localeCompare(b.name, 'de')),
-    places: places.map((place) => ({ ...place, ...buildPlaceSearchText(place) })),
+    works: buildWorkRecords(records),
+    artists: buildArtistRecords(records),
+    places: records.places.map((place) => ({ ...place, ...buildPlaceSearchText(place) })),
   };
 }

@@ -1,5 +1,7 @@
 import type { Place } from '../place';
-import { normalizeText } from './normalizeText';
+import { joinCompounds, splitCompound } from './compounds';
+import { listPhraseSynonyms } from './synonyms';
+import { listSpellings, splitKeywords, splitWords } from './words';
 
 /** The values of the three columns of a full-text index, from the highest rank to the lowest. */
 export interface SearchText {
@@ -8,10 +10,50 @@ export interface SearchText {
   searchContext: string;
 }
 
-export function buildPlaceSearchText(place: Place): SearchText {
+interface SearchFields {
+  /** Titles and names. Their synonyms and compound parts rank as aliases. */
+  names: readonly string[];
+  /** Indexed as they are. */
+  aliases?: readonly string[];
+  /** Descriptive texts. They rank last, together with their synonyms and compound parts. */
+  context: readonly string[];
+}
+
+function listDerivedWords(text: string, knownWords: ReadonlySet<string>): string[] {
+  const keywords = splitKeywords(text);
+  return [
+    ...listPhraseSynonyms(keywords),
+    ...keywords.flatMap((word) => splitCompound(word, knownWords)),
+    ...joinCompounds(text),
+  ];
+}
+
+/** `knownWords` extends the vocabulary by which compounds are split. */
+export function buildSearchText(
+  { names, aliases = [], context }: SearchFields,
+  knownWords: ReadonlySet<string> = new Set(),
+): SearchText {
+  // A word is indexed once, in its highest column.
+  const indexedWords = new Set<string>();
+  function joinNewWords(words: readonly string[]): string {
+    const newWords = [...new Set(words)].filter((word) => !indexedWords.has(word));
+    for (const word of newWords) indexedWords.add(word);
+    return newWords.join(' ');
+  }
+
   return {
-    searchName: normalizeText(place.name),
-    searchAliases: '',
-    searchContext: normalizeText(place.municipality),
+    searchName: joinNewWords([...names.flatMap(splitWords), ...names.flatMap(listSpellings)]),
+    searchAliases: joinNewWords([
+      ...aliases.flatMap(listSpellings),
+      ...names.flatMap((name) => listDerivedWords(name, knownWords)),
+    ]),
+    searchContext: joinNewWords(
+      context.flatMap((text) => [...listSpellings(text), ...listDerivedWords(text, knownWords)]),
+    ),
   };
+}
+
+/** The build and the refresh on the phone both call it, so both kinds of place search alike. */
+export function buildPlaceSearchText(place: Place): SearchText {
+  return buildSearchText({ names: [place.name], context: [place.municipality] });
 }

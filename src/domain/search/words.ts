@@ -27,3 +27,9 @@ export function isStopWord(word: string): boolean {
 export function splitKeywords(text: string): string[] {
   return splitWords(text).filter((word) => !isStopWord(word));
 }
+
+/** Returns the distinct keywords of `text`, followed by their transliterations. */
+export function listSpellings(text: string): string[] {
+  const words = new Set([...splitWords(text), ...splitTransliteratedWords(text)]);
+  return [...words].filter((word) => !isStopWord(word));
+}

@@ -1,0 +1,57 @@
+import themeSearchTerms from '../../content/theme-search-terms.json';
+import type { Artist } from '../../src/domain/artist';
+import type { CantonCode } from '../../src/domain/canton';
+import type { Language } from '../../src/domain/language';
+import { buildSearchText, type SearchText } from '../../src/domain/search/searchText';
+import { splitKeywords } from '../../src/domain/search/words';
+import type { ThemeId } from '../../src/domain/theme';
+import type { Work } from '../../src/domain/work';
+import type { Gazetteer } from '../classification/gazetteer';
+import { createGazetteerAliasFinder } from './gazetteerAliases';
+
+const THEME_TERMS: Record<ThemeId, Record<Language, string[]>> = themeSearchTerms;
+
+/** One name is enough, as the vocabulary adds those in the other languages. */
+// prettier-ignore
+const CANTON_NAMES: Record<CantonCode, string> = {
+  AG: 'Aargau', AI: 'Appenzell Innerrhoden', AR: 'Appenzell Ausserrhoden', BE: 'Bern',
+  BL: 'Baselland', BS: 'Basel', FR: 'Fribourg', GE: 'Genève', GL: 'Glarus', GR: 'Graubünden',
+  JU: 'Jura', LU: 'Luzern', NE: 'Neuchâtel', NW: 'Nidwalden', OW: 'Obwalden', SG: 'St. Gallen',
+  SH: 'Schaffhausen', SO: 'Solothurn', SZ: 'Schwyz', TG: 'Thurgau', TI: 'Ticino', UR: 'Uri',
+  VD: 'Vaud', VS: 'Valais', ZG: 'Zug', ZH: 'Zürich',
+};
+
+/** German capitalises its nouns, and a noun that occurs by itself can also end a compound. */
+function collectNouns(works: readonly Work[]): Set<string> {
+  const capitalisedWords = works.flatMap(
+    (work) => `${work.title} ${work.catalogueText}`.match(/\p{Lu}\p{Ll}+/gu) ?? [],
+  );
+  return new Set([...new Set(capitalisedWords)].flatMap(splitKeywords));
+}
+
+/** Returns a function that builds the search text of any of `works`. */
+export function createWorkSearchTextBuilder(
+  works: readonly Work[],
+  gazetteer: Gazetteer,
+): (work: Work, artists: readonly Artist[]) => SearchText {
+  const nouns = collectNouns(works);
+  const findGazetteerAliases = createGazetteerAliasFinder(gazetteer);
+
+  return (work, artists) => {
+    const themeTerms = work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat());
+    return buildSearchText(
+      {
+        names: [work.title, ...artists.map((artist) => artist.name)],
+        aliases: [...themeTerms, ...findGazetteerAliases(work)],
+        context: [
+          work.catalogueText,
+          work.canton ? CANTON_NAMES[work.canton] : '',
+          work.technique,
+          String(work.yearFrom ?? ''),
+          work.shelfMark,
+        ],
+      },
+      nouns,
+    );
+  };
+}

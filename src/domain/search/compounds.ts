@@ -1,0 +1,58 @@
+import { getSynonyms } from './synonyms';
+import compounds from './vocabulary/compounds.json';
+import { isStopWord, splitWords } from './words';
+
+// A German compound is a modifier followed by a head: Thuner|see, Rheinwald|gletscher.
+
+const MIN_PART_LENGTH = 3;
+const LINKING_SUFFIXES = ['', 's', 'n', 'en', 'er'];
+
+/** Every word that has synonyms is a head too, when it is long enough not to occur by chance. */
+const HEADS = new Set(compounds.heads);
+const MIN_INFERRED_HEAD_LENGTH = 5;
+/** These mostly end proper names: Freiburg is no castle, and Grindelwald no forest. */
+const UNTRANSLATED_HEADS = new Set(compounds.untranslatedHeads);
+const UNSPLIT_WORDS = new Set(compounds.unsplitWords);
+
+function isHead(part: string, knownWords: ReadonlySet<string>): boolean {
+  if (HEADS.has(part)) return true;
+  if (part.length < MIN_INFERRED_HEAD_LENGTH) return false;
+  return knownWords.has(part) || getSynonyms(part).length > 0;
+}
+
+function listModifierSynonyms(modifier: string): string[] {
+  return LINKING_SUFFIXES.filter((suffix) => modifier.endsWith(suffix)).flatMap((suffix) =>
+    getSynonyms(modifier.slice(0, modifier.length - suffix.length)),
+  );
+}
+
+/**
+ * Returns the parts of `word` and their synonyms: `thuner`, `thoune`, `see` and `lake` for
+ * `thunersee`. Any of `knownWords` can be a head.
+ */
+export function splitCompound(word: string, knownWords: ReadonlySet<string>): string[] {
+  if (UNSPLIT_WORDS.has(word)) return [];
+  const parts: string[] = [];
+  for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
+    const head = word.slice(index);
+    if (!isHead(head, knownWords)) continue;
+    const modifier = word.slice(0, index);
+    parts.push(modifier, head, ...listModifierSynonyms(modifier));
+    if (!UNTRANSLATED_HEADS.has(head)) parts.push(...getSynonyms(head));
+  }
+  return parts;
+}
+
+/** Returns the compounds that `text` writes apart, such as `Thuner See`, and their synonyms. */
+export function joinCompounds(text: string): string[] {
+  return text
+    .split(/[,:;.()]/)
+    .map(splitWords)
+    .flatMap((words) =>
+      words.flatMap((head, index) => {
+        const modifier = words[index - 1];
+        if (modifier === undefined || isStopWord(modifier) || !HEADS.has(head)) return [];
+        return [modifier + head, ...getSynonyms(modifier + head)];
+      }),
+    );
+}
