@@ -1,0 +1,99 @@
+import type { Artist, ArtistReference } from '../../src/domain/artist';
+import { normalizeText } from '../../src/domain/search/normalizeText';
+import type { CuratedArtist } from '../curated/curatedContent';
+import { formatPersonName } from './personName';
+
+export interface ArtistRegistry {
+  /** Returns the id for a name in a work's record, and registers an artist for a new name. */
+  resolveArtistId(sourceName: string): string;
+  listArtists(): Artist[];
+}
+
+/**
+ * A record's name resolves only to a curated artist, never directly to SIKART: relatives share
+ * names, and only a curated entry has the life years that tell them apart.
+ */
+export function createArtistRegistry(
+  curatedArtists: CuratedArtist[],
+  sikartArtists: Artist[],
+): ArtistRegistry {
+  const libraryArtists = curatedArtists.map((curatedArtist) =>
+    createArtist(curatedArtist, findSikartArtist(curatedArtist, sikartArtists)),
+  );
+  const mergedSikartIds = new Set(libraryArtists.map((artist) => artist.sikartId));
+  const idsByNameKey = indexNames(curatedArtists);
+
+  return {
+    resolveArtistId(sourceName) {
+      const nameKey = getNameKey(sourceName);
+      const knownId = idsByNameKey.get(nameKey);
+      if (knownId) return knownId;
+
+      const id = `nb-artist-${nameKey.replaceAll(' ', '-')}`;
+      const name = formatPersonName(sourceName);
+      libraryArtists.push(createArtist({ id, name, birthYear: null, deathYear: null }));
+      idsByNameKey.set(nameKey, id);
+      return id;
+    },
+    listArtists: () => [
+      ...libraryArtists,
+      ...sikartArtists.filter((artist) => !mergedSikartIds.has(artist.sikartId)),
+    ],
+  };
+}
+
+function getNameKey(sourceName: string): string {
+  return normalizeText(formatPersonName(sourceName));
+}
+
+function indexNames(curatedArtists: CuratedArtist[]): Map<string, string> {
+  const idsByNameKey = new Map<string, string>();
+  for (const { id, name, aliases = [] } of curatedArtists) {
+    for (const nameKey of new Set([name, ...aliases].map(getNameKey))) {
+      const otherId = idsByNameKey.get(nameKey);
+      if (otherId)
+        throw new Error(`Curated artists ${otherId} and ${id} share the name "${nameKey}"`);
+      idsByNameKey.set(nameKey, id);
+    }
+  }
+  return idsByNameKey;
+}
+
+/** The reference's id wins, so it is the same whichever SIKART records a build has. */
+function createArtist(reference: ArtistReference, sikartArtist?: Artist): Artist {
+  return {
+    id: reference.id,
+    sikartId: sikartArtist?.sikartId ?? (Number(reference.id.match(/^sik-(\d+)$/)?.[1]) || null),
+    name: reference.name,
+    birthYear: reference.birthYear ?? sikartArtist?.birthYear ?? null,
+    deathYear: reference.deathYear ?? sikartArtist?.deathYear ?? null,
+    places: sikartArtist?.places ?? [],
+    bio: sikartArtist?.bio ?? '',
+  };
+}
+
+function findSikartArtist(reference: ArtistReference, sikartArtists: Artist[]): Artist | undefined {
+  if (reference.id.startsWith('sik-')) return sikartArtists.find(({ id }) => id === reference.id);
+  const matches = sikartArtists.filter((artist) => isSamePerson(reference, artist));
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Needs the same birth year and surname, and all given names or one and the same death year. */
+function isSamePerson(left: ArtistReference, right: ArtistReference): boolean {
+  if (left.birthYear === null || left.birthYear !== right.birthYear) return false;
+
+  const leftName = splitName(left.name);
+  const rightName = splitName(right.name);
+  if (leftName.surname !== rightName.surname) return false;
+  if (leftName.givenNames.join() === rightName.givenNames.join()) return true;
+  return (
+    left.deathYear !== null &&
+    left.deathYear === right.deathYear &&
+    leftName.givenNames.some((givenName) => rightName.givenNames.includes(givenName))
+  );
+}
+
+function splitName(name: string): { givenNames: string[]; surname: string | undefined } {
+  const words = normalizeText(name.replace(/\(.*\)/, '')).split(' ');
+  return { givenNames: words.slice(0, -1), surname: words.at(-1) };
+}

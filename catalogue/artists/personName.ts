@@ -1,0 +1,35 @@
+import { normalizeText } from '../../src/domain/search/normalizeText';
+
+const UNKNOWN_PERSON_PATTERN = /\b(unknown|unbekannt|anonym|inconnu|sconosciut|anonim|ignot)/;
+
+/** The words that tell relatives of one name apart, with or without parentheses or quotes. */
+const GENERATION_PATTERN =
+  /(?<=[ ("])(der (Ältere|Jüngere|Jüngste)|Vater|Sohn|père|fils|le vieux|le jeune|senior|junior|Jr\.)(?=$|[ ,)"])/i;
+
+/** A roman numeral counts only inside parentheses, where it cannot be an initial. */
+const GENERATION_NUMBER_PATTERN = /(?<=\()[IV]+\.?(?=[,)])/;
+
+/** False for an empty name and for placeholders such as `Unbekannt`. */
+export function isKnownPerson(name: string): boolean {
+  const normalizedName = normalizeText(name);
+  return normalizedName !== '' && !UNKNOWN_PERSON_PATTERN.test(normalizedName);
+}
+
+/**
+ * Returns `<given names> <surname> (<generation>)` for a name in either order. Other additions,
+ * such as variant spellings and life dates, are dropped.
+ */
+export function formatPersonName(sourceName: string): string {
+  const generation = (sourceName.match(GENERATION_PATTERN) ??
+    sourceName.match(GENERATION_NUMBER_PATTERN))?.[0];
+  const [surname, ...givenNames] = sourceName
+    .replace(/\(.*?\)|".*?"/g, '')
+    .replace(GENERATION_PATTERN, '')
+    .split(',');
+  const name = [...givenNames, surname]
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .replace(" d' ", " d'")
+    .trim();
+  return generation ? `${name} (${generation})` : name;
+}

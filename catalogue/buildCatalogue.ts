@@ -1,0 +1,80 @@
+import type { FeatureCollection } from 'geojson';
+
+import type { Artist } from '../src/domain/artist';
+import type { GuideTexts } from '../src/domain/guideTexts';
+import type { Language } from '../src/domain/language';
+import type { SnapshotManifest } from '../src/domain/snapshot';
+import type { Tour } from '../src/domain/tour';
+import type { Work, WorkDetail } from '../src/domain/work';
+import { createArtistRegistry } from './artists/artistRegistry';
+import { parseSikartArtists } from './artists/sikartArtists';
+import { createWorkClassifier } from './classification/classifyWork';
+import { EMPTY_GAZETTEER, parseGazetteer } from './classification/gazetteer';
+import type { CuratedContent } from './curated/curatedContent';
+import { buildGuideTexts } from './guide/buildGuideTexts';
+import { buildOutlines } from './map/buildOutlines';
+import { buildPlaces } from './places/buildPlaces';
+import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapshotRecords';
+import type { LoadedSources } from './sources/loadSources';
+import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
+import { buildTours } from './tours/buildTours';
+import { buildWorks } from './works/buildWorks';
+import { readLibraryRecords } from './works/readLibraryRecords';
+
+export interface Catalogue extends SnapshotRecords {
+  dailyWorks: WorkDetail[];
+  placeSourceDates: SnapshotManifest['placeSourceDates'];
+  tours: Tour[];
+  outlines: FeatureCollection;
+  guideTexts: Record<Language, GuideTexts>;
+}
+
+/** Combines the curated content with the sources that are present. */
+export async function buildCatalogue(
+  content: CuratedContent,
+  { files, isMirror }: LoadedSources,
+): Promise<Catalogue> {
+  const gazetteerArchive = files.get(SOURCE_FILE_NAMES.gazetteer);
+  const gazetteer = gazetteerArchive ? parseGazetteer(gazetteerArchive) : EMPTY_GAZETTEER;
+  const { places, sourceDates } = await buildPlaces(
+    {
+      kgs: files.get(SOURCE_FILE_NAMES.kgs) ?? null,
+      isos: files.get(SOURCE_FILE_NAMES.isos) ?? null,
+    },
+    { isMirror },
+  );
+
+  const sikartResponse = files.get(SOURCE_FILE_NAMES.sikart);
+  const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse) : [];
+  const artistRegistry = createArtistRegistry(content.artists, sikartArtists);
+  const works = buildWorks({
+    records: readLibraryRecords(files),
+    content,
+    resolveArtistId: artistRegistry.resolveArtistId,
+    classifyWork: createWorkClassifier(gazetteer, places),
+    placeIds: new Set(places.map((place) => place.id)),
+  });
+  const artists = artistRegistry.listArtists();
+
+  const dailyWorkIds = content.dailyWorks.map((work) => work.id);
+  const dailyWorks = works
+    .filter((work) => work.bundled)
+    .sort((left, right) => dailyWorkIds.indexOf(left.id) - dailyWorkIds.indexOf(right.id))
+    .map((work) => buildWorkDetail(work, artists));
+
+  return {
+    ...buildSnapshotRecords({ works, artists, places, gazetteer }),
+    dailyWorks,
+    placeSourceDates: sourceDates,
+    tours: buildTours(places, dailyWorkIds),
+    outlines: buildOutlines(),
+    guideTexts: buildGuideTexts(dailyWorks),
+  };
+}
+
+function buildWorkDetail(work: Work, allArtists: Artist[]): WorkDetail {
+  const artists = work.artistIds
+    .flatMap((artistId) => allArtists.find(({ id }) => id === artistId) ?? [])
+    .map(({ id, name, birthYear, deathYear }) => ({ id, name, birthYear, deathYear }));
+  return { ...work, artists, artistName: artists[0]?.name ?? '' };
+}

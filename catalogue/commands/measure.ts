@@ -1,0 +1,22 @@
+import { readCuratedContent, writeImageMetrics } from '../curated/curatedContent';
+import { CONTENT_DIRECTORY } from '../directories';
+import { measureImage } from '../images/measureImage';
+import { consoleReporter } from '../reporter';
+import { loadRequiredFiles } from '../sources/loadSources';
+import { runCommand } from './runCommand';
+
+runCommand(async () => {
+  const { sources, dailyWorks, imageMetrics } = readCuratedContent(CONTENT_DIRECTORY);
+  const imageFileNames = dailyWorks.map((work) => work.imageFile);
+  const files = await loadRequiredFiles(sources, imageFileNames, consoleReporter);
+
+  await consoleReporter.trackProgress('Measuring images', dailyWorks.length, async (advance) => {
+    for (const { id, imageFile } of dailyWorks) {
+      const image = files.get(imageFile);
+      if (!image) throw new Error(`imageFile ${imageFile} of ${id} is not in sources.json`);
+      imageMetrics[id] = await measureImage(image, { hasMargins: false });
+      advance(1);
+    }
+  });
+  writeImageMetrics(CONTENT_DIRECTORY, imageMetrics);
+});

@@ -1,0 +1,57 @@
+import path from 'node:path';
+
+import { buildCatalogue } from './buildCatalogue';
+import { readCuratedContent } from './curated/curatedContent';
+import { renderImages } from './images/renderImages';
+import { formatCoverageTable } from './output/coverageTable';
+import { computeFingerprint } from './output/fingerprint';
+import { isOutputCurrent, type OutputLocation, replaceOutput } from './output/outputDirectory';
+import { buildSnapshotFiles } from './output/snapshotFiles';
+import type { Reporter } from './reporter';
+import { formatMissingSources, loadSources, type SourceOrigin } from './sources/loadSources';
+import { validateCatalogue } from './validateCatalogue';
+
+export interface SnapshotOptions extends OutputLocation {
+  contentDirectory: string;
+  sourceOrigin: SourceOrigin;
+  /** The code of the build. A change in one of these files makes the output stale. */
+  toolFilePaths: string[];
+  onlyIfStale: boolean;
+  allowMissingSources: boolean;
+}
+
+export async function generateSnapshot(
+  options: SnapshotOptions,
+  reporter: Reporter,
+): Promise<void> {
+  const { contentDirectory, outputDirectory, cacheDirectory } = options;
+  const content = readCuratedContent(contentDirectory);
+  const sources = await loadSources(content.sources, options.sourceOrigin, reporter);
+  const hasAllSources = sources.missingSources.length === 0;
+  if (!hasAllSources) {
+    const message = formatMissingSources(sources.missingSources);
+    if (!options.allowMissingSources) throw new Error(message);
+    reporter.log(`${message}\nContinuing with an incomplete catalogue.`);
+  }
+
+  const fingerprint = computeFingerprint(sources, contentDirectory, options.toolFilePaths);
+  if (options.onlyIfStale && isOutputCurrent(outputDirectory, fingerprint)) {
+    reporter.log(`${outputDirectory} is up to date.`);
+    return;
+  }
+
+  reporter.log(`Building records from ${sources.files.size} source files`);
+  const catalogue = await buildCatalogue(content, sources);
+  validateCatalogue(catalogue, { hasAllSources });
+  const imageCacheDirectory = path.join(cacheDirectory, 'images');
+  const images = await renderImages(
+    content.dailyWorks,
+    sources.files,
+    imageCacheDirectory,
+    reporter,
+  );
+
+  const missingFileNames = sources.missingSources.map((source) => source.fileName);
+  replaceOutput(buildSnapshotFiles(catalogue, images, missingFileNames), fingerprint, options);
+  reporter.log(`Wrote ${outputDirectory}\n\n${formatCoverageTable(catalogue, images)}`);
+}

@@ -1,0 +1,79 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { writeFileAtomically } from '../atomicFile';
+import type { CuratedDailyWork } from '../curated/curatedContent';
+import type { Reporter } from '../reporter';
+import { computeSha256 } from '../sha256';
+import type { SourceFiles } from '../sources/sourceFiles';
+
+interface Rendition {
+  maxSide: number;
+  quality: number;
+}
+
+const DISPLAY: Rendition = { maxSide: 1400, quality: 78 };
+const THUMBNAIL: Rendition = { maxSide: 480, quality: 74 };
+const MAX_TOTAL_BYTE_COUNT = 20_000_000;
+
+/** A daily work's JPEG files, and the pixel size of `display`. */
+export interface RenderedImage {
+  workId: string;
+  display: Uint8Array;
+  thumbnail: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** Renders the daily works whose image is in `files`. */
+export async function renderImages(
+  dailyWorks: CuratedDailyWork[],
+  files: SourceFiles,
+  cacheDirectory: string,
+  reporter: Reporter,
+): Promise<RenderedImage[]> {
+  const originals = dailyWorks.flatMap(({ id, imageFile }) => {
+    const bytes = files.get(imageFile);
+    return bytes ? [{ workId: id, bytes }] : [];
+  });
+  const images = await reporter.trackProgress('Rendering images', originals.length, (advance) =>
+    Promise.all(
+      originals.map(async ({ workId, bytes }) => {
+        const display = await renderJpeg(bytes, DISPLAY, cacheDirectory);
+        advance(1);
+        const thumbnail = await renderJpeg(bytes, THUMBNAIL, cacheDirectory);
+        const { width, height } = await sharp(display).metadata();
+        return { workId, display, thumbnail, width, height };
+      }),
+    ),
+  );
+
+  const byteCount = countImageBytes(images);
+  if (byteCount > MAX_TOTAL_BYTE_COUNT) {
+    throw new Error(`Bundled images have ${byteCount} bytes; the limit is ${MAX_TOTAL_BYTE_COUNT}`);
+  }
+  return images;
+}
+
+export function countImageBytes(images: RenderedImage[]): number {
+  return images.reduce((sum, image) => sum + image.display.length + image.thumbnail.length, 0);
+}
+
+/** Encoding takes most of a build's time, so results are cached by their inputs. */
+async function renderJpeg(
+  original: Uint8Array,
+  { maxSide, quality }: Rendition,
+  cacheDirectory: string,
+): Promise<Uint8Array> {
+  const cachePath = path.join(cacheDirectory, `${computeSha256(original)}-${maxSide}-${quality}`);
+  if (existsSync(cachePath)) return readFileSync(cachePath);
+
+  const jpeg = await sharp(original)
+    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality, mozjpeg: true })
+    .toBuffer();
+  writeFileAtomically(cachePath, jpeg);
+  return jpeg;
+}

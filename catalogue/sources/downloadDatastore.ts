@@ -1,0 +1,28 @@
+import { type } from 'arktype';
+
+import { parseJson } from '../json';
+
+const pageSchema = type({ result: { records: 'unknown[]', total: 'number.integer' } });
+
+/**
+ * Downloads every page of a CKAN `datastore_search` and returns them as one response. A CKAN site
+ * can cap the page size below the requested `limit`.
+ */
+export async function downloadDatastore(
+  url: string,
+  fetchBytes: (url: string) => Promise<Uint8Array>,
+): Promise<Uint8Array> {
+  const pageUrl = new URL(url);
+  let records: unknown[] = [];
+  let total: number;
+  do {
+    const { result } = parseJson(await fetchBytes(pageUrl.href), pageSchema, pageUrl.href);
+    total = result.total;
+    if (result.records.length === 0) {
+      throw new Error(`${url} returned an empty page at offset ${records.length} of ${total}`);
+    }
+    records = records.concat(result.records);
+    pageUrl.searchParams.set('offset', String(records.length));
+  } while (records.length < total);
+  return Buffer.from(JSON.stringify({ result: { records, total } }));
+}

@@ -1,0 +1,31 @@
+import type { Source } from '../curated/curatedContent';
+import { computeSha256 } from '../sha256';
+
+/** The data files of `content/sources.json`. Every other source is the image of a daily work. */
+export const SOURCE_FILE_NAMES = {
+  gugelmann: 'gugelmann-records.json',
+  scans: 'library-scans.csv',
+  scanSizes: 'library-scan-sizes.csv',
+  schwarzenbach: 'schwarzenbach-photos.csv',
+  sikart: 'sikart-artists.json',
+  kgs: 'kgs-inventory.xtf.zip',
+  isos: 'isos-inventory.xtf.zip',
+  gazetteer: 'geonames-ch.zip',
+} as const;
+
+/** File contents by file name. A missing source has no entry. */
+export type SourceFiles = ReadonlyMap<string, Uint8Array>;
+
+export interface MissingSource {
+  fileName: string;
+  reason: string;
+}
+
+export type SourceResult = { fileName: string; bytes: Uint8Array } | MissingSource;
+
+export function verifyChecksum({ fileName, sha256 }: Source, bytes: Uint8Array): void {
+  const actualHash = computeSha256(bytes);
+  if (sha256 !== null && actualHash !== sha256) {
+    throw new Error(`SHA-256 mismatch for ${fileName}: expected ${sha256}, got ${actualHash}`);
+  }
+}

@@ -1,0 +1,49 @@
+import type { Artist } from '../src/domain/artist';
+import type { Place } from '../src/domain/place';
+import type { Work } from '../src/domain/work';
+
+interface CatalogueRecords {
+  works: Work[];
+  artists: Artist[];
+  places: Place[];
+}
+
+/** Throws an error that lists every problem. `hasAllSources` enables the minimum counts. */
+export function validateCatalogue(
+  { works, artists, places }: CatalogueRecords,
+  { hasAllSources }: { hasAllSources: boolean },
+): void {
+  const ids = new Set<string>();
+  const problems: string[] = [];
+  for (const { id } of [...works, ...artists, ...places]) {
+    if (ids.has(id)) problems.push(`Duplicate id ${id}`);
+    ids.add(id);
+  }
+  problems.push(...works.flatMap((work) => findWorkProblems(work, ids)));
+  if (hasAllSources) problems.push(...findCountProblems(works, artists));
+
+  if (problems.length > 0) throw new Error(['Invalid catalogue:', ...problems].join('\n- '));
+}
+
+function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
+  const { id, artistIds, placeId, yearFrom, yearTo } = work;
+  const problems = [...artistIds, placeId]
+    .filter((referencedId) => referencedId !== null && !knownIds.has(referencedId))
+    .map((referencedId) => `${id} refers to the unknown id ${referencedId}`);
+  if (yearFrom !== null && yearTo !== null && yearFrom > yearTo) {
+    problems.push(`${id} has yearFrom ${yearFrom} after yearTo ${yearTo}`);
+  }
+  return problems;
+}
+
+/** A count below what the app promises means that a source was truncated or changed its format. */
+function findCountProblems(works: Work[], artists: Artist[]): string[] {
+  const artworkCount = works.filter((work) => work.kind === 'artwork').length;
+  return [
+    { label: 'artworks', count: artworkCount, minCount: 6122 },
+    { label: 'photographs', count: works.length - artworkCount, minCount: 3475 },
+    { label: 'artists', count: artists.length, minCount: 2221 },
+  ]
+    .filter(({ count, minCount }) => count < minCount)
+    .map(({ label, count, minCount }) => `Expected at least ${minCount} ${label}, got ${count}`);
+}

@@ -1,0 +1,40 @@
+import type { Work } from '../../src/domain/work';
+import { parseScanFileName } from './scanFileName';
+import { UNDATED } from './workDate';
+
+/** What the library's files say about a work, before artists are resolved and fields derived. */
+export interface LibraryRecord extends Omit<
+  Work,
+  'artistIds' | 'canton' | 'placeId' | 'themes' | 'colour' | 'thumbHash' | 'bundled'
+> {
+  /** As the source spells them. The principal artist is first. */
+  artistNames: string[];
+  depictedLocation: string;
+  isBlackAndWhite: boolean;
+}
+
+/** Creates a record with the fields that a scan's file name contains. */
+export function createLibraryRecord(id: string, commonsFileName: string): LibraryRecord {
+  return {
+    id,
+    ...parseScanFileName(commonsFileName),
+    ...UNDATED,
+    artistNames: [],
+    technique: '',
+    dimensions: '',
+    rights: '',
+    catalogueText: '',
+    depictedLocation: '',
+    isBlackAndWhite: false,
+    commonsFileName,
+    scanWidth: null,
+    scanHeight: null,
+  };
+}
+
+/** Returns the work id for the URL of a HelveticArchives record page. */
+export function parseWorkId(recordUrl: string): string {
+  const recordId = new URL(recordUrl).searchParams.get('ID');
+  if (!recordId) throw new Error(`Record URL has no ID parameter: ${recordUrl}`);
+  return `nb-${recordId}`;
+}
