@@ -1,25 +1,5 @@
-import type { PlaceCategory, PlaceSourceId } from '../domain/place';
-import type { IsoDate } from '../domain/zurichTime';
-
-/** An inventory entry before validation. */
-export interface PlaceRecord {
-  id: string;
-  /** Null when the inventory's types imply no category. Only curation makes it a place. */
-  category: PlaceCategory | null;
-  name: string;
-  municipality?: string;
-  canton: string;
-  lat: number;
-  lon: number;
-  isApproximate?: boolean;
-  description?: string;
-}
-
-export interface PlaceInventory {
-  records: PlaceRecord[];
-  /** The date of the inventory file. */
-  date: IsoDate;
-}
+import type { PlaceSourceId } from '../domain/place';
+import type { PlaceInventory } from '../domain/placeInventory';
 
 export interface FetchPlacesOptions {
   /** The ETag of the saved places, or null to fetch unconditionally. */

@@ -1,9 +1,6 @@
 import type { PlaceSourceId } from '../../src/domain/place';
-import type {
-  FetchPlacesOptions,
-  PlaceRecord,
-  PlacesSource,
-} from '../../src/services/placesSource';
+import type { PlaceRecord } from '../../src/domain/placeInventory';
+import type { FetchPlacesOptions, PlacesSource } from '../../src/services/placesSource';
 
 /** Answers "not modified" until a test sets another response. */
 export function createFakePlacesSource(id: PlaceSourceId) {

@@ -1,0 +1,71 @@
+// KGS has no name field. Its wording is either a building with a list of annexes ("Schloss mit
+// Park") or a toponym with a list of finds ("Testberg, römischer Gutshof / Gräberfeld").
+
+/** Matches up to two levels of parentheses. */
+const PARENTHESES = /\s*\((?:[^()]|\([^()]*\))*\)/g;
+/** A toponym, then finds that start with a period or, in French and Italian, a lower-case noun. */
+const SITE_WORDING = /^([^,]+), ((?:[a-zé]|Fundstelle |Teil ).+)$/;
+/** A list of annexes that starts before or at the first comma. */
+const BUILDING_WORDING = /^[^,]+(?::|,? (?:mit|avec|con|puis)) /;
+const ALTERNATIVE_SEPARATOR = / [/&-] |, /;
+const ANNEX_SEPARATOR =
+  /[,:] | [/&-] | (?:mit|avec|con|cun|puis) | (?:et|und) (?:arsenal|dépendances|fontaine|park|ses|umgebung)\b/i;
+
+/** An optional adjective and a building type, without a proper name. */
+const GENERIC_GERMAN_NAME =
+  /^(?:(?:Alte|Ehemalige|Historische|Naturhistorische|Neue|Obere|Untere)[rs]? )?(?:Burg|Kunsthalle|Kunsthaus|Kunstmuseum|Museum|Schloss|Schlössli|Staatsarchiv|Stadtarchiv|Stiftsbezirk|Weiherschloss|Wohnturm|\S+(?:abtei|kloster|priorat))$/;
+const GENERIC_FRENCH_NAME =
+  /^(?:Abbaye|Château|Manoir|Prieuré|Tour|Couvent des Capucins|Musée(?: d['’]art et d['’]histoire| des Beaux-Arts| romain)?)$/;
+
+/** Each rule matches a site's finds; the first match gives the name. */
+const SITE_NAME_RULES: [finds: RegExp, formatName: (toponym: string) => string][] = [
+  [/UNESCO.+Pfahlbauten/, (toponym) => `Pfahlbauten ${toponym}`],
+  [/UNESCO.+palafittiques/, (toponym) => `Site palafittique ${toponym}`],
+  [/[Bb]urgruine\b/, (toponym) => `Burgruine ${toponym}`],
+  [/^Teil der spätrömischen Rheinbefestigung/, (toponym) => `Römische Rheinbefestigung ${toponym}`],
+];
+
+function getTextBefore(text: string, separator: RegExp): string {
+  const index = text.search(separator);
+  return index === -1 ? text : text.slice(0, index);
+}
+
+/** The inventory writes Roman names in capitals: "AUGUSTA RAURICA". */
+function capitaliseLatinName(toponym: string): string {
+  if (!/^[A-Z ]+$/.test(toponym)) return toponym;
+  return toponym.replace(/\B[A-Z]/g, (letter) => letter.toLowerCase());
+}
+
+function buildSiteName(toponyms: string, finds: string): string {
+  const toponym = capitaliseLatinName(getTextBefore(toponyms, ALTERNATIVE_SEPARATOR));
+  for (const [pattern, formatName] of SITE_NAME_RULES) {
+    if (pattern.test(finds)) return formatName(toponym);
+  }
+  // Of several periods ("neolithische-römische Siedlung"), the name keeps one.
+  const findsOfOnePeriod = finds
+    .replace(/\S+-(?:,| und| ?&) /g, '')
+    .replace(/(che[rs]?)(?:(?:-|, | [/&-] | und )\S+che[rs]?)+/g, '$1');
+  return `${toponym}, ${getTextBefore(findsOfOnePeriod, ANNEX_SEPARATOR)}`;
+}
+
+function formatFrenchGenitive(municipality: string): string {
+  if (municipality.startsWith('Le ')) return `du ${municipality.slice('Le '.length)}`;
+  if (municipality.startsWith('Les ')) return `des ${municipality.slice('Les '.length)}`;
+  return /^[AEÉIOUY]/.test(municipality) ? `d'${municipality}` : `de ${municipality}`;
+}
+
+function buildBuildingName(wording: string, municipality: string): string {
+  const name = getTextBefore(wording, ANNEX_SEPARATOR).replace(/^Sogenannte[rs]? /, '');
+  if (GENERIC_GERMAN_NAME.test(name)) return `${name} ${municipality}`;
+  if (GENERIC_FRENCH_NAME.test(name)) return `${name} ${formatFrenchGenitive(municipality)}`;
+  return name;
+}
+
+/** Shortens the inventory's wording to a name that identifies the object in a list. */
+export function buildKgsName(wording: string, municipality: string): string {
+  const mainWording = wording.replace(PARENTHESES, '').trim() || wording;
+  const [, toponyms, finds] = SITE_WORDING.exec(mainWording) ?? [];
+  if (toponyms && finds && !BUILDING_WORDING.test(mainWording))
+    return buildSiteName(toponyms, finds);
+  return buildBuildingName(mainWording, municipality);
+}
