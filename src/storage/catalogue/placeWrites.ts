@@ -3,8 +3,8 @@ import type { SqlExecutor } from '../database';
 
 export type PlaceSourceVersion = Omit<PlaceSourceState, 'placeCount'>;
 
-// In these statements, ?1 is a JSON array of `SnapshotPlace` and ?2 is a source id.
-const SOURCE_RECORDS = `FROM jsonb_each(?1) WHERE value ->> 'id' LIKE ?2 || '-%'`;
+// Statements built from these take a JSON array of `SnapshotPlace`, then a source id.
+const SOURCE_RECORDS = `FROM jsonb_each(?) WHERE value ->> 'id' LIKE ? || '-%'`;
 const CURATED_RECORDS = `${SOURCE_RECORDS} AND value ->> 'curation' IS NOT NULL`;
 
 const INSERT_PLACES = `
