@@ -44,7 +44,8 @@ export function createNativeBackupFiles(): BackupFiles {
     async pickFile() {
       // Mail and cloud apps often report a JSON file as application/octet-stream.
       const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-      return file && { sizeBytes: file.size, readText: () => file.text() };
+      // Despite its type, `size` is null on Android when the provider cannot report it.
+      return file && { sizeBytes: file.size ?? 0, readText: () => file.text() };
     },
   };
 }

@@ -50,21 +50,18 @@ export function validateText(field: TextField, text: string): TextValidation {
   return { length, maxLength, violation: length > maxLength ? 'tooLong' : null };
 }
 
-/**
- * Trims `text` and replaces each lone surrogate with U+FFFD. UTF-8 cannot encode a lone surrogate,
- * and SQLite bindings differ in how many characters they substitute for one.
- */
-export function normaliseUserText(text: string): string {
-  return text
-    .trim()
-    .replace(SURROGATE_PAIR_OR_LONE_SURROGATE, (match) => (match.length === 2 ? match : '\uFFFD'));
+/** UTF-8 cannot encode a lone surrogate, and SQLite bindings differ in what they substitute. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(SURROGATE_PAIR_OR_LONE_SURROGATE, (match) =>
+    match.length === 2 ? match : '\uFFFD',
+  );
 }
 
 /** Returns `text` as it is stored, or throws `TextLengthError`. */
 export function parseText(field: TextField, text: string): string {
   const { length, violation } = validateText(field, text);
   if (violation) throw new TextLengthError(field, length, TEXT_LIMITS[field]);
-  return normaliseUserText(text);
+  return replaceLoneSurrogates(text.trim());
 }
 
 export function assertCount(field: CountField, count: number): void {

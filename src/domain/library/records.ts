@@ -37,6 +37,8 @@ export interface JournalEntryInput {
 }
 
 export interface JournalEntry extends JournalEntryInput {
+  /** The editor's text while it exceeds the limit. `text` is then the last valid text. */
+  draftText: string | null;
   createdAt: IsoTimestamp;
   updatedAt: IsoTimestamp;
 }

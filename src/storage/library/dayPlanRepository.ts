@@ -5,8 +5,8 @@ import type {
   PortableDayPlan,
   StopEvent,
 } from '../../domain/library/dayPlan';
-import { assertCount, assertInteger, assertIsoDate, parseText } from '../../domain/library/limits';
 import { RecordNotFoundError } from '../../domain/library/errors';
+import { assertCount, assertInteger, assertIsoDate, parseText } from '../../domain/library/limits';
 import type { Database, SqlExecutor } from '../database';
 
 type DayPlanRow = Omit<PortableDayPlan, 'stops'> & { stops: string };

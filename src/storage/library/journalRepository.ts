@@ -1,16 +1,20 @@
-import { assertIsoDate, parseText } from '../../domain/library/limits';
+import { assertIsoDate, parseText, replaceLoneSurrogates } from '../../domain/library/limits';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
 
 const SELECT_ENTRIES = `SELECT id, date, work_id AS workId, place_id AS placeId, text,
-  created_at AS createdAt, updated_at AS updatedAt FROM journal_entries`;
+  draft_text AS draftText, created_at AS createdAt, updated_at AS updatedAt FROM journal_entries`;
 const NEWEST_FIRST = 'ORDER BY date DESC, created_at DESC, rowid DESC';
 /** SQLite reads a negative LIMIT as no limit. */
 const ALL_ROWS = { limit: -1, offset: 0 };
 
 function validateEntry(entry: JournalEntry): JournalEntry {
   assertIsoDate(entry.date);
-  return { ...entry, text: parseText('journalText', entry.text) };
+  return {
+    ...entry,
+    text: parseText('journalText', entry.text),
+    draftText: entry.draftText && replaceLoneSurrogates(entry.draftText),
+  };
 }
 
 export function listJournalEntries(
@@ -48,63 +52,43 @@ export async function upsertJournalEntries(
   entries: JournalEntry[],
 ): Promise<void> {
   await database.execute(
-    `INSERT INTO journal_entries (id, date, work_id, place_id, text, created_at, updated_at)
+    `INSERT INTO journal_entries
+       (id, date, work_id, place_id, text, draft_text, created_at, updated_at)
      SELECT value ->> 'id', value ->> 'date', value ->> 'workId', value ->> 'placeId',
-       value ->> 'text', value ->> 'createdAt', value ->> 'updatedAt'
+       value ->> 'text', value ->> 'draftText', value ->> 'createdAt', value ->> 'updatedAt'
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET date = excluded.date, work_id = excluded.work_id,
-       place_id = excluded.place_id, text = excluded.text,
+       place_id = excluded.place_id, text = excluded.text, draft_text = excluded.draft_text,
        updated_at = max(updated_at, excluded.updated_at)`,
     [JSON.stringify(entries.map(validateEntry))],
   );
 }
 
-async function writeEntry(
-  transaction: SqlExecutor,
+/** Creates or updates the entry, and discards its draft. */
+export function saveJournalEntry(
+  database: SqlExecutor,
   entry: JournalEntryInput,
-  draftText: string | null,
   now: Date,
 ): Promise<void> {
   const timestamp = now.toISOString();
-  await upsertJournalEntries(transaction, [
-    { ...entry, createdAt: timestamp, updatedAt: timestamp },
-  ]);
-  await transaction.execute('UPDATE journal_entries SET draft_text = ? WHERE id = ?', [
-    draftText,
-    entry.id,
+  return upsertJournalEntries(database, [
+    { ...entry, draftText: null, createdAt: timestamp, updatedAt: timestamp },
   ]);
 }
 
-/** Creates or updates the entry, and discards its draft. */
-export function saveJournalEntry(
-  database: Database,
-  entry: JournalEntryInput,
-  now: Date,
-): Promise<void> {
-  return database.runTransaction((transaction) => writeEntry(transaction, entry, null, now));
-}
-
-/**
- * Stores a text that exceeds the limit as a draft, so that it survives a killed process. The entry
- * keeps its last valid text, which is empty for a new entry.
- */
+/** Stores an `entry.text` that exceeds the limit as `draftText`, so that it is not lost. */
 export function saveJournalDraft(
   database: Database,
   entry: JournalEntryInput,
   now: Date,
 ): Promise<void> {
+  const timestamp = now.toISOString();
   return database.runTransaction(async (transaction) => {
-    const storedEntry = await getJournalEntry(transaction, entry.id);
-    await writeEntry(transaction, { ...entry, text: storedEntry?.text ?? '' }, entry.text, now);
+    const text = (await getJournalEntry(transaction, entry.id))?.text ?? '';
+    await upsertJournalEntries(transaction, [
+      { ...entry, text, draftText: entry.text, createdAt: timestamp, updatedAt: timestamp },
+    ]);
   });
-}
-
-export async function getJournalDraft(database: SqlExecutor, id: string): Promise<string | null> {
-  const [row] = await database.query<{ draftText: string | null }>(
-    'SELECT draft_text AS draftText FROM journal_entries WHERE id = ?',
-    [id],
-  );
-  return row?.draftText ?? null;
 }
 
 export function deleteJournalEntry(database: SqlExecutor, id: string): Promise<void> {

@@ -1,15 +1,7 @@
+import type { LibrarySection } from '../../domain/library/libraryContent';
 import type { SqlExecutor } from '../database';
 
-export interface LibraryCounts {
-  favourites: number;
-  collections: number;
-  exhibitions: number;
-  journalEntries: number;
-  wishlistItems: number;
-  historyEntries: number;
-  dayPlans: number;
-  quizResults: number;
-}
+export type LibraryCounts = Record<LibrarySection, number>;
 
 export async function getLibraryCounts(database: SqlExecutor): Promise<LibraryCounts> {
   const [counts] = await database.query(

@@ -1,0 +1,77 @@
+import { parseBackup, serialiseBackup } from './backupFormat';
+import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
+import {
+  buildCollection,
+  buildDayPlan,
+  buildExhibition,
+  buildJournalEntry,
+  buildLibraryContent,
+  buildStop,
+  buildWorkIds,
+  LATER_TIME,
+} from '../../../test/libraryBuilders';
+
+const backup = JSON.parse(VERSION_1_BACKUP_TEXT);
+
+function matchBackupError(reason: string) {
+  return expect.objectContaining({ name: 'BackupError', reason });
+}
+
+describe('parseBackup', () => {
+  it.each([
+    ['a byte order mark', `\uFEFF${VERSION_1_BACKUP_TEXT}`],
+    ['CRLF line endings', VERSION_1_BACKUP_TEXT.replaceAll('\n', '\r\n')],
+    ['tab indentation', JSON.stringify(backup, null, '\t')],
+    ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
+  ])('reads a file with %s', (_, text) => {
+    expect(parseBackup(text)).toEqual(VERSION_1_CONTENT);
+  });
+
+  it.each([
+    ['an empty file', 'damaged', ''],
+    ['a truncated file', 'damaged', VERSION_1_BACKUP_TEXT.slice(0, 500)],
+    ['a missing library', 'damaged', JSON.stringify({ ...backup, library: undefined })],
+    ['a missing version', 'damaged', JSON.stringify({ ...backup, version: undefined })],
+    ['a PDF', 'foreign', '%PDF-1.7'],
+    ['JSON null', 'foreign', 'null'],
+    ['the JSON of another app', 'foreign', '{"format":"notes","version":7}'],
+    ['version 2', 'newerVersion', JSON.stringify({ format: backup.format, version: 2 })],
+  ])('rejects %s as %s', (_, reason, text) => {
+    expect(() => parseBackup(text)).toThrow(matchBackupError(reason));
+  });
+
+  it.each([
+    ['a missing section', { favourites: undefined }],
+    ['a null record', { favourites: [null] }],
+    ['a duplicate id', { collections: [buildCollection(), buildCollection()] }],
+    ['an id with a lone surrogate', { collections: [buildCollection({ id: '\uD800' })] }],
+    ['a duplicate work', { collections: [buildCollection({ workIds: ['nb-1', 'nb-1'] })] }],
+    ['a name past its limit', { collections: [buildCollection({ name: 'a'.repeat(61) })] }],
+    ['too many works', { exhibitions: [buildExhibition({ workIds: buildWorkIds(31) })] }],
+    ['a nonexistent date', { journalEntries: [buildJournalEntry({ date: '2026-02-30' })] }],
+    ['an invalid timestamp', { journalEntries: [buildJournalEntry({ updatedAt: 'today' })] }],
+    [
+      'a negative duration',
+      { dayPlans: [buildDayPlan({ stops: [buildStop({ durationMin: -5 })] })] },
+    ],
+  ])('rejects a library with %s as damaged', (_, sections) => {
+    const text = JSON.stringify({ ...backup, library: { ...backup.library, ...sections } });
+
+    expect(() => parseBackup(text)).toThrow(matchBackupError('damaged'));
+  });
+});
+
+describe('serialiseBackup', () => {
+  it('rejects content that an import would reject', () => {
+    const content = buildLibraryContent({ collections: [buildCollection({ name: '' })] });
+
+    expect(() => serialiseBackup(content, LATER_TIME)).toThrow(matchBackupError('damaged'));
+  });
+
+  it('measures the size limit in UTF-8 bytes', () => {
+    const draftText = '€'.repeat(17_000_000);
+    const content = buildLibraryContent({ journalEntries: [buildJournalEntry({ draftText })] });
+
+    expect(() => serialiseBackup(content, LATER_TIME)).toThrow(matchBackupError('tooLarge'));
+  });
+});

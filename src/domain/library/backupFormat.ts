@@ -1,0 +1,66 @@
+import { type } from 'arktype';
+
+import { BackupError } from './errors';
+import type { LibraryContent } from './libraryContent';
+import { libraryContentSchema } from './libraryContentSchema';
+import { MAX_BACKUP_MEGABYTES } from './limits';
+
+const FORMAT_NAME = 'swiss-art-museum-guide-backup';
+const FORMAT_VERSION = 1;
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+
+const formatSchema = type({ format: type.unit(FORMAT_NAME) });
+const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
+
+export function assertBackupSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BACKUP_BYTES) {
+    throw new BackupError(
+      'tooLarge',
+      `expected at most ${MAX_BACKUP_BYTES} bytes, got ${sizeBytes}`,
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // `trimStart` also removes a byte order mark.
+    return JSON.parse(text.trimStart());
+  } catch (error) {
+    const isDamagedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
+    throw new BackupError(isDamagedBackup ? 'damaged' : 'foreign', String(error));
+  }
+}
+
+/** Returns the validated content of a backup file, or throws `BackupError`. */
+export function parseBackup(text: string): LibraryContent {
+  const json = parseJson(text);
+  if (!formatSchema.allows(json)) throw new BackupError('foreign', `format must be ${FORMAT_NAME}`);
+
+  const header = headerSchema(json);
+  if (header instanceof type.errors) throw new BackupError('damaged', header.summary);
+  if (header.version > FORMAT_VERSION) {
+    throw new BackupError(
+      'newerVersion',
+      `expected version ${FORMAT_VERSION}, got ${header.version}`,
+    );
+  }
+
+  // Unlike a call of the schema, `allows` stops at the first of what can be millions of errors.
+  if (!libraryContentSchema.allows(header.library)) {
+    throw new BackupError('damaged', `library does not match format version ${FORMAT_VERSION}`);
+  }
+  return header.library;
+}
+
+/** Throws `BackupError` instead of returning a text that an import would reject. */
+export function serialiseBackup(library: LibraryContent, exportedAt: Date): string {
+  const text = JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    exportedAt,
+    library,
+  });
+  assertBackupSize(new TextEncoder().encode(text).length);
+  parseBackup(text);
+  return text;
+}

@@ -1,0 +1,107 @@
+import { type, type Type } from 'arktype';
+
+import {
+  COUNT_LIMITS,
+  type CountField,
+  INTEGER_LIMITS,
+  type IntegerField,
+  isIsoDate,
+  isIsoTimestamp,
+  replaceLoneSurrogates,
+  type TextField,
+  validateText,
+} from './limits';
+
+/** SQLite would store an id with a lone surrogate as a different id. */
+const id = type('string > 0').narrow((value) => replaceLoneSurrogates(value) === value);
+const date = type('string').narrow(isIsoDate);
+const timestamp = type('string').narrow(isIsoTimestamp);
+
+function areDistinct(keys: string[]): boolean {
+  return new Set(keys).size === keys.length;
+}
+
+function haveDistinctIds(records: { id: string }[]): boolean {
+  return areDistinct(records.map((record) => record.id));
+}
+
+function haveDistinctWorkIds(records: { workId: string }[]): boolean {
+  return areDistinct(records.map((record) => record.workId));
+}
+
+function defineText(field: TextField): Type<string> {
+  return type('string').narrow((text) => validateText(field, text).violation === null);
+}
+
+function defineInteger(field: IntegerField): Type<number> {
+  const { min, max } = INTEGER_LIMITS[field];
+  return type('number.integer').atLeast(min).atMost(max);
+}
+
+function defineWorkIds(field: CountField): Type<string[]> {
+  return id.array().atMostLength(COUNT_LIMITS[field]).narrow(areDistinct);
+}
+
+const editableRecord = type({ id, createdAt: timestamp, updatedAt: timestamp });
+
+const favourite = type({ workId: id, createdAt: timestamp });
+
+const collection = editableRecord.merge({
+  name: defineText('collectionName'),
+  workIds: defineWorkIds('collectionWorks'),
+});
+
+const exhibition = editableRecord.merge({
+  title: defineText('exhibitionTitle'),
+  intro: defineText('exhibitionIntro'),
+  workIds: defineWorkIds('exhibitionWorks'),
+});
+
+const journalEntry = editableRecord.merge({
+  date,
+  workId: id.or('null'),
+  placeId: id.or('null'),
+  text: defineText('journalText'),
+  draftText: 'string | null',
+});
+
+const wishlistItem = type({
+  placeId: id,
+  note: defineText('wishlistNote'),
+  addedAt: timestamp,
+  updatedAt: timestamp,
+});
+
+const stop = type({
+  id,
+  placeId: id,
+  durationMin: defineInteger('stopDurationMin'),
+  selected: 'boolean',
+});
+
+const dayPlan = editableRecord.merge({
+  title: defineText('dayPlanTitle'),
+  date,
+  startMinuteOfDay: defineInteger('startMinuteOfDay'),
+  stops: stop.array().atMostLength(COUNT_LIMITS.dayPlanStops).narrow(haveDistinctIds),
+});
+
+const quizResult = type({ id, score: defineInteger('quizScore'), completedAt: timestamp });
+
+const historyEntry = type({ workId: id, viewedAt: timestamp });
+
+export const libraryContentSchema = type({
+  favourites: favourite.array().narrow(haveDistinctWorkIds),
+  collections: collection.array().narrow(haveDistinctIds),
+  exhibitions: exhibition.array().narrow(haveDistinctIds),
+  journalEntries: journalEntry.array().narrow(haveDistinctIds),
+  wishlistItems: wishlistItem
+    .array()
+    .narrow((items) => areDistinct(items.map((item) => item.placeId))),
+  dayPlans: dayPlan.array().narrow(haveDistinctIds),
+  quizResults: quizResult.array().narrow(haveDistinctIds),
+  historyEntries: historyEntry
+    .array()
+    .atMostLength(COUNT_LIMITS.historyEntries)
+    .narrow(haveDistinctWorkIds),
+});

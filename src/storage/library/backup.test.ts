@@ -1,0 +1,117 @@
+import { exportBackup, importBackup, readLibraryContent } from './backup';
+import { getDayPlan, saveDayPlan, setStopEventId } from './dayPlanRepository';
+import { listHistoryEntries, recordView } from './historyRepository';
+import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
+import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
+import {
+  buildDayPlan,
+  buildLibraryContent,
+  buildStop,
+  EARLIER_TIME,
+  LATER_TIME,
+} from '../../../test/libraryBuilders';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { serialiseBackup } from '../../domain/library/backupFormat';
+import type { LibraryContent } from '../../domain/library/libraryContent';
+import type { Database } from '../database';
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await openTestLibrary();
+});
+
+const version1File = buildPickedFile(VERSION_1_BACKUP_TEXT);
+
+function importContent(sections: Partial<LibraryContent>) {
+  const text = serialiseBackup(buildLibraryContent(sections), LATER_TIME);
+  return importBackup(database, buildPickedFile(text));
+}
+
+async function saveExportedPlan() {
+  await saveDayPlan(database, buildDayPlan(), EARLIER_TIME);
+  await setStopEventId(database, 'plan-1', 'stop-1', 'event-1');
+}
+
+describe('exportBackup', () => {
+  it('names the file after the time of the export', async () => {
+    const { name } = await exportBackup(database, new Date('2026-05-02T08:15:30.250Z'));
+
+    expect(name).toBe('swiss-art-backup-2026-05-02T081530Z.json');
+  });
+
+  it('omits calendar event ids', async () => {
+    await saveExportedPlan();
+
+    const { text } = await exportBackup(database, LATER_TIME);
+
+    expect(JSON.parse(text).library.dayPlans).toEqual([buildDayPlan()]);
+  });
+});
+
+describe('importBackup', () => {
+  it('imports every record of a version 1 file', async () => {
+    await importBackup(database, version1File);
+
+    expect(await readLibraryContent(database)).toEqual(VERSION_1_CONTENT);
+  });
+
+  it('drops a calendar event id in the file', async () => {
+    const stop = { ...buildStop(), calendarEventId: 'event-9' };
+
+    await importContent({ dayPlans: [buildDayPlan({ stops: [stop] })] });
+
+    expect(await getDayPlan(database, 'plan-1')).toMatchObject({
+      stops: [{ calendarEventId: null }],
+    });
+  });
+
+  it('keeps the local calendar event ids of a plan that it updates', async () => {
+    await saveExportedPlan();
+
+    await importContent({
+      dayPlans: [buildDayPlan({ title: 'Imported', updatedAt: LATER_TIME.toISOString() })],
+    });
+
+    expect(await getDayPlan(database, 'plan-1')).toMatchObject({
+      title: 'Imported',
+      stops: [{ calendarEventId: 'event-1' }],
+    });
+  });
+
+  it('interleaves imported and local views by time', async () => {
+    await recordView(database, 'nb-2', new Date('2026-05-01T12:00:00Z'));
+
+    await importBackup(database, version1File);
+
+    const entries = await listHistoryEntries(database);
+    expect(entries.map((entry) => entry.workId)).toEqual(['nb-3', 'nb-2', 'nb-1']);
+  });
+
+  it('changes nothing when its last write fails', async () => {
+    await database.execute(`CREATE TRIGGER fail_write BEFORE INSERT ON history_entries
+      BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+
+    const result = importBackup(database, version1File);
+
+    await expect(result).rejects.toMatchObject({ message: 'disk full' });
+    expect(await readLibraryContent(database)).toEqual(buildLibraryContent());
+  });
+
+  it('rejects an oversized file without reading it', async () => {
+    const readText = jest.fn();
+
+    const result = importBackup(database, { sizeBytes: 50_000_001, readText });
+
+    await expect(result).rejects.toMatchObject({ reason: 'tooLarge' });
+    expect(readText).not.toHaveBeenCalled();
+  });
+
+  it('rejects an oversized file whose size was not reported', async () => {
+    const readText = async () => VERSION_1_BACKUP_TEXT.padEnd(50_000_001);
+
+    const result = importBackup(database, { sizeBytes: 0, readText });
+
+    await expect(result).rejects.toMatchObject({ reason: 'tooLarge' });
+  });
+});

@@ -1,0 +1,89 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import BetterSqlite from 'better-sqlite3';
+
+import { readLibraryContent } from './backup';
+import { getDayPlan } from './dayPlanRepository';
+import { LIBRARY_FILE_NAME } from './openLibrary';
+import { getSetting, setSetting } from './settingsRepository';
+import {
+  VERSION_1_CONTENT,
+  VERSION_1_DATABASE_PATH,
+} from '../../../test/fixtures/version-1/content';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+
+const PAGE_SIZE = 4096;
+const version1Bytes = readFileSync(VERSION_1_DATABASE_PATH);
+
+function createLibraryDirectory(fileBytes: Buffer) {
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, LIBRARY_FILE_NAME), fileBytes);
+  return directory;
+}
+
+function buildDatabaseBytes(sql: string) {
+  return new BetterSqlite().exec(sql).serialize();
+}
+
+it('reads a write of a connection that was never closed', async () => {
+  const directory = createTemporaryDirectory();
+  await setSetting(await openTestLibrary(directory), 'language', 'it');
+
+  const database = await openTestLibrary(directory);
+
+  expect(await getSetting(database, 'language')).toBe('it');
+});
+
+it('flushes every commit to the drive', async () => {
+  const database = await openTestLibrary(createTemporaryDirectory());
+
+  expect(await database.query('PRAGMA synchronous')).toEqual([{ synchronous: 2 }]);
+  expect(await database.query('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
+});
+
+it.each([
+  ['a text file', 'unreadable', Buffer.from('This is not a database.'.repeat(50))],
+  ['a truncated file', 'unreadable', version1Bytes.subarray(0, 3 * PAGE_SIZE)],
+  [
+    'a corrupt page',
+    'unreadable',
+    Buffer.from(version1Bytes).fill(0xff, 3 * PAGE_SIZE, 4 * PAGE_SIZE),
+  ],
+  ['an unrelated database', 'unreadable', buildDatabaseBytes('CREATE TABLE notes (text)')],
+  ['version 999', 'newerVersion', buildDatabaseBytes('PRAGMA user_version = 999')],
+])('rejects %s as %s without changing a byte', async (_, reason, fileBytes) => {
+  const directory = createLibraryDirectory(fileBytes);
+
+  const result = openTestLibrary(directory);
+
+  await expect(result).rejects.toMatchObject({ name: 'LibraryUnavailableError', reason });
+  expect(readFileSync(path.join(directory, LIBRARY_FILE_NAME)).equals(fileBytes)).toBe(true);
+});
+
+describe('a file of version 1', () => {
+  const openVersion1File = () => openTestLibrary(createLibraryDirectory(version1Bytes));
+
+  it('opens with every record', async () => {
+    const database = await openVersion1File();
+
+    expect(await readLibraryContent(database)).toEqual(VERSION_1_CONTENT);
+  });
+
+  it('opens with its settings', async () => {
+    const database = await openVersion1File();
+
+    expect(await getSetting(database, 'language')).toBe('fr');
+    expect(await getSetting(database, 'voiceId.fr')).toBe('voice-1');
+  });
+
+  it('opens with its calendar event ids', async () => {
+    const database = await openVersion1File();
+
+    expect(await getDayPlan(database, 'plan-1')).toMatchObject({
+      stops: [{ calendarEventId: 'event-1' }, { calendarEventId: null }],
+      removedStopEvents: [{ stopId: 'stop-3', calendarEventId: 'event-3' }],
+    });
+  });
+});
