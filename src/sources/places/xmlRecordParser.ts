@@ -17,6 +17,7 @@ interface XmlRecordParser {
 }
 
 const MAX_DEPTH = 100;
+const MAX_FIELD_LENGTH = 2000;
 const MAX_RECORD_COUNT = 20_000;
 const MAX_ELEMENTS_PER_RECORD = 200_000;
 /** saxen rescans an unfinished tag, text or comment on each write, which takes quadratic time. */
@@ -97,5 +98,7 @@ export function findElements(root: XmlElement | undefined, name: string): XmlEle
 /** Returns the text of the nearest descendant named `name`, with white space collapsed, or ''. */
 export function findText(root: XmlElement | undefined, name: string): string {
   const [element] = findElements(root, name);
-  return element?.text.replace(/\s+/g, ' ').trim() ?? '';
+  const text = element?.text.replace(/\s+/g, ' ').trim() ?? '';
+  assertWithinLimit(`text length of ${name}`, text.length, MAX_FIELD_LENGTH);
+  return text;
 }

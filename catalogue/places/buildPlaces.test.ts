@@ -1,0 +1,63 @@
+import { PLACE_CATEGORIES } from '../../src/domain/place';
+import { buildIsosArchive, buildKgsArchive } from '../../test/inventoryArchives';
+import { readTourStops } from '../tours/tourContent';
+import { buildPlaces } from './buildPlaces';
+import { readPlaceLabels } from './placeLabels';
+
+const EINSIEDELN_NUMBER = 4774;
+const CHILLON_NUMBER = 6544;
+const ARCHIVES = {
+  kgs: buildKgsArchive([
+    { objectNumber: 1 },
+    { objectNumber: EINSIEDELN_NUMBER, typeCodes: ['111'] },
+    { objectNumber: CHILLON_NUMBER, wording: 'Burg am See' },
+  ]),
+  isos: buildIsosArchive([{ siteNumber: 1 }]),
+};
+
+async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
+  const { places } = await buildPlaces(ARCHIVES, { isMirror });
+  return places.find((place) => place.id === placeId);
+}
+
+describe('buildPlaces', () => {
+  it('returns the date of each inventory', async () => {
+    const { sourceDates } = await buildPlaces(ARCHIVES, { isMirror: false });
+
+    expect(sourceDates).toEqual({ kgs: '2026-12-01', isos: '2026-11-15' });
+  });
+
+  it('categorises an object by the table when its types give no category', async () => {
+    const place = await buildPlaceById(`kgs-${EINSIEDELN_NUMBER}`);
+
+    expect(place).toMatchObject({ name: 'Kloster Einsiedeln', category: 'monastery' });
+  });
+
+  it('gives a tour stop its curated name and the description of the inventory', async () => {
+    const place = await buildPlaceById(`kgs-${CHILLON_NUMBER}`);
+
+    expect(place).toMatchObject({ name: 'Château de Chillon', description: 'Burg am See\nBurgen' });
+  });
+
+  it.each([
+    ['isos-1', true, true],
+    ['isos-1', false, false],
+    ['kgs-1', true, false],
+  ])('for %s with isMirror %s sets isApproximate to %s', async (placeId, isMirror, expected) => {
+    expect(await buildPlaceById(placeId, { isMirror })).toMatchObject({ isApproximate: expected });
+  });
+
+  it('has places in all six categories without any archive', async () => {
+    const { places } = await buildPlaces({ kgs: null, isos: null }, { isMirror: false });
+
+    expect(new Set(places.map((place) => place.category))).toEqual(new Set(PLACE_CATEGORIES));
+  });
+});
+
+describe('the category table', () => {
+  it('labels no place twice and no tour stop', () => {
+    const placeIds = [...readPlaceLabels(), ...readTourStops()].map((label) => label.id);
+
+    expect(placeIds).toEqual([...new Set(placeIds)]);
+  });
+});

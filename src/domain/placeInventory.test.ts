@@ -1,0 +1,69 @@
+import { buildPlace } from '../../test/builders';
+import { convertInventoryToPlaces, type PlaceLabel, type PlaceRecord } from './placeInventory';
+
+function convertRecords(records: PlaceRecord[], labels: PlaceLabel[] = []) {
+  return convertInventoryToPlaces('kgs', { records, date: '2026-12-01' }, labels);
+}
+
+describe('convertInventoryToPlaces', () => {
+  it('completes a record that has only the required fields', async () => {
+    const record = {
+      id: 'kgs-1',
+      category: 'castle',
+      name: 'A',
+      canton: 'VS',
+      lat: 46.3,
+      lon: 7.5,
+    } as const;
+
+    expect(await convertRecords([record])).toEqual([
+      {
+        ...record,
+        municipality: '',
+        description: '',
+        isApproximate: false,
+        updatedAt: '2026-12-01',
+      },
+    ]);
+  });
+
+  it('drops a record without a category', async () => {
+    expect(await convertRecords([{ ...buildPlace(), category: null }])).toEqual([]);
+  });
+
+  it('gives a record the name and category of its label', async () => {
+    const label = {
+      id: 'kgs-1',
+      name: 'Kloster Testau',
+      category: 'monastery',
+      curation: 'label',
+    } as const;
+
+    const places = await convertRecords([{ ...buildPlace(), category: null }], [label]);
+
+    expect(places).toMatchObject([label]);
+  });
+
+  it.each([
+    ['id', 'kgs-'],
+    ['id', 'isos-1'],
+    ['name', ''],
+    ['canton', 'XX'],
+    ['lat', 0],
+    ['lon', Number.NaN],
+  ])('rejects a record whose %s is %p', async (field, value) => {
+    const record = { ...buildPlace(), [field]: value };
+
+    await expect(convertRecords([record])).rejects.toThrow(`${field} must`);
+  });
+
+  it('rejects an impossible inventory date', async () => {
+    const inventory = { records: [buildPlace()], date: '2026-31-12' };
+
+    await expect(convertInventoryToPlaces('kgs', inventory, [])).rejects.toThrow('updatedAt must');
+  });
+
+  it('rejects duplicate ids', async () => {
+    await expect(convertRecords([buildPlace(), buildPlace()])).rejects.toThrow('duplicate');
+  });
+});

@@ -1,0 +1,72 @@
+import {
+  buildArchive,
+  buildKgsObjectXml,
+  buildTransferXml,
+  KGS_MEMBER_NAME,
+} from '../../../test/inventoryArchives';
+import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
+import { findText } from './xmlRecordParser';
+
+const XML = buildTransferXml([buildKgsObjectXml({ wording: 'Château' })]);
+const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
+const ORIGINAL_SIZE_OFFSET = 24;
+
+async function readWordings(archive: Uint8Array) {
+  const wordings: string[] = [];
+  await readInventoryArchive(archive, {
+    KGS_Objekt: (object) => wordings.push(findText(object, 'Beschreibung')),
+  });
+  return wordings;
+}
+
+describe('readInventoryArchive', () => {
+  it('returns the date in the name of the data member', async () => {
+    const archive = buildArchive({ 'data/ID65.1_KGS_V2_2__20270315.xtf': XML });
+
+    expect(await readInventoryArchive(archive, {})).toBe('2027-03-15');
+  });
+
+  it('ignores other members', async () => {
+    const archive = buildArchive({ 'model.ili': 'INTERLIS <2.3', [KGS_MEMBER_NAME]: XML });
+
+    expect(await readWordings(archive)).toEqual(['Château']);
+  });
+
+  it('reads a member that starts with a byte order mark', async () => {
+    const archive = buildArchive({ [KGS_MEMBER_NAME]: `\ufeff${XML}` });
+
+    expect(await readWordings(archive)).toEqual(['Château']);
+  });
+
+  it('decodes characters that span two chunks', async () => {
+    const wording = '’'.repeat(1500);
+    const xml = buildTransferXml([buildKgsObjectXml({ wording })]);
+
+    const wordings = await readWordings(buildArchive({ [KGS_MEMBER_NAME]: xml }, { level: 0 }));
+
+    expect(wordings).toEqual([wording]);
+  });
+
+  it('rejects a member that is not UTF-8', async () => {
+    const archive = buildArchive({
+      [KGS_MEMBER_NAME]: Uint8Array.from(Buffer.from(XML, 'latin1')),
+    });
+
+    await expect(readWordings(archive)).rejects.toThrow('not valid');
+  });
+
+  it('rejects an archive without a data member', async () => {
+    const archive = buildArchive({ 'readme.txt': 'Moved' });
+
+    await expect(readWordings(archive)).rejects.toThrow('Archive has no member that matches');
+  });
+
+  it('rejects a declared size past the limit without inflating', async () => {
+    const members = { [KGS_MEMBER_NAME]: XML };
+    const archive = Buffer.from(buildArchive(members, { level: 0 }));
+    const sizeOffset = archive.indexOf(CENTRAL_HEADER_SIGNATURE) + ORIGINAL_SIZE_OFFSET;
+    archive.writeUInt32LE(MAX_INFLATED_BYTES + 1, sizeOffset);
+
+    await expect(readWordings(archive)).rejects.toThrow('Inflated archive exceeds the limit');
+  });
+});

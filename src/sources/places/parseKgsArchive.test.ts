@@ -1,0 +1,68 @@
+import { buildKgsArchive } from '../../../test/inventoryArchives';
+import { parseKgsArchive } from './parseKgsArchive';
+
+async function parseObject(object: Parameters<typeof buildKgsArchive>[0][number]) {
+  const { records } = await parseKgsArchive(buildKgsArchive([object]));
+  return records[0];
+}
+
+describe('parseKgsArchive', () => {
+  it('reads the fields of an object', async () => {
+    const object = { objectNumber: 7, wording: 'Schloss mit Park', municipality: 'Testwil (BE)' };
+
+    expect(await parseObject(object)).toMatchObject({
+      id: 'kgs-7',
+      name: 'Schloss Testwil',
+      municipality: 'Testwil',
+      canton: 'BE',
+    });
+  });
+
+  it('converts the LV95 origin to the old observatory of Bern', async () => {
+    const record = await parseObject({});
+
+    expect(record?.lat).toBeCloseTo(46.95108, 4);
+    expect(record?.lon).toBeCloseTo(7.43863, 4);
+  });
+
+  it.each([
+    [['112'], 'monastery'],
+    [['223'], 'museum'],
+    [['841'], 'archive'],
+    [['6008'], 'archaeology'],
+    [['6008', '223', '521'], 'castle'],
+    [['111'], null],
+    [['unlisted'], null],
+  ])('maps the type codes %j to the category %s', async (typeCodes, expected) => {
+    expect(await parseObject({ typeCodes })).toMatchObject({ category: expected });
+  });
+
+  it.each([
+    ['BE', '2600000', 'Burgen · Mittelalter'],
+    ['VD', '2540000', 'châteaux · Moyen Age'],
+    ['VS', '2594000', 'châteaux · Moyen Age'],
+    ['VS', '2642000', 'Burgen · Mittelalter'],
+  ])('describes an object in %s at easting %s with "%s"', async (canton, easting, labels) => {
+    const object = { wording: 'Turm mit Graben', canton, easting, typeCodes: ['521', '6008'] };
+
+    expect(await parseObject(object)).toMatchObject({ description: `Turm mit Graben\n${labels}` });
+  });
+
+  it('keeps the first of two objects with one number', async () => {
+    const archive = buildKgsArchive([{ wording: 'Burg Eins' }, { wording: 'Burg Zwei' }]);
+
+    const { records } = await parseKgsArchive(archive);
+
+    expect(records.map((record) => record.name)).toEqual(['Burg Eins']);
+  });
+
+  it('rejects an object without an easting', async () => {
+    await expect(parseObject({ easting: '' })).rejects.toThrow('coordinates');
+  });
+
+  it('rejects a field of more than 2,000 characters', async () => {
+    await expect(parseObject({ wording: 'a'.repeat(2001) })).rejects.toThrow(
+      'XML text length of Beschreibung exceeds the limit of 2000',
+    );
+  });
+});
