@@ -42,7 +42,7 @@ function resolveMentions(mentions: Mention[], defaultCanton: CantonCode | null):
   if (principal === undefined) return defaultCanton;
 
   const otherCantons = mentions
-    .filter(({ referents, isObscure }) => referents !== principal.referents && !isObscure)
+    .filter(({ key, isObscure }) => key !== principal.key && !isObscure)
     .map(({ referents }) => findDominantCanton(referents, []));
   return findDominantCanton(principal.referents, [defaultCanton, ...new Set(otherCantons)]);
 }
@@ -51,7 +51,6 @@ function findPrincipalMention(mentions: Mention[]): Mention | undefined {
   const depicted = mentions.filter(({ role }) => role !== 'viewpoint');
   return (
     depicted.find(({ role }) => role === 'canton') ??
-    depicted.find(({ isObscure }) => !isObscure) ??
     depicted[0] ??
     mentions.find(({ isObscure }) => !isObscure)
   );

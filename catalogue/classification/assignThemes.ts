@@ -1,5 +1,6 @@
 import type { ClassifiableRecord } from './classifiableRecord';
 import themesJson from '../../content/themes.json';
+import type { Place } from '../../src/domain/place';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import { THEME_IDS, type ThemeId } from '../../src/domain/theme';
 
@@ -28,11 +29,14 @@ const THEME_PATTERNS = THEME_IDS.map((themeId) => {
   };
 });
 
-export function assignThemes(record: ClassifiableRecord): ThemeId[] {
+export function assignThemes(record: ClassifiableRecord, depictedPlace?: Place): ThemeId[] {
+  // "Thun, von Norden" has no keyword. Van Berchem photographed single buildings.
+  const isTownView = depictedPlace?.category === 'townscape' && record.source !== 'vanBerchem';
   const title = normalizeText(getSubject(record));
   const text = normalizeText(record.catalogueText);
   return THEME_PATTERNS.filter(
-    ({ titlePattern, textPattern, exceptionPattern }) =>
+    ({ themeId, titlePattern, textPattern, exceptionPattern }) =>
+      (themeId === 'towns' && isTownView) ||
       titlePattern.test(title.replace(exceptionPattern, '')) ||
       textPattern.test(text.replace(exceptionPattern, '')),
   ).map(({ themeId }) => themeId);

@@ -24,14 +24,13 @@ export function createWorkClassifier(
   const placeIndex = buildPlaceIndex(depictablePlaces);
 
   return (record) => {
-    const themes = assignThemes(record);
-    if (isTakenAbroad(record)) return { canton: null, themes, placeId: null };
+    if (isTakenAbroad(record)) return { canton: null, themes: assignThemes(record), placeId: null };
 
     const titleMentions = findMentions(record.title, toponymIndex);
     const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
     const canton = assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions]);
     const place = canton && linkPlace(record, canton, titleMentions, placeIndex);
-    return { canton, themes, placeId: place?.id ?? null };
+    return { canton, themes: assignThemes(record, place), placeId: place?.id ?? null };
   };
 }
 

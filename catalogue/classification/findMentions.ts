@@ -10,7 +10,9 @@ const MIN_WELL_KNOWN_PROMINENCE = 200;
 
 const CLAUSE_SEPARATOR_PATTERN = /[,;:=()[\]|]/;
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
-const CAPITALISED_LAST_WORD_PATTERN = /\p{Lu}\S*$/u;
+
+/** Ends in a capitalised word and starts with no particle, so `de Brunnen` is not `Debrunnen`. */
+const NAME_PATTERN = /^(?!\p{Ll}{1,2} ).*\p{Lu}\S*$/u;
 
 /** The ending of a German compound that is named after a place, as a toponym key spells it. */
 const COMPOUND_SUFFIX_PATTERN = /(er)?(see|tal|gletscher|(bach)?fale?|schlucht|strase|pas(hohe)?)$/;
@@ -24,6 +26,7 @@ const CANTONS_BY_KEY = new Map(
 );
 
 export interface Mention {
+  key: string;
   role: MentionRole;
   /** Empty for a foreign place. */
   referents: Referent[];
@@ -58,31 +61,32 @@ function findClauseMentions(words: string[], index: ToponymIndex): Mention[] {
 }
 
 function lookUpName(name: string, precedingText: string, index: ToponymIndex): Mention | null {
-  if (!CAPITALISED_LAST_WORD_PATTERN.test(name)) return null;
+  if (!NAME_PATTERN.test(name)) return null;
   const key = getToponymKey(name);
   const role = getMentionRole(precedingText);
 
   const canton = isCantonCode(name) ? name : CANTONS_BY_KEY.get(key);
   if (canton !== undefined) {
     const referents = [{ name, canton, prominence: CURATED_PROMINENCE }];
-    return createMention(role === 'viewpoint' ? role : 'canton', referents);
+    return createMention(key, role === 'viewpoint' ? role : 'canton', referents);
   }
 
   const referents = index.get(key);
-  if (referents !== undefined) return createMention(role, referents);
+  if (referents !== undefined) return createMention(key, role, referents);
 
   const stemReferents = index.get(key.replace(COMPOUND_SUFFIX_PATTERN, ''));
   if (stemReferents === undefined || areAllObscure(stemReferents)) return null;
-  return createMention(role === 'viewpoint' ? role : 'surroundings', stemReferents);
+  return createMention(key, role === 'viewpoint' ? role : 'surroundings', stemReferents);
 }
 
-function createMention(role: MentionRole, referents: Referent[]): Mention {
-  return { role, referents, isObscure: areAllObscure(referents) };
+function createMention(key: string, role: MentionRole, referents: Referent[]): Mention {
+  return { key, role, referents, isObscure: areAllObscure(referents) };
 }
 
 function areAllObscure(referents: Referent[]): boolean {
-  return (
-    referents.length > 0 &&
-    referents.every(({ prominence }) => prominence < MIN_WELL_KNOWN_PROMINENCE)
-  );
+  return referents.length > 0 && !referents.some(isWellKnown);
+}
+
+function isWellKnown({ prominence }: Referent): boolean {
+  return prominence >= MIN_WELL_KNOWN_PROMINENCE;
 }

@@ -18,7 +18,7 @@ const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
     /\b(\w*klosters?|klosterkirche|abtei|kart(h)?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
 };
 
-const BUILDING_OUT_OF_VIEW_PATTERN = /\b(vom|gegen d\w+|rue du) \w+/g;
+const BUILDING_OUT_OF_VIEW_PATTERN = /\b(vom|(von|gegen) d\w+( \w+en)?|rue du) \w+/g;
 
 /** Toponym key -> the places of that name. */
 export type PlaceIndex = ReadonlyMap<string, Place[]>;
@@ -42,7 +42,8 @@ export function linkPlace(
 ): Place | undefined {
   const mentions = titleMentions
     .filter(({ role }) => role === 'subject' || role === 'surroundings')
-    .map((mention) => restrictToCanton(mention, canton));
+    .map((mention) => restrictToCanton(mention, canton))
+    .filter(({ referents }) => referents.length > 0);
   const settlementCentres = mentions.flatMap((mention) => findSettlementCentre(mention) ?? []);
   const findCandidates = (mention: Mention): Place[] =>
     findPlacesByName(mention, index).filter(
@@ -58,11 +59,14 @@ export function linkPlace(
   if (namedBuilding !== undefined) return namedBuilding;
 
   const title = normalizeText(record.title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
-  const candidates = mentions.slice(0, 1).flatMap(findCandidates);
-  return (
-    candidates.find(({ category }) => BUILDING_WORD_PATTERNS[category]?.test(title)) ??
-    candidates.find(({ category }) => category === 'townscape' && isTopographicView(record))
-  );
+  const settlementBuilding = mentions
+    .flatMap(findCandidates)
+    .find(({ category }) => BUILDING_WORD_PATTERNS[category]?.test(title));
+  if (settlementBuilding !== undefined) return settlementBuilding;
+
+  const [firstMention] = mentions;
+  if (firstMention === undefined || !isTopographicView(record)) return undefined;
+  return findCandidates(firstMention).find(({ category }) => category === 'townscape');
 }
 
 function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
