@@ -2,7 +2,11 @@ import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/artist';
 import type { CantonCode } from '../../src/domain/canton';
 import type { Language } from '../../src/domain/language';
-import { buildSearchText, type SearchText } from '../../src/domain/search/searchText';
+import {
+  buildSearchText,
+  type SearchFields,
+  type SearchText,
+} from '../../src/domain/search/searchText';
 import { splitKeywords } from '../../src/domain/search/words';
 import type { ThemeId } from '../../src/domain/theme';
 import type { Work } from '../../src/domain/work';
@@ -29,6 +33,25 @@ function collectNouns(works: readonly Work[]): Set<string> {
   return new Set([...new Set(capitalisedWords)].flatMap(splitKeywords));
 }
 
+export function getWorkSearchFields(
+  work: Work,
+  artists: readonly Artist[],
+): Required<SearchFields> {
+  return {
+    names: [work.title],
+    personNames: artists.map((artist) => artist.name),
+    aliases: work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat()),
+    context: [
+      work.catalogueText,
+      work.canton ? CANTON_NAMES[work.canton] : '',
+      // The technique of a photograph says only how it is mounted.
+      work.kind === 'artwork' ? work.technique : '',
+      String(work.yearFrom ?? ''),
+      work.shelfMark,
+    ],
+  };
+}
+
 /** Returns a function that builds the search text of any of `works`. */
 export function createWorkSearchTextBuilder(
   works: readonly Work[],
@@ -38,20 +61,8 @@ export function createWorkSearchTextBuilder(
   const findGazetteerAliases = createGazetteerAliasFinder(gazetteer);
 
   return (work, artists) => {
-    const themeTerms = work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat());
-    return buildSearchText(
-      {
-        names: [work.title, ...artists.map((artist) => artist.name)],
-        aliases: [...themeTerms, ...findGazetteerAliases(work)],
-        context: [
-          work.catalogueText,
-          work.canton ? CANTON_NAMES[work.canton] : '',
-          work.technique,
-          String(work.yearFrom ?? ''),
-          work.shelfMark,
-        ],
-      },
-      nouns,
-    );
+    const fields = getWorkSearchFields(work, artists);
+    const aliases = [...fields.aliases, ...findGazetteerAliases(work)];
+    return buildSearchText({ ...fields, aliases }, nouns);
   };
 }

@@ -7,8 +7,8 @@ import { isStopWord, splitWords } from './words';
 const MIN_PART_LENGTH = 3;
 const LINKING_SUFFIXES = ['', 's', 'n', 'en', 'er'];
 
-/** Every word that has synonyms is a head too, when it is long enough not to occur by chance. */
 const HEADS = new Set(compounds.heads);
+/** Any other known word is a head too, when it is too long to end a word by chance. */
 const MIN_INFERRED_HEAD_LENGTH = 5;
 /** These mostly end proper names: Freiburg is no castle, and Grindelwald no forest. */
 const UNTRANSLATED_HEADS = new Set(compounds.untranslatedHeads);
@@ -37,7 +37,9 @@ export function splitCompound(word: string, knownWords: ReadonlySet<string>): st
     const head = word.slice(index);
     if (!isHead(head, knownWords)) continue;
     const modifier = word.slice(0, index);
-    parts.push(modifier, head, ...listModifierSynonyms(modifier));
+    parts.push(head, ...listModifierSynonyms(modifier));
+    // An inferred head can leave a fragment that is no word: Teilan|sicht.
+    if (HEADS.has(head)) parts.push(modifier);
     if (!UNTRANSLATED_HEADS.has(head)) parts.push(...getSynonyms(head));
   }
   return parts;

@@ -10,10 +10,11 @@ export interface SearchText {
   searchContext: string;
 }
 
-interface SearchFields {
+export interface SearchFields {
   /** Titles and names. Their synonyms and compound parts rank as aliases. */
   names: readonly string[];
-  /** Indexed as they are. */
+  /** They rank as names, but are neither translated nor split: Schwarzenbach is no `Bach`. */
+  personNames?: readonly string[];
   aliases?: readonly string[];
   /** Descriptive texts. They rank last, together with their synonyms and compound parts. */
   context: readonly string[];
@@ -24,13 +25,12 @@ function listDerivedWords(text: string, knownWords: ReadonlySet<string>): string
   return [
     ...listPhraseSynonyms(keywords),
     ...keywords.flatMap((word) => splitCompound(word, knownWords)),
-    ...joinCompounds(text),
   ];
 }
 
 /** `knownWords` extends the vocabulary by which compounds are split. */
 export function buildSearchText(
-  { names, aliases = [], context }: SearchFields,
+  { names, personNames = [], aliases = [], context }: SearchFields,
   knownWords: ReadonlySet<string> = new Set(),
 ): SearchText {
   // A word is indexed once, in its highest column.
@@ -41,11 +41,13 @@ export function buildSearchText(
     return newWords.join(' ');
   }
 
+  const nameText = [...names, ...personNames].join(' ');
   return {
-    searchName: joinNewWords([...names.flatMap(splitWords), ...names.flatMap(listSpellings)]),
+    searchName: joinNewWords([...splitWords(nameText), ...listSpellings(nameText)]),
     searchAliases: joinNewWords([
       ...aliases.flatMap(listSpellings),
       ...names.flatMap((name) => listDerivedWords(name, knownWords)),
+      ...names.flatMap(joinCompounds),
     ]),
     searchContext: joinNewWords(
       context.flatMap((text) => [...listSpellings(text), ...listDerivedWords(text, knownWords)]),

@@ -13,9 +13,15 @@ function joinTerms(terms: readonly SearchTerm[], suffix: '' | '*'): string {
     .join(' AND ');
 }
 
+/** The first keystroke begins a word of most records, so it searches only names, unranked. */
+function isSingleCharacter(terms: readonly SearchTerm[]): boolean {
+  return terms.length === 1 && terms[0]?.word.length === 1;
+}
+
 /** Returns the FTS5 query for records in which each of `terms` begins a word of any column. */
 export function buildMatchExpression(terms: readonly SearchTerm[]): string {
-  return joinTerms(terms, '*');
+  const prefixes = joinTerms(terms, '*');
+  return isSingleCharacter(terms) ? `name: (${prefixes})` : prefixes;
 }
 
 /** Returns an expression over a row of `indexName` whose value is lower for a better match. */
@@ -23,6 +29,8 @@ export function buildMatchTier(
   indexName: SearchIndexName,
   terms: readonly SearchTerm[],
 ): SqlFragment {
+  if (isSingleCharacter(terms)) return { sql: 'NULL', parameters: [] };
+
   const wholeWords = joinTerms(terms, '');
   const tierExpressions = [
     `name: (${wholeWords})`,

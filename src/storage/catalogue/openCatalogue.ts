@@ -2,6 +2,7 @@ import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './catalogueSchema';
+import { updateIndexedWords } from './indexedWords';
 import { importSnapshotPlaces } from './placeImport';
 import { createRecoveringDatabase, isCorruptionError } from './recoveringDatabase';
 import { replaceArtists, replaceWorks } from './snapshotImport';
@@ -42,8 +43,11 @@ async function importSnapshotIfChanged(
     await replaceArtists(transaction, snapshot);
   });
   await importSnapshotPlaces(database, snapshot);
-  // Written last, so that the next launch repeats an interrupted import.
-  await database.execute('UPDATE versions SET snapshot_version = ?', [version]);
+  await database.runTransaction(async (transaction) => {
+    await updateIndexedWords(transaction, 'place_search');
+    // Written last, so that the next launch repeats an interrupted import.
+    await transaction.execute('UPDATE versions SET snapshot_version = ?', [version]);
+  });
 }
 
 /** Returns null, with the connection closed, when the file is unreadable or has another schema. */

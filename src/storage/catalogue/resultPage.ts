@@ -9,31 +9,28 @@ interface PageRequest {
   indexName: SearchIndexName;
   text: string;
   pageIndex: number;
-  /** Returns a SELECT of the `position` and `sort_key` of each match. */
+  /** Returns a SELECT of the `position` of each match, in a total order. */
   buildMatches(terms: readonly SearchTerm[]): SqlFragment;
 }
 
-/** Returns one page of record positions, ordered by `sort_key` and then by `position`. */
+/** Returns one page of record positions. */
 export async function selectPositionPage(
   database: SqlExecutor,
   { indexName, text, pageIndex, buildMatches }: PageRequest,
 ): Promise<ResultPage<number>> {
   const { rows, correctedText } = await selectWithCorrection(database, indexName, text, (terms) => {
     const matches = buildMatches(terms);
-    return database.query<{ totalCount: number; positionsJson: string }>(
-      `WITH matches AS (${matches.sql}),
-         page AS (SELECT * FROM matches ORDER BY sort_key, position LIMIT ? OFFSET ?)
-       SELECT count(*) AS totalCount,
-         (SELECT json_group_array(position ORDER BY sort_key, position) FROM page) AS positionsJson
-       FROM matches HAVING totalCount > 0`,
-      [...matches.parameters, PAGE_SIZE, pageIndex * PAGE_SIZE],
+    // One pass gives both the order and the total, and one JSON array is cheaper than many rows.
+    // SQLite keeps a subquery's ORDER BY for an aggregate that depends on the order.
+    return database.query<{ positionsJson: string }>(
+      `SELECT json_group_array(position) AS positionsJson FROM (${matches.sql}) HAVING count(*) > 0`,
+      matches.parameters,
     );
   });
-  const [row] = rows;
-  if (!row) return { items: [], totalCount: 0, correctedText };
+  const positions = JSON.parse(rows[0]?.positionsJson ?? '[]') as number[];
   return {
-    items: JSON.parse(row.positionsJson) as number[],
-    totalCount: row.totalCount,
+    items: positions.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
+    totalCount: positions.length,
     correctedText,
   };
 }

@@ -9,13 +9,13 @@ import type { SqlFragment } from './sqlFragment';
 
 function buildArtistMatches(terms: readonly SearchTerm[]): SqlFragment {
   if (terms.length === 0) {
-    return { sql: 'SELECT position, 0 AS sort_key FROM artists', parameters: [] };
+    return { sql: 'SELECT position FROM artists ORDER BY position', parameters: [] };
   }
   const tier = buildMatchTier('artist_search', terms);
   return {
-    sql: `SELECT rowid AS position, ${tier.sql} AS sort_key
-          FROM artist_search WHERE artist_search MATCH ?`,
-    parameters: [...tier.parameters, buildMatchExpression(terms)],
+    sql: `SELECT rowid AS position FROM artist_search WHERE artist_search MATCH ?
+          ORDER BY ${tier.sql}, position`,
+    parameters: [buildMatchExpression(terms), ...tier.parameters],
   };
 }
 

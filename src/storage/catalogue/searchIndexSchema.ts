@@ -1,4 +1,6 @@
-export type SearchIndexName = 'work_search' | 'artist_search' | 'place_search';
+const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search'] as const;
+
+export type SearchIndexName = (typeof SEARCH_INDEX_NAMES)[number];
 
 // The indexed text is already normalised, so the tokenizer only splits it. No query uses phrases
 // or BM25, so the index stores neither word offsets nor column sizes.
@@ -13,7 +15,8 @@ export const PLACE_SEARCH_INDEX_STATEMENT = `
 export const SEARCH_INDEX_STATEMENTS = [
   `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   `CREATE VIRTUAL TABLE artist_search USING fts5(${INDEX_DEFINITION}, content = '')`,
-  'CREATE VIRTUAL TABLE work_search_terms USING fts5vocab(work_search, row)',
-  'CREATE VIRTUAL TABLE artist_search_terms USING fts5vocab(artist_search, row)',
-  'CREATE VIRTUAL TABLE place_search_terms USING fts5vocab(place_search, row)',
+  ...SEARCH_INDEX_NAMES.flatMap((indexName) => [
+    `CREATE VIRTUAL TABLE ${indexName}_vocab USING fts5vocab(${indexName}, row)`,
+    `CREATE TABLE ${indexName}_words (word TEXT PRIMARY KEY, record_count INTEGER) WITHOUT ROWID`,
+  ]),
 ];

@@ -11,13 +11,16 @@ import { buildWorkSource } from './workSource';
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
   const source = buildWorkSource(terms, query);
   if (terms.length === 0) {
-    return { sql: `SELECT position, 0 AS sort_key ${source.sql}`, parameters: source.parameters };
+    return {
+      sql: `SELECT position ${source.sql} ORDER BY position`,
+      parameters: source.parameters,
+    };
   }
   // Within a tier, titles with as many words as the query are first.
   const tier = buildMatchTier('work_search', terms);
   return {
-    sql: `SELECT position, 2 * ${tier.sql} + (title_word_count != ?) AS sort_key ${source.sql}`,
-    parameters: [...tier.parameters, terms.length, ...source.parameters],
+    sql: `SELECT position ${source.sql} ORDER BY ${tier.sql}, title_word_count != ?, position`,
+    parameters: [...source.parameters, ...tier.parameters, terms.length],
   };
 }
 

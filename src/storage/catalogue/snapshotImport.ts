@@ -1,5 +1,6 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { SqlExecutor } from '../database';
+import { updateIndexedWords } from './indexedWords';
 
 const SEARCH_TEXT_COLUMNS =
   "record ->> '$.searchName', record ->> '$.searchAliases', record ->> '$.searchContext'";
@@ -36,6 +37,7 @@ export async function replaceWorks(
     `INSERT INTO work_search (rowid, name, aliases, context)
      SELECT position, ${SEARCH_TEXT_COLUMNS} FROM work_records`,
   );
+  await updateIndexedWords(transaction, 'work_search');
 }
 
 export async function replaceArtists(
@@ -58,4 +60,5 @@ export async function replaceArtists(
     `INSERT INTO artist_search (rowid, name, aliases, context)
      SELECT position, ${SEARCH_TEXT_COLUMNS} FROM artists`,
   );
+  await updateIndexedWords(transaction, 'artist_search');
 }

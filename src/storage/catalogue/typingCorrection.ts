@@ -1,14 +1,12 @@
 import { parseSearchTerms, type SearchTerm } from '../../domain/search/searchTerms';
-import { isCorrectable, listSingleEdits } from '../../domain/search/typingErrors';
+import { isCorrectable } from '../../domain/search/typingErrors';
 import type { SqlExecutor } from '../database';
+import { listSimilarWords, listUnknownWords } from './indexedWords';
 import { buildMatchExpression } from './matchExpression';
 import type { SearchIndexName } from './searchIndexSchema';
 
 /** One mistyped word and one that is still being typed. */
 const MAX_UNKNOWN_WORD_COUNT = 2;
-const MAX_CANDIDATE_COUNT = 8;
-/** An edit of this length may also be the start of a word. A shorter one must be a whole word. */
-const MIN_PREFIX_LENGTH = 6;
 
 async function hasMatch(
   database: SqlExecutor,
@@ -22,35 +20,6 @@ async function hasMatch(
   return rows.length > 0;
 }
 
-async function listUnknownWords(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
-  words: readonly string[],
-): Promise<string[]> {
-  const rows = await database.query<{ value: string }>(
-    `SELECT value FROM json_each(?)
-     WHERE NOT EXISTS (SELECT 1 FROM ${indexName}_terms WHERE term = value)`,
-    [JSON.stringify(words)],
-  );
-  return rows.map((row) => row.value);
-}
-
-/** Returns indexed words that `word` could be a typing error of, the most probable first. */
-async function listCandidates(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
-  word: string,
-): Promise<string[]> {
-  // `~` sorts after every ASCII letter and digit, so the range holds the words with that prefix.
-  const rows = await database.query<{ term: string }>(
-    `SELECT term FROM json_each(?) CROSS JOIN ${indexName}_terms
-     WHERE term >= value AND term <= iif(length(value) >= ?, value || '~', value)
-     GROUP BY term ORDER BY max(term = value) DESC, doc DESC, term LIMIT ?`,
-    [JSON.stringify(listSingleEdits(word)), MIN_PREFIX_LENGTH, MAX_CANDIDATE_COUNT],
-  );
-  return rows.map((row) => row.term);
-}
-
 /** Returns `terms` with one word replaced so that they match a record, or null. */
 async function correctTerms(
   database: SqlExecutor,
@@ -62,7 +31,7 @@ async function correctTerms(
   if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return null;
 
   for (const unknownWord of unknownWords) {
-    for (const candidate of await listCandidates(database, indexName, unknownWord)) {
+    for (const candidate of await listSimilarWords(database, indexName, unknownWord)) {
       const correctedTerms = terms.map((term) =>
         term.word === unknownWord ? { word: candidate, transliteration: candidate } : term,
       );

@@ -1,0 +1,27 @@
+import { buildPlace } from '../../../test/builders';
+import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { searchPlaces } from './searchPlaces';
+
+const PLACES = [
+  buildPlace({ id: 'kgs-1', name: 'Musée du test', municipality: 'Genève' }),
+  buildPlace({ id: 'kgs-2', name: 'Testmuseum', municipality: 'Bern' }),
+  buildPlace({ id: 'isos-1', name: 'Genève', municipality: 'Genève' }),
+];
+
+describe('searchPlaces', () => {
+  it('ranks a match by name above a match by municipality', async () => {
+    const database = await openTestCatalogue({ places: PLACES });
+
+    const { placeIds } = await searchPlaces(database, 'Geneva');
+
+    expect(placeIds).toEqual(['isos-1', 'kgs-1']);
+  });
+
+  it('matches words of the name and the municipality together', async () => {
+    const database = await openTestCatalogue({ places: PLACES });
+
+    const { placeIds } = await searchPlaces(database, 'museo berna');
+
+    expect(placeIds).toEqual(['kgs-2']);
+  });
+});
