@@ -21,6 +21,7 @@ describe('parseBackup', () => {
   it.each([
     ['a byte order mark', `\uFEFF${VERSION_1_BACKUP_TEXT}`],
     ['CRLF line endings', VERSION_1_BACKUP_TEXT.replaceAll('\n', '\r\n')],
+    ['UTC offsets', VERSION_1_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T10:00:00+02:00')],
     ['tab indentation', JSON.stringify(backup, null, '\t')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
   ])('reads a file with %s', (_, text) => {
@@ -58,6 +59,12 @@ describe('parseBackup', () => {
     const text = JSON.stringify({ ...backup, library: { ...backup.library, ...sections } });
 
     expect(() => parseBackup(text)).toThrow(matchBackupError('damaged'));
+  });
+
+  it('names the invalid section', () => {
+    const text = VERSION_1_BACKUP_TEXT.replace('"score": 8', '"score": 11');
+
+    expect(() => parseBackup(text)).toThrow('library.quizResults');
   });
 });
 

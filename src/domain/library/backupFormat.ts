@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { BackupError } from './errors';
-import type { LibraryContent } from './libraryContent';
+import { LIBRARY_SECTIONS, type LibraryContent } from './libraryContent';
 import { libraryContentSchema } from './libraryContentSchema';
 import { MAX_BACKUP_MEGABYTES } from './limits';
 
@@ -31,6 +31,13 @@ function parseJson(text: string): unknown {
   }
 }
 
+function assertValidContent(library: unknown): void {
+  // Unlike `assert`, `allows` stops at the first of what can be millions of errors.
+  if (libraryContentSchema.allows(library)) return;
+  const section = LIBRARY_SECTIONS.find((key) => !libraryContentSchema.pick(key).allows(library));
+  throw new BackupError('damaged', `library.${section} is missing or has an invalid record`);
+}
+
 /** Returns the validated content of a backup file, or throws `BackupError`. */
 export function parseBackup(text: string): LibraryContent {
   const json = parseJson(text);
@@ -45,15 +52,13 @@ export function parseBackup(text: string): LibraryContent {
     );
   }
 
-  // Unlike a call of the schema, `allows` stops at the first of what can be millions of errors.
-  if (!libraryContentSchema.allows(header.library)) {
-    throw new BackupError('damaged', `library does not match format version ${FORMAT_VERSION}`);
-  }
-  return header.library;
+  assertValidContent(header.library);
+  return libraryContentSchema.assert(header.library);
 }
 
 /** Throws `BackupError` instead of returning a text that an import would reject. */
 export function serialiseBackup(library: LibraryContent, exportedAt: Date): string {
+  assertValidContent(library);
   const text = JSON.stringify({
     format: FORMAT_NAME,
     version: FORMAT_VERSION,
@@ -61,6 +66,5 @@ export function serialiseBackup(library: LibraryContent, exportedAt: Date): stri
     library,
   });
   assertBackupSize(new TextEncoder().encode(text).length);
-  parseBackup(text);
   return text;
 }

@@ -6,7 +6,6 @@ import {
   INTEGER_LIMITS,
   type IntegerField,
   isIsoDate,
-  isIsoTimestamp,
   replaceLoneSurrogates,
   type TextField,
   validateText,
@@ -15,7 +14,10 @@ import {
 /** SQLite would store an id with a lone surrogate as a different id. */
 const id = type('string > 0').narrow((value) => replaceLoneSurrogates(value) === value);
 const date = type('string').narrow(isIsoDate);
-const timestamp = type('string').narrow(isIsoTimestamp);
+/** Some JSON tools rewrite a timestamp with a UTC offset or with other fractional digits. */
+const timestamp = type(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/)
+  .narrow((value) => !Number.isNaN(Date.parse(value)))
+  .pipe((value) => new Date(value).toISOString());
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;

@@ -75,13 +75,9 @@ export function assertInteger(field: IntegerField, value: number): void {
   }
 }
 
-export function isIsoTimestamp(value: string): boolean {
-  // `toJSON` returns null for an invalid date, and another day for one such as 30 February.
-  return /^\d{4}-/.test(value) && new Date(value).toJSON() === value;
-}
-
 export function isIsoDate(value: string): boolean {
-  return isIsoTimestamp(`${value}T00:00:00.000Z`);
+  // `toJSON` returns null for an invalid date, and another day for one such as 30 February.
+  return /^\d{4}-/.test(value) && new Date(value).toJSON() === `${value}T00:00:00.000Z`;
 }
 
 export function assertIsoDate(date: string): void {
