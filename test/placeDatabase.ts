@@ -1,9 +1,9 @@
+import { createNodeSqliteDriver } from './nodeSqliteDriver';
 import type { Place } from '../src/domain/place';
 import { buildPlaceSearchText } from '../src/domain/search/searchText';
 import { importSnapshotPlaces } from '../src/storage/catalogue/placeImport';
 import { PLACE_SCHEMA_STATEMENTS } from '../src/storage/catalogue/placeSchema';
 import { type Database, openDatabase } from '../src/storage/database';
-import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
 export function addSearchText(place: Place) {
   return { ...place, ...buildPlaceSearchText(place) };

@@ -1,9 +1,9 @@
+import { readPlaceLabels } from './placeLabels';
 import { isPlaceFromSource, type Place, type PlaceSourceId } from '../../src/domain/place';
 import { addMissingTourStops, convertInventoryToPlaces } from '../../src/domain/placeInventory';
 import type { IsoDate } from '../../src/domain/zurichTime';
 import { ARCHIVE_PARSERS } from '../../src/sources/places/createPlacesSources';
 import { readTourStops, TOUR_STOPS_DATE } from '../tours/tourContent';
-import { readPlaceLabels } from './placeLabels';
 
 async function buildSourcePlaces(
   sourceId: PlaceSourceId,

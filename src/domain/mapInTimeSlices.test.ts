@@ -11,9 +11,9 @@ describe('mapInTimeSlices', () => {
     let elapsedMs = 0;
     jest.spyOn(performance, 'now').mockImplementation(() => elapsedMs);
     const events: string[] = [];
-    setTimeout(() => events.push('timer'), 0);
 
     await mapInTimeSlices(['a', 'b', 'c'], (item) => {
+      if (item === 'a') setTimeout(() => events.push('timer'), 0);
       events.push(item);
       elapsedMs += 5;
     });

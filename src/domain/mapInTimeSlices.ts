@@ -2,7 +2,7 @@
 const TIME_SLICE_MS = 8;
 
 /**
- * Maps `items` in order, yielding to the event loop after each time slice, so that touches and
+ * Maps `items` in order, yielding to the event loop before each time slice, so that touches and
  * renders run during a long computation.
  */
 export async function mapInTimeSlices<Item, Result>(
@@ -10,13 +10,13 @@ export async function mapInTimeSlices<Item, Result>(
   mapItem: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  let sliceStartTime = performance.now();
+  let sliceEndTime = 0;
   for (const item of items) {
-    results.push(mapItem(item));
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
+    if (performance.now() >= sliceEndTime) {
       await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceStartTime = performance.now();
+      sliceEndTime = performance.now() + TIME_SLICE_MS;
     }
+    results.push(mapItem(item));
   }
   return results;
 }

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { CANTON_CODES } from './canton';
+import { isCantonCode } from './canton';
 import { mapInTimeSlices } from './mapInTimeSlices';
 import { type Place, PLACE_CATEGORIES, type PlaceCategory, type PlaceSourceId } from './place';
 import type { IsoDate } from './zurichTime';
@@ -36,18 +36,24 @@ function createRecordValidator(
     id: new RegExp(`^${sourceId}-\\d{1,12}$`),
     category: type.enumerated(...PLACE_CATEGORIES),
     name: '0 < string <= 500',
-    municipality: ['string <= 200', '=', ''],
-    canton: type.enumerated(...CANTON_CODES),
+    municipality: 'string <= 200',
+    // A union of the 26 codes takes several frames to compile.
+    canton: type.string.narrow(isCantonCode),
     // The bounding box of Switzerland.
     lat: '45.8 <= number <= 47.9',
     lon: '5.9 <= number <= 10.6',
-    isApproximate: ['boolean', '=', false],
-    description: ['string <= 5000', '=', ''],
+    isApproximate: 'boolean',
+    description: 'string <= 5000',
     updatedAt: /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/,
   });
 
   return (record) => {
-    const result = placeSchema(record);
+    const result = placeSchema({
+      municipality: '',
+      isApproximate: false,
+      description: '',
+      ...record,
+    });
     if (result instanceof type.errors) {
       throw new Error(`Invalid place record ${record.id}: ${result.summary}`);
     }

@@ -1,8 +1,8 @@
 import { Unzip, type UnzipFile, UnzipInflate, unzipSync } from 'fflate';
 
+import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
 import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
 import type { IsoDate } from '../../domain/zurichTime';
-import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
 
 export const MAX_INFLATED_BYTES = 200_000_000;
 

@@ -1,5 +1,3 @@
-import { buildPlace } from '../../../test/builders';
-import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
 import {
   getPlace,
   getPlacesByIds,
@@ -7,6 +5,8 @@ import {
   listPlaces,
   replacePlaces,
 } from './placeRepository';
+import { buildPlace } from '../../../test/builders';
+import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Zinnenburg' });
 const VILLAGE = buildPlace({
