@@ -42,16 +42,23 @@ function resolveMentions(mentions: Mention[], defaultCanton: CantonCode | null):
   if (principal === undefined) return defaultCanton;
 
   const otherCantons = mentions
-    .filter(({ key, isObscure }) => key !== principal.key && !isObscure)
+    .filter(({ key }) => key !== principal.key)
+    .filter(({ role, isObscure }) => !isObscure || role === 'surroundings')
     .map(({ referents }) => findDominantCanton(referents, []));
   return findDominantCanton(principal.referents, [defaultCanton, ...new Set(otherCantons)]);
 }
 
 function findPrincipalMention(mentions: Mention[]): Mention | undefined {
   const depicted = mentions.filter(({ role }) => role !== 'viewpoint');
+  const [first] = depicted;
+  // In "Brandis bei Lützelflüh", the village is better evidence than a name that may recur anywhere.
+  const neighbour = first?.isObscure
+    ? depicted.find(({ role, isObscure }) => role === 'surroundings' && !isObscure)
+    : undefined;
   return (
     depicted.find(({ role }) => role === 'canton') ??
-    depicted[0] ??
+    neighbour ??
+    first ??
     mentions.find(({ isObscure }) => !isObscure)
   );
 }

@@ -1,13 +1,11 @@
 import type { ClassifiableRecord } from './classifiableRecord';
+import { compileTerms } from './compileTerms';
 import themesJson from '../../content/themes.json';
 import type { Place } from '../../src/domain/place';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import { THEME_IDS, type ThemeId } from '../../src/domain/theme';
 
-/**
- * Each string lists normalised terms, separated by spaces. A term matches whole words; `*` stands
- * for any letters and `-` joins the words of a phrase.
- */
+/** The term syntax is that of `compileTerms`. */
 interface ThemeRule {
   /** Searched in the title and the catalogue text. */
   keywords: string[];
@@ -45,11 +43,4 @@ export function assignThemes(record: ClassifiableRecord, depictedPlace?: Place):
 /** Schwarzenbach's titles read "country, location: subject", and the location is often not in view. */
 function getSubject({ source, title }: ClassifiableRecord): string {
   return source === 'schwarzenbach' ? title.slice(title.indexOf(':') + 1) : title;
-}
-
-function compileTerms(termLists: string[], flags = ''): RegExp {
-  const alternatives = termLists
-    .flatMap((termList) => termList.split(' '))
-    .map((term) => term.replaceAll('-', ' ').replaceAll('*', '\\w*'));
-  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`, flags);
 }

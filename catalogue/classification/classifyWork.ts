@@ -29,7 +29,8 @@ export function createWorkClassifier(
     const titleMentions = findMentions(record.title, toponymIndex);
     const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
     const canton = assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions]);
-    const place = canton && linkPlace(record, canton, titleMentions, placeIndex);
+    const place =
+      canton === null ? undefined : linkPlace(record, canton, titleMentions, placeIndex);
     return { canton, themes: assignThemes(record, place), placeId: place?.id ?? null };
   };
 }

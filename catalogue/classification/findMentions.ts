@@ -8,6 +8,9 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 const MAX_NAME_WORD_COUNT = 5;
 const MIN_WELL_KNOWN_PROMINENCE = 200;
 
+/** A match of this many words, or of a whole clause, is no coincidence. */
+const DISTINCTIVE_WORD_COUNT = 3;
+
 const CLAUSE_SEPARATOR_PATTERN = /[,;:=()[\]|]/;
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 
@@ -17,15 +20,24 @@ const NAME_PATTERN = /^(?!\p{Ll}{1,2} ).*\p{Lu}\S*$/u;
 /** The ending of a German compound that is named after a place, as a toponym key spells it. */
 const COMPOUND_SUFFIX_PATTERN = /(er)?(see|tal|gletscher|(bach)?fale?|schlucht|strase|pas(hohe)?)$/;
 
-/** The next word is a name. */
-const NAME_INTRODUCTION_PATTERN =
-  /\b(in|zu|be[iy]|a|\w*schloss|burg|ruinen?|dorf|kloster|gutshof|(pres|vue|village|chateau|abbaye|abbatiale|couvent|basilique|ruines?|castello|castle)( (d[eiu]?|des|of))?( la?)?)$/;
+// prettier-ignore
+const NAME_INTRODUCTIONS = [
+  'in', 'zu', 'be[iy]', '[a-z]*schloss', 'burg', 'ruine[ns]?', 'dorf', 'kloster', 'gutshof',
+  'a', 'pres', 'vue', 'village', 'chateau', 'abbaye', 'abbatiale', 'basilique', 'chartreuse',
+  'commanderie', 'couvent', 'castello', 'castle',
+];
+
+/** Matches normalised text whose next word is a name. */
+const NAME_INTRODUCTION_PATTERN = new RegExp(
+  `\\b(${NAME_INTRODUCTIONS.join('|')})( (d[eiu]?|des|of|la?))*$`,
+);
 
 const CANTONS_BY_KEY = new Map(
   Object.entries(TOPONYM_RULES.cantonNames).map(([name, canton]) => [getToponymKey(name), canton]),
 );
 
 export interface Mention {
+  /** The toponym key of the name as written. */
   key: string;
   role: MentionRole;
   /** Empty for a foreign place. */
@@ -49,8 +61,8 @@ function findClauseMentions(words: string[], index: ToponymIndex): Mention[] {
       const mention = lookUpName(words.slice(start, end).join(' '), precedingText, index);
       if (mention === null) continue;
 
-      const isWholeClause = end - start === words.length;
-      if (!mention.isObscure || isWholeClause || NAME_INTRODUCTION_PATTERN.test(precedingText)) {
+      const isDistinctive = end - start >= Math.min(words.length, DISTINCTIVE_WORD_COUNT);
+      if (!mention.isObscure || isDistinctive || NAME_INTRODUCTION_PATTERN.test(precedingText)) {
         mentions.push(mention);
         start = end - 1;
         break;
@@ -61,7 +73,6 @@ function findClauseMentions(words: string[], index: ToponymIndex): Mention[] {
 }
 
 function lookUpName(name: string, precedingText: string, index: ToponymIndex): Mention | null {
-  if (!NAME_PATTERN.test(name)) return null;
   const key = getToponymKey(name);
   const role = getMentionRole(precedingText);
 
@@ -71,6 +82,7 @@ function lookUpName(name: string, precedingText: string, index: ToponymIndex): M
     return createMention(key, role === 'viewpoint' ? role : 'canton', referents);
   }
 
+  if (!NAME_PATTERN.test(name)) return null;
   const referents = index.get(key);
   if (referents !== undefined) return createMention(key, role, referents);
 

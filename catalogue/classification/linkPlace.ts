@@ -10,18 +10,21 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 
 /** A place further than this from a settlement in the title is a namesake. */
 const MAX_DISTANCE_KM = 12;
+const TOWNSCAPE_RADIUS_KM = 3;
 
 /** "Thun" is the town, and "Thun, Schloss" is the castle. */
 const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
   castle: /\b(\w*schloss(es|ruine)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
   monastery:
-    /\b(\w*klosters?|klosterkirche|abtei|kart(h)?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
+    /\b(\w*klosters?|klosterkirche|abtei|karth?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
 };
 
-const BUILDING_OUT_OF_VIEW_PATTERN = /\b(vom|(von|gegen) d\w+( \w+en)?|rue du) \w+/g;
+/** "Vom Schloss aus", "prise du Château", "Rue du Château" and "Vufflens-le-Château". */
+const BUILDING_OUT_OF_VIEW_PATTERN =
+  /\b(vom|(von|gegen) d\w+( \w+en)?|rue du) \w+| prise .*| le chateau(?! d)/g;
 
 /** Toponym key -> the places of that name. */
-export type PlaceIndex = ReadonlyMap<string, Place[]>;
+type PlaceIndex = ReadonlyMap<string, Place[]>;
 
 export function buildPlaceIndex(places: Place[]): PlaceIndex {
   const index = new Map<string, Place[]>();
@@ -58,15 +61,35 @@ export function linkPlace(
     .find(({ category }) => category !== 'townscape');
   if (namedBuilding !== undefined) return namedBuilding;
 
-  const title = normalizeText(record.title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
   const settlementBuilding = mentions
     .flatMap(findCandidates)
-    .find(({ category }) => BUILDING_WORD_PATTERNS[category]?.test(title));
+    .find(({ category }) => namesBuildingType(record.title, category));
   if (settlementBuilding !== undefined) return settlementBuilding;
 
-  const [firstMention] = mentions;
+  const [firstMention, ...laterMentions] = mentions;
   if (firstMention === undefined || !isTopographicView(record)) return undefined;
-  return findCandidates(firstMention).find(({ category }) => category === 'townscape');
+  return findCandidates(firstMention).find(
+    (place) =>
+      place.category === 'townscape' &&
+      !laterMentions.some((mention) => namesOtherSettlement(mention, place)),
+  );
+}
+
+/** "Genève, Arare" shows the hamlet and not the city. */
+function namesOtherSettlement({ role, referents }: Mention, townscape: Place): boolean {
+  return (
+    role === 'subject' &&
+    referents.every(
+      ({ settlementCentre }) =>
+        settlementCentre !== undefined &&
+        getDistanceKm(settlementCentre, townscape) > TOWNSCAPE_RADIUS_KM,
+    )
+  );
+}
+
+function namesBuildingType(title: string, category: PlaceCategory): boolean {
+  const subject = normalizeText(title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
+  return BUILDING_WORD_PATTERNS[category]?.test(subject) ?? false;
 }
 
 function restrictToCanton(mention: Mention, canton: CantonCode): Mention {

@@ -16,7 +16,7 @@ const CANTON_PATTERN = /\b([ck]antons?|cant)( d[eu]?| of)?$/;
 const SURROUNDINGS_WORDS = [
   'be[iy]m?', 'b', 'unweit', 'oberhalb', 'unterhalb', 'zwischen', 'nahe', 'gegend', 'umgebung',
   'pres', 'environs', 'dessus', 'route', 'lac', 'golfe', 'vall?ee?', 'vallon', 'val', 'glaci[a-z]+',
-  'roches', 'porte', 'sur', 'lago', 'lake', 'valley', 'gallery', 'near', 'between',
+  'roches', 'chemin', 'porte', 'fontaine', 'sur', 'lago', 'lake', 'valley', 'gallery', 'near', 'between',
 ];
 const SURROUNDINGS_PATTERN = new RegExp(
   `\\b(${SURROUNDINGS_WORDS.join('|')})( (von|d[eiu]?|of|la?|the))*$`,

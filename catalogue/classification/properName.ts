@@ -5,8 +5,8 @@ const LEADING_ADJECTIVE_PATTERN = /^(Ehemalige[sr]?|Altes|Neues|Ancien(ne)?) /;
 // prettier-ignore
 const BUILDING_TYPES = [
   '\\w*schloss', 'Burg', 'Burgruine', 'Festung', 'Landgut', 'Kartause', 'Kloster\\w*', 'Stift\\w*',
-  'Abbatiale', 'Abbaye', 'Chartreuse', 'Château', 'Couvent', 'Hospice', 'Monastère', 'Prieuré',
-  'Castello', 'Convento', 'Chastè',
+  'Abbatiale', 'Abbaye', 'Chartreuse', 'Château', 'Commanderie', 'Couvent', 'Hospice', 'Monastère',
+  'Maison forte', 'Prieuré', 'Castello', 'Convento', 'Chastè',
 ];
 
 /** Matches `Schloss `, `Château de la ` and `Burgruine und Kirche `. */

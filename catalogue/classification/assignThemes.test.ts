@@ -1,0 +1,63 @@
+import { assignThemes } from './assignThemes';
+import themeRules from '../../content/themes.json';
+import { buildPlace, buildWork } from '../../test/builders';
+
+function buildRecord(overrides) {
+  return { ...buildWork(overrides), depictedLocation: '' };
+}
+
+describe('assignThemes', () => {
+  it.each([
+    ['Der Staubbach', 'waterfalls'],
+    ['Rheinfall im Winter', 'waterfalls'],
+    ['Am Brienzersee', 'lakes'],
+    ['Château sur un rocher', 'castles'],
+    ['Chiesa al tramonto', 'churches'],
+    ['An old bridge', 'bridges'],
+  ])('assigns "%s" to %s', (title, themeId) => {
+    expect(assignThemes(buildRecord({ title }))).toEqual([themeId]);
+  });
+
+  it.each(['Freiburg', 'Laufenburg', "Château-d'Oex", 'Sursee', 'Klosters', 'Romanshorn'])(
+    'finds no theme in the place name %s',
+    (title) => {
+      expect(assignThemes(buildRecord({ title }))).toEqual([]);
+    },
+  );
+
+  it('reads the catalogue text', () => {
+    const record = buildRecord({ catalogueText: 'Blick auf einen Gletscher' });
+
+    expect(assignThemes(record)).toEqual(['glaciers']);
+  });
+
+  it('ignores a title keyword in the catalogue text', () => {
+    const record = buildRecord({ catalogueText: 'Vorne links ein Hund' });
+
+    expect(assignThemes(record)).toEqual([]);
+  });
+
+  it('ignores the location in the title of a travel photograph', () => {
+    const record = buildRecord({ source: 'schwarzenbach', title: 'Testland, Hochgebirge: Pferde' });
+
+    expect(assignThemes(record)).toEqual(['animals']);
+  });
+
+  it('assigns a view of a townscape to towns', () => {
+    const record = buildRecord({ title: 'Testwil, von Norden' });
+
+    expect(assignThemes(record, buildPlace({ category: 'townscape' }))).toEqual(['towns']);
+  });
+});
+
+describe('content/themes.json', () => {
+  it('has only terms that normalised text can match', () => {
+    const termLists = Object.values(themeRules).flatMap((rule) => Object.values(rule).flat());
+
+    const invalidTerms = termLists
+      .flatMap((termList) => termList.split(' '))
+      .filter((term) => !/^[a-z*-]+$/.test(term));
+
+    expect(invalidTerms).toEqual([]);
+  });
+});
