@@ -3,6 +3,7 @@ import type { Place } from '../src/domain/place';
 import { buildPlaceSearchText } from '../src/domain/search/searchText';
 import { importSnapshotPlaces } from '../src/storage/catalogue/placeImport';
 import { PLACE_SCHEMA_STATEMENTS } from '../src/storage/catalogue/placeSchema';
+import { SEARCH_INDEX_STATEMENTS } from '../src/storage/catalogue/searchIndexSchema';
 import { type Database, openDatabase } from '../src/storage/database';
 
 export function addSearchText(place: Place) {
@@ -23,10 +24,12 @@ export function buildPlaceSnapshot(places: Place[], date = '2026-09-01') {
   };
 }
 
-/** Opens an in-memory database that has only the place tables, with `places` imported. */
+/** Opens an in-memory database that has only the place and search tables, with `places` imported. */
 export async function openPlaceDatabase(places: Place[]) {
   const database = await openDatabase(createNodeSqliteDriver(), 'catalogue.db');
-  for (const statement of PLACE_SCHEMA_STATEMENTS) await database.execute(statement);
+  for (const statement of [...PLACE_SCHEMA_STATEMENTS, ...SEARCH_INDEX_STATEMENTS]) {
+    await database.execute(statement);
+  }
   await importSnapshotPlaces(database, buildPlaceSnapshot(places));
   return database;
 }

@@ -7,6 +7,7 @@ import {
 } from './placeRepository';
 import { buildPlace } from '../../../test/builders';
 import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
+import { listSimilarWords } from './indexedWords';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Zinnenburg' });
 const VILLAGE = buildPlace({
@@ -66,6 +67,14 @@ describe('replacePlaces', () => {
     expect(await findIndexedPlaceIds(database, 'zinnenburg OR wolkenstein')).toEqual([
       NEW_CASTLE.id,
     ]);
+  });
+
+  it('updates the word list that corrects typing errors', async () => {
+    const database = await openPlaceDatabase([CASTLE]);
+
+    await replacePlaces(database, NEW_VERSION, [NEW_CASTLE]);
+
+    expect(await listSimilarWords(database, 'place_search', 'wolkensten')).toEqual(['wolkenstein']);
   });
 
   it('saves the date and the ETag', async () => {

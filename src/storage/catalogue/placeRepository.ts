@@ -1,6 +1,7 @@
 import type { Place, PlaceSourceId, PlaceSourceState, PlaceSummary } from '../../domain/place';
 import type { SnapshotPlace } from '../../domain/search/snapshotRecords';
 import type { Database, SqlExecutor } from '../database';
+import { updateIndexedWords } from './indexedWords';
 import { type PlaceSourceVersion, writeSourcePlaces } from './placeWrites';
 
 type PlaceSummaryRow = Omit<PlaceSummary, 'isApproximate'> & { isApproximate: number };
@@ -70,7 +71,8 @@ export function replacePlaces(
   places: readonly SnapshotPlace[],
 ): Promise<void> {
   const jsonArray = JSON.stringify(places);
-  return database.runTransaction((transaction) =>
-    writeSourcePlaces(transaction, version, [jsonArray]),
-  );
+  return database.runTransaction(async (transaction) => {
+    await writeSourcePlaces(transaction, version, [jsonArray]);
+    await updateIndexedWords(transaction, 'place_search');
+  });
 }

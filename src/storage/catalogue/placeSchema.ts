@@ -1,7 +1,7 @@
 import { PLACE_SEARCH_INDEX_STATEMENT } from './searchIndexSchema';
 
 export const PLACE_SCHEMA_STATEMENTS = [
-  `CREATE TABLE IF NOT EXISTS places (
+  `CREATE TABLE places (
     id TEXT PRIMARY KEY,
     category TEXT NOT NULL,
     name TEXT NOT NULL,
@@ -15,7 +15,7 @@ export const PLACE_SCHEMA_STATEMENTS = [
     curation TEXT,
     sort_key TEXT NOT NULL
   ) STRICT`,
-  `CREATE TABLE IF NOT EXISTS place_sources (
+  `CREATE TABLE place_sources (
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,
     etag TEXT

@@ -1,0 +1,59 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { PlaceSourceId, PlaceSourceState } from '../../domain/place';
+import { getZurichDate, type IsoDate } from '../../domain/zurichTime';
+import { CATALOGUE_KEY, useCatalogueQuery } from '../../queries/catalogueQuery';
+import { useDatabases } from '../../queries/databases';
+import { useServices } from '../../services/services';
+import { refreshPlaces } from '../../storage/catalogue/placeRefresh';
+import { getPlaceSourceStates } from '../../storage/catalogue/placeRepository';
+
+/** A failure is data here, because only successful queries are persisted. */
+interface RefreshState {
+  date: IsoDate;
+  failedSourceIds: PlaceSourceId[];
+}
+
+const LAST_REFRESH_KEY = ['lastPlacesRefresh'];
+
+export function usePlaceSourceStatesQuery(): UseQueryResult<PlaceSourceState[]> {
+  return useCatalogueQuery(['placeSourceStates'], getPlaceSourceStates);
+}
+
+/** Never fetches: its data comes from the refresh mutation, or from the persisted cache. */
+export function useLastRefreshQuery(): UseQueryResult<RefreshState> {
+  return useQuery<RefreshState>({
+    queryKey: LAST_REFRESH_KEY,
+    queryFn: skipToken,
+    gcTime: Infinity,
+    meta: { isPersisted: true },
+  });
+}
+
+export function useRefreshPlacesMutation(): UseMutationResult<RefreshState, Error, void> {
+  const { clock, placesSources } = useServices();
+  const { getCatalogue } = useDatabases();
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    async mutationFn() {
+      const outcomes = await refreshPlaces(await getCatalogue(), placesSources);
+      const failures = outcomes.filter((outcome) => outcome.status === 'failed');
+      return {
+        date: getZurichDate(clock.getCurrentTime()),
+        failedSourceIds: failures.map((failure) => failure.sourceId),
+      };
+    },
+    async onSuccess(refreshState) {
+      await queryClient.invalidateQueries({ queryKey: [CATALOGUE_KEY] });
+      queryClient.setQueryData(LAST_REFRESH_KEY, refreshState);
+    },
+  });
+}
