@@ -8,6 +8,7 @@ import { MAX_BACKUP_MEGABYTES } from './limits';
 const FORMAT_NAME = 'swiss-art-museum-guide-backup';
 const FORMAT_VERSION = 1;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
 const formatSchema = type({ format: type.unit(FORMAT_NAME) });
 const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
@@ -21,10 +22,17 @@ export function assertBackupSize(sizeBytes: number): void {
   }
 }
 
+/** Some JSON tools rewrite a timestamp with another UTC offset, separator or precision. */
+function reviveTimestamp(key: string, value: unknown): unknown {
+  const isTimestamp =
+    typeof value === 'string' && key.endsWith('At') && TIMESTAMP_WITH_OFFSET.test(value);
+  return isTimestamp ? new Date(value.replace(' ', 'T')).toJSON() : value;
+}
+
 function parseJson(text: string): unknown {
   try {
     // `trimStart` also removes a byte order mark.
-    return JSON.parse(text.trimStart());
+    return JSON.parse(text.trimStart(), reviveTimestamp);
   } catch (error) {
     const isDamagedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
     throw new BackupError(isDamagedBackup ? 'damaged' : 'foreign', String(error));

@@ -14,10 +14,7 @@ import {
 /** SQLite would store an id with a lone surrogate as a different id. */
 const id = type('string > 0').narrow((value) => replaceLoneSurrogates(value) === value);
 const date = type('string').narrow(isIsoDate);
-/** Some JSON tools rewrite a timestamp with a UTC offset or with other fractional digits. */
-const timestamp = type(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/)
-  .narrow((value) => !Number.isNaN(Date.parse(value)))
-  .pipe((value) => new Date(value).toISOString());
+const timestamp = type(/^\d{4}-/).narrow((value) => new Date(value).toJSON() === value);
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;
