@@ -1,0 +1,119 @@
+import { createSavedImageSync } from './savedImageSync';
+import { buildWorkDetail } from '../../test/builders';
+import { createFakeImageStore } from '../../test/fakes/fakeImageStore';
+
+const RATE_LIMIT_ERROR = new Error('response has status 429');
+
+function createTestSync(requiredWorkIds: string[], savedUris = {}) {
+  const options = {
+    imageStore: createFakeImageStore(savedUris),
+    listRequiredWorkIds: jest.fn(async () => requiredWorkIds),
+    getWorks: jest.fn(async (ids: string[]) => ids.map((id) => buildWorkDetail({ id }))),
+    onChange: jest.fn(),
+  };
+  const listRequestedIds = () => options.imageStore.saveImage.mock.calls.map(([id]) => id);
+  return { ...options, sync: createSavedImageSync(options), listRequestedIds };
+}
+
+it('downloads the display rendition of each missing image', async () => {
+  const { sync, imageStore } = createTestSync(['nb-1', 'nb-2'], { 'nb-1': 'file:///1.jpg' });
+
+  await sync.synchroniseImages();
+
+  expect(imageStore.saveImage.mock.calls).toEqual([
+    ['nb-2', expect.stringContaining('width=1280')],
+  ]);
+});
+
+it('publishes the URIs after each download', async () => {
+  const { sync, onChange } = createTestSync(['nb-1', 'nb-2']);
+
+  await sync.synchroniseImages();
+
+  const publishedIds = onChange.mock.calls.map(([uris]) => Object.keys(uris));
+  expect(publishedIds).toEqual([[], ['nb-1'], ['nb-1', 'nb-2']]);
+});
+
+it('starts no download while another is pending', async () => {
+  const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
+  imageStore.saveImage.mockReturnValueOnce(new Promise(() => undefined));
+  void sync.synchroniseImages();
+  await new Promise(setImmediate);
+
+  void sync.synchroniseImages();
+  await new Promise(setImmediate);
+
+  expect(listRequestedIds()).toEqual(['nb-1']);
+});
+
+it('starts no download after cancellation', async () => {
+  const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
+  imageStore.saveImage.mockImplementationOnce(async () => {
+    sync.cancelSynchronisation();
+    return 'file:///1.jpg';
+  });
+
+  await sync.synchroniseImages();
+
+  expect(listRequestedIds()).toEqual(['nb-1']);
+});
+
+it('continues past an unavailable image and does not request it again', async () => {
+  const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
+  imageStore.saveImage.mockResolvedValueOnce(null);
+
+  await sync.synchroniseImages();
+  await sync.synchroniseImages();
+
+  expect(listRequestedIds()).toEqual(['nb-1', 'nb-2']);
+});
+
+it('sends no further request after a failed download', async () => {
+  const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
+  imageStore.saveImage.mockRejectedValueOnce(RATE_LIMIT_ERROR);
+
+  await sync.synchroniseImages();
+  await sync.synchroniseImages();
+
+  expect(listRequestedIds()).toEqual(['nb-1']);
+});
+
+it('retries a failed download when downloads resume', async () => {
+  const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
+  imageStore.saveImage.mockRejectedValueOnce(RATE_LIMIT_ERROR);
+  await sync.synchroniseImages();
+
+  await sync.resumeDownloads();
+
+  expect(listRequestedIds()).toEqual(['nb-1', 'nb-1', 'nb-2']);
+});
+
+describe('deletion', () => {
+  const savedUris = { 'nb-1': 'file:///1.jpg', 'nb-2': 'file:///2.jpg' };
+
+  it('deletes an image that nothing references', async () => {
+    const { sync, imageStore } = createTestSync(['nb-1'], savedUris);
+
+    await sync.synchroniseImages();
+
+    expect(await imageStore.listImages()).toEqual({ 'nb-1': 'file:///1.jpg' });
+  });
+
+  it('deletes nothing when the library cannot be read', async () => {
+    const { sync, imageStore, listRequiredWorkIds } = createTestSync([], savedUris);
+    listRequiredWorkIds.mockRejectedValue(new Error('database disk image is malformed'));
+
+    await sync.synchroniseImages();
+
+    expect(await imageStore.listImages()).toEqual(savedUris);
+  });
+
+  it('keeps the images of works that the catalogue no longer has', async () => {
+    const { sync, imageStore, getWorks } = createTestSync(['nb-1', 'nb-2', 'nb-3'], savedUris);
+    getWorks.mockResolvedValue([]);
+
+    await sync.synchroniseImages();
+
+    expect(await imageStore.listImages()).toEqual(savedUris);
+  });
+});

@@ -1,0 +1,85 @@
+import { Mutex } from 'async-mutex';
+
+import type { WorkSummary } from '../domain/work';
+import type { ImageStore, SavedImageUris } from '../services/imageStore';
+import { buildCommonsImageUrl } from '../sources/commonsUrls';
+
+interface SavedImageSyncOptions {
+  imageStore: ImageStore;
+  /** Returns the ids of the works whose images belong in the store. */
+  listRequiredWorkIds(): Promise<string[]>;
+  /** Omits the ids that the catalogue does not have. */
+  getWorks(workIds: string[]): Promise<WorkSummary[]>;
+  onChange(uris: SavedImageUris): void;
+}
+
+export interface SavedImageSync {
+  /** Deletes unreferenced images, then downloads the missing ones one at a time. Never rejects. */
+  synchroniseImages(): Promise<void>;
+  /** Ends the pause that follows a failed download, then synchronises. */
+  resumeDownloads(): Promise<void>;
+  /** Ends the running synchronisation after its current download. */
+  cancelSynchronisation(): void;
+}
+
+export function createSavedImageSync(options: SavedImageSyncOptions): SavedImageSync {
+  const { imageStore, listRequiredWorkIds, getWorks, onChange } = options;
+  const mutex = new Mutex();
+  const unavailableWorkIds = new Set<string>();
+  let abortController = new AbortController();
+  let areDownloadsPaused = false;
+
+  async function downloadImage(work: WorkSummary): Promise<string | null> {
+    try {
+      const uri = await imageStore.saveImage(work.id, buildCommonsImageUrl(work, 'display'));
+      if (uri === null) unavailableWorkIds.add(work.id);
+      return uri;
+    } catch {
+      // Further requests would also fail while offline, and would prolong a rate limit.
+      areDownloadsPaused = true;
+      return null;
+    }
+  }
+
+  async function reconcileImages(signal: AbortSignal): Promise<void> {
+    if (signal.aborted) return;
+    const requiredIds = new Set(await listRequiredWorkIds());
+    const uris = await imageStore.listImages();
+
+    for (const workId of Object.keys(uris).filter((id) => !requiredIds.has(id))) {
+      await imageStore.deleteImage(workId);
+      delete uris[workId];
+    }
+    onChange({ ...uris });
+
+    const missingIds = [...requiredIds].filter((id) => !uris[id] && !unavailableWorkIds.has(id));
+    if (missingIds.length === 0) return;
+    for (const work of await getWorks(missingIds)) {
+      if (signal.aborted || areDownloadsPaused) return;
+      const uri = await downloadImage(work);
+      if (uri === null) continue;
+      uris[work.id] = uri;
+      onChange({ ...uris });
+    }
+  }
+
+  async function synchroniseImages(): Promise<void> {
+    abortController.abort();
+    abortController = new AbortController();
+    const { signal } = abortController;
+    // The screens report an unreadable database. Here it only postpones the work to the next call.
+    await mutex.runExclusive(() => reconcileImages(signal)).catch(() => undefined);
+  }
+
+  return {
+    synchroniseImages,
+    async resumeDownloads() {
+      // Queued, so that the failure of a download from before the reconnection cannot undo it.
+      void mutex.runExclusive(() => {
+        areDownloadsPaused = false;
+      });
+      await synchroniseImages();
+    },
+    cancelSynchronisation: () => abortController.abort(),
+  };
+}

@@ -1,0 +1,57 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildWork } from '../../test/builders';
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { EARLIER_TIME } from '../../test/libraryBuilders';
+import { pressControl, renderApp } from '../../test/renderApp';
+import { addFavourite } from '../storage/library/favouriteRepository';
+import { openLibrary } from '../storage/library/openLibrary';
+
+const BUNDLED_WORK = buildWork({ id: 'nb-1', bundled: true });
+const REMOTE_WORK = buildWork({ id: 'nb-2' });
+
+let services: ReturnType<typeof createFakeServices>;
+
+beforeEach(async () => {
+  const works = [BUNDLED_WORK, REMOTE_WORK];
+  services = createFakeServices({ works });
+  const library = await openLibrary(services.sqliteDriver);
+  for (const { id } of works) await addFavourite(library, id, EARLIER_TIME);
+});
+
+function waitForSavedImages(expectedWorkIds: string[]) {
+  return waitFor(async () =>
+    expect(Object.keys(await services.imageStore.listImages())).toEqual(expectedWorkIds),
+  );
+}
+
+it('saves at launch the images of the favourites that are not bundled', async () => {
+  await renderApp({ services });
+
+  await waitForSavedImages([REMOTE_WORK.id]);
+});
+
+it('deletes the image of a removed favourite', async () => {
+  await renderApp({ services, link: `work/${REMOTE_WORK.id}` });
+  await waitForSavedImages([REMOTE_WORK.id]);
+
+  await pressControl(/Remove from favourites/);
+
+  await waitForSavedImages([]);
+});
+
+it('retries a failed download after reconnection', async () => {
+  services.imageStore.saveImage.mockRejectedValueOnce(new Error('Unable to resolve host'));
+  await renderApp({ services });
+  await waitFor(() => expect(services.imageStore.saveImage).toHaveBeenCalled());
+
+  await act(async () => services.device.setOnline(true));
+
+  await waitForSavedImages([REMOTE_WORK.id]);
+});
+
+it('counts saved and bundled images in Settings', async () => {
+  await renderApp({ services, link: 'settings' });
+
+  expect(await screen.findByText(/2 stored images/)).toBeOnTheScreen();
+});
