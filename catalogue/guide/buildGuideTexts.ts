@@ -3,14 +3,13 @@ import path from 'node:path';
 import type { GuideTexts } from '../../src/domain/guideTexts';
 import type { Language } from '../../src/domain/language';
 import type { WorkDetail } from '../../src/domain/work';
+import { CONTENT_DIRECTORY } from '../directories';
 import { type GuideContent, readGuideContent } from './guideContent';
-
-const CONTENT_DIRECTORY = path.join(__dirname, '../../content/guide');
 
 /** Validates `content/guide` and splits the texts for `dailyWorks` by language. */
 export function buildGuideTexts(dailyWorks: WorkDetail[]): Record<Language, GuideTexts> {
   const workIds = dailyWorks.map((work) => work.id);
-  const content = readGuideContent(CONTENT_DIRECTORY, workIds);
+  const content = readGuideContent(path.join(CONTENT_DIRECTORY, 'guide'), workIds);
   return {
     de: selectGuideTexts(content, 'de'),
     en: selectGuideTexts(content, 'en'),

@@ -1,7 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { type } from 'arktype';
+
+import { readJsonFile } from '../json';
 
 // The player speaks each string as one utterance, so only its last character may end a sentence.
 const sentenceSchema = type(/^\p{Lu}[^.!?()[\]'"ß]+[.!?]$/u).describe(
@@ -47,27 +49,16 @@ export interface GuideContent {
   techniques: typeof techniquesFileSchema.infer;
 }
 
-/** Reads and validates `contentDirectory`. An id in `workIds` that has no file is omitted. */
-export function readGuideContent(contentDirectory: string, workIds: string[]): GuideContent {
+/** Reads and validates `guideDirectory`. An id in `workIds` that has no file is omitted. */
+export function readGuideContent(guideDirectory: string, workIds: string[]): GuideContent {
   const works: GuideContent['works'] = {};
   for (const workId of workIds) {
-    const filePath = path.join(contentDirectory, 'works', `${workId}.json`);
+    const filePath = path.join(guideDirectory, 'works', `${workId}.json`);
     if (existsSync(filePath)) works[workId] = readJsonFile(filePath, workFileSchema);
   }
   return {
     works,
-    artists: readJsonFile(path.join(contentDirectory, 'artists.json'), artistsFileSchema),
-    techniques: readJsonFile(path.join(contentDirectory, 'techniques.json'), techniquesFileSchema),
+    artists: readJsonFile(path.join(guideDirectory, 'artists.json'), artistsFileSchema),
+    techniques: readJsonFile(path.join(guideDirectory, 'techniques.json'), techniquesFileSchema),
   };
-}
-
-function readJsonFile<Content>(
-  filePath: string,
-  schema: { assert: (data: unknown) => Content },
-): Content {
-  try {
-    return schema.assert(JSON.parse(readFileSync(filePath, 'utf8')));
-  } catch (error) {
-    throw new Error(`Invalid guide content in ${filePath}: ${String(error)}`, { cause: error });
-  }
 }

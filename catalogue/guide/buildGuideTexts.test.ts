@@ -1,0 +1,69 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import dailyWorks from '../../content/daily-works.json';
+import { LANGUAGES } from '../../src/domain/language';
+import { buildWorkDetail } from '../../test/builders';
+import { CONTENT_DIRECTORY } from '../directories';
+import { buildGuideTexts } from './buildGuideTexts';
+
+const dailyWorkIds = dailyWorks.map((work) => work.id);
+const guideTexts = buildGuideTexts(dailyWorkIds.map((id) => buildWorkDetail({ id })));
+
+function listSentences({ works, artists, techniques }) {
+  return [
+    ...Object.values(works).flatMap((work) => [...work.description, work.lookingPrompt]),
+    ...Object.values(artists).flat(),
+    ...Object.values(techniques),
+  ];
+}
+
+describe.each(LANGUAGES)('the guide texts in %s', (language) => {
+  const { works, artists, techniques } = guideTexts[language];
+
+  it('describe every daily work', () => {
+    expect(Object.keys(works)).toEqual(dailyWorkIds);
+  });
+
+  it('introduce exactly the artists of the daily works', () => {
+    const expectedArtistIds = new Set(dailyWorks.flatMap((work) => work.artistIds));
+
+    expect(new Set(Object.keys(artists))).toEqual(expectedArtistIds);
+  });
+
+  it('explain every technique of a daily work', () => {
+    const expectedTerms = dailyWorks
+      .filter((work) => work.technique !== '')
+      .flatMap((work) => work.technique.split(';'))
+      .map((qualifiedTerm) => qualifiedTerm.split(',')[0].trim());
+
+    expect(Object.keys(techniques)).toEqual(expect.arrayContaining(expectedTerms));
+  });
+});
+
+describe('content/guide', () => {
+  it('has work files for daily works only', () => {
+    const fileNames = readdirSync(path.join(CONTENT_DIRECTORY, 'guide/works'));
+
+    expect(new Set(fileNames)).toEqual(new Set(dailyWorkIds.map((id) => `${id}.json`)));
+  });
+
+  it('repeats no sentence within a language or across languages', () => {
+    const sentences = Object.values(guideTexts).flatMap(listSentences);
+
+    const duplicates = sentences.filter((sentence, index) => sentences.indexOf(sentence) !== index);
+
+    expect(duplicates).toEqual([]);
+  });
+});
+
+describe('buildGuideTexts', () => {
+  it.each([
+    ['de', 'Umrissradierung'],
+    ['en', 'outline etching'],
+    ['fr', 'eau-forte au trait'],
+    ['it', 'acquaforte a contorno'],
+  ])('selects the %s translation', (language, expectedTerm) => {
+    expect(guideTexts[language].techniques.Umrissradierung).toContain(expectedTerm);
+  });
+});
