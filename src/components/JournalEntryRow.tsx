@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { JournalEntry } from '../domain/library/records';
+import { formatDate } from '../i18n/format';
+import { useLanguage } from '../i18n/useLanguage';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { usePalette } from '../ui/usePalette';
+import { useOpenJournalEntry } from './useOpenJournalEntry';
+
+/** Fills three lines on a tablet, and spares the layout and a screen reader the whole text. */
+const EXCERPT_PATTERN = /^[\s\S]{0,320}/u;
+
+function getExcerpt(text: string): string {
+  return EXCERPT_PATTERN.exec(text.trim())?.[0].replace(/\s+/g, ' ') ?? '';
+}
+
+interface JournalEntryRowProps {
+  entry: JournalEntry;
+  /** The name of the entry's work or place. */
+  subjectName?: string;
+  trailing?: ReactNode;
+}
+
+/** The date and the beginning of an entry. It opens the editor. */
+export function JournalEntryRow({ entry, subjectName, trailing }: JournalEntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const openJournalEntry = useOpenJournalEntry();
+  const date = formatDate(entry.date, useLanguage());
+  const excerpt = getExcerpt(entry.draftText ?? entry.text);
+  const draftWarning = entry.draftText === null ? null : t('journal.draftWarning');
+
+  return (
+    <Touchable
+      aria-label={[date, subjectName, excerpt, draftWarning].filter(Boolean).join(', ')}
+      onPress={() => openJournalEntry({ entryId: entry.id })}
+      style={[styles.row, { borderColor: palette.separator }]}
+    >
+      <View style={styles.texts}>
+        <Text variant="captionStrong">{date}</Text>
+        {subjectName ? (
+          <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+            {subjectName}
+          </Text>
+        ) : null}
+        {excerpt ? (
+          <Text variant="prose" numberOfLines={3} style={styles.excerpt}>
+            {excerpt}
+          </Text>
+        ) : null}
+        {draftWarning ? (
+          <Text variant="caption" colour="accent">
+            {draftWarning}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderBottomWidth: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  texts: { flex: 1 },
+  excerpt: { marginTop: spacing.xxs },
+});

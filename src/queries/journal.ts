@@ -1,0 +1,85 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { validateText } from '../domain/library/limits';
+import type { JournalEntry, JournalEntryInput } from '../domain/library/records';
+import {
+  deleteJournalEntry,
+  getJournalEntry,
+  listJournalEntries,
+  listJournalEntriesByPlace,
+  listJournalEntriesByWork,
+  saveJournalDraft,
+  saveJournalEntry,
+} from '../storage/library/journalRepository';
+import { useDatabases } from './databases';
+import { LIBRARY_KEY, useLibraryMutation, useLibraryQuery } from './libraryQuery';
+
+const JOURNAL_PAGE_SIZE = 100;
+
+export type JournalSubject = { workId: string } | { placeId: string };
+
+export interface JournalEntryChange {
+  entry: JournalEntryInput;
+  /** True for a new entry whose edits have all been undone. It is not stored. */
+  isBlank: boolean;
+}
+
+/** The loaded pages as one list, newest first. While disabled, a write causes no refetch. */
+export function useJournalQuery(options: {
+  enabled: boolean;
+}): UseInfiniteQueryResult<JournalEntry[]> {
+  const { getLibrary } = useDatabases();
+  return useInfiniteQuery({
+    queryKey: [LIBRARY_KEY, 'journal', 'pages'],
+    queryFn: async ({ pageParam: offset }) =>
+      listJournalEntries(await getLibrary(), { limit: JOURNAL_PAGE_SIZE, offset }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === JOURNAL_PAGE_SIZE ? pages.length * JOURNAL_PAGE_SIZE : undefined,
+    select: ({ pages }) => pages.flat(),
+    ...options,
+  });
+}
+
+export function useSubjectJournalQuery(subject: JournalSubject): UseQueryResult<JournalEntry[]> {
+  return useLibraryQuery(['journal', 'subject', subject], (library) =>
+    'workId' in subject
+      ? listJournalEntriesByWork(library, subject.workId)
+      : listJournalEntriesByPlace(library, subject.placeId),
+  );
+}
+
+/** `storedEntry` is null for a new entry. */
+export function useJournalEntryQuery(
+  entryId: string,
+): UseQueryResult<{ storedEntry: JournalEntry | null }> {
+  return useLibraryQuery(
+    ['journal', 'entry', entryId],
+    async (library) => ({ storedEntry: await getJournalEntry(library, entryId) }),
+    // The editor copies the first result. A cached, outdated one would overwrite newer text.
+    { gcTime: 0 },
+  );
+}
+
+/** Stores text past the limit as a draft. The editor reports a failure without an alert. */
+export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, JournalEntryChange> {
+  return useLibraryMutation(
+    'journal',
+    (library, { entry, isBlank }: JournalEntryChange, now) => {
+      if (isBlank) return deleteJournalEntry(library, entry.id);
+      return validateText('journalText', entry.text).violation
+        ? saveJournalDraft(library, entry, now)
+        : saveJournalEntry(library, entry, now);
+    },
+    { suppressesErrorAlert: true },
+  );
+}
+
+export function useDeleteJournalEntryMutation(): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('journal', deleteJournalEntry);
+}
