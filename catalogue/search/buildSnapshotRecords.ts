@@ -1,3 +1,5 @@
+import { listWorkCenturies } from './workCenturies';
+import { createWorkSearchTextBuilder } from './workSearchText';
 import type { Artist } from '../../src/domain/artist';
 import type { Place } from '../../src/domain/place';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
@@ -10,8 +12,6 @@ import type {
 import { splitKeywords } from '../../src/domain/search/words';
 import type { Work } from '../../src/domain/work';
 import type { Gazetteer } from '../classification/gazetteer';
-import { listWorkCenturies } from './workCenturies';
-import { createWorkSearchTextBuilder } from './workSearchText';
 
 interface CatalogueRecords {
   works: Work[];
@@ -31,11 +31,24 @@ function getBrowseTier(work: Work): number {
   return work.title === '' ? 2 : 1;
 }
 
+/** Lists the first work of every title, then the second, so that no series fills a whole page. */
+function interleaveTitles(works: readonly Work[]): Work[] {
+  const titleCounts = new Map<string, number>();
+  return works
+    .map((work) => {
+      const occurrenceIndex = titleCounts.get(work.title) ?? 0;
+      titleCounts.set(work.title, occurrenceIndex + 1);
+      return { work, occurrenceIndex };
+    })
+    .sort((first, second) => first.occurrenceIndex - second.occurrenceIndex)
+    .map(({ work }) => work);
+}
+
 function buildWorkRecords({ works, artists, gazetteer }: CatalogueRecords): SnapshotWork[] {
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
   const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer);
 
-  return works
+  return interleaveTitles(works)
     .map((work) => {
       const workArtists = work.artistIds.flatMap((artistId) => artistsById.get(artistId) ?? []);
       return {

@@ -1,3 +1,4 @@
+import { createGazetteerAliasFinder } from './gazetteerAliases';
 import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/artist';
 import type { CantonCode } from '../../src/domain/canton';
@@ -9,11 +10,30 @@ import {
 } from '../../src/domain/search/searchText';
 import { splitKeywords } from '../../src/domain/search/words';
 import type { ThemeId } from '../../src/domain/theme';
-import type { Work } from '../../src/domain/work';
+import type { Work, WorkSourceId } from '../../src/domain/work';
+import deVocabulary from '../../src/i18n/locales/de/vocabulary.json';
+import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
+import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
+import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
 import type { Gazetteer } from '../classification/gazetteer';
-import { createGazetteerAliasFinder } from './gazetteerAliases';
 
 const THEME_TERMS: Record<ThemeId, Record<Language, string[]>> = themeSearchTerms;
+
+/** The filter's labels, such as "Gorges and caves", are broader than the terms, so they rank last. */
+const THEME_LABELS: Record<ThemeId, string>[] = [
+  deVocabulary,
+  enVocabulary,
+  frVocabulary,
+  itVocabulary,
+].map((vocabulary) => vocabulary.themes);
+
+/** The collections that are named after a person. */
+const COLLECTION_NAMES: Partial<Record<WorkSourceId, string>> = {
+  gugelmann: 'Gugelmann',
+  vanBerchem: 'Max van Berchem',
+  spelterini: 'Eduard Spelterini',
+  schwarzenbach: 'Annemarie Schwarzenbach',
+};
 
 /** One name is enough, as the vocabulary adds those in the other languages. */
 // prettier-ignore
@@ -40,9 +60,13 @@ export function getWorkSearchFields(
   return {
     names: [work.title],
     personNames: artists.map((artist) => artist.name),
-    aliases: work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat()),
+    aliases: [
+      ...work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat()),
+      COLLECTION_NAMES[work.source] ?? '',
+    ],
     context: [
       work.catalogueText,
+      ...work.themes.flatMap((theme) => THEME_LABELS.map((labels) => labels[theme])),
       work.canton ? CANTON_NAMES[work.canton] : '',
       // The technique of a photograph says only how it is mounted.
       work.kind === 'artwork' ? work.technique : '',

@@ -10,8 +10,8 @@ const LINKING_SUFFIXES = ['', 's', 'n', 'en', 'er'];
 const HEADS = new Set(compounds.heads);
 /** Any other known word is a head too, when it is too long to end a word by chance. */
 const MIN_INFERRED_HEAD_LENGTH = 5;
-/** These mostly end proper names: Freiburg is no castle, and Grindelwald no forest. */
-const UNTRANSLATED_HEADS = new Set(compounds.untranslatedHeads);
+/** These mostly form proper names: Freiburg is no castle, and Grindelwald no forest. */
+const UNTRANSLATED_PARTS = new Set(compounds.untranslatedParts);
 const UNSPLIT_WORDS = new Set(compounds.unsplitWords);
 
 function isHead(part: string, knownWords: ReadonlySet<string>): boolean {
@@ -20,10 +20,20 @@ function isHead(part: string, knownWords: ReadonlySet<string>): boolean {
   return knownWords.has(part) || getSynonyms(part).length > 0;
 }
 
+function getPartSynonyms(part: string): readonly string[] {
+  return UNTRANSLATED_PARTS.has(part) ? [] : getSynonyms(part);
+}
+
 function listModifierSynonyms(modifier: string): string[] {
   return LINKING_SUFFIXES.filter((suffix) => modifier.endsWith(suffix)).flatMap((suffix) =>
-    getSynonyms(modifier.slice(0, modifier.length - suffix.length)),
+    getPartSynonyms(modifier.slice(0, modifier.length - suffix.length)),
   );
+}
+
+/** Returns the compound in today's and the historical spelling: Simmental and Simmenthal. */
+function listCompoundSpellings(modifier: string, head: string): string[] {
+  const headSpellings = compounds.headSpellings.find((spellings) => spellings.includes(head)) ?? [];
+  return headSpellings.map((spelling) => modifier + spelling);
 }
 
 /**
@@ -37,10 +47,9 @@ export function splitCompound(word: string, knownWords: ReadonlySet<string>): st
     const head = word.slice(index);
     if (!isHead(head, knownWords)) continue;
     const modifier = word.slice(0, index);
-    parts.push(head, ...listModifierSynonyms(modifier));
+    parts.push(head, ...getPartSynonyms(head), ...listModifierSynonyms(modifier));
     // An inferred head can leave a fragment that is no word: Teilan|sicht.
-    if (HEADS.has(head)) parts.push(modifier);
-    if (!UNTRANSLATED_HEADS.has(head)) parts.push(...getSynonyms(head));
+    if (HEADS.has(head)) parts.push(modifier, ...listCompoundSpellings(modifier, head));
   }
   return parts;
 }

@@ -20,16 +20,18 @@ export async function updateIndexedWords(
   );
 }
 
-export async function listUnknownWords(
+/** Returns the number of records that contain each of `words`. An unknown word is absent. */
+export async function countRecordsByWord(
   database: SqlExecutor,
   indexName: SearchIndexName,
   words: readonly string[],
-): Promise<string[]> {
-  const rows = await database.query<{ value: string }>(
-    `SELECT value FROM json_each(?) WHERE value NOT IN (SELECT word FROM ${indexName}_words)`,
+): Promise<Map<string, number>> {
+  const rows = await database.query<{ word: string; recordCount: number }>(
+    `SELECT word, record_count AS recordCount FROM ${indexName}_words
+     WHERE word IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(words)],
   );
-  return rows.map((row) => row.value);
+  return new Map(rows.map((row) => [row.word, row.recordCount]));
 }
 
 /** Returns indexed words that `word` could be a typing error of, the most probable first. */

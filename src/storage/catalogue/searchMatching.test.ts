@@ -56,6 +56,8 @@ describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
     ['thuner see', 'Thunersee'],
     ['thunersee', 'Thuner-See'],
     ['gletscher', 'Rheinwaldgletscher'],
+    ['simmental', 'Simmenthal'],
+    ['view of lausanne', 'Lausanne'],
     ['lory gabriel', 'Gabriel Lory'],
     ['gabriel lo', 'Gabriel Lory'],
     ['au', 'Halbinsel Au'],
@@ -68,7 +70,8 @@ describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
   it.each([
     ['castle', 'Freiburg'],
     ['valley', 'Portal'],
-    ['bern thun', 'Bern'],
+    ['castle', 'Burgerbibliothek'],
+    ['bern thun spiez', 'Bern'],
   ])('does not match %j to %j', async (text, name) => {
     const result = await searchNames([name], text);
 
@@ -97,6 +100,15 @@ describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
     const result = await searchNames(['Baden', 'Baden Nord', 'Laden Muster'], 'muster xaden');
 
     expect(result).toEqual({ names: ['Laden Muster'], correctedText: 'muster laden' });
+  });
+
+  it.each([
+    ['an unknown word', 'spiez sunset'],
+    ['the most common word', 'panorama spiez'],
+  ])('omits %s when no record has all words', async (_description, text) => {
+    const result = await searchNames(['Spiez', 'Panorama Nord', 'Panorama Ost'], text);
+
+    expect(result).toEqual({ names: ['Spiez'], correctedText: 'spiez' });
   });
 
   it.each(['grnidelwlad', 'thx', '1821'])('does not correct %j', async (text) => {

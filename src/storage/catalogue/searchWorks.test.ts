@@ -44,6 +44,8 @@ describe('searchWorks text', () => {
     ['camel', { catalogueText: 'Zwei Kamele' }],
     ['grigioni', { canton: 'GR' }],
     ['etching', { technique: 'Umrissradierung' }],
+    ['spelterini', { source: 'spelterini' }],
+    ['Gorges and caves', { themes: ['gorges'] }],
     ['1820', { yearFrom: 1820 }],
     ['EAD-77', { shelfMark: 'EAD-77' }],
   ])('matches %j to %j', async (text, fields) => {
@@ -75,6 +77,12 @@ describe('searchWorks order', () => {
     const database = await openWorks([{ title: '' }, {}, { bundled: true }]);
 
     expect(await searchIds(database, {})).toEqual(['nb-2', 'nb-1', 'nb-0']);
+  });
+
+  it('lists a repeated title after the distinct ones', async () => {
+    const database = await openWorks([{ title: 'Thun' }, { title: 'Thun' }, { title: 'Spiez' }]);
+
+    expect(await searchIds(database, {})).toEqual(['nb-0', 'nb-2', 'nb-1']);
   });
 
   it('ranks the exact title, a title word, a theme and the catalogue text in that order', async () => {

@@ -1,12 +1,13 @@
 import { parseSearchTerms, type SearchTerm } from '../../domain/search/searchTerms';
 import { isCorrectable } from '../../domain/search/typingErrors';
 import type { SqlExecutor } from '../database';
-import { listSimilarWords, listUnknownWords } from './indexedWords';
+import { countRecordsByWord, listSimilarWords } from './indexedWords';
 import { buildMatchExpression } from './matchExpression';
 import type { SearchIndexName } from './searchIndexSchema';
 
-/** One mistyped word and one that is still being typed. */
-const MAX_UNKNOWN_WORD_COUNT = 2;
+/** Bounds the number of corrections to try. Longer text is pasted, not typed. */
+const MAX_CORRECTED_TERM_COUNT = 5;
+const MIN_REMAINING_WORD_LENGTH = 3;
 
 async function hasMatch(
   database: SqlExecutor,
@@ -20,23 +21,56 @@ async function hasMatch(
   return rows.length > 0;
 }
 
-/** Returns `terms` with one word replaced so that they match a record, or null. */
+/** Lists `terms` with one of `unknownTerms` replaced by an indexed word that is one edit away. */
+async function listReplacements(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  terms: readonly SearchTerm[],
+  unknownTerms: readonly SearchTerm[],
+): Promise<SearchTerm[][]> {
+  const replacements: SearchTerm[][] = [];
+  for (const unknownTerm of unknownTerms.filter(({ word }) => isCorrectable(word))) {
+    for (const word of await listSimilarWords(database, indexName, unknownTerm.word)) {
+      replacements.push(
+        terms.map((term) => (term === unknownTerm ? { word, transliteration: word } : term)),
+      );
+    }
+  }
+  return replacements;
+}
+
+/** Lists `terms` without one word: first an unknown one, then the most common, which says least. */
+function listOmissions(
+  terms: readonly SearchTerm[],
+  recordCounts: ReadonlyMap<string, number>,
+): SearchTerm[][] {
+  const getPriority = ({ word }: SearchTerm): number =>
+    recordCounts.get(word) ?? Number.MAX_SAFE_INTEGER;
+  return [...terms]
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .map((omittedTerm) => terms.filter((term) => term !== omittedTerm))
+    .filter((remainingTerms) =>
+      remainingTerms.some(({ word }) => word.length >= MIN_REMAINING_WORD_LENGTH),
+    );
+}
+
+/** Returns `terms` with one word replaced or else omitted so that they match a record, or null. */
 async function correctTerms(
   database: SqlExecutor,
   indexName: SearchIndexName,
   terms: readonly SearchTerm[],
 ): Promise<SearchTerm[] | null> {
-  const words = terms.map((term) => term.word).filter(isCorrectable);
-  const unknownWords = await listUnknownWords(database, indexName, words);
-  if (unknownWords.length > MAX_UNKNOWN_WORD_COUNT) return null;
+  if (terms.length > MAX_CORRECTED_TERM_COUNT) return null;
 
-  for (const unknownWord of unknownWords) {
-    for (const candidate of await listSimilarWords(database, indexName, unknownWord)) {
-      const correctedTerms = terms.map((term) =>
-        term.word === unknownWord ? { word: candidate, transliteration: candidate } : term,
-      );
-      if (await hasMatch(database, indexName, correctedTerms)) return correctedTerms;
-    }
+  const words = terms.map((term) => term.word);
+  const recordCounts = await countRecordsByWord(database, indexName, words);
+  const unknownTerms = terms.filter(({ word }) => !recordCounts.has(word));
+  const corrections = [
+    ...(await listReplacements(database, indexName, terms, unknownTerms)),
+    ...listOmissions(terms, recordCounts),
+  ];
+  for (const correction of corrections) {
+    if (await hasMatch(database, indexName, correction)) return correction;
   }
   return null;
 }
