@@ -1,0 +1,114 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { Asset } from 'expo-asset';
+import {
+  Map as MapLibreMap,
+  type GeoJSONSource,
+  type MapMouseEvent,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+
+import { findPressedCluster, getPressedPlaceIds } from '../src/domain/map/pressedFeatures';
+import { CAMERA_PADDING, ZOOM_LIMITS, type MapViewProps } from '../src/services/mapView';
+import { markerImageSources } from '../src/ui/markerImageSources';
+
+type StyleParts = Pick<MapViewProps, 'baseStyle' | 'overlays' | 'tileLayer'>;
+
+function mergeStyle({ baseStyle, tileLayer, overlays }: StyleParts): StyleSpecification {
+  const overlaySources = overlays.map(({ sourceId, data, clusterOptions }) => [
+    sourceId,
+    { type: 'geojson', data, ...clusterOptions },
+  ]);
+  // The two MapLibre packages are typed with different versions of the style specification.
+  return {
+    ...baseStyle,
+    sources: { ...baseStyle.sources, ...Object.fromEntries(overlaySources) },
+    layers: [...baseStyle.layers, tileLayer, ...overlays.flatMap((overlay) => overlay.layers)],
+  } as StyleSpecification;
+}
+
+function loadMarkerImages(
+  map: MapLibreMap,
+): Promise<{ name: string; image: HTMLImageElement | ImageBitmap }[]> {
+  return Promise.all(
+    Object.entries(markerImageSources).map(async ([name, source]) => {
+      const { data } = await map.loadImage(Asset.fromModule(source).uri);
+      return { name, image: data };
+    }),
+  );
+}
+
+export function PreviewMapView({
+  baseStyle,
+  tileLayer,
+  overlays,
+  bounds,
+  animationDurationMs: duration,
+  onPressPlaces,
+  ref,
+}: MapViewProps): ReactNode {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [initialBounds] = useState(bounds);
+  const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+
+  const handleClick = useEffectEvent(async ({ target: map, point }: MapMouseEvent) => {
+    const layers = overlays
+      .filter((overlay) => overlay.isPressable)
+      .flatMap((overlay) => overlay.layers.map((layer) => layer.id));
+    const features = map.queryRenderedFeatures(point, { layers });
+    const cluster = findPressedCluster(features);
+    const source = features[0] && map.getSource<GeoJSONSource>(features[0].source);
+    if (!cluster || !source) return onPressPlaces(getPressedPlaceIds(features));
+    const zoom = await source.getClusterExpansionZoom(cluster.clusterId);
+    map.easeTo({ center: cluster.center, zoom, duration });
+  });
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container) return;
+    let isRemoved = false;
+    const map = new MapLibreMap({
+      container,
+      style: { version: 8, sources: {}, layers: [] },
+      bounds: initialBounds,
+      fitBoundsOptions: { padding: CAMERA_PADDING },
+      attributionControl: false,
+      dragRotate: false,
+      ...ZOOM_LIMITS,
+    });
+    void Promise.all([loadMarkerImages(map), map.once('load')]).then(([images]) => {
+      if (isRemoved) return;
+      for (const { name, image } of images) map.addImage(name, image);
+      map.on('click', (event) => handleClick(event));
+      map.on('render', () => container.setAttribute('aria-busy', 'true'));
+      map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+      setLoadedMap(map);
+    });
+    return () => {
+      isRemoved = true;
+      map.remove();
+    };
+  }, [initialBounds]);
+
+  useEffect(() => {
+    loadedMap?.setStyle(mergeStyle({ baseStyle, tileLayer, overlays }));
+  }, [baseStyle, loadedMap, overlays, tileLayer]);
+
+  useEffect(() => {
+    loadedMap?.fitBounds(bounds, { padding: CAMERA_PADDING, duration, linear: true });
+  }, [bounds, duration, loadedMap]);
+
+  useImperativeHandle(ref, () => ({
+    changeZoom: (zoomDelta) => loadedMap?.zoomTo(loadedMap.getZoom() + zoomDelta, { duration }),
+  }));
+
+  return <div ref={containerRef} data-testid="map" aria-busy style={{ flex: 1 }} />;
+}

@@ -1,0 +1,28 @@
+import type { Coordinates } from '../coordinates';
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export const SWITZERLAND_BOUNDS: Bounds = [5.95, 45.81, 10.5, 47.81];
+
+/** Both values hold at the latitude of Switzerland. */
+const KM_PER_DEGREE = { lat: 111, lon: 76 };
+
+function getRange(values: number[], minSpan: number): [min: number, max: number] {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const margin = Math.max(0, minSpan - (max - min)) / 2;
+  return [min - margin, max + margin];
+}
+
+/**
+ * Returns the bounds around `points`, or the whole country when there are none. `minSpanKm` keeps
+ * the camera from zooming in fully on a single point.
+ */
+export function getBounds(points: readonly Coordinates[], minSpanKm: number): Bounds {
+  if (points.length === 0) return SWITZERLAND_BOUNDS;
+  const longitudes = points.map((point) => point.lon);
+  const latitudes = points.map((point) => point.lat);
+  const [west, east] = getRange(longitudes, minSpanKm / KM_PER_DEGREE.lon);
+  const [south, north] = getRange(latitudes, minSpanKm / KM_PER_DEGREE.lat);
+  return [west, south, east, north];
+}

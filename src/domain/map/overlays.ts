@@ -1,0 +1,146 @@
+import type {
+  GeoJSONSourceSpecification,
+  LayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
+import type { Feature, FeatureCollection } from 'geojson';
+
+import type { Coordinates } from '../coordinates';
+import type { PlaceSummary } from '../place';
+import type { MapTheme } from './mapTheme';
+import {
+  CLUSTER_THRESHOLDS,
+  getCategoryImageName,
+  getNumberImageName,
+  getThresholdImageName,
+  MARKER_NUMBERS,
+  MARKER_PIXEL_RATIO,
+} from './markerImages';
+
+/** A GeoJSON source and the layers that draw it. */
+export interface MapOverlay {
+  sourceId: string;
+  data: FeatureCollection;
+  clusterOptions?: Pick<GeoJSONSourceSpecification, 'cluster' | 'clusterMaxZoom' | 'clusterRadius'>;
+  layers: LayerSpecification[];
+  isPressable: boolean;
+}
+
+const POSITION_COLOUR = '#1A66D6';
+
+const MARKER_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'icon-image': ['get', 'image'],
+  'icon-size': 1 / MARKER_PIXEL_RATIO,
+  // A press reports only drawn markers, and places can share a point.
+  'icon-allow-overlap': true,
+};
+
+const CLUSTER_LAYOUT: SymbolLayerSpecification['layout'] = {
+  ...MARKER_LAYOUT,
+  'icon-image': [
+    'step',
+    ['get', 'point_count'],
+    getNumberImageName(1),
+    ...MARKER_NUMBERS.flatMap((count) => [count, getNumberImageName(count)]),
+    ...CLUSTER_THRESHOLDS.flatMap((count) => [count + 1, getThresholdImageName(count)]),
+  ],
+};
+
+function buildCollection(features: Feature[]): FeatureCollection {
+  return { type: 'FeatureCollection', features };
+}
+
+function buildPoint({ lon, lat }: Coordinates, properties: Feature['properties']): Feature {
+  return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
+}
+
+function buildPin(place: PlaceSummary): Feature {
+  return buildPoint(place, { placeId: place.id, image: getCategoryImageName(place.category) });
+}
+
+export function buildPinOverlay(places: readonly PlaceSummary[]): MapOverlay {
+  const source = 'pins';
+  return {
+    sourceId: source,
+    data: buildCollection(places.map(buildPin)),
+    clusterOptions: { cluster: true, clusterMaxZoom: 14, clusterRadius: 44 },
+    layers: [
+      { id: 'pins', type: 'symbol', source, filter: ['has', 'placeId'], layout: MARKER_LAYOUT },
+      {
+        id: 'clusters',
+        type: 'symbol',
+        source,
+        filter: ['has', 'point_count'],
+        layout: CLUSTER_LAYOUT,
+      },
+    ],
+    isPressable: true,
+  };
+}
+
+/** Ringed pins. They are never clustered, so they stay visible at every zoom level. */
+export function buildSelectionOverlay(
+  places: readonly PlaceSummary[],
+  theme: MapTheme,
+): MapOverlay {
+  const source = 'selection';
+  const ringPaint = { 'circle-color': theme.selectionColour, 'circle-radius': 22 };
+  return {
+    sourceId: source,
+    data: buildCollection(places.map(buildPin)),
+    layers: [
+      { id: 'selection-rings', type: 'circle', source, paint: ringPaint },
+      { id: 'selection-pins', type: 'symbol', source, layout: MARKER_LAYOUT },
+    ],
+    isPressable: false,
+  };
+}
+
+/** An ordinary layer, because MapLibre's own location components can prompt for permission. */
+export function buildPositionOverlay(position: Coordinates | null): MapOverlay {
+  const source = 'position';
+  const paint = {
+    'circle-color': POSITION_COLOUR,
+    'circle-radius': 7,
+    'circle-stroke-color': '#FFFFFF',
+    'circle-stroke-width': 3,
+  };
+  return {
+    sourceId: source,
+    data: buildCollection(position ? [buildPoint(position, {})] : []),
+    layers: [{ id: 'position', type: 'circle', source, paint }],
+    isPressable: false,
+  };
+}
+
+/** The line is dashed, because it is straight and follows no road. */
+export function buildRouteLineOverlay(stops: readonly Coordinates[], theme: MapTheme): MapOverlay {
+  const source = 'route-line';
+  const coordinates = stops.map(({ lon, lat }) => [lon, lat]);
+  const line: Feature = {
+    type: 'Feature',
+    geometry: { type: 'LineString', coordinates },
+    properties: {},
+  };
+  const paint = { 'line-color': theme.routeColour, 'line-dasharray': [2, 1], 'line-width': 2.5 };
+  return {
+    sourceId: source,
+    // A LineString with fewer than two positions is invalid GeoJSON.
+    data: buildCollection(stops.length < 2 ? [] : [line]),
+    layers: [{ id: 'route-line', type: 'line', source, paint }],
+    isPressable: false,
+  };
+}
+
+export function buildRouteStopOverlay(stops: readonly PlaceSummary[]): MapOverlay {
+  const source = 'route-stops';
+  const points = stops.map((place, index) =>
+    buildPoint(place, { placeId: place.id, image: getNumberImageName(index + 1) }),
+  );
+  return {
+    sourceId: source,
+    data: buildCollection(points),
+    layers: [{ id: 'route-stops', type: 'symbol', source, layout: MARKER_LAYOUT }],
+    isPressable: true,
+  };
+}

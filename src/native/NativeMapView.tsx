@@ -1,0 +1,136 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  Map as MapLibreMap,
+  TransformRequestManager,
+  type CameraRef,
+  type GeoJSONSourceRef,
+  type LngLat,
+  type MapRef,
+  type PressEventWithFeatures,
+} from '@maplibre/maplibre-react-native';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { NativeSyntheticEvent } from 'react-native';
+
+import type { MapOverlay } from '../domain/map/overlays';
+import { findPressedCluster, getPressedPlaceIds } from '../domain/map/pressedFeatures';
+import { CAMERA_PADDING, ZOOM_LIMITS, type MapViewProps } from '../services/mapView';
+import { buildUserAgent } from '../sources/userAgent';
+import { markerImageSources } from '../ui/markerImageSources';
+
+/** Extends the smallest marker, of 32 pt, to a 48 pt target. */
+const HITBOX = { top: 8, right: 8, bottom: 8, left: 8 };
+
+interface OverlaySourceProps extends Pick<MapViewProps, 'onPressPlaces'> {
+  overlay: MapOverlay;
+  onExpandCluster: (center: LngLat, zoom: number) => void;
+}
+
+function OverlaySource({ overlay, onPressPlaces, onExpandCluster }: OverlaySourceProps): ReactNode {
+  const sourceRef = useRef<GeoJSONSourceRef>(null);
+  // GeoJSONSource would serialise an object on every render.
+  const dataJson = useMemo(() => JSON.stringify(overlay.data), [overlay.data]);
+
+  function handlePress(event: NativeSyntheticEvent<PressEventWithFeatures>): void {
+    // The event would otherwise also reach the map, as a press beside every marker.
+    event.stopPropagation();
+    const { features } = event.nativeEvent;
+    const cluster = findPressedCluster(features);
+    if (!cluster) return onPressPlaces(getPressedPlaceIds(features));
+    sourceRef.current
+      ?.getClusterExpansionZoom(cluster.clusterId)
+      .then((zoom) => onExpandCluster(cluster.center, zoom))
+      // Rejects when new data has replaced the cluster since the press.
+      .catch(() => undefined);
+  }
+
+  return (
+    <GeoJSONSource
+      ref={sourceRef}
+      id={overlay.sourceId}
+      data={dataJson}
+      hitbox={HITBOX}
+      onPress={overlay.isPressable ? handlePress : undefined}
+      {...overlay.clusterOptions}
+    >
+      {overlay.layers.map((layer) => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+}
+
+export function NativeMapView({
+  baseStyle,
+  tileLayer,
+  overlays,
+  bounds,
+  animationDurationMs: duration,
+  onPressPlaces,
+  ref,
+}: MapViewProps): ReactNode {
+  const mapRef = useRef<MapRef>(null);
+  const cameraRef = useRef<CameraRef>(null);
+  // Camera methods throw until the native map exists.
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const [initialViewState] = useState({ bounds, padding: CAMERA_PADDING });
+  const styleJson = useMemo(() => JSON.stringify(baseStyle), [baseStyle]);
+
+  useEffect(() => {
+    if (!isStyleLoaded) return;
+    cameraRef.current?.fitBounds(bounds, { padding: CAMERA_PADDING, duration, easing: 'ease' });
+  }, [bounds, duration, isStyleLoaded]);
+
+  useImperativeHandle(ref, () => ({
+    async changeZoom(zoomDelta) {
+      if (!isStyleLoaded || !mapRef.current) return;
+      const zoom = await mapRef.current.getZoom();
+      cameraRef.current?.zoomTo(zoom + zoomDelta, { duration });
+    },
+  }));
+
+  function handleStyleLoad(): void {
+    TransformRequestManager.addHeader({
+      id: 'user-agent',
+      name: 'User-Agent',
+      value: buildUserAgent(),
+    });
+    setIsStyleLoaded(true);
+  }
+
+  return (
+    <MapLibreMap
+      ref={mapRef}
+      testID="native-map"
+      mapStyle={styleJson}
+      // A SurfaceView does not follow scrolling and screen transitions.
+      androidView="texture"
+      attribution={false}
+      compass={false}
+      logo={false}
+      touchPitch={false}
+      touchRotate={false}
+      // Android takes a drag from an enclosing scroll view only when this is set explicitly.
+      dragPan
+      onDidFinishLoadingStyle={handleStyleLoad}
+      onPress={() => onPressPlaces([])}
+    >
+      <Camera ref={cameraRef} initialViewState={initialViewState} {...ZOOM_LIMITS} />
+      <Images images={markerImageSources} />
+      {overlays.map((overlay) => (
+        <OverlaySource
+          key={overlay.sourceId}
+          overlay={overlay}
+          onPressPlaces={onPressPlaces}
+          onExpandCluster={(center, zoom) => cameraRef.current?.easeTo({ center, zoom, duration })}
+        />
+      ))}
+      {/* Mounted late, so that the first tile request already has the User-Agent header. */}
+      {isStyleLoaded && (
+        <Layer key={tileLayer.id} {...tileLayer} afterId={baseStyle.layers.at(-1)?.id} />
+      )}
+    </MapLibreMap>
+  );
+}

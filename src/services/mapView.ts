@@ -1,0 +1,29 @@
+import type { RasterLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type { Ref } from 'react';
+
+import type { Bounds } from '../domain/map/bounds';
+import type { MapOverlay } from '../domain/map/overlays';
+
+export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
+
+/** Keeps markers at the edge of `bounds` clear of the controls that lie over the map. */
+export const CAMERA_PADDING = { top: 72, right: 32, bottom: 72, left: 32 };
+
+export interface MapViewHandle {
+  changeZoom(zoomDelta: number): void;
+}
+
+/** `baseStyle`, `tileLayer` and `overlays` are drawn in this order. */
+export interface MapViewProps {
+  /** Must not change while mounted: Android would add the overlays again in arbitrary order. */
+  baseStyle: StyleSpecification;
+  tileLayer: RasterLayerSpecification;
+  /** Their data can change while mounted; their source ids and order must not. */
+  overlays: MapOverlay[];
+  /** The camera fits them at first, and again whenever their identity changes. */
+  bounds: Bounds;
+  animationDurationMs: number;
+  /** Receives every place under a press, or none. A press on a cluster zooms in instead. */
+  onPressPlaces: (placeIds: string[]) => void;
+  ref?: Ref<MapViewHandle>;
+}
