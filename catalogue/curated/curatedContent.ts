@@ -32,6 +32,8 @@ const dailyWorkSchema = type({
   yearFrom: 'number.integer | null',
   yearTo: 'number.integer | null',
   technique: 'string',
+  /** Suppresses a library description that belongs to another print. */
+  'catalogueText?': "''",
   canton: type.enumerated(...CANTON_CODES, null),
   placeId: 'string | null',
   themes: type.enumerated(...THEME_IDS).array(),
@@ -63,6 +65,8 @@ const commonsRecordSchema = type({
   yearTo: 'number.integer | null',
   catalogueText: 'string',
   rights: 'string',
+  scanWidth: 'number.integer | null',
+  scanHeight: 'number.integer | null',
 });
 
 export type Source = typeof sourceSchema.infer;

@@ -1,0 +1,38 @@
+import { parseArgs } from 'node:util';
+
+import appIdentity from '../../src/domain/appIdentity.json';
+import { readCuratedContent } from '../curated/curatedContent';
+import { CONTENT_DIRECTORY } from '../directories';
+import { runCommand } from './runCommand';
+import { createCommonsClient } from '../enrichment/commonsClient';
+import { enrichCatalogue } from '../enrichment/enrichCatalogue';
+import { consoleReporter } from '../reporter';
+import { loadRequiredFiles } from '../sources/loadSources';
+import { readLibraryRecords, RECORD_FILE_NAMES } from '../works/readLibraryRecords';
+
+/** Wikimedia allows 200 requests a minute, and with its redirects a thumbnail takes up to three. */
+const REQUEST_INTERVAL_MS = 900;
+
+runCommand(async () => {
+  const { values: flags } = parseArgs({
+    options: {
+      contact: { type: 'string', default: appIdentity.userAgentContact },
+      'commons-url': { type: 'string', default: 'https://commons.wikimedia.org' },
+    },
+  });
+  const client = createCommonsClient({
+    baseUrl: flags['commons-url'],
+    contact: flags.contact,
+    requestIntervalMs: REQUEST_INTERVAL_MS,
+    policy: { timeoutMs: 60_000, retryCount: 5, retryDelayMs: 2000, maxRetryAfterMs: 900_000 },
+  });
+
+  const { sources } = readCuratedContent(CONTENT_DIRECTORY);
+  const files = await loadRequiredFiles(sources, RECORD_FILE_NAMES, consoleReporter);
+  await enrichCatalogue(readLibraryRecords(files), {
+    contentDirectory: CONTENT_DIRECTORY,
+    client,
+    reporter: consoleReporter,
+  });
+  consoleReporter.log('Run `npm run catalogue` to merge the results.');
+});

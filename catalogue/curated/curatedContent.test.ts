@@ -1,0 +1,37 @@
+import { readCuratedContent } from './curatedContent';
+import { COLOUR_IDS } from '../../src/domain/colour';
+import { buildCuratedDailyWork, createContentDirectory } from '../../test/catalogueFixtures';
+import { CONTENT_DIRECTORY } from '../directories';
+
+it('names the file and the field of an invalid entry', () => {
+  const contentDirectory = createContentDirectory([buildCuratedDailyWork({ canton: 'XX' })]);
+
+  expect(() => readCuratedContent(contentDirectory)).toThrow(/daily-works.json is invalid.*canton/);
+});
+
+describe('the daily works', () => {
+  const { dailyWorks, sources, imageMetrics } = readCuratedContent(CONTENT_DIRECTORY);
+
+  it('each have an image with a checksum', () => {
+    const pinnedFileNames = sources.filter(({ sha256 }) => sha256).map(({ fileName }) => fileName);
+
+    expect(dailyWorks.filter((work) => !pinnedFileNames.includes(work.imageFile))).toEqual([]);
+  });
+
+  it('are all measured, and cover every swatch', () => {
+    const colours = new Set(dailyWorks.map((work) => imageMetrics[work.id]?.colour));
+
+    expect(colours).toEqual(new Set(COLOUR_IDS));
+  });
+
+  it.each([
+    ['principal artist', (work) => work.artistIds[0]],
+    ['canton', (work) => work.canton],
+  ])('change the %s every day', (_fieldName, readField) => {
+    const repeatingWorks = dailyWorks.filter(
+      (work, index) => readField(work) === readField(dailyWorks.at(index - 1)),
+    );
+
+    expect(repeatingWorks).toEqual([]);
+  });
+});

@@ -1,0 +1,111 @@
+import { buildWorks } from './buildWorks';
+import { createLibraryRecord } from './libraryRecord';
+import { buildCuratedDailyWork } from '../../test/catalogueFixtures';
+
+const COMMONS_RECORD = {
+  title: 'Testwil am See',
+  artistNames: ['Commons'],
+  dateText: '1801',
+  yearFrom: 1801,
+  yearTo: 1801,
+  catalogueText: 'Ein Boot.',
+  rights: 'Public domain',
+  scanWidth: 40,
+  scanHeight: 30,
+};
+
+function buildRecord(overrides = {}) {
+  return {
+    ...createLibraryRecord('nb-1', 'CH-NB - Collection Gugelmann - GS-1.tif'),
+    ...overrides,
+  };
+}
+
+function buildTestWorks(records, content = {}) {
+  return buildWorks({
+    records,
+    content: { dailyWorks: [], imageMetrics: {}, commonsRecords: {}, ...content },
+    resolveArtistId: (name) => `id-${name}`,
+    classifyWork: ({ title }) => ({
+      canton: title.includes('Testwil') ? 'BE' : null,
+      themes: [],
+      placeId: null,
+    }),
+    placeIds: new Set(['kgs-1']),
+  });
+}
+
+describe('a Commons record', () => {
+  const commonsRecords = { 'nb-1': COMMONS_RECORD };
+
+  it('fills empty fields', () => {
+    const { artistNames, ...expectedFields } = COMMONS_RECORD;
+
+    const [work] = buildTestWorks([buildRecord()], { commonsRecords });
+
+    expect(work).toMatchObject({ ...expectedFields, artistIds: ['id-Commons'] });
+  });
+
+  it("loses a conflict with the library's record", () => {
+    const libraryFields = {
+      title: 'Mühle',
+      dateText: 'vor 1790',
+      yearFrom: null,
+      yearTo: 1790,
+      catalogueText: 'Ein Rad.',
+      rights: 'Gemeinfrei',
+    };
+    const record = buildRecord({ ...libraryFields, artistNames: ['Library'] });
+
+    const [work] = buildTestWorks([record], { commonsRecords });
+
+    expect(work).toMatchObject({ ...libraryFields, artistIds: ['id-Library'] });
+  });
+
+  it('is an input of the classification', () => {
+    expect(buildTestWorks([buildRecord()], { commonsRecords })[0].canton).toBe('BE');
+  });
+});
+
+describe('a daily work', () => {
+  it('exists without a library record', () => {
+    const works = buildTestWorks([], { dailyWorks: [buildCuratedDailyWork()] });
+
+    expect(works).toMatchObject([{ id: 'nb-1', shelfMark: 'GS-GUGE-TEST-1', bundled: true }]);
+  });
+
+  it("combines its curated facts with the library's description", () => {
+    const record = buildRecord({ title: 'Mühle', catalogueText: 'Ein Rad.' });
+
+    const works = buildTestWorks([record], { dailyWorks: [buildCuratedDailyWork()] });
+
+    expect(works).toMatchObject([{ title: 'Testansicht', catalogueText: 'Ein Rad.' }]);
+  });
+
+  it.each([
+    ['kgs-1', 'kgs-1'],
+    ['kgs-2', null],
+  ])('links to %s only if the catalogue has that place', (placeId, expectedPlaceId) => {
+    const [work] = buildTestWorks([], { dailyWorks: [buildCuratedDailyWork({ placeId })] });
+
+    expect(work.placeId).toBe(expectedPlaceId);
+  });
+});
+
+describe('the colour', () => {
+  const imageMetrics = { 'nb-1': { colour: 'brown', thumbHash: 'AAAA' } };
+
+  it('is null for an unmeasured work', () => {
+    expect(buildTestWorks([buildRecord()])[0].colour).toBeNull();
+  });
+
+  it('is the measured one', () => {
+    expect(buildTestWorks([buildRecord()], { imageMetrics })[0].colour).toBe('brown');
+  });
+
+  it('is black and white when the record says so', () => {
+    const [work] = buildTestWorks([buildRecord({ isBlackAndWhite: true })], { imageMetrics });
+
+    expect(work.colour).toBe('blackAndWhite');
+  });
+});
