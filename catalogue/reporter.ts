@@ -14,6 +14,8 @@ export interface Reporter {
 export const consoleReporter: Reporter = {
   log: (message) => console.log(message),
   async trackProgress(label, totalCount, task) {
+    if (totalCount === 0) return task(() => undefined);
+
     const progressBar = new SingleBar({
       format: `${label} [{bar}] {value}/{total}, {eta_formatted} left`,
       stream: process.stdout,

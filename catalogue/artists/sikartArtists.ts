@@ -2,8 +2,8 @@ import { type } from 'arktype';
 
 import type { Artist } from '../../src/domain/artist';
 import { parseJson } from '../json';
-import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { formatPersonName, isKnownPerson } from './personName';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const recordSchema = type({
   ID: 'number.integer',
@@ -18,6 +18,8 @@ const recordSchema = type({
   ENDORT: 'string | null',
 });
 
+type SikartRecord = typeof recordSchema.infer;
+
 const responseSchema = type({ result: { records: recordSchema.array() } });
 
 /** `vor 1528` and `nach 1600` do not give the year. `vor 13.10.1528` does. */
@@ -29,7 +31,7 @@ export function parseSikartArtists(bytes: Uint8Array): Artist[] {
     .filter((artist) => isKnownPerson(artist.name));
 }
 
-function convertRecord(record: typeof recordSchema.infer): Artist {
+function convertRecord(record: SikartRecord): Artist {
   const sourceName = record.NACHNAME_VORNAME ?? '';
   const places = [record.STARTORT, record.ENDORT].map((place) => place?.trim() ?? '');
   return {
@@ -37,11 +39,17 @@ function convertRecord(record: typeof recordSchema.infer): Artist {
     sikartId: record.ID,
     // A comma in the name of a group does not precede a given name.
     name: record.PERSONENART === 'Person' ? formatPersonName(sourceName) : sourceName,
-    birthYear: record.STARTDATUM_TYP === 'Geburtsdatum' ? parseYear(record.STARTDATUM) : null,
-    deathYear: record.ENDDATUM_TYP === 'Todesdatum' ? parseYear(record.ENDDATUM) : null,
+    ...parseLifeYears(record),
     places: [...new Set(places.filter(Boolean))],
     bio: record.VITAZEILE?.trim() ?? '',
   };
+}
+
+function parseLifeYears(record: SikartRecord): Pick<Artist, 'birthYear' | 'deathYear'> {
+  const birthYear = record.STARTDATUM_TYP === 'Geburtsdatum' ? parseYear(record.STARTDATUM) : null;
+  const deathYear = record.ENDDATUM_TYP === 'Todesdatum' ? parseYear(record.ENDDATUM) : null;
+  const isContradictory = birthYear !== null && deathYear !== null && birthYear > deathYear;
+  return isContradictory ? { birthYear: null, deathYear: null } : { birthYear, deathYear };
 }
 
 /** Returns null unless `dateText` names exactly one year. */

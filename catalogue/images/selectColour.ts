@@ -1,56 +1,74 @@
-import { oklch } from 'culori';
+import { oklab, type Oklab, oklch } from 'culori';
 
-import { COLOUR_IDS, type ColourId } from '../../src/domain/colour';
+import { classifyPixel, type PixelColour } from './classifyPixel';
+import type { ColourId } from '../../src/domain/colour';
+
+/** Below this standard deviation of a and b, an image has one ink on one paper. */
+const MAX_MONOCHROME_SPREAD = 0.009;
+
+/** Above this mean chroma, a monochrome image is toned and not black and white. */
+const MAX_UNTONED_CHROMA = 0.0315;
 
 /** A swatch that covers less of an image never describes it. */
-const MIN_SHARE = 0.1;
+const MIN_SHARE = 0.08;
 
-const BASELINE_SHARES: Record<ColourId, number> = {
-  red: 0.05,
+/**
+ * The share that is unremarkable for each swatch. Nearly every print has much grey, cream and
+ * brown. The values are fixed, so an image's colour does not depend on the other images.
+ */
+const BASELINE_SHARES: Record<PixelColour, number> = {
+  red: 0.04,
   orange: 0.06,
-  yellow: 0.08,
-  olive: 0.12,
-  green: 0.08,
+  yellow: 0.05,
+  olive: 0.14,
+  green: 0.1,
   turquoise: 0.08,
-  blue: 0.08,
-  pink: 0.07,
+  blue: 0.1,
+  pink: 0.06,
   brown: 0.2,
   cream: 0.3,
-  grey: 0.35,
-  blackAndWhite: 1,
+  grey: 0.42,
 };
 
 /** Returns the swatch that best describes an image, given its RGBA pixels. */
 export function selectColour(rgba: Uint8Array): ColourId {
-  const shares = measureShares(rgba);
-  const getScore = (colour: ColourId): number =>
-    (shares.get(colour) ?? 0) < MIN_SHARE ? 0 : (shares.get(colour) ?? 0) / BASELINE_SHARES[colour];
-  return COLOUR_IDS.reduce((best, colour) => (getScore(colour) > getScore(best) ? colour : best));
+  const pixels = convertToOklab(rgba);
+  const mean: Oklab = {
+    mode: 'oklab',
+    l: computeMean(pixels.map(({ l }) => l)),
+    a: computeMean(pixels.map(({ a }) => a)),
+    b: computeMean(pixels.map(({ b }) => b)),
+  };
+  const variance = computeMean(pixels.map(({ a, b }) => (a - mean.a) ** 2 + (b - mean.b) ** 2));
+  return Math.sqrt(variance) < MAX_MONOCHROME_SPREAD
+    ? selectMonochromeColour(mean)
+    : selectDistinctiveColour(pixels);
 }
 
-export function measureShares(rgba: Uint8Array): Map<ColourId, number> {
-  const shares = new Map<ColourId, number>();
-  for (let offset = 0; offset < rgba.length; offset += 4) {
-    const [red = 0, green = 0, blue = 0] = rgba.subarray(offset, offset + 3);
-    const { l, c, h = 0 } = oklch({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
-    const colour = classifyPixel(l, c, h);
-    shares.set(colour, (shares.get(colour) ?? 0) + 4 / rgba.length);
-  }
-  return shares;
+function selectMonochromeColour(mean: Oklab): ColourId {
+  return oklch(mean).c < MAX_UNTONED_CHROMA ? 'blackAndWhite' : classifyPixel(mean);
 }
 
-function classifyPixel(lightness: number, chroma: number, hue: number): ColourId {
-  if (chroma < 0.012 || lightness < 0.2) return 'grey';
-  if (hue >= 300 || hue < 40) return lightness > 0.65 ? 'pink' : chroma > 0.08 ? 'red' : 'brown';
-  if (hue >= 205) return 'blue';
-  if (hue >= 160) return chroma < 0.016 ? 'grey' : 'turquoise';
-  if (hue >= 118) return chroma < 0.025 ? 'grey' : 'green';
-  if (lightness > 0.72) {
-    if (hue < 62 && chroma < 0.06 && chroma > 0.02) return 'pink';
-    if (chroma < 0.06) return 'cream';
-    return hue < 78 ? 'orange' : 'yellow';
+/** Returns the swatch whose share of the pixels is furthest above its baseline. */
+function selectDistinctiveColour(pixels: Oklab[]): ColourId {
+  const shares = new Map<PixelColour, number>();
+  for (const colour of pixels.map(classifyPixel)) {
+    shares.set(colour, (shares.get(colour) ?? 0) + 1 / pixels.length);
   }
-  if (chroma < 0.025) return 'grey';
-  if (hue >= 92) return 'olive';
-  return chroma > 0.1 && lightness > 0.6 && hue < 78 ? 'orange' : 'brown';
+  // With 11 swatches, the largest share always reaches MIN_SHARE.
+  return [...shares]
+    .filter(([, share]) => share >= MIN_SHARE)
+    .map(([colour, share]) => ({ colour, score: share / BASELINE_SHARES[colour] }))
+    .reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).colour;
+}
+
+function convertToOklab(rgba: Uint8Array): Oklab[] {
+  return Array.from({ length: rgba.length / 4 }, (_, pixelIndex) => {
+    const [red = 0, green = 0, blue = 0] = rgba.subarray(pixelIndex * 4);
+    return oklab({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
+  });
+}
+
+function computeMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

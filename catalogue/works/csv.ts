@@ -6,7 +6,7 @@ export function parseCsv<Column extends string>(
   requiredColumns: readonly Column[],
   fileName: string,
 ): Record<Column, string>[] {
-  return parse(Buffer.from(bytes), {
+  return parse<Record<string, string>>(Buffer.from(bytes), {
     bom: true,
     skipEmptyLines: true,
     columns: (header: string[]) => {

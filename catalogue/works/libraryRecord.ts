@@ -1,6 +1,6 @@
-import type { Work } from '../../src/domain/work';
 import { parseScanFileName } from './scanFileName';
 import { UNDATED } from './workDate';
+import type { Work } from '../../src/domain/work';
 
 /** What the library's files say about a work, before artists are resolved and fields derived. */
 export interface LibraryRecord extends Omit<
@@ -15,11 +15,13 @@ export interface LibraryRecord extends Omit<
 
 /** Creates a record with the fields that a scan's file name contains. */
 export function createLibraryRecord(id: string, commonsFileName: string): LibraryRecord {
+  const fileNameFields = parseScanFileName(commonsFileName);
   return {
     id,
-    ...parseScanFileName(commonsFileName),
+    ...fileNameFields,
     ...UNDATED,
-    artistNames: [],
+    // This label names the photographer. Gugelmann and van Berchem are named as collectors.
+    artistNames: fileNameFields.source === 'spelterini' ? ['Eduard Spelterini'] : [],
     technique: '',
     dimensions: '',
     rights: '',

@@ -1,9 +1,9 @@
-import { isKnownPerson } from '../artists/personName';
-import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { parseCsv } from './csv';
 import { createLibraryRecord, type LibraryRecord, parseWorkId } from './libraryRecord';
 import { decodeFileName } from './scanFileName';
 import { UNDATED, type WorkDate } from './workDate';
+import { isKnownPerson } from '../artists/personName';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const COLUMNS = [
   'id_sla',

@@ -1,0 +1,60 @@
+import { parseSikartArtists } from './sikartArtists';
+
+function parseRecord(overrides = {}) {
+  const record = {
+    ID: 7,
+    NACHNAME_VORNAME: 'Muster, Anna',
+    PERSONENART: 'Person',
+    VITAZEILE: 'Malerin',
+    STARTDATUM_TYP: 'Geburtsdatum',
+    STARTDATUM: '1.2.1750',
+    ENDDATUM_TYP: 'Todesdatum',
+    ENDDATUM: '3.4.1820',
+    STARTORT: 'Testwil',
+    ENDORT: 'Testwil',
+    ...overrides,
+  };
+  return parseSikartArtists(Buffer.from(JSON.stringify({ result: { records: [record] } })))[0];
+}
+
+it('converts a record', () => {
+  expect(parseRecord()).toEqual({
+    id: 'sik-7',
+    sikartId: 7,
+    name: 'Anna Muster',
+    birthYear: 1750,
+    deathYear: 1820,
+    places: ['Testwil'],
+    bio: 'Malerin',
+  });
+});
+
+it.each([
+  ['um 1820', 1820],
+  ['vor 3.4.1820', 1820],
+  ['3.4.1820 / 4.4.1820', 1820],
+  ['vor 1820', null],
+  ['nach 1820', null],
+  ['zwischen 1820 und 1825', null],
+  [null, null],
+])('reads the date "%s" as the year %s', (dateText, expectedYear) => {
+  expect(parseRecord({ ENDDATUM: dateText }).deathYear).toBe(expectedYear);
+});
+
+it('does not take another type of date for the birth', () => {
+  expect(parseRecord({ STARTDATUM_TYP: 'Ersterwähnung' }).birthYear).toBeNull();
+});
+
+it('drops life years that contradict each other', () => {
+  expect(parseRecord({ STARTDATUM: '1850' })).toMatchObject({ birthYear: null, deathYear: null });
+});
+
+it("keeps the word order of a group's name", () => {
+  const { name } = parseRecord({ PERSONENART: 'Gruppe', NACHNAME_VORNAME: 'Rot, Gelb & Blau' });
+
+  expect(name).toBe('Rot, Gelb & Blau');
+});
+
+it('names the field of an invalid record', () => {
+  expect(() => parseRecord({ ID: null })).toThrow(/sikart-artists.json is invalid: .*ID/);
+});

@@ -1,0 +1,195 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { loadSources, selectSourceOrigin } from './loadSources';
+import { SOURCE_FILE_NAMES } from './sourceFiles';
+import { createFakeReporter, FAST_REQUEST_POLICY } from '../../test/catalogueFixtures';
+import { startLoopbackServer } from '../../test/loopbackServer';
+import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { computeSha256 } from '../sha256';
+
+function buildSource(overrides = {}) {
+  return {
+    fileName: 'data.csv',
+    url: 'http://127.0.0.1/data',
+    sha256: computeSha256('content'),
+    publisher: 'Test',
+    terms: 'CC0',
+    ...overrides,
+  };
+}
+
+function buildDownloadOptions(overrides = {}) {
+  return {
+    cacheDirectory: createTemporaryDirectory(),
+    refreshUnpinned: false,
+    probeTimeoutMs: 30_000,
+    policy: FAST_REQUEST_POLICY,
+    ...overrides,
+  };
+}
+
+async function startFileServer(getBody: (query: URLSearchParams) => string) {
+  const downloads = [];
+  const baseUrl = await startLoopbackServer((request, response) => {
+    if (request.method === 'GET') downloads.push(request.headers);
+    response.end(getBody(new URL(request.url, baseUrl).searchParams));
+  });
+  return { url: `${baseUrl}/data`, downloads };
+}
+
+async function loadSource(source, origin) {
+  const { files, missingSources } = await loadSources([source], origin, createFakeReporter());
+  const bytes = files.get(source.fileName);
+  return { text: bytes && Buffer.from(bytes).toString(), reason: missingSources[0]?.reason };
+}
+
+describe('selectSourceOrigin', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    { subdirectory: '', forceDownload: false, expectedKey: 'mirrorDirectory' },
+    { subdirectory: '', forceDownload: true, expectedKey: 'cacheDirectory' },
+    { subdirectory: 'absent', forceDownload: false, expectedKey: 'cacheDirectory' },
+  ])(
+    'selects $expectedKey for the mirror "$subdirectory" with forceDownload $forceDownload',
+    ({ subdirectory, forceDownload, expectedKey }) => {
+      const mirrorDirectory = path.join(createTemporaryDirectory(), subdirectory);
+      jest.replaceProperty(process, 'env', {
+        ...process.env,
+        CATALOGUE_MIRROR_DIR: mirrorDirectory,
+      });
+
+      expect(selectSourceOrigin({ forceDownload })).toHaveProperty(expectedKey);
+    },
+  );
+});
+
+describe('with a mirror', () => {
+  it('reads a file', async () => {
+    const mirrorDirectory = createTemporaryDirectory();
+    writeFileSync(path.join(mirrorDirectory, 'data.csv'), 'content');
+
+    const { text } = await loadSource(buildSource(), { mirrorDirectory });
+
+    expect(text).toBe('content');
+  });
+
+  it('reports an absent file without downloading it', async () => {
+    const { url, downloads } = await startFileServer(() => 'content');
+
+    const { reason } = await loadSource(buildSource({ url }), {
+      mirrorDirectory: createTemporaryDirectory(),
+    });
+
+    expect(reason).toContain('Not in the mirror');
+    expect(downloads).toEqual([]);
+  });
+
+  it('throws for a file with another checksum', async () => {
+    const mirrorDirectory = createTemporaryDirectory();
+    writeFileSync(path.join(mirrorDirectory, 'data.csv'), 'changed');
+
+    await expect(loadSource(buildSource(), { mirrorDirectory })).rejects.toThrow(
+      'SHA-256 mismatch for data.csv',
+    );
+  });
+});
+
+describe('without a mirror', () => {
+  it('downloads a file once', async () => {
+    const { url, downloads } = await startFileServer(() => 'content');
+    const source = buildSource({ url, fileName: 'prints/test.jpg' });
+    const options = buildDownloadOptions();
+    await loadSource(source, options);
+
+    const { text } = await loadSource(source, options);
+
+    expect(text).toBe('content');
+    expect(downloads).toHaveLength(1);
+  });
+
+  it("sends the app's User-Agent", async () => {
+    const { url, downloads } = await startFileServer(() => 'content');
+
+    await loadSource(buildSource({ url }), buildDownloadOptions());
+
+    expect(downloads[0]['user-agent']).toMatch(/^SwissArtMuseumGuide\//);
+  });
+
+  it.each([
+    {
+      title: 'replaces a corrupt pinned file',
+      sha256: computeSha256('content'),
+      refreshUnpinned: false,
+      expectedText: 'content',
+    },
+    {
+      title: 'keeps an unpinned file',
+      sha256: null,
+      refreshUnpinned: false,
+      expectedText: 'cached',
+    },
+    {
+      title: 'refreshes an unpinned file on request',
+      sha256: null,
+      refreshUnpinned: true,
+      expectedText: 'content',
+    },
+  ])('$title in the cache', async ({ sha256, refreshUnpinned, expectedText }) => {
+    const { url } = await startFileServer(() => 'content');
+    const options = buildDownloadOptions({ refreshUnpinned });
+    writeFileSync(path.join(options.cacheDirectory, 'data.csv'), 'cached');
+
+    const { text } = await loadSource(buildSource({ url, sha256 }), options);
+
+    expect(text).toBe(expectedText);
+  });
+
+  it.each([
+    { overrides: {}, expectedReason: 'SHA-256 mismatch' },
+    { overrides: { fileName: 'data.zip', sha256: null }, expectedReason: 'invalid zip data' },
+  ])('does not cache a download with $expectedReason', async ({ overrides, expectedReason }) => {
+    const { url } = await startFileServer(() => '<html>The site is down for maintenance</html>');
+    const options = buildDownloadOptions();
+
+    const { reason } = await loadSource(buildSource({ url, ...overrides }), options);
+
+    expect(reason).toContain(expectedReason);
+    expect(readdirSync(options.cacheDirectory)).toEqual([]);
+  });
+
+  it('skips the files of a host that does not answer', async () => {
+    const url = await startLoopbackServer(() => undefined);
+
+    const { reason } = await loadSource(
+      buildSource({ url }),
+      buildDownloadOptions({ probeTimeoutMs: 50 }),
+    );
+
+    expect(reason).toBe(`${url} is unreachable`);
+  });
+});
+
+describe('a CKAN datastore', () => {
+  async function loadDatastore(records: number[], total: number) {
+    const { url } = await startFileServer((query) => {
+      const offset = Number(query.get('offset'));
+      return JSON.stringify({ result: { records: records.slice(offset, offset + 2), total } });
+    });
+    const source = buildSource({ url, fileName: SOURCE_FILE_NAMES.sikart, sha256: null });
+    return loadSource(source, buildDownloadOptions());
+  }
+
+  it('is downloaded page by page', async () => {
+    const { text } = await loadDatastore([1, 2, 3, 4, 5], 5);
+
+    expect(JSON.parse(text).result.records).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('is missing when its pages end before the total', async () => {
+    const { reason } = await loadDatastore([1, 2, 3], 5);
+
+    expect(reason).toContain('empty page at offset 3 of 5');
+  });
+});

@@ -1,0 +1,25 @@
+import { validateCatalogue } from './validateCatalogue';
+import { buildArtist, buildPlace, buildWork } from '../test/builders';
+
+function validateWorks(works, hasAllSources = false) {
+  validateCatalogue({ works, artists: [buildArtist()], places: [buildPlace()] }, { hasAllSources });
+}
+
+it('accepts a small catalogue when sources are missing', () => {
+  expect(() =>
+    validateWorks([buildWork({ artistIds: ['sik-1'], placeId: 'kgs-1' })]),
+  ).not.toThrow();
+});
+
+it('rejects a small catalogue when all sources are present', () => {
+  expect(() => validateWorks([buildWork()], true)).toThrow('at least 6122 artworks, got 1');
+});
+
+it.each([
+  ['Duplicate id nb-1', [buildWork(), buildWork()]],
+  ['unknown id sik-2', [buildWork({ artistIds: ['sik-2'] })]],
+  ['unknown id kgs-2', [buildWork({ placeId: 'kgs-2' })]],
+  ['yearFrom 1810 after yearTo 1800', [buildWork({ yearFrom: 1810, yearTo: 1800 })]],
+])('reports "%s"', (expectedMessage, works) => {
+  expect(() => validateWorks(works)).toThrow(expectedMessage);
+});
