@@ -11,7 +11,7 @@ import type { Reporter } from './reporter';
 import { formatMissingSources, loadSources, type SourceOrigin } from './sources/loadSources';
 import { validateCatalogue } from './validateCatalogue';
 
-export interface SnapshotOptions extends OutputLocation {
+interface SnapshotOptions extends OutputLocation {
   contentDirectory: string;
   sourceOrigin: SourceOrigin;
   /** The code of the build. A change in one of these files makes the output stale. */
