@@ -7,7 +7,13 @@ import type { SearchIndexName } from './searchIndexSchema';
 
 /** Bounds the number of corrections to try. Longer text is pasted, not typed. */
 const MAX_CORRECTED_TERM_COUNT = 5;
-const MIN_REMAINING_WORD_LENGTH = 3;
+/** A short word, such as `old`, can be rare in the catalogue and still say little. */
+const MAX_SHORT_WORD_LENGTH = 3;
+
+interface CountedTerm extends SearchTerm {
+  /** The number of records that contain the whole word. */
+  recordCount: number;
+}
 
 async function hasMatch(
   database: SqlExecutor,
@@ -21,40 +27,45 @@ async function hasMatch(
   return rows.length > 0;
 }
 
-/** Lists `terms` with one of `unknownTerms` replaced by an indexed word that is one edit away. */
-async function listReplacements(
+/** Returns `terms` with one unknown word replaced by one that is an edit away, if that matches. */
+async function replaceMistypedWord(
   database: SqlExecutor,
   indexName: SearchIndexName,
-  terms: readonly SearchTerm[],
-  unknownTerms: readonly SearchTerm[],
-): Promise<SearchTerm[][]> {
-  const replacements: SearchTerm[][] = [];
-  for (const unknownTerm of unknownTerms.filter(({ word }) => isCorrectable(word))) {
-    for (const word of await listSimilarWords(database, indexName, unknownTerm.word)) {
-      replacements.push(
-        terms.map((term) => (term === unknownTerm ? { word, transliteration: word } : term)),
+  terms: readonly CountedTerm[],
+): Promise<SearchTerm[] | null> {
+  const suspectTerms = terms.filter((term) => term.recordCount === 0 && isCorrectable(term.word));
+  for (const suspectTerm of suspectTerms) {
+    for (const word of await listSimilarWords(database, indexName, suspectTerm.word)) {
+      const correctedTerms = terms.map((term) =>
+        term === suspectTerm ? { word, transliteration: word } : term,
       );
+      if (await hasMatch(database, indexName, correctedTerms)) return correctedTerms;
     }
   }
-  return replacements;
+  return null;
 }
 
-/** Lists `terms` without one word: first an unknown one, then the most common, which says least. */
-function listOmissions(
-  terms: readonly SearchTerm[],
-  recordCounts: ReadonlyMap<string, number>,
-): SearchTerm[][] {
-  const getPriority = ({ word }: SearchTerm): number =>
-    recordCounts.get(word) ?? Number.MAX_SAFE_INTEGER;
-  return [...terms]
-    .sort((first, second) => getPriority(second) - getPriority(first))
-    .map((omittedTerm) => terms.filter((term) => term !== omittedTerm))
-    .filter((remainingTerms) =>
-      remainingTerms.some(({ word }) => word.length >= MIN_REMAINING_WORD_LENGTH),
-    );
+/** Keeps the rarest indexed word, which says most, and each further word that still matches. */
+async function omitUnmatchedWords(
+  database: SqlExecutor,
+  indexName: SearchIndexName,
+  terms: readonly CountedTerm[],
+): Promise<SearchTerm[] | null> {
+  const shortTerms = terms.filter((term) => term.word.length <= MAX_SHORT_WORD_LENGTH);
+  const longTermsByRarity = terms
+    .filter((term) => !shortTerms.includes(term))
+    .sort((first, second) => first.recordCount - second.recordCount);
+  const mainTerm = longTermsByRarity.find((term) => term.recordCount > 0);
+  if (!mainTerm) return null;
+
+  const keptTerms = [mainTerm];
+  for (const term of [...longTermsByRarity, ...shortTerms]) {
+    if (term !== mainTerm && (await hasMatch(database, indexName, [...keptTerms, term])))
+      keptTerms.push(term);
+  }
+  return terms.filter((term) => keptTerms.includes(term));
 }
 
-/** Returns `terms` with one word replaced or else omitted so that they match a record, or null. */
 async function correctTerms(
   database: SqlExecutor,
   indexName: SearchIndexName,
@@ -64,15 +75,14 @@ async function correctTerms(
 
   const words = terms.map((term) => term.word);
   const recordCounts = await countRecordsByWord(database, indexName, words);
-  const unknownTerms = terms.filter(({ word }) => !recordCounts.has(word));
-  const corrections = [
-    ...(await listReplacements(database, indexName, terms, unknownTerms)),
-    ...listOmissions(terms, recordCounts),
-  ];
-  for (const correction of corrections) {
-    if (await hasMatch(database, indexName, correction)) return correction;
-  }
-  return null;
+  const countedTerms = terms.map((term) => ({
+    ...term,
+    recordCount: recordCounts.get(term.word) ?? 0,
+  }));
+  return (
+    (await replaceMistypedWord(database, indexName, countedTerms)) ??
+    omitUnmatchedWords(database, indexName, countedTerms)
+  );
 }
 
 /**
