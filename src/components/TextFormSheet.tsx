@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { validateText, type TextField } from '../domain/library/limits';
+import { Button } from '../ui/Button';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { Sheet } from '../ui/Sheet';
+import { spacing } from '../ui/tokens';
+import { LimitedTextField } from './LimitedTextField';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useSubmit } from './useSubmit';
+
+interface TextFormSheetProps<Field extends TextField> {
+  title: string;
+  isOpen: boolean;
+  fields: { field: Field; label: string; multiline?: boolean }[];
+  initialTexts: Record<Field, string>;
+  /** When it rejects, the sheet stays open with its input. */
+  onSave: (texts: Record<Field, string>) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A form of limited text fields. Closing it with unsaved input asks first. */
+export function TextFormSheet<Field extends TextField>({
+  title,
+  isOpen,
+  fields,
+  initialTexts,
+  onSave,
+  onClose,
+}: TextFormSheetProps<Field>): ReactNode {
+  const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
+  const [editedTexts, setEditedTexts] = useState<Record<Field, string> | null>(null);
+  const texts = editedTexts ?? initialTexts;
+  const { isSubmitted, submitForm, resetSubmission } = useSubmit({
+    isValid: fields.every(({ field }) => validateText(field, texts[field]).violation === null),
+    saveInput: () => onSave(texts),
+    onSaved: () => closeSheet(),
+  });
+
+  function closeSheet(): void {
+    setEditedTexts(null);
+    resetSubmission();
+    onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    const isUnchanged = fields.every(({ field }) => texts[field].trim() === initialTexts[field]);
+    if (isUnchanged || (await confirmDiscard())) closeSheet();
+  }
+
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={requestClose}>
+      <ScrollScreen>
+        <View style={styles.form}>
+          {fields.map(({ field, label, multiline }, index) => (
+            <LimitedTextField
+              key={field}
+              field={field}
+              label={label}
+              multiline={multiline}
+              autoFocus={index === 0}
+              isSubmitted={isSubmitted}
+              // The input grows instead, and the sheet scrolls to keep the caret above the keyboard.
+              scrollEnabled={!multiline}
+              value={texts[field]}
+              onChangeText={(text) => setEditedTexts({ ...texts, [field]: text })}
+              onSubmitEditing={fields.length === 1 && !multiline ? submitForm : undefined}
+            />
+          ))}
+          <Button label={t('common.save')} variant="primary" onPress={submitForm} />
+        </View>
+      </ScrollScreen>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+});

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { UnavailableRow } from '../../components/UnavailableRow';
+import { useImageAspectRatio } from '../../components/useImageAspectRatio';
+import { useImageLabel } from '../../components/useImageLabel';
+import { useOpenWork } from '../../components/useOpenWork';
+import { WorkImage } from '../../components/WorkImage';
+import type { WorkSummary } from '../../domain/work';
+import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+import { spacing } from '../../ui/tokens';
+import { usePalette } from '../../ui/usePalette';
+
+/** Leaves the label visible below a portrait-format work. */
+const MAX_IMAGE_HEIGHT_FRACTION = 0.55;
+
+/** Centres its content vertically, and scrolls when it is too long. */
+function Page({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView contentContainerStyle={styles.page}>
+      <ContentColumn style={styles.column}>{children}</ContentColumn>
+    </ScrollView>
+  );
+}
+
+export function TitlePage({ title, workCount }: { title: string; workCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Page>
+      <View style={[styles.rule, { borderColor: palette.textPrimary }]} />
+      <Text variant="screenTitle" role="heading">
+        {title}
+      </Text>
+      <Text colour="textSecondary">
+        {t('exhibitions.personalExhibition')} · {t('common.workCount', { count: workCount })}
+      </Text>
+    </Page>
+  );
+}
+
+export function IntroPage({ intro }: { intro: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <Text variant="heading" role="heading" colour="textSecondary">
+        {t('exhibitions.intro')}
+      </Text>
+      <Text variant="transcript">{intro}</Text>
+    </Page>
+  );
+}
+
+export function WorkPage({ work }: { work: WorkSummary }): ReactNode {
+  const { t } = useTranslation();
+  const openWork = useOpenWork();
+  const aspectRatio = useImageAspectRatio(work);
+  const maxWidth = useWindowDimensions().height * MAX_IMAGE_HEIGHT_FRACTION * aspectRatio;
+  const byline = formatWorkByline(work, t);
+  return (
+    <Page>
+      <View style={[styles.image, { maxWidth }]}>
+        <WorkImage
+          work={work}
+          rendition="display"
+          accessibilityLabel={useImageLabel(work)}
+          style={{ aspectRatio }}
+        />
+      </View>
+      <View>
+        <Text variant="heading" role="heading">
+          {formatWorkTitle(work, t)}
+        </Text>
+        {byline !== '' && <Text>{byline}</Text>}
+        <Text variant="caption" colour="textSecondary">
+          {t(`vocabulary.workSources.${work.source}`)}
+        </Text>
+        <TextLink label={t('exhibitions.openWork')} onPress={() => openWork(work.id)} />
+      </View>
+    </Page>
+  );
+}
+
+export function UnavailablePage({ onRemove }: { onRemove: () => void }): ReactNode {
+  return (
+    <Page>
+      <UnavailableRow onRemove={onRemove} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  column: { gap: spacing.sm },
+  rule: { borderTopWidth: 2 },
+  image: { alignSelf: 'center', marginBottom: spacing.sm, width: '100%' },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Frame from 'lucide-react-native/icons/frame';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoverCard } from '../../components/CoverCard';
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/QueryContent';
+import { useCreateExhibitionMutation, useExhibitionsQuery } from '../../queries/exhibitions';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
+
+export function ExhibitionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const exhibitionsQuery = useExhibitionsQuery();
+  const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const createAction = { label: t('exhibitions.create'), onPress: () => setIsSheetOpen(true) };
+
+  return (
+    <QueryContent query={exhibitionsQuery}>
+      {(exhibitions) => (
+        <>
+          {exhibitions.length > 0 && (
+            <HeaderActions>
+              <IconButton icon={Plus} {...createAction} />
+            </HeaderActions>
+          )}
+          <List
+            data={exhibitions}
+            keyExtractor={(exhibition) => exhibition.id}
+            renderItem={({ item: { id, title, workIds } }) => (
+              <CoverCard
+                title={title}
+                workIds={workIds}
+                onPress={() => navigation.navigate('Exhibition', { exhibitionId: id })}
+              />
+            )}
+            ListHeaderComponent={<ScreenTitle title={t('exhibitions.title')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Frame}
+                title={t('exhibitions.emptyTitle')}
+                message={t('exhibitions.emptyMessage')}
+                action={createAction}
+              />
+            }
+          />
+          <ExhibitionTextsSheet
+            title={t('exhibitions.create')}
+            isOpen={isSheetOpen}
+            initialTexts={{ title: '', intro: '' }}
+            onSave={(texts) => createExhibition({ ...texts, workIds: [] })}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        </>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { JournalEntryRow } from '../../components/JournalEntryRow';
+import { WorkImage } from '../../components/WorkImage';
+import type { JournalEntry } from '../../domain/library/records';
+import { formatWorkTitle } from '../../i18n/workLabels';
+import { usePlaceQuery } from '../../queries/places';
+import { useWorkQuery } from '../../queries/works';
+
+function WorkEntryRow({ entry, workId }: { entry: JournalEntry; workId: string }): ReactNode {
+  const { t } = useTranslation();
+  const work = useWorkQuery(workId).data;
+  const title = work && formatWorkTitle(work, t);
+  return (
+    <JournalEntryRow
+      entry={entry}
+      subjectName={title === null ? t('common.noLongerAvailable') : title}
+      trailing={
+        work && <WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />
+      }
+    />
+  );
+}
+
+function PlaceEntryRow({ entry, placeId }: { entry: JournalEntry; placeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const place = usePlaceQuery(placeId).data;
+  const subjectName = place === null ? t('common.noLongerAvailable') : place?.name;
+  return <JournalEntryRow entry={entry} subjectName={subjectName} />;
+}
+
+/** An entry with the name of its work or place. Only mounted rows query the catalogue. */
+export function JournalListRow({ entry }: { entry: JournalEntry }): ReactNode {
+  if (entry.workId !== null) return <WorkEntryRow entry={entry} workId={entry.workId} />;
+  if (entry.placeId !== null) return <PlaceEntryRow entry={entry} placeId={entry.placeId} />;
+  return <JournalEntryRow entry={entry} />;
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { height: 54, width: 72 },
+});

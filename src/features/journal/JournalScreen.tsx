@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/QueryContent';
+import { useOpenJournalEntry } from '../../components/useOpenJournalEntry';
+import type { JournalEntry } from '../../domain/library/records';
+import { useJournalQuery } from '../../queries/journal';
+import { useServices } from '../../services/services';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { JournalListRow } from './JournalListRow';
+
+function renderEntry({ item }: { item: JournalEntry }): ReactElement {
+  return <JournalListRow entry={item} />;
+}
+
+export function JournalScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const openJournalEntry = useOpenJournalEntry();
+  // Beneath the editor, the list would otherwise load again after each autosave.
+  const journalQuery = useJournalQuery({ enabled: useIsFocused() });
+  const writeAction = {
+    label: t('journal.write'),
+    onPress: () => openJournalEntry({ entryId: device.createUuid() }),
+  };
+
+  function loadOlderEntries(): void {
+    if (journalQuery.hasNextPage && !journalQuery.isFetching) void journalQuery.fetchNextPage();
+  }
+
+  return (
+    <QueryContent query={journalQuery}>
+      {(entries) => (
+        <>
+          {entries.length > 0 && (
+            <HeaderActions>
+              <IconButton icon={Plus} {...writeAction} />
+            </HeaderActions>
+          )}
+          <List
+            data={entries}
+            keyExtractor={(entry) => entry.id}
+            renderItem={renderEntry}
+            onEndReached={loadOlderEntries}
+            onEndReachedThreshold={2}
+            ListHeaderComponent={<ScreenTitle title={t('journal.title')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={NotebookPen}
+                title={t('journal.emptyTitle')}
+                message={t('journal.emptyMessage')}
+                action={writeAction}
+              />
+            }
+          />
+        </>
+      )}
+    </QueryContent>
+  );
+}

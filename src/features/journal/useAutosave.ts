@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { createAutosaver, type Autosaver, type AutosaveStatus } from './autosaver';
+
+/**
+ * Returns an autosaver that also saves when the app leaves the foreground and before the screen
+ * closes. Only the `saveValue` of the first render is used.
+ */
+export function useAutosave<Value>(saveValue: (value: Value) => Promise<unknown>): {
+  autosaver: Autosaver<Value>;
+  status: AutosaveStatus;
+} {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const [status, setStatus] = useState<AutosaveStatus>('saved');
+  const [autosaver] = useState(() => createAutosaver(saveValue, setStatus));
+  const isClosingRef = useRef(false);
+
+  useEffect(() => {
+    // Timers are suspended in the background.
+    const subscription = AppState.addEventListener('change', autosaver.flushChange);
+    return () => {
+      subscription.remove();
+      void autosaver.flushChange();
+    };
+  }, [autosaver]);
+
+  usePreventRemove(status !== 'saved', async ({ data }) => {
+    // A second tap on the back button during the write must not close a second screen.
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    const canClose = (await autosaver.flushChange()) || (await confirmDiscard());
+    isClosingRef.current = false;
+    if (canClose) navigation.dispatch(data.action);
+  });
+
+  return { autosaver, status };
+}

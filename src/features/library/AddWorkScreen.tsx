@@ -1,0 +1,105 @@
+import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/QueryContent';
+import { useCloseScreen } from '../../components/useCloseScreen';
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import type { Collection, Exhibition } from '../../domain/library/records';
+import type { WorkSummary } from '../../domain/work';
+import { formatWorkTitle } from '../../i18n/workLabels';
+import {
+  useCollectionsQuery,
+  useCreateCollectionMutation,
+  useSetCollectionMembershipMutation,
+} from '../../queries/collections';
+import {
+  useCreateExhibitionMutation,
+  useExhibitionsQuery,
+  useSetExhibitionMembershipMutation,
+} from '../../queries/exhibitions';
+import { useWorkQuery } from '../../queries/works';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { MembershipSection } from './MembershipSection';
+
+interface AddWorkFormProps {
+  work: WorkSummary;
+  collections: Collection[];
+  exhibitions: Exhibition[];
+}
+
+function AddWorkForm({ work, collections, exhibitions }: AddWorkFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const { mutateAsync: createCollection } = useCreateCollectionMutation();
+  const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
+  const { mutate: setCollectionMembership } = useSetCollectionMembershipMutation();
+  const { mutate: setExhibitionMembership } = useSetExhibitionMembershipMutation();
+  const [collectionName, setCollectionName] = useState<string | null>(null);
+  const [exhibitionTitle, setExhibitionTitle] = useState<string | null>(null);
+
+  const hasUnsavedName = [collectionName, exhibitionTitle].some((name) => name?.trim());
+  usePreventRemove(hasUnsavedName, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  return (
+    <ScrollScreen>
+      <ScreenTitle title={t('library.addWork.title')} subtitle={formatWorkTitle(work, t)} />
+      <MembershipSection
+        kind="collections"
+        workId={work.id}
+        groups={collections}
+        onChangeMembership={setCollectionMembership}
+        draftName={collectionName}
+        onChangeDraftName={setCollectionName}
+        onCreate={(name) => createCollection({ name, workIds: [work.id] })}
+      />
+      <MembershipSection
+        kind="exhibitions"
+        workId={work.id}
+        groups={exhibitions.map(({ id, title, workIds }) => ({ id, name: title, workIds }))}
+        onChangeMembership={setExhibitionMembership}
+        draftName={exhibitionTitle}
+        onChangeDraftName={setExhibitionTitle}
+        onCreate={(title) => createExhibition({ title, intro: '', workIds: [work.id] })}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function AddWorkScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const workQuery = useWorkQuery(route.params.workId);
+  const collectionsQuery = useCollectionsQuery();
+  const exhibitionsQuery = useExhibitionsQuery();
+
+  function renderForm(work: WorkSummary): ReactNode {
+    return (
+      <QueryContent query={collectionsQuery}>
+        {(collections) => (
+          <QueryContent query={exhibitionsQuery}>
+            {(exhibitions) => (
+              <AddWorkForm work={work} collections={collections} exhibitions={exhibitions} />
+            )}
+          </QueryContent>
+        )}
+      </QueryContent>
+    );
+  }
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton label={t('common.done')} icon={Check} onPress={closeScreen} />
+      </HeaderActions>
+      <QueryContent query={workQuery}>{renderForm}</QueryContent>
+    </>
+  );
+}

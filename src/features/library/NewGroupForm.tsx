@@ -1,0 +1,74 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LimitedTextField } from '../../components/LimitedTextField';
+import { useSubmit } from '../../components/useSubmit';
+import { validateText } from '../../domain/library/limits';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { spacing } from '../../ui/tokens';
+import { GROUP_KINDS, type GroupKind } from './workGroup';
+
+export interface NewGroupFormProps {
+  kind: GroupKind;
+  /** Null while the form is collapsed. */
+  draftName: string | null;
+  onChangeDraftName: (name: string | null) => void;
+  onCreate: (name: string) => Promise<unknown>;
+}
+
+function ExpandedForm({
+  kind,
+  draftName,
+  onChangeDraftName,
+  onCreate,
+}: NewGroupFormProps & { draftName: string }): ReactNode {
+  const { t } = useTranslation();
+  const { nameField } = GROUP_KINDS[kind];
+  const collapseForm = (): void => onChangeDraftName(null);
+  const { isSubmitted, submitForm } = useSubmit({
+    isValid: validateText(nameField, draftName).violation === null,
+    saveInput: () => onCreate(draftName),
+    onSaved: collapseForm,
+  });
+
+  return (
+    <View style={styles.form}>
+      <LimitedTextField
+        field={nameField}
+        label={t(`${kind}.nameLabel`)}
+        autoFocus
+        enterKeyHint="done"
+        isSubmitted={isSubmitted}
+        value={draftName}
+        onChangeText={onChangeDraftName}
+        onSubmitEditing={submitForm}
+      />
+      <ButtonRow>
+        <Button label={t('library.addWork.create')} variant="primary" onPress={submitForm} />
+        <Button label={t('common.cancel')} onPress={collapseForm} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+/** A row that expands into the name field of a new collection or exhibition. */
+export function NewGroupForm({ draftName, ...props }: NewGroupFormProps): ReactNode {
+  const { t } = useTranslation();
+  if (draftName !== null) return <ExpandedForm draftName={draftName} {...props} />;
+  return (
+    <ListRow
+      title={t(`${props.kind}.create`)}
+      indicator={<Icon icon={Plus} />}
+      onPress={() => props.onChangeDraftName('')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.sm, paddingVertical: spacing.xs },
+});

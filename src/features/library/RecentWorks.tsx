@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { WorkCard } from '../../components/WorkCard';
+import { WorkCarousel } from '../../components/WorkCarousel';
+import { getDailyWork } from '../../domain/dailyWork';
+import { COUNT_LIMITS } from '../../domain/library/limits';
+import { useHistoryQuery } from '../../queries/history';
+import { useWorkReferencesQuery } from '../../queries/workReferences';
+import { useServices } from '../../services/services';
+import { useZurichDate } from '../../services/useZurichDate';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+import { layout, spacing } from '../../ui/tokens';
+import { usePalette } from '../../ui/usePalette';
+
+const CAROUSEL_WORK_COUNT = 10;
+
+function DailyWorkSuggestion(): ReactNode {
+  const { t } = useTranslation();
+  const dailyWork = getDailyWork(useServices().snapshot.dailyWorks, useZurichDate());
+  return (
+    <View style={styles.suggestion}>
+      <View style={styles.column}>
+        <WorkCard work={dailyWork} />
+      </View>
+      <Text colour="textSecondary" style={styles.column}>
+        {t('library.history.emptyMessage', { maxCount: COUNT_LIMITS.historyEntries })}{' '}
+        {t('library.history.suggestion')}
+      </Text>
+    </View>
+  );
+}
+
+/** Omits missing works. The full list shows them, with their remove button. */
+function HistoryCarousel({ workIds }: { workIds: string[] }): ReactNode {
+  const references = useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT)).data ?? [];
+  return <WorkCarousel items={references.flatMap(({ work }) => (work ? [{ work }] : []))} />;
+}
+
+/** The latest history entries, or the daily work while there are none. */
+export function RecentWorks(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const workIds = useHistoryQuery().data?.map((entry) => entry.workId);
+  if (!workIds) return null;
+
+  return (
+    <View>
+      <View style={[styles.header, { borderColor: palette.textPrimary }]}>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {t('library.history.title')}
+        </Text>
+        {workIds.length > 0 && (
+          <TextLink
+            label={t('library.history.showAll')}
+            onPress={() => navigation.navigate('RecentlyViewed')}
+          />
+        )}
+      </View>
+      {workIds.length > 0 ? <HistoryCarousel workIds={workIds} /> : <DailyWorkSuggestion />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    borderTopWidth: 2,
+    columnGap: layout.gutter,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  title: { paddingVertical: spacing.sm },
+  suggestion: { flexDirection: 'row', gap: layout.gutter },
+  column: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../components/QueryContent';
+import { TextFormSheet } from '../../components/TextFormSheet';
+import { useOpenTab } from '../../components/useOpenTab';
+import type { WishlistItem } from '../../domain/library/records';
+import type { PlaceSummary } from '../../domain/place';
+import { useAllPlacesQuery } from '../../queries/places';
+import {
+  useRemoveFromWishlistMutation,
+  useSetWishlistNoteMutation,
+  useWishlistQuery,
+} from '../../queries/wishlist';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { WishlistRow } from './WishlistRow';
+
+interface WishlistContentProps {
+  items: WishlistItem[];
+  places: PlaceSummary[];
+}
+
+function WishlistContent({ items, places }: WishlistContentProps): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { mutate: removeItem } = useRemoveFromWishlistMutation({ alwaysConfirms: true });
+  const { mutateAsync: setNote } = useSetWishlistNoteMutation();
+  const [editor, setEditor] = useState({ isOpen: false, placeId: '', note: '' });
+  const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
+  const countLabel = items.length > 0 ? t('wishlist.placeCount', { count: items.length }) : '';
+
+  return (
+    <>
+      <List
+        data={items}
+        keyExtractor={(item) => item.placeId}
+        renderItem={({ item: { placeId, note } }) => (
+          <WishlistRow
+            place={placesById.get(placeId) ?? null}
+            note={note}
+            onEditNote={() => setEditor({ isOpen: true, placeId, note })}
+            onRemove={() => removeItem(placeId)}
+          />
+        )}
+        ListHeaderComponent={<ScreenTitle title={t('wishlist.title')} subtitle={countLabel} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={MapPin}
+            title={t('wishlist.emptyTitle')}
+            message={t('wishlist.emptyMessage')}
+            action={{ label: t('wishlist.openMap'), onPress: () => openTab('Map') }}
+          />
+        }
+      />
+      <TextFormSheet
+        title={placesById.get(editor.placeId)?.name ?? t('wishlist.editNote')}
+        isOpen={editor.isOpen}
+        fields={[{ field: 'wishlistNote', label: t('wishlist.note'), multiline: true }]}
+        initialTexts={{ wishlistNote: editor.note }}
+        onSave={(texts) => setNote({ placeId: editor.placeId, note: texts.wishlistNote })}
+        onClose={() => setEditor({ ...editor, isOpen: false })}
+      />
+    </>
+  );
+}
+
+export function WishlistScreen(): ReactNode {
+  const wishlistQuery = useWishlistQuery();
+  const placesQuery = useAllPlacesQuery();
+  return (
+    <QueryContent query={wishlistQuery}>
+      {(items) => (
+        <QueryContent query={placesQuery}>
+          {(places) => <WishlistContent items={items} places={places} />}
+        </QueryContent>
+      )}
+    </QueryContent>
+  );
+}

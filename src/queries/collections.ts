@@ -1,0 +1,62 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { Collection } from '../domain/library/records';
+import { useServices } from '../services/services';
+import {
+  addWorkToCollection,
+  createCollection,
+  deleteCollection,
+  getCollection,
+  listCollections,
+  removeWorkFromCollection,
+  renameCollection,
+} from '../storage/library/collectionRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import type { MembershipChange } from './membershipChange';
+
+type NewCollection = Pick<Collection, 'name' | 'workIds'>;
+
+export function useCollectionsQuery(): UseQueryResult<Collection[]> {
+  return useLibraryQuery(['collections'], listCollections);
+}
+
+export function useCollectionQuery(id: string): UseQueryResult<Collection | null> {
+  return useLibraryQuery(['collections', id], (library) => getCollection(library, id));
+}
+
+export function useCreateCollectionMutation(): UseMutationResult<void, Error, NewCollection> {
+  const { device } = useServices();
+  return useLibraryMutation('collections', (library, collection: NewCollection, now) =>
+    createCollection(library, { ...collection, id: device.createUuid() }, now),
+  );
+}
+
+export function useRenameCollectionMutation(id: string): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('collections', (library, name: string, now) =>
+    renameCollection(library, id, name, now),
+  );
+}
+
+export function useSetCollectionMembershipMutation(): UseMutationResult<
+  void,
+  Error,
+  MembershipChange
+> {
+  return useLibraryMutation('collections', (library, change: MembershipChange, now) =>
+    change.isMember
+      ? addWorkToCollection(library, change.groupId, change.workId, now)
+      : removeWorkFromCollection(library, change.groupId, change.workId, now),
+  );
+}
+
+export function useRemoveCollectionWorksMutation(
+  id: string,
+): UseMutationResult<void, Error, string[]> {
+  return useLibraryMutation('collections', async (library, workIds: string[], now) => {
+    for (const workId of workIds) await removeWorkFromCollection(library, id, workId, now);
+  });
+}
+
+export function useDeleteCollectionMutation(): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('collections', deleteCollection);
+}

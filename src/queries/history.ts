@@ -1,0 +1,31 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import type { HistoryEntry } from '../domain/library/records';
+import {
+  clearHistory,
+  listHistoryEntries,
+  recordView,
+  removeHistoryEntry,
+} from '../storage/library/historyRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+
+export function useHistoryQuery(): UseQueryResult<HistoryEntry[]> {
+  return useLibraryQuery(['history'], listHistoryEntries);
+}
+
+export function useRecordViewMutation(): UseMutationResult<void, Error, string> {
+  // The user did not ask for this write, so its failure does not interrupt them.
+  return useLibraryMutation('history', recordView, { suppressesErrorAlert: true });
+}
+
+export function useRemoveHistoryEntriesMutation(): UseMutationResult<void, Error, string[]> {
+  return useLibraryMutation('history', (library, workIds: string[]) =>
+    library.runTransaction(async (transaction) => {
+      for (const workId of workIds) await removeHistoryEntry(transaction, workId);
+    }),
+  );
+}
+
+export function useClearHistoryMutation(): UseMutationResult<void, Error, void> {
+  return useLibraryMutation('history', clearHistory);
+}
