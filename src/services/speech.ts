@@ -1,0 +1,28 @@
+import type { Voice } from '../domain/guide/voices';
+import type { Language } from '../domain/language';
+
+export interface Utterance {
+  text: string;
+  language: Language;
+  voiceId: string;
+  /** A multiple of the voice's normal speed. */
+  speed: number;
+}
+
+/** Some failures call none of these, and `onDone` can follow `stop()`. */
+export interface UtteranceListener {
+  onStart(): void;
+  onDone(): void;
+  onError(): void;
+}
+
+/** The system's speech engine. */
+export interface Speech {
+  /** Waits for the engine to initialise. It can reject or stay pending. */
+  listVoices(): Promise<Voice[]>;
+  /** Appends `utterance` to the engine's queue. */
+  speak(utterance: Utterance, listener: UtteranceListener): void;
+  /** Ends the current utterance and clears the queue. */
+  stop(): Promise<void>;
+  isScreenReaderEnabled(): Promise<boolean>;
+}
