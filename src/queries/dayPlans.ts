@@ -1,0 +1,54 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
+import { createStop, getDefaultStart, type PlanEdit } from '../domain/planner/planEdits';
+import { useServices } from '../services/services';
+import {
+  deleteDayPlan,
+  getDayPlan,
+  listDayPlans,
+  saveDayPlan,
+  updateDayPlan,
+} from '../storage/library/dayPlanRepository';
+
+interface NewDayPlan {
+  planId: string;
+  title: string;
+  placeIds: string[];
+}
+
+interface DayPlanUpdate {
+  planId: string;
+  edit: PlanEdit;
+}
+
+export function useDayPlansQuery(): UseQueryResult<PortableDayPlan[]> {
+  return useLibraryQuery(['dayPlans'], listDayPlans);
+}
+
+export function useDayPlanQuery(planId: string): UseQueryResult<DayPlan | null> {
+  return useLibraryQuery(['dayPlans', planId], (library) => getDayPlan(library, planId));
+}
+
+/** Does nothing when `planId` exists, so a repeated call never overwrites a plan. */
+export function useCreateDayPlanMutation(): UseMutationResult<void, Error, NewDayPlan> {
+  const { device } = useServices();
+  return useLibraryMutation('dayPlans', (library, { planId, title, placeIds }: NewDayPlan, now) =>
+    library.runTransaction(async (transaction) => {
+      if (await getDayPlan(transaction, planId)) return;
+      const stops = placeIds.map((placeId) => createStop(device.createUuid(), placeId));
+      await saveDayPlan(transaction, { id: planId, title, stops, ...getDefaultStart(now) }, now);
+    }),
+  );
+}
+
+export function useUpdateDayPlanMutation(): UseMutationResult<void, Error, DayPlanUpdate> {
+  return useLibraryMutation('dayPlans', (library, { planId, edit }: DayPlanUpdate, now) =>
+    updateDayPlan(library, planId, edit, now),
+  );
+}
+
+export function useDeleteDayPlanMutation(): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('dayPlans', deleteDayPlan);
+}
