@@ -1,5 +1,5 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
-import type { SqliteDriver } from '../../services/sqlite';
+import type { SqliteConnection, SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './catalogueSchema';
 import { updateIndexedWords } from './indexedWords';
@@ -11,6 +11,24 @@ export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
 /** The statements are their own version, so no schema change can forget to increase a number. */
 const SCHEMA_VERSION = CATALOGUE_SCHEMA_STATEMENTS.join(';');
+
+/** Large pages take fewer writes to import, and the cache holds everything that a search reads. */
+const CATALOGUE_PRAGMAS = ['page_size = 32768', 'cache_size = -8000'];
+
+function openFile(driver: SqliteDriver): Promise<Database> {
+  // The page size must be set before `openDatabase` switches the file to WAL.
+  async function openConnection(fileName: string): Promise<SqliteConnection> {
+    const connection = await driver.openConnection(fileName);
+    try {
+      for (const pragma of CATALOGUE_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`, []);
+      return connection;
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  }
+  return openDatabase({ ...driver, openConnection }, CATALOGUE_FILE_NAME);
+}
 
 /** Returns the schema version of the file, after creating the schema when the file is new. */
 function initializeSchema(database: Database): Promise<string> {
@@ -55,7 +73,7 @@ async function openCurrentFile(
   driver: SqliteDriver,
   snapshot: CatalogueSnapshot,
 ): Promise<Database | null> {
-  const database = await openDatabase(driver, CATALOGUE_FILE_NAME).catch(() => null);
+  const database = await openFile(driver).catch(() => null);
   if (!database) return null;
 
   const schemaVersion = await initializeSchema(database).catch(() => null);
@@ -75,7 +93,7 @@ async function openCurrentFile(
 
 async function rebuildFile(driver: SqliteDriver, snapshot: CatalogueSnapshot): Promise<Database> {
   await driver.deleteDatabase(CATALOGUE_FILE_NAME);
-  const database = await openDatabase(driver, CATALOGUE_FILE_NAME);
+  const database = await openFile(driver);
   try {
     await initializeSchema(database);
     await importSnapshotIfChanged(database, snapshot);
