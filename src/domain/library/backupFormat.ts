@@ -2,16 +2,13 @@ import { type } from 'arktype';
 
 import { BackupError } from './errors';
 import { LIBRARY_SECTIONS, type LibraryContent } from './libraryContent';
-import { libraryContentSchema } from './libraryContentSchema';
+import { getLibraryContentSchema } from './libraryContentSchema';
 import { MAX_BACKUP_MEGABYTES } from './limits';
 
 const FORMAT_NAME = 'swiss-art-museum-guide-backup';
 const FORMAT_VERSION = 1;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
-
-const formatSchema = type({ format: type.unit(FORMAT_NAME) });
-const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
 
 export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_BYTES) {
@@ -39,15 +36,19 @@ function parseJson(text: string): unknown {
   }
 }
 
-function assertValidContent(library: unknown): void {
+function assertValidContent(library: unknown): asserts library is LibraryContent {
+  const schema = getLibraryContentSchema();
   // Unlike `assert`, `allows` stops at the first of what can be millions of errors.
-  if (libraryContentSchema.allows(library)) return;
-  const section = LIBRARY_SECTIONS.find((key) => !libraryContentSchema.pick(key).allows(library));
+  if (schema.allows(library)) return;
+  const section = LIBRARY_SECTIONS.find((key) => !schema.pick(key).allows(library));
   throw new BackupError('damaged', `library.${section} is missing or has an invalid record`);
 }
 
 /** Returns the validated content of a backup file, or throws `BackupError`. */
 export function parseBackup(text: string): LibraryContent {
+  const formatSchema = type({ format: type.unit(FORMAT_NAME) });
+  const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
+
   const json = parseJson(text);
   if (!formatSchema.allows(json)) throw new BackupError('foreign', `format must be ${FORMAT_NAME}`);
 
@@ -61,7 +62,7 @@ export function parseBackup(text: string): LibraryContent {
   }
 
   assertValidContent(header.library);
-  return libraryContentSchema.assert(header.library);
+  return header.library;
 }
 
 /** Throws `BackupError` instead of returning a text that an import would reject. */

@@ -1,5 +1,6 @@
 import { type, type Type } from 'arktype';
 
+import type { LibraryContent } from './libraryContent';
 import {
   COUNT_LIMITS,
   type CountField,
@@ -10,11 +11,6 @@ import {
   type TextField,
   validateText,
 } from './limits';
-
-/** SQLite would store an id with a lone surrogate as a different id. */
-const id = type('string > 0').narrow((value) => replaceLoneSurrogates(value) === value);
-const date = type('string').narrow(isIsoDate);
-const timestamp = type(/^\d{4}-/).narrow((value) => new Date(value).toJSON() === value);
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;
@@ -28,6 +24,11 @@ function haveDistinctWorkIds(records: { workId: string }[]): boolean {
   return areDistinct(records.map((record) => record.workId));
 }
 
+/** SQLite would store an id with a lone surrogate as a different id. */
+function defineId(): Type<string> {
+  return type('string > 0').narrow((value) => replaceLoneSurrogates(value) === value);
+}
+
 function defineText(field: TextField): Type<string> {
   return type('string').narrow((text) => validateText(field, text).violation === null);
 }
@@ -38,69 +39,83 @@ function defineInteger(field: IntegerField): Type<number> {
 }
 
 function defineWorkIds(field: CountField): Type<string[]> {
-  return id.array().atMostLength(COUNT_LIMITS[field]).narrow(areDistinct);
+  return defineId().array().atMostLength(COUNT_LIMITS[field]).narrow(areDistinct);
 }
 
-const editableRecord = type({ id, createdAt: timestamp, updatedAt: timestamp });
+function createLibraryContentSchema(): Type<LibraryContent> {
+  const id = defineId();
+  const date = type('string').narrow(isIsoDate);
+  const timestamp = type(/^\d{4}-/).narrow((value) => new Date(value).toJSON() === value);
 
-const favourite = type({ workId: id, createdAt: timestamp });
+  const editableRecord = type({ id, createdAt: timestamp, updatedAt: timestamp });
 
-const collection = editableRecord.merge({
-  name: defineText('collectionName'),
-  workIds: defineWorkIds('collectionWorks'),
-});
+  const favourite = type({ workId: id, createdAt: timestamp });
 
-const exhibition = editableRecord.merge({
-  title: defineText('exhibitionTitle'),
-  intro: defineText('exhibitionIntro'),
-  workIds: defineWorkIds('exhibitionWorks'),
-});
+  const collection = editableRecord.merge({
+    name: defineText('collectionName'),
+    workIds: defineWorkIds('collectionWorks'),
+  });
 
-const journalEntry = editableRecord.merge({
-  date,
-  workId: id.or('null'),
-  placeId: id.or('null'),
-  text: defineText('journalText'),
-  draftText: 'string | null',
-});
+  const exhibition = editableRecord.merge({
+    title: defineText('exhibitionTitle'),
+    intro: defineText('exhibitionIntro'),
+    workIds: defineWorkIds('exhibitionWorks'),
+  });
 
-const wishlistItem = type({
-  placeId: id,
-  note: defineText('wishlistNote'),
-  addedAt: timestamp,
-  updatedAt: timestamp,
-});
+  const journalEntry = editableRecord.merge({
+    date,
+    workId: id.or('null'),
+    placeId: id.or('null'),
+    text: defineText('journalText'),
+    draftText: 'string | null',
+  });
 
-const stop = type({
-  id,
-  placeId: id,
-  durationMin: defineInteger('stopDurationMin'),
-  selected: 'boolean',
-});
+  const wishlistItem = type({
+    placeId: id,
+    note: defineText('wishlistNote'),
+    addedAt: timestamp,
+    updatedAt: timestamp,
+  });
 
-const dayPlan = editableRecord.merge({
-  title: defineText('dayPlanTitle'),
-  date,
-  startMinuteOfDay: defineInteger('startMinuteOfDay'),
-  stops: stop.array().atMostLength(COUNT_LIMITS.dayPlanStops).narrow(haveDistinctIds),
-});
+  const stop = type({
+    id,
+    placeId: id,
+    durationMin: defineInteger('stopDurationMin'),
+    selected: 'boolean',
+  });
 
-const quizResult = type({ id, score: defineInteger('quizScore'), completedAt: timestamp });
+  const dayPlan = editableRecord.merge({
+    title: defineText('dayPlanTitle'),
+    date,
+    startMinuteOfDay: defineInteger('startMinuteOfDay'),
+    stops: stop.array().atMostLength(COUNT_LIMITS.dayPlanStops).narrow(haveDistinctIds),
+  });
 
-const historyEntry = type({ workId: id, viewedAt: timestamp });
+  const quizResult = type({ id, score: defineInteger('quizScore'), completedAt: timestamp });
 
-export const libraryContentSchema = type({
-  favourites: favourite.array().narrow(haveDistinctWorkIds),
-  collections: collection.array().narrow(haveDistinctIds),
-  exhibitions: exhibition.array().narrow(haveDistinctIds),
-  journalEntries: journalEntry.array().narrow(haveDistinctIds),
-  wishlistItems: wishlistItem
-    .array()
-    .narrow((items) => areDistinct(items.map((item) => item.placeId))),
-  dayPlans: dayPlan.array().narrow(haveDistinctIds),
-  quizResults: quizResult.array().narrow(haveDistinctIds),
-  historyEntries: historyEntry
-    .array()
-    .atMostLength(COUNT_LIMITS.historyEntries)
-    .narrow(haveDistinctWorkIds),
-});
+  const historyEntry = type({ workId: id, viewedAt: timestamp });
+
+  return type({
+    favourites: favourite.array().narrow(haveDistinctWorkIds),
+    collections: collection.array().narrow(haveDistinctIds),
+    exhibitions: exhibition.array().narrow(haveDistinctIds),
+    journalEntries: journalEntry.array().narrow(haveDistinctIds),
+    wishlistItems: wishlistItem
+      .array()
+      .narrow((items) => areDistinct(items.map((item) => item.placeId))),
+    dayPlans: dayPlan.array().narrow(haveDistinctIds),
+    quizResults: quizResult.array().narrow(haveDistinctIds),
+    historyEntries: historyEntry
+      .array()
+      .atMostLength(COUNT_LIMITS.historyEntries)
+      .narrow(haveDistinctWorkIds),
+  });
+}
+
+let cachedSchema: Type<LibraryContent> | undefined;
+
+/** Compiles the schema on first use instead of at launch, and only once: arktype never frees it. */
+export function getLibraryContentSchema(): Type<LibraryContent> {
+  cachedSchema ??= createLibraryContentSchema();
+  return cachedSchema;
+}

@@ -6,10 +6,11 @@ import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content'
 import { buildLibraryContent } from '../../../test/libraryBuilders';
 import { openTestLibrary } from '../../../test/openTestLibrary';
 import { BackupError } from '../../domain/library/errors';
-import { libraryContentSchema } from '../../domain/library/libraryContentSchema';
+import { getLibraryContentSchema } from '../../domain/library/libraryContentSchema';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
 
+const libraryContentSchema = getLibraryContentSchema();
 const originalText = JSON.stringify(JSON.parse(VERSION_1_BACKUP_TEXT));
 const offset = fc.nat(originalText.length - 1);
 
