@@ -1,3 +1,4 @@
+import { listSimilarWords } from './indexedWords';
 import {
   getPlace,
   getPlacesByIds,
@@ -7,7 +8,6 @@ import {
 } from './placeRepository';
 import { buildPlace } from '../../../test/builders';
 import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
-import { listSimilarWords } from './indexedWords';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Zinnenburg' });
 const VILLAGE = buildPlace({
