@@ -1,5 +1,5 @@
 import type { DayPlanInput, DayPlanStopInput } from '../library/dayPlan';
-import { INTEGER_LIMITS } from '../library/limits';
+import { COUNT_LIMITS, INTEGER_LIMITS } from '../library/limits';
 import { addDays, getZurichDate, getZurichMinuteOfDay } from '../zurichTime';
 
 const DEFAULT_DURATION_MIN = 90;
@@ -26,8 +26,13 @@ export function getDefaultStart(now: Date): Pick<DayPlanInput, 'date' | 'startMi
   };
 }
 
+export function isPlanFull({ stops }: DayPlanInput): boolean {
+  return stops.length >= COUNT_LIMITS.dayPlanStops;
+}
+
+/** Changes nothing when the plan already has a stop with the same id. */
 export function appendStop(stop: DayPlanStopInput): PlanEdit {
-  return ({ stops }) => ({ stops: [...stops, stop] });
+  return ({ stops }) => (stops.some(({ id }) => id === stop.id) ? {} : { stops: [...stops, stop] });
 }
 
 export function removeStop(stopId: string): PlanEdit {

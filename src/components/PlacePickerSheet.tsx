@@ -1,0 +1,130 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PlaceRow } from './PlaceRow';
+import { QueryContent } from './QueryContent';
+import type { PlaceSummary } from '../domain/place';
+import { useAllPlacesQuery, usePlaceSearchQuery } from '../queries/places';
+import { useWishlistQuery } from '../queries/wishlist';
+import { ContentColumn } from '../ui/ContentColumn';
+import { EmptyState } from '../ui/EmptyState';
+import { List, type ListProps } from '../ui/List';
+import { ResultSummary } from '../ui/ResultSummary';
+import { SearchField } from '../ui/SearchField';
+import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { Sheet } from '../ui/Sheet';
+import { spacing } from '../ui/tokens';
+
+const SOURCES = ['search', 'wishlist'] as const;
+
+interface SourceProps {
+  places: PlaceSummary[];
+  onSelect: (placeId: string) => void;
+}
+
+type PlaceListProps = SourceProps & {
+  placeIds: string[];
+} & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent'>;
+
+function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps): ReactNode {
+  const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
+  return (
+    <List
+      data={placeIds.flatMap((placeId) => placesById.get(placeId) ?? [])}
+      keyExtractor={(place) => place.id}
+      renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelect(item.id)} />}
+      {...slotProps}
+    />
+  );
+}
+
+function SearchSource(props: SourceProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <>
+      <ContentColumn style={styles.searchField}>
+        <SearchField placeholder={t('map.searchPlaces')} value={text} onChangeText={setText} />
+      </ContentColumn>
+      <QueryContent query={usePlaceSearchQuery(text)}>
+        {({ placeIds, correctedText }) => (
+          <PlaceList
+            // A new search starts at the top of the list.
+            key={text}
+            {...props}
+            placeIds={placeIds}
+            ListHeaderComponent={
+              <ResultSummary
+                countLabel={t('map.placeCount', { count: placeIds.length })}
+                correctedText={correctedText}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+function WishlistSource(props: SourceProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryContent query={useWishlistQuery()}>
+      {(items) => (
+        <PlaceList
+          {...props}
+          placeIds={items.map((item) => item.placeId)}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Bookmark}
+              title={t('wishlist.emptyTitle')}
+              message={t('wishlist.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+function PlacePicker({ onSelect }: Pick<SourceProps, 'onSelect'>): ReactNode {
+  const { t } = useTranslation();
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('search');
+  const Source = source === 'search' ? SearchSource : WishlistSource;
+  return (
+    <>
+      <ContentColumn>
+        <SegmentedTabs
+          segments={SOURCES}
+          selectedSegment={source}
+          getLabel={(segment) => t(segment === 'search' ? 'dayPlanner.search' : 'wishlist.title')}
+          onSelect={setSource}
+        />
+      </ContentColumn>
+      <QueryContent query={useAllPlacesQuery()}>
+        {(places) => <Source places={places} onSelect={onSelect} />}
+      </QueryContent>
+    </>
+  );
+}
+
+interface PlacePickerSheetProps extends Pick<SourceProps, 'onSelect'> {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Selects one place, by search or from the wishlist. */
+export function PlacePickerSheet({ onSelect, ...sheetProps }: PlacePickerSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <PlacePicker onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchField: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,110 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlanRow } from './PlanRow';
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/QueryContent';
+import { useCloseScreen } from '../../components/useCloseScreen';
+import type { DayPlanInput } from '../../domain/library/dayPlan';
+import type { PlaceSummary } from '../../domain/place';
+import { appendStop, createStop, isPlanFull } from '../../domain/planner/planEdits';
+import { sortUpcomingFirst } from '../../domain/planner/planOrder';
+import {
+  useCreateDayPlanMutation,
+  useDayPlansQuery,
+  useUpdateDayPlanMutation,
+} from '../../queries/dayPlans';
+import { usePlaceQuery } from '../../queries/places';
+import { useServices } from '../../services/services';
+import { useZurichDate } from '../../services/useZurichDate';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { Section } from '../../ui/Section';
+
+function PlanPicker({ place, plans }: { place: PlaceSummary; plans: DayPlanInput[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const { device, dialogs } = useServices();
+  const today = useZurichDate();
+  const { mutate: createPlan } = useCreateDayPlanMutation();
+  const { mutate: updatePlan } = useUpdateDayPlanMutation();
+  // The ids precede the press, so that a double tap creates one plan or one stop.
+  const [newPlanId] = useState(() => device.createUuid());
+  const [newStopId] = useState(() => device.createUuid());
+
+  function openNewPlan(): void {
+    navigation.dispatch(StackActions.replace('DayPlan', { planId: newPlanId }));
+  }
+
+  function addToNewPlan(): void {
+    createPlan({ planId: newPlanId, title: '', placeIds: [place.id] }, { onSuccess: openNewPlan });
+  }
+
+  function confirmAddition(): void {
+    dialogs.showToast(t('dayPlanner.added'));
+    closeScreen();
+  }
+
+  function addToPlan(planId: string): void {
+    const edit = appendStop(createStop(newStopId, place.id));
+    updatePlan({ planId, edit }, { onSuccess: confirmAddition });
+  }
+
+  function getRemark(plan: DayPlanInput): string | undefined {
+    if (isPlanFull(plan)) return t('dayPlanner.full');
+    const hasPlace = plan.stops.some((stop) => stop.placeId === place.id);
+    return hasPlace ? t('dayPlanner.alreadyIncluded') : undefined;
+  }
+
+  return (
+    <List
+      data={sortUpcomingFirst(plans, today)}
+      keyExtractor={(plan) => plan.id}
+      renderItem={({ item }) => (
+        <PlanRow
+          plan={item}
+          remark={getRemark(item)}
+          indicator={<Icon icon={Plus} />}
+          disabled={isPlanFull(item)}
+          onPress={() => addToPlan(item.id)}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          <ScreenTitle title={t('place.addToDayPlan')} subtitle={place.name} />
+          <Button label={t('dayPlanner.create')} variant="primary" onPress={addToNewPlan} />
+          {plans.length > 0 && <Section title={t('dayPlanner.existingPlans')} />}
+        </>
+      }
+    />
+  );
+}
+
+export function AddToDayPlanScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const placeQuery = usePlaceQuery(route.params.placeId);
+  const plansQuery = useDayPlansQuery();
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton label={t('common.close')} icon={X} onPress={closeScreen} />
+      </HeaderActions>
+      <QueryContent query={placeQuery}>
+        {(place) => (
+          <QueryContent query={plansQuery}>
+            {(plans) => <PlanPicker key={place.id} place={place} plans={plans} />}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { QueryContent } from '../../components/QueryContent';
+import type { DayPlan } from '../../domain/library/dayPlan';
+import type { PlaceSummary } from '../../domain/place';
+import { useDayPlanQuery } from '../../queries/dayPlans';
+import { useAllPlacesQuery } from '../../queries/places';
+
+interface DayPlanContentProps {
+  planId: string;
+  children: (plan: DayPlan, places: PlaceSummary[]) => ReactNode;
+}
+
+/** Loads a plan and all places, so that a new stop never appears before its place has loaded. */
+export function DayPlanContent({ planId, children }: DayPlanContentProps): ReactNode {
+  const planQuery = useDayPlanQuery(planId);
+  const placesQuery = useAllPlacesQuery();
+  return (
+    <QueryContent query={planQuery}>
+      {(plan) => (
+        <QueryContent query={placesQuery}>{(places) => children(plan, places)}</QueryContent>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,57 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DayPlanContent } from './DayPlanContent';
+import { formatPlanTitle, formatZurichTime } from './planLabels';
+import { PlaceRow } from '../../components/PlaceRow';
+import { RouteMap } from '../../components/RouteMap';
+import { useOpenPlace } from '../../components/useOpenPlace';
+import type { DayPlan } from '../../domain/library/dayPlan';
+import type { PlaceSummary } from '../../domain/place';
+import { buildSchedule, getAvailableStops } from '../../domain/planner/schedule';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+function PlanMap({ plan, places }: { plan: DayPlan; places: PlaceSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  const openPlace = useOpenPlace();
+  const stops = useMemo(() => getAvailableStops(buildSchedule(plan, places)), [plan, places]);
+  const stopPlaces = useMemo(() => stops.map((stop) => stop.place), [stops]);
+
+  return (
+    <>
+      <RouteMap places={stopPlaces} onPressPlace={openPlace} style={styles.map} />
+      <View style={styles.legend}>
+        <ScrollScreen>
+          <ScreenTitle title={formatPlanTitle(plan, t)} variant="title" />
+          {stops.map(({ id, place, start }, index) => (
+            <PlaceRow
+              key={id}
+              place={place}
+              leading={<Text variant="title">{index + 1}</Text>}
+              detail={formatZurichTime(start)}
+              onPress={() => openPlace(place.id)}
+            />
+          ))}
+        </ScrollScreen>
+      </View>
+    </>
+  );
+}
+
+export function DayPlanMapScreen({ route }: StaticScreenProps<{ planId: string }>): ReactNode {
+  return (
+    <DayPlanContent planId={route.params.planId}>
+      {(plan, places) => <PlanMap plan={plan} places={places} />}
+    </DayPlanContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 3 },
+  legend: { flex: 2, paddingTop: spacing.md },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlanRow } from './PlanRow';
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/QueryContent';
+import { sortUpcomingFirst } from '../../domain/planner/planOrder';
+import { useCreateDayPlanMutation, useDayPlansQuery } from '../../queries/dayPlans';
+import { useServices } from '../../services/services';
+import { useZurichDate } from '../../services/useZurichDate';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { TextLink } from '../../ui/TextLink';
+
+export function DayPlansScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const today = useZurichDate();
+  const plansQuery = useDayPlansQuery();
+  const { mutate: createPlan } = useCreateDayPlanMutation();
+  // The id precedes the press, so that a double tap creates one plan.
+  const [newPlanId, setNewPlanId] = useState(() => device.createUuid());
+
+  function openNewPlan(): void {
+    navigation.navigate('DayPlan', { planId: newPlanId });
+    setNewPlanId(device.createUuid());
+  }
+
+  const createAction = {
+    label: t('dayPlanner.create'),
+    onPress: () =>
+      createPlan({ planId: newPlanId, title: '', placeIds: [] }, { onSuccess: openNewPlan }),
+  };
+
+  return (
+    <QueryContent query={plansQuery}>
+      {(plans) => (
+        <>
+          {plans.length > 0 && (
+            <HeaderActions>
+              <IconButton {...createAction} icon={Plus} />
+            </HeaderActions>
+          )}
+          <List
+            data={sortUpcomingFirst(plans, today)}
+            keyExtractor={(plan) => plan.id}
+            renderItem={({ item }) => (
+              <PlanRow
+                plan={item}
+                onPress={() => navigation.navigate('DayPlan', { planId: item.id })}
+              />
+            )}
+            ListHeaderComponent={<ScreenTitle title={t('dayPlanner.title')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={CalendarDays}
+                title={t('dayPlanner.emptyTitle')}
+                message={t('dayPlanner.emptyMessage')}
+                action={createAction}
+              />
+            }
+            ListFooterComponent={
+              <TextLink
+                label={t('dayPlanner.browseTours')}
+                onPress={() => navigation.navigate('Tours')}
+              />
+            }
+          />
+        </>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportBar } from './ExportBar';
+import { PicturedNearby } from './PicturedNearby';
+import { PlanHeader } from './PlanHeader';
+import { PlanOptions } from './PlanOptions';
+import { RouteSummary } from './RouteSummary';
+import { hasStoredEvents } from './stopEvents';
+import { StopRow } from './StopRow';
+import { usePlanActions } from './usePlanActions';
+import { HeaderActions } from '../../components/HeaderActions';
+import { PlacePickerSheet } from '../../components/PlacePickerSheet';
+import type { DayPlan } from '../../domain/library/dayPlan';
+import type { PlaceSummary } from '../../domain/place';
+import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/planner/planEdits';
+import {
+  buildSchedule,
+  getAvailableStops,
+  getExportableStops,
+} from '../../domain/planner/schedule';
+import { useServices } from '../../services/services';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ReorderableList } from '../../ui/ReorderableList';
+
+interface PlanEditorProps {
+  plan: DayPlan;
+  places: PlaceSummary[];
+}
+
+export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { calendarState, applyEdit, saveEdit, exportPlan, deletePlan } = usePlanActions(
+    plan.id,
+    places,
+  );
+  // The id exists while the picker is open, so that a double tap on a place adds one stop.
+  const [newStopId, setNewStopId] = useState<string | null>(null);
+  const schedule = useMemo(() => buildSchedule(plan, places), [plan, places]);
+  const availableStops = getAvailableStops(schedule);
+  const addAction = {
+    label: t('dayPlanner.addStop'),
+    onPress: () => setNewStopId(device.createUuid()),
+  };
+
+  function addStop(placeId: string): void {
+    if (newStopId !== null) applyEdit(appendStop(createStop(newStopId, placeId)));
+    setNewStopId(null);
+  }
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton
+          label={t('dayPlanner.showMap')}
+          icon={MapIcon}
+          isDisabled={availableStops.length === 0}
+          onPress={() => navigation.navigate('DayPlanMap', { planId: plan.id })}
+        />
+        <IconButton {...addAction} icon={Plus} isDisabled={isPlanFull(plan)} />
+      </HeaderActions>
+      <ReorderableList
+        items={schedule.stops}
+        getKey={(stop) => stop.id}
+        getLabel={(stop) => stop.place?.name ?? t('common.noLongerAvailable')}
+        renderRow={(stop, handle) => (
+          <StopRow stop={stop} planDate={plan.date} handle={handle} onEdit={applyEdit} />
+        )}
+        onReorder={(stops) => saveEdit(reorderStops(stops.map((stop) => stop.id)))}
+        ListHeaderComponent={<PlanHeader plan={plan} schedule={schedule} onEdit={applyEdit} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={MapPin}
+            title={t('dayPlanner.noStopsTitle')}
+            message={t('dayPlanner.noStopsMessage')}
+            action={addAction}
+          />
+        }
+        ListFooterComponent={
+          <>
+            {availableStops.length > 0 && (
+              <>
+                <RouteSummary stops={availableStops} onSaveEdit={saveEdit} />
+                <PicturedNearby stopPlaces={availableStops.map((stop) => stop.place)} />
+              </>
+            )}
+            <PlanOptions
+              title={plan.title}
+              isBusy={calendarState.isBusy}
+              onRename={(title) => saveEdit(() => ({ title }))}
+              onDelete={deletePlan}
+            />
+          </>
+        }
+      />
+      <ExportBar
+        calendarState={calendarState}
+        selectedCount={getExportableStops(schedule).length}
+        hasEvents={hasStoredEvents(plan)}
+        onExport={exportPlan}
+      />
+      <PlacePickerSheet
+        title={addAction.label}
+        isOpen={newStopId !== null}
+        onSelect={addStop}
+        onClose={() => setNewStopId(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPlanTitle, formatZurichTime } from './planLabels';
+import type { DayPlan } from '../../domain/library/dayPlan';
+import { isPlanFull, type PlanEdit } from '../../domain/planner/planEdits';
+import type { Schedule } from '../../domain/planner/schedule';
+import { getZurichDate } from '../../domain/zurichTime';
+import { formatDate } from '../../i18n/format';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useServices } from '../../services/services';
+import { Notice } from '../../ui/Notice';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { Section } from '../../ui/Section';
+import { spacing } from '../../ui/tokens';
+
+interface PlanHeaderProps {
+  plan: DayPlan;
+  schedule: Schedule;
+  onEdit: (edit: PlanEdit) => void;
+}
+
+export function PlanHeader({ plan, schedule, onEdit }: PlanHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { DateTimePicker } = useServices();
+
+  return (
+    <>
+      <ScreenTitle
+        title={formatPlanTitle(plan, t)}
+        variant={plan.title === '' ? 'screenTitle' : 'title'}
+      />
+      <View style={styles.pickers}>
+        <DateTimePicker
+          mode="date"
+          label={t('dayPlanner.date')}
+          value={plan.date}
+          onChange={(date) => onEdit(() => ({ date }))}
+        />
+        <DateTimePicker
+          mode="time"
+          label={t('dayPlanner.startTime')}
+          value={plan.startMinuteOfDay}
+          onChange={(startMinuteOfDay) => onEdit(() => ({ startMinuteOfDay }))}
+        />
+      </View>
+      {plan.stops.length > 0 && (
+        <Section title={t('dayPlanner.stopCount', { count: plan.stops.length })}>
+          {schedule.passesMidnight && (
+            <Notice
+              message={t('dayPlanner.passesMidnight', {
+                date: formatDate(getZurichDate(schedule.end), language, 'dayAndMonth'),
+                time: formatZurichTime(schedule.end),
+              })}
+            />
+          )}
+          {schedule.hasClockChange && <Notice message={t('dayPlanner.clockChange')} />}
+          {isPlanFull(plan) && (
+            <Notice message={t('dayPlanner.fullMessage', { maxCount: plan.stops.length })} />
+          )}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin offsets the padding inside the pickers' 48 pt touch targets.
+  pickers: {
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: -spacing.sm,
+  },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { formatPlanTitle } from './planLabels';
+import type { DayPlanInput } from '../../domain/library/dayPlan';
+import { formatDate } from '../../i18n/format';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useAllPlacesQuery } from '../../queries/places';
+import { ListRow, type ListRowProps } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+interface PlanRowProps extends Omit<ListRowProps, 'title'> {
+  plan: DayPlanInput;
+  /** Replaces the names of the stops. */
+  remark?: string;
+}
+
+export function PlanRow({ plan, remark, ...rowProps }: PlanRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const places = useAllPlacesQuery().data;
+  const stopNames = plan.stops
+    .flatMap((stop) => places?.find((place) => place.id === stop.placeId)?.name ?? [])
+    .join(', ');
+  const contents = [t('dayPlanner.stopCount', { count: plan.stops.length }), remark ?? stopNames]
+    .filter(Boolean)
+    .join(' · ');
+  const dayOfMonth = plan.date.slice(-2);
+
+  return (
+    <ListRow
+      title={formatPlanTitle(plan, t)}
+      subtitle={`${formatDate(plan.date, language, 'full')}\n${contents}`}
+      leading={
+        <Text variant="screenTitle" style={styles.dayOfMonth}>
+          {dayOfMonth}
+        </Text>
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dayOfMonth: { alignSelf: 'flex-start', minWidth: spacing.xxl },
+});

@@ -1,0 +1,67 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenPlace } from '../../components/useOpenPlace';
+import type { DayPlanStopInput } from '../../domain/library/dayPlan';
+import {
+  changeStopDuration,
+  DURATION_STEP_MIN,
+  MAX_DURATION_MIN,
+  removeStop,
+  type PlanEdit,
+} from '../../domain/planner/planEdits';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { usePalette } from '../../ui/usePalette';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+
+interface StopControlsProps {
+  stop: DayPlanStopInput;
+  onEdit: (edit: PlanEdit) => void;
+}
+
+export function StopControls({ stop, onEdit }: StopControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const openPlace = useOpenPlace();
+  const duration = t('dayPlanner.duration', { durationMin: stop.durationMin });
+  useAnnouncement(duration);
+
+  return (
+    <View style={styles.controls}>
+      <View style={[styles.stepper, { backgroundColor: palette.surface }]}>
+        <IconButton
+          label={t('dayPlanner.shortenVisit')}
+          icon={Minus}
+          isDisabled={stop.durationMin <= DURATION_STEP_MIN}
+          onPress={() => onEdit(changeStopDuration(stop.id, -DURATION_STEP_MIN))}
+        />
+        <Text variant="heading" style={styles.duration}>
+          {duration}
+        </Text>
+        <IconButton
+          label={t('dayPlanner.extendVisit')}
+          icon={Plus}
+          isDisabled={stop.durationMin >= MAX_DURATION_MIN}
+          onPress={() => onEdit(changeStopDuration(stop.id, DURATION_STEP_MIN))}
+        />
+      </View>
+      <ButtonRow>
+        <Button label={t('dayPlanner.showPlace')} onPress={() => openPlace(stop.placeId)} />
+        <Button label={t('common.remove')} onPress={() => onEdit(removeStop(stop.id))} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingVertical: spacing.xxs },
+  stepper: { alignItems: 'center', flexDirection: 'row' },
+  duration: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StopContent } from './StopContent';
+import { StopTimes } from './StopTimes';
+import { TimelineRow, useHasTimeColumn } from './TimelineRow';
+import { TravelRow } from './TravelRow';
+import { UnavailableRow } from '../../components/UnavailableRow';
+import { removeStop, type PlanEdit } from '../../domain/planner/planEdits';
+import type { ScheduledStop } from '../../domain/planner/schedule';
+import type { IsoDate } from '../../domain/zurichTime';
+import { spacing } from '../../ui/tokens';
+
+interface StopRowProps {
+  stop: ScheduledStop;
+  planDate: IsoDate;
+  handle: ReactNode;
+  onEdit: (edit: PlanEdit) => void;
+}
+
+/** A stop on the timeline, below the travel that leads to it. */
+export function StopRow({ stop, planDate, handle, onEdit }: StopRowProps): ReactNode {
+  const hasTimeColumn = useHasTimeColumn();
+  const times = <StopTimes stop={stop} planDate={planDate} />;
+
+  return (
+    <>
+      {stop.arrivalLeg && <TravelRow {...stop.arrivalLeg} />}
+      <TimelineRow kind="stop" times={times}>
+        {!hasTimeColumn && times}
+        {stop.place ? (
+          <StopContent stop={stop} place={stop.place} handle={handle} onEdit={onEdit} />
+        ) : (
+          <View style={styles.unavailableRow}>
+            <View style={styles.fill}>
+              <UnavailableRow onRemove={() => onEdit(removeStop(stop.id))} />
+            </View>
+            {handle}
+          </View>
+        )}
+      </TimelineRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unavailableRow: { alignItems: 'flex-start', flexDirection: 'row', paddingTop: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatZurichTime } from './planLabels';
+import { getDayOffset, type ScheduledStop } from '../../domain/planner/schedule';
+import type { IsoDate } from '../../domain/zurichTime';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+interface StopTimesProps {
+  stop: ScheduledStop;
+  planDate: IsoDate;
+}
+
+export function StopTimes({ stop, planDate }: StopTimesProps): ReactNode {
+  const { t } = useTranslation();
+  const startTime = formatZurichTime(stop.start);
+  const endTime = formatZurichTime(stop.end);
+  const endDayOffset = getDayOffset(planDate, stop.end);
+  const label =
+    endDayOffset === 0
+      ? t('dayPlanner.timeSlot', { startTime, endTime })
+      : t('dayPlanner.timeSlotOnLaterDay', { startTime, endTime, dayNumber: endDayOffset + 1 });
+
+  return (
+    <View accessible role="group" aria-label={label} style={styles.times}>
+      <Text variant="heading">{startTime}</Text>
+      <Text colour="textSecondary">{endTime}</Text>
+      {endDayOffset > 0 && (
+        <Text variant="caption" colour="textSecondary">{`+${endDayOffset}`}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { paddingTop: spacing.sm },
+});
