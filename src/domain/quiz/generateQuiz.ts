@@ -1,0 +1,65 @@
+import { buildArtistQuestion } from './artistQuestion';
+import { buildCantonQuestion } from './cantonQuestion';
+import { QUESTION_COUNT, type QuizQuestion } from './question';
+import { shuffleItems, type RandomFunction } from './random';
+import { buildYearRangeQuestion } from './yearRangeQuestion';
+import type { ArtistReference } from '../artist';
+import type { BundledSnapshot } from '../snapshot';
+import type { WorkDetail } from '../work';
+
+type QuizSource = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
+
+/** Daily works whose bundled image includes a caption with the place, the artist or the year. */
+const CAPTIONED_WORK_IDS = new Set([
+  'nb-476947',
+  'nb-477060',
+  'nb-480864',
+  'nb-741175',
+  'nb-879939',
+  'nb-1001066',
+]);
+
+/** Without an image the title is the whole prompt, so it must identify one work. */
+function hasFairPrompt(work: WorkDetail, { dailyWorks, images }: QuizSource): boolean {
+  if (work.id in images) return !CAPTIONED_WORK_IDS.has(work.id);
+  return work.title !== '' && dailyWorks.filter(({ title }) => title === work.title).length === 1;
+}
+
+function listPrincipalArtists(works: WorkDetail[]): ArtistReference[] {
+  const artistsById = new Map<string, ArtistReference>();
+  for (const work of works) {
+    const [artist] = work.artists;
+    if (artist) artistsById.set(artist.id, artist);
+  }
+  return [...artistsById.values()];
+}
+
+function countQuestionsOfType(questions: QuizQuestion[], type: QuizQuestion['type']): number {
+  return questions.filter((question) => question.type === type).length;
+}
+
+/**
+ * Returns `QUESTION_COUNT` questions on distinct daily works, or null when too few works allow a
+ * fair question. Each work gets the least used question type that it allows.
+ */
+export function generateQuiz(source: QuizSource, random: RandomFunction): QuizQuestion[] | null {
+  const artists = listPrincipalArtists(source.dailyWorks);
+  const questions: QuizQuestion[] = [];
+
+  for (const work of shuffleItems(source.dailyWorks, random)) {
+    if (!hasFairPrompt(work, source)) continue;
+    const candidates = [
+      buildArtistQuestion(work, artists, random),
+      buildYearRangeQuestion(work, random),
+      // Nearly every title names its place, so only an image can be the prompt.
+      work.id in source.images ? buildCantonQuestion(work, random) : null,
+    ].filter((candidate) => candidate !== null);
+    const [question] = shuffleItems(candidates, random).sort(
+      (first, second) =>
+        countQuestionsOfType(questions, first.type) - countQuestionsOfType(questions, second.type),
+    );
+    if (question) questions.push(question);
+    if (questions.length === QUESTION_COUNT) return questions;
+  }
+  return null;
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ComparisonTable } from './ComparisonTable';
+import { EmptySlot } from './EmptySlot';
+import { assignSlot, type Slot, type SlotPair } from './slots';
+import { useWorkPairQuery } from './useWorkPairQuery';
+import { WorkPicker } from './WorkPicker';
+import { WorkSlot } from './WorkSlot';
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { Sheet } from '../../ui/Sheet';
+import { layout } from '../../ui/tokens';
+
+export function Comparison({ initialWorkIds }: { initialWorkIds: SlotPair<string> }): ReactNode {
+  const { t } = useTranslation();
+  const [workIds, setWorkIds] = useState(initialWorkIds);
+  const [editedSlot, setEditedSlot] = useState<Slot | null>(null);
+  const pairQuery = useWorkPairQuery(workIds);
+
+  function selectWork(workId: string): void {
+    if (editedSlot) setWorkIds(assignSlot(workIds, editedSlot, workId));
+    setEditedSlot(null);
+  }
+
+  return (
+    <QueryContent query={pairQuery}>
+      {({ left, right }) => (
+        <>
+          <ScrollScreen>
+            <ScreenTitle title={t('work.compare')} />
+            <View style={styles.slots}>
+              <WorkSlot slot="left" work={left} onReplace={() => setEditedSlot('left')} />
+              {right ? (
+                <WorkSlot slot="right" work={right} onReplace={() => setEditedSlot('right')} />
+              ) : (
+                <EmptySlot onPress={() => setEditedSlot('right')} />
+              )}
+            </View>
+            <ComparisonTable works={right ? [left, right] : [left]} />
+          </ScrollScreen>
+          <Sheet
+            title={t('compare.chooseWork')}
+            isOpen={editedSlot !== null}
+            onClose={() => setEditedSlot(null)}
+          >
+            <WorkPicker
+              referenceWork={editedSlot === 'left' && right ? right : left}
+              excludedWorkIds={right ? [left.id, right.id] : [left.id]}
+              onSelect={selectWork}
+            />
+          </Sheet>
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  slots: { flexDirection: 'row', gap: layout.gutter },
+});

@@ -1,0 +1,21 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+
+import type { SlotPair } from './slots';
+import type { WorkDetail } from '../../domain/work';
+import { useCatalogueQuery } from '../../queries/catalogueQuery';
+import { getWork } from '../../storage/catalogue/workRepository';
+
+/** The previous pair stays while a replacement loads. */
+export function useWorkPairQuery(
+  workIds: SlotPair<string>,
+): UseQueryResult<SlotPair<WorkDetail> | null> {
+  return useCatalogueQuery<SlotPair<WorkDetail> | null>(
+    ['workPair', workIds],
+    async (catalogue) => {
+      const left = await getWork(catalogue, workIds.left);
+      const right = workIds.right === null ? null : await getWork(catalogue, workIds.right);
+      return left && { left, right };
+    },
+    { placeholderData: keepPreviousData },
+  );
+}

@@ -1,0 +1,41 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PromptPanel } from './PromptPanel';
+import { QueryContent } from '../../components/QueryContent';
+import { ZoomableImage } from '../../components/ZoomableImage';
+import { useWorkQuery } from '../../queries/works';
+
+/** Fits the longest prompt at the default text size. */
+const PANEL_HEIGHT = 300;
+
+export function LookCloselyScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
+  const workQuery = useWorkQuery(route.params.workId);
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
+  // The panel's size is independent of its text, so that a new prompt does not move the image.
+  const panelStyle = isLandscape
+    ? styles.sidePanel
+    : [styles.bottomPanel, { height: PANEL_HEIGHT * fontScale }];
+
+  return (
+    <QueryContent query={workQuery}>
+      {(work) => (
+        <View key={work.id} style={[styles.screen, isLandscape && styles.row]}>
+          <ZoomableImage work={work} />
+          <View style={panelStyle}>
+            <PromptPanel work={work} />
+          </View>
+        </View>
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  row: { flexDirection: 'row' },
+  bottomPanel: { maxHeight: '58%' },
+  sidePanel: { width: '42%' },
+});

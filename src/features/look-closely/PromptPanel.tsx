@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { CompletionPanel } from './CompletionPanel';
+import { listPrompts } from './prompts';
+import { TimerControls } from './TimerControls';
+import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
+import type { Work } from '../../domain/work';
+import { useGuideTextsQuery } from '../../queries/snapshotFiles';
+import { useWakeLock } from '../../services/useWakeLock';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { StepProgress } from '../../ui/StepProgress';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+/** Holds the timer's state, so that a tick renders this panel and not the image beside it. */
+export function PromptPanel({ work }: { work: Work }): ReactNode {
+  const { t } = useTranslation();
+  const detailPrompt = useGuideTextsQuery().data?.works[work.id]?.lookingPrompt;
+  const prompts = listPrompts(work, detailPrompt, t);
+  const timer = usePromptTimer(prompts.length);
+  const prompt = prompts[timer.promptIndex];
+  const position = t('lookClosely.position', {
+    position: timer.promptIndex + 1,
+    total: prompts.length,
+  });
+  useWakeLock(timer.isRunning);
+  useAnnouncement(prompt && `${position}. ${prompt}`);
+
+  if (!prompt) return <CompletionPanel workId={work.id} onRestart={timer.restartTimer} />;
+
+  const remainingTime = t('lookClosely.remainingSeconds', {
+    count: PROMPT_DURATION_SECONDS - timer.elapsedSeconds,
+  });
+  return (
+    <ContentColumn style={styles.panel}>
+      <StepProgress
+        label={position}
+        stepCount={prompts.length}
+        stepIndex={timer.promptIndex}
+        stepFraction={(timer.elapsedSeconds + 1) / PROMPT_DURATION_SECONDS}
+        detail={timer.isPaused ? t('lookClosely.paused') : remainingTime}
+      />
+      <ScrollView key={timer.promptIndex} contentContainerStyle={styles.texts}>
+        <Text variant="transcript">{prompt}</Text>
+        <Text variant="caption" colour="textSecondary">
+          {t('lookClosely.modelWritten')}
+        </Text>
+      </ScrollView>
+      <TimerControls timer={timer} />
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  texts: { gap: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useIsAppActive } from '../../ui/useIsAppActive';
+
+export const PROMPT_DURATION_SECONDS = 30;
+
+const TICK_INTERVAL_MS = 1000;
+
+export interface PromptTimer {
+  /** At least `promptCount` when the last prompt has ended. */
+  promptIndex: number;
+  /** The time spent on the current prompt. */
+  elapsedSeconds: number;
+  isPaused: boolean;
+  /** Also false in the background, under another screen and after the last prompt. */
+  isRunning: boolean;
+  togglePause: () => void;
+  /** A paused timer stays paused, so that the prompts can be read without a time limit. */
+  seekToPrompt: (promptIndex: number) => void;
+  restartTimer: () => void;
+}
+
+export function usePromptTimer(promptCount: number): PromptTimer {
+  const isAppActive = useIsAppActive();
+  const isFocused = useIsFocused();
+  const [totalSeconds, setTotalSeconds] = useState(0);
+  const [isPaused, setIsPaused] = useState(false);
+  const promptIndex = Math.floor(totalSeconds / PROMPT_DURATION_SECONDS);
+  const isRunning = isAppActive && isFocused && !isPaused && promptIndex < promptCount;
+
+  // `promptIndex` restarts the interval, so that the first second after a skip is a whole one.
+  useEffect(() => {
+    if (!isRunning) return;
+    const interval = setInterval(() => setTotalSeconds((seconds) => seconds + 1), TICK_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [isRunning, promptIndex]);
+
+  return {
+    promptIndex,
+    elapsedSeconds: totalSeconds % PROMPT_DURATION_SECONDS,
+    isPaused,
+    isRunning,
+    togglePause: () => setIsPaused(!isPaused),
+    seekToPrompt: (index) => setTotalSeconds(index * PROMPT_DURATION_SECONDS),
+    restartTimer() {
+      setTotalSeconds(0);
+      setIsPaused(false);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatFeedback } from './optionLabels';
+import type { QuizQuestion } from '../../domain/quiz/question';
+import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+interface AnswerFeedbackProps {
+  question: QuizQuestion;
+  selectedIndex: number;
+}
+
+/** The outcome of an answer, and the facts that the question withheld. */
+export function AnswerFeedback({ question, selectedIndex }: AnswerFeedbackProps): ReactNode {
+  const { t } = useTranslation();
+  const feedback = formatFeedback(question, selectedIndex, t);
+  useAnnouncement(feedback);
+
+  return (
+    <View accessible>
+      <Text variant="heading">{feedback}</Text>
+      {question.type === 'canton' && (
+        <Text variant="caption">{formatWorkTitle(question.work, t)}</Text>
+      )}
+      <Text variant="caption" colour="textSecondary">
+        {formatWorkByline(question.work, t)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AnswerFeedback } from './AnswerFeedback';
+import { AnswerOption } from './AnswerOption';
+import { listOptionLabels } from './optionLabels';
+import { QuestionSubject } from './QuestionSubject';
+import type { QuizQuestion } from '../../domain/quiz/question';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+interface QuestionViewProps {
+  question: QuizQuestion;
+  /** Undefined until the question is answered. */
+  selectedIndex: number | undefined;
+  onSelect: (optionIndex: number) => void;
+}
+
+export function QuestionView({ question, selectedIndex, onSelect }: QuestionViewProps): ReactNode {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const isAnswered = selectedIndex !== undefined;
+
+  function scrollToFeedback(): void {
+    if (isAnswered) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
+
+  return (
+    <ScrollView ref={scrollRef} onContentSizeChange={scrollToFeedback}>
+      <ContentColumn style={styles.content}>
+        <QuestionSubject question={question} />
+        <Text variant="title" role="heading">
+          {t(`quiz.questions.${question.type}`)}
+        </Text>
+        <View style={styles.options}>
+          {listOptionLabels(question, t).map((label, index) => (
+            <AnswerOption
+              key={label}
+              label={label}
+              isAnswered={isAnswered}
+              isCorrect={index === question.correctIndex}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(index)}
+            />
+          ))}
+        </View>
+        {isAnswered && <AnswerFeedback question={question} selectedIndex={selectedIndex} />}
+      </ContentColumn>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  options: { gap: spacing.xs },
+});

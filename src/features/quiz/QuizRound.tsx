@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { QuestionView } from './QuestionView';
+import { useSaveResultMutation } from './quizQueries';
+import { ResultView } from './ResultView';
+import { calculateScore, type QuizQuestion } from '../../domain/quiz/question';
+import { Button } from '../../ui/Button';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { StepProgress } from '../../ui/StepProgress';
+import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+interface QuizRoundProps {
+  /** The id of the stored result, which makes a repeated save idempotent. */
+  roundId: string;
+  questions: QuizQuestion[];
+  onRestart: () => void;
+}
+
+export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): ReactNode {
+  const { t } = useTranslation();
+  const saveMutation = useSaveResultMutation();
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [selectedIndexes, setSelectedIndexes] = useState<number[]>([]);
+  const question = questions[questionIndex];
+  const selectedIndex = selectedIndexes[questionIndex];
+  const isLastQuestion = questionIndex === questions.length - 1;
+  const position = t('quiz.position', { position: questionIndex + 1, total: questions.length });
+  useAnnouncement(question && `${position}. ${t(`quiz.questions.${question.type}`)}`);
+
+  function saveResult(indexes: number[]): void {
+    saveMutation.mutate({ id: roundId, score: calculateScore(questions, indexes) });
+  }
+
+  function selectOption(optionIndex: number): void {
+    const nextIndexes = [...selectedIndexes, optionIndex];
+    // Of two taps before the next render, the first one counts.
+    setSelectedIndexes((current) => (current.length > questionIndex ? current : nextIndexes));
+    // Saving now keeps the result of a user who leaves without opening it.
+    if (isLastQuestion) saveResult(nextIndexes);
+  }
+
+  if (!question) {
+    return (
+      <ResultView
+        questions={questions}
+        selectedIndexes={selectedIndexes}
+        saveMutation={saveMutation}
+        onRetrySave={() => saveResult(selectedIndexes)}
+        onRestart={onRestart}
+      />
+    );
+  }
+  return (
+    <>
+      <ContentColumn>
+        <StepProgress
+          label={position}
+          stepCount={questions.length}
+          stepIndex={questionIndex}
+          detail={t('quiz.points', { count: calculateScore(questions, selectedIndexes) })}
+        />
+      </ContentColumn>
+      <QuestionView
+        key={questionIndex}
+        question={question}
+        selectedIndex={selectedIndex}
+        onSelect={selectOption}
+      />
+      <ContentColumn style={styles.footer}>
+        <Button
+          label={t(isLastQuestion ? 'quiz.showResult' : 'quiz.next')}
+          variant={selectedIndex === undefined ? 'secondary' : 'primary'}
+          isDisabled={selectedIndex === undefined}
+          onPress={() => setQuestionIndex(questionIndex + 1)}
+        />
+      </ContentColumn>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: spacing.sm },
+});

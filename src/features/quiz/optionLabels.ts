@@ -1,0 +1,26 @@
+import type { TFunction } from 'i18next';
+
+import type { QuizQuestion } from '../../domain/quiz/question';
+import { formatWorkYears } from '../../i18n/workLabels';
+
+export function listOptionLabels(question: QuizQuestion, t: TFunction): string[] {
+  switch (question.type) {
+    case 'artist':
+      return question.options.map((artist) => artist.name);
+    case 'yearRange':
+      return question.options.map((yearRange) => formatWorkYears(yearRange, t));
+    case 'canton':
+      return question.options.map((canton) => t(`vocabulary.cantons.${canton}`));
+  }
+}
+
+/** States whether `selectedIndex` is right, and names the right answer in both cases. */
+export function formatFeedback(
+  question: QuizQuestion,
+  selectedIndex: number | undefined,
+  t: TFunction,
+): string {
+  const answer = listOptionLabels(question, t)[question.correctIndex];
+  const outcome = selectedIndex === question.correctIndex ? 'correct' : 'incorrect';
+  return t(`quiz.feedback.${outcome}`, { answer });
+}
