@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HorizontalScroll } from './HorizontalScroll';
+import { Text } from './Text';
+import { spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { usePalette } from './usePalette';
+
+interface SegmentedTabsProps<Segment> {
+  segments: readonly Segment[];
+  selectedSegment: Segment;
+  getLabel: (segment: Segment) => string;
+  onSelect: (segment: Segment) => void;
+}
+
+export function SegmentedTabs<Segment extends string>({
+  segments,
+  selectedSegment,
+  getLabel,
+  onSelect,
+}: SegmentedTabsProps<Segment>): ReactNode {
+  const palette = usePalette();
+  return (
+    <View role="tablist" style={[styles.tabList, { borderColor: palette.separator }]}>
+      <HorizontalScroll gap={spacing.lg}>
+        {segments.map((segment) => {
+          const isSelected = segment === selectedSegment;
+          return (
+            <Touchable
+              key={segment}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onSelect(segment)}
+              style={[styles.tab, isSelected && { borderColor: palette.accent }]}
+            >
+              <Text
+                variant={isSelected ? 'heading' : 'body'}
+                colour={isSelected ? 'textPrimary' : 'textSecondary'}
+              >
+                {getLabel(segment)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </HorizontalScroll>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabList: { borderBottomWidth: 1 },
+  tab: { borderBottomWidth: 2, borderColor: 'transparent', justifyContent: 'center' },
+});
