@@ -1,0 +1,41 @@
+import type { Language } from '../domain/language';
+import type { IsoDate } from '../domain/zurichTime';
+
+const DATE_STYLES = {
+  /** 7 January 2027 */
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** Thursday, 7 January 2027 */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** 7 January */
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  month: { month: 'long' },
+  weekday: { weekday: 'long' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Returns the locale that formats `language` with Swiss date and number conventions. */
+export function getSwissLocale(language: Language): string {
+  return `${language}-CH`;
+}
+
+export function formatDate(
+  date: IsoDate,
+  language: Language,
+  style: keyof typeof DATE_STYLES = 'long',
+): string {
+  // An ISO date parses as midnight UTC, which is the previous day in a western time zone.
+  const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
+  return new Date(date).toLocaleDateString(getSwissLocale(language), options);
+}
+
+export function formatNumber(value: number, language: Language): string {
+  return value.toLocaleString(getSwissLocale(language));
+}
+
+/** Returns `items` in the alphabetical order of their labels in `language`. */
+export function sortByLabel<Item extends { label: string }>(
+  items: readonly Item[],
+  language: Language,
+): Item[] {
+  const collator = new Intl.Collator(language);
+  return [...items].sort((first, second) => collator.compare(first.label, second.label));
+}
