@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Speech } from '../services/speech';
 
-/** The iOS rate scale is not linear: above 1, speech gets about five times as much faster. */
+/** The iOS rate scale is not linear: a rate of 1.1 is about 1.5 times the normal speed. */
 const IOS_RATE_SLOPE = 0.2;
 
 function convertSpeedToRate(speed: number): number {
@@ -23,7 +23,7 @@ export function createNativeSpeech(): Speech {
         isEnhanced: quality === VoiceQuality.Enhanced || identifier.includes('.premium.'),
       }));
     },
-    speak({ text, language, voiceId, speed }, { onStart, onDone, onError }) {
+    speak({ text, language, voiceId, speed }, { onStart, onDone, onStopped, onError }) {
       speak(text, {
         // Android misreads a tag that has a region, so only the primary subtag is passed.
         language,
@@ -34,6 +34,7 @@ export function createNativeSpeech(): Speech {
         useApplicationAudioSession: false,
         onStart,
         onDone,
+        onStopped,
         onError,
       });
     },

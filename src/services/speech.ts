@@ -13,6 +13,8 @@ export interface Utterance {
 export interface UtteranceListener {
   onStart(): void;
   onDone(): void;
+  /** Follows `stop()`, or an interruption by another client of the engine. */
+  onStopped(): void;
   onError(): void;
 }
 

@@ -15,7 +15,7 @@ export type VoicesByLanguage = Record<Language, Voice[]>;
 /** The regions that have a label, most preferred first. */
 // prettier-ignore
 const VOICE_REGIONS = [
-  'CH', 'DE', 'FR', 'IT', 'GB', 'AT', 'BE', 'IE', 'US', 'CA', 'AU', 'ZA', 'IN', 'NG',
+  'CH', 'DE', 'FR', 'IT', 'GB', 'US', 'AT', 'BE', 'IE', 'CA', 'AU', 'ZA', 'IN', 'NG',
 ] as const;
 
 type VoiceRegion = (typeof VOICE_REGIONS)[number];
@@ -27,6 +27,8 @@ const NOVELTY_VOICE_ID = /^com\.apple\.speech\.synthesis\.voice\./;
 const OFFLINE_VOICE_ID = /-local$/;
 /** Google's `-language` is an alias that the engine resolves; Eloquence voices sound robotic. */
 const LAST_RESORT_VOICE_ID = /-language$|\.eloquence\./;
+
+const MAX_FAILURES_PER_LANGUAGE = 3;
 
 export function getVoiceRegion(voice: Voice): VoiceRegion | null {
   const subtags = voice.languageTag.toUpperCase().split(/[-_]/).slice(1);
@@ -43,19 +45,23 @@ function getRegionRank(voice: Voice): number {
   return region ? VOICE_REGIONS.indexOf(region) : VOICE_REGIONS.length;
 }
 
+/** Sorts the voice that is the better default first. */
+export function compareVoices(first: Voice, second: Voice): number {
+  return (
+    getIdRank(first) - getIdRank(second) ||
+    Number(second.isEnhanced) - Number(first.isEnhanced) ||
+    getRegionRank(first) - getRegionRank(second) ||
+    // Android returns a set, whose order can change between calls.
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
 /** Returns the voices that may read `language`, best first. */
-export function listUsableVoices(voices: readonly Voice[], language: Language): Voice[] {
+function listUsableVoices(voices: readonly Voice[], language: Language): Voice[] {
   return voices
     .filter((voice) => parseLanguageTag(voice.languageTag) === language)
     .filter((voice) => !NETWORK_VOICE_ID.test(voice.id) && !NOVELTY_VOICE_ID.test(voice.id))
-    .sort(
-      (first, second) =>
-        getIdRank(first) - getIdRank(second) ||
-        Number(second.isEnhanced) - Number(first.isEnhanced) ||
-        getRegionRank(first) - getRegionRank(second) ||
-        // Android returns a set, whose order can change between calls.
-        (first.id < second.id ? -1 : 1),
-    );
+    .sort(compareVoices);
 }
 
 /** Puts the user's choice first in each language. An id that is no longer usable is ignored. */
@@ -76,4 +82,19 @@ export function selectVoices(
     fr: listCandidates('fr'),
     it: listCandidates('it'),
   };
+}
+
+/** Returns the voice to try next among the `candidates` of one language, or null to give up. */
+export function findWorkingVoice(
+  candidates: readonly Voice[],
+  failedVoiceIds: readonly string[],
+): Voice | null {
+  const failedVoices = candidates.filter((voice) => failedVoiceIds.includes(voice.id));
+  if (failedVoices.length >= MAX_FAILURES_PER_LANGUAGE) return null;
+  const untriedVoices = candidates.filter((voice) => !failedVoices.includes(voice));
+  // Android lists voices that are not downloaded, and downloads those of one region together.
+  const otherRegionVoice = untriedVoices.find((voice) =>
+    failedVoices.every((failedVoice) => failedVoice.languageTag !== voice.languageTag),
+  );
+  return otherRegionVoice ?? untriedVoices[0] ?? null;
 }

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HeaderActions } from '../../components/HeaderActions';
+import { useImageAspectRatio } from '../../components/useImageAspectRatio';
+import { useImageLabel } from '../../components/useImageLabel';
+import { WorkImage } from '../../components/WorkImage';
+import type { WorkSummary } from '../../domain/work';
+import { formatWorkTitle } from '../../i18n/workLabels';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { layout, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+const THUMBNAIL_HEIGHT = 92;
+const MAX_THUMBNAIL_WIDTH_FRACTION = 0.35;
+/** Leaves room for the current sentence. */
+const MAX_ENLARGED_HEIGHT_FRACTION = 0.38;
+
+/** The picture enlarges in place, because opening the zoom screen would pause the guide. */
+export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, height, fontScale } = useWindowDimensions();
+  const aspectRatio = useImageAspectRatio(work);
+  const imageLabel = useImageLabel(work);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const toggleSize = (): void => setIsEnlarged(!isEnlarged);
+  const toggleLabel = t(isEnlarged ? 'audioGuide.reduceImage' : 'audioGuide.enlargeImage');
+
+  const contentWidth = Math.min(width, layout.maxContentWidth) - 2 * layout.margin;
+  const imageWidth = isEnlarged
+    ? Math.min(contentWidth, height * MAX_ENLARGED_HEIGHT_FRACTION * aspectRatio)
+    : Math.min(width * MAX_THUMBNAIL_WIDTH_FRACTION, THUMBNAIL_HEIGHT * aspectRatio);
+
+  return (
+    <ContentColumn style={styles.header}>
+      <HeaderActions>
+        <IconButton
+          label={toggleLabel}
+          icon={isEnlarged ? Minimize2 : Maximize2}
+          onPress={toggleSize}
+        />
+        <IconButton
+          label={t('settings.screens.VoiceSettings')}
+          icon={AudioLines}
+          onPress={() => navigation.navigate('VoiceSettings')}
+        />
+      </HeaderActions>
+      <Touchable
+        aria-label={imageLabel}
+        accessibilityHint={toggleLabel}
+        onPress={toggleSize}
+        style={styles.imageButton}
+      >
+        <WorkImage
+          work={work}
+          rendition="display"
+          isCompact={!isEnlarged}
+          style={{ aspectRatio, width: imageWidth }}
+        />
+      </Touchable>
+      {!isEnlarged && (
+        <View style={styles.texts}>
+          <Text variant="heading" role="heading" numberOfLines={fontScale > 1 ? 2 : 3}>
+            {formatWorkTitle(work, t)}
+          </Text>
+          {work.artistName ? (
+            <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+              {work.artistName}
+            </Text>
+          ) : null}
+        </View>
+      )}
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: layout.gutter,
+    paddingBottom: spacing.sm,
+  },
+  imageButton: { justifyContent: 'center' },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import type { UtteranceOutcome } from '../../domain/guide/player';
+import { estimateDurationMs } from '../../domain/guide/seek';
+import type { Speech, Utterance } from '../../services/speech';
+
+/** Some failures of the engine produce neither a callback nor a rejection. */
+export const ENGINE_TIMEOUT_MS = 8000;
+
+/** Allows for slow voices, and for numbers, which take longer than their length suggests. */
+const MAX_DURATION_FACTOR = 3;
+
+/**
+ * Speaks `utterance` in place of any other, and calls `onEnd` exactly once. The returned function
+ * cancels it: the speech stops and `onEnd` is not called.
+ */
+export function speakUtterance(
+  speech: Speech,
+  utterance: Utterance,
+  onEnd: (outcome: UtteranceOutcome) => void,
+): () => void {
+  let isActive = true;
+  let timer = setTimeout(() => endUtterance('failed'), ENGINE_TIMEOUT_MS);
+
+  function deactivateUtterance(): void {
+    isActive = false;
+    clearTimeout(timer);
+  }
+
+  function cancelUtterance(): void {
+    if (!isActive) return;
+    // This comes first, because iOS can answer `stop()` with `onDone`.
+    deactivateUtterance();
+    // If `stop()` rejects, the next utterance reports the failure.
+    speech.stop().catch(() => undefined);
+  }
+
+  function endUtterance(outcome: UtteranceOutcome): void {
+    if (!isActive) return;
+    // An utterance that timed out can still be in the engine's queue.
+    if (outcome === 'failed') cancelUtterance();
+    else deactivateUtterance();
+    onEnd(outcome);
+  }
+
+  function handleStart(): void {
+    if (!isActive) return;
+    const maxDurationMs = MAX_DURATION_FACTOR * estimateDurationMs(utterance.text, utterance.speed);
+    clearTimeout(timer);
+    timer = setTimeout(() => endUtterance('failed'), maxDurationMs + ENGINE_TIMEOUT_MS);
+  }
+
+  async function submitUtterance(): Promise<void> {
+    await speech.stop();
+    if (!isActive) return;
+    speech.speak(utterance, {
+      onStart: handleStart,
+      onDone: () => endUtterance('done'),
+      onStopped: () => endUtterance('interrupted'),
+      onError: () => endUtterance('failed'),
+    });
+  }
+
+  submitUtterance().catch(() => endUtterance('failed'));
+  return cancelUtterance;
+}

@@ -1,0 +1,55 @@
+import { useEffect, useReducer, type Dispatch } from 'react';
+
+import {
+  INITIAL_PLAYER_STATE,
+  reducePlayerState,
+  type PlayerContext,
+  type PlayerEvent,
+  type PlayerState,
+} from '../../domain/guide/player';
+import { useServices } from '../../services/services';
+import { useWakeLock } from '../../services/useWakeLock';
+import { speakUtterance } from './speakUtterance';
+import { useIsScreenActive } from './useIsScreenActive';
+
+/** Connects the state machine to the speech engine, and starts playback once `isReady` is true. */
+export function usePlayer(
+  context: PlayerContext,
+  isReady: boolean,
+): [PlayerState, Dispatch<PlayerEvent>] {
+  const { speech } = useServices();
+  const [state, dispatch] = useReducer(
+    (currentState: PlayerState, event: PlayerEvent) =>
+      reducePlayerState(context, currentState, event),
+    INITIAL_PLAYER_STATE,
+  );
+  const { utteranceId, voiceId, speed } = state;
+  const sentence = context.script.sentences[state.sentenceIndex];
+  const isPlaying = state.status === 'playing';
+
+  const isScreenActive = useIsScreenActive();
+  if (isPlaying && !isScreenActive) dispatch({ type: 'pause' });
+
+  useWakeLock(isPlaying);
+
+  useEffect(() => {
+    if (!isReady) return;
+    // The guide would talk over a screen reader. If its state is unknown, the user presses Play.
+    speech.isScreenReaderEnabled().then(
+      (isEnabled) => {
+        if (!isEnabled) dispatch({ type: 'play' });
+      },
+      () => undefined,
+    );
+  }, [isReady, speech]);
+
+  useEffect(() => {
+    if (!isPlaying || !sentence || voiceId === null) return;
+    const utterance = { text: sentence.text, language: sentence.language, voiceId, speed };
+    return speakUtterance(speech, utterance, (outcome) =>
+      dispatch({ type: 'utteranceEnded', utteranceId, outcome }),
+    );
+  }, [isPlaying, sentence, speech, speed, utteranceId, voiceId]);
+
+  return [state, dispatch];
+}

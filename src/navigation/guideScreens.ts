@@ -1,0 +1,7 @@
+import { AudioGuideScreen } from '../features/audio-guide/AudioGuideScreen';
+import { VoiceSettingsScreen } from '../features/audio-guide/VoiceSettingsScreen';
+
+export const guideScreens = {
+  AudioGuide: { screen: AudioGuideScreen, linking: 'work/:workId/guide' },
+  VoiceSettings: { screen: VoiceSettingsScreen, linking: 'settings/voice' },
+};
