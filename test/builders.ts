@@ -48,6 +48,7 @@ export function buildArtist(overrides: Partial<Artist> = {}): Artist {
     deathYear: null,
     places: [],
     bio: '',
+    sikartId: null,
     ...overrides,
   };
 }

@@ -10,6 +10,7 @@ export interface Artist {
   places: string[];
   /** SIKART's summary in its original language, or an empty string. */
   bio: string;
+  sikartId: number | null;
 }
 
 export type ArtistReference = Pick<Artist, 'id' | 'name' | 'birthYear' | 'deathYear'>;

@@ -1,0 +1,39 @@
+import type { BundledSnapshot } from '../domain/snapshot';
+import { createCatalogueSnapshot } from '../services/catalogueSnapshot';
+import { systemClock } from '../services/clock';
+import type { Services } from '../services/services';
+import { createPlacesSources } from '../sources/places/createPlacesSources';
+import { createSwisstopoTileSource } from '../sources/swisstopoTileSource';
+import { createNativeBackupFiles } from './nativeBackupFiles';
+import { createNativeCalendar } from './nativeCalendar';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createNativeDevice } from './nativeDevice';
+import { createNativeDialogs } from './nativeDialogs';
+import { createNativeImageStore } from './nativeImageStore';
+import { createNativeLocation } from './nativeLocation';
+import { NativeMapView } from './NativeMapView';
+import { createNativeSpeech } from './nativeSpeech';
+import { createNativeSqliteDriver } from './nativeSqliteDriver';
+import { readAssetText } from './readAssetText';
+import { createNativeWidgetPublisher } from './widgets/nativeWidgetPublisher';
+
+export function createNativeServices(bundledSnapshot: BundledSnapshot): Services {
+  const snapshot = createCatalogueSnapshot(bundledSnapshot, readAssetText);
+  return {
+    backupFiles: createNativeBackupFiles(),
+    calendar: createNativeCalendar(),
+    clock: systemClock,
+    DateTimePicker: NativeDateTimePicker,
+    device: createNativeDevice(),
+    dialogs: createNativeDialogs(),
+    imageStore: createNativeImageStore(),
+    location: createNativeLocation(),
+    MapView: NativeMapView,
+    placesSources: createPlacesSources(),
+    snapshot,
+    speech: createNativeSpeech(),
+    sqliteDriver: createNativeSqliteDriver(),
+    tileSource: createSwisstopoTileSource(),
+    widget: createNativeWidgetPublisher(snapshot, systemClock),
+  };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+import { Linking, Share } from 'react-native';
+
+import type { Device } from '../services/device';
+import { buildUserAgent } from '../sources/userAgent';
+
+export function createNativeDevice(): Device {
+  return {
+    imageRequestHeaders: { 'User-Agent': buildUserAgent() },
+    getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+    createUuid: randomUUID,
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    acquireWakeLock() {
+      const tag = randomUUID();
+      // On Android both calls reject when the activity is gone, and then no display is left to hold.
+      activateKeepAwakeAsync(tag).catch(() => undefined);
+      return () => void deactivateKeepAwake(tag).catch(() => undefined);
+    },
+    subscribeToConnectivity(listener) {
+      const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
+      return () => subscription.remove();
+    },
+  };
+}

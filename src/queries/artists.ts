@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
+import type { Artist, ArtistSummary } from '../domain/artist';
+import { getArtist } from '../storage/catalogue/artistRepository';
+import { searchArtists } from '../storage/catalogue/searchArtists';
+
+export function useArtistQuery(artistId: string): UseQueryResult<Artist | null> {
+  return useCatalogueQuery(['artist', artistId], (catalogue) => getArtist(catalogue, artistId));
+}
+
+export function useArtistSearchQuery(text: string): PagedQueryResult<ArtistSummary> {
+  return usePagedCatalogueQuery(['artistSearch', text], (catalogue, pageIndex) =>
+    searchArtists(catalogue, text, pageIndex),
+  );
+}

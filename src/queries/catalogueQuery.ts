@@ -1,0 +1,65 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useDatabases } from './databases';
+import { PAGE_SIZE, type ResultPage } from '../domain/search/workQuery';
+import type { Database } from '../storage/database';
+
+/** The first element of the key of every query on `catalogue.db`. */
+export const CATALOGUE_KEY = 'catalogue';
+
+/** `key` must contain every value that `read` depends on. */
+export function useCatalogueQuery<Data>(
+  key: QueryKey,
+  read: (catalogue: Database) => Promise<Data>,
+  options?: Omit<UseQueryOptions<Data>, 'queryFn' | 'queryKey'>,
+): UseQueryResult<Data> {
+  const { getCatalogue } = useDatabases();
+  return useQuery({
+    queryKey: [CATALOGUE_KEY, ...key],
+    queryFn: async () => read(await getCatalogue()),
+    ...options,
+  });
+}
+
+export type PagedQueryResult<Item> = UseInfiniteQueryResult<ResultPage<Item>>;
+
+function mergePages<Item>({ pages }: InfiniteData<ResultPage<Item>>): ResultPage<Item> {
+  return {
+    items: pages.flatMap((page) => page.items),
+    totalCount: pages[0]?.totalCount ?? 0,
+    correctedText: pages[0]?.correctedText ?? null,
+  };
+}
+
+/** Returns the loaded pages as one. After `key` changes, the old result stays until the new one. */
+export function usePagedCatalogueQuery<Item>(
+  key: QueryKey,
+  readPage: (catalogue: Database, pageIndex: number) => Promise<ResultPage<Item>>,
+): PagedQueryResult<Item> {
+  const { getCatalogue } = useDatabases();
+  return useInfiniteQuery({
+    queryKey: [CATALOGUE_KEY, ...key],
+    queryFn: async ({ pageParam }) => readPage(await getCatalogue(), pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      pages.length * PAGE_SIZE < lastPage.totalCount ? pages.length : undefined,
+    select: mergePages<Item>,
+    placeholderData: keepPreviousData,
+    // Each keystroke has its own key, and repeating a query is cheaper than retaining its result.
+    gcTime: 0,
+  });
+}
+
+/** The `onEndReached` action of a list. */
+export function loadNextPage(query: PagedQueryResult<unknown>): void {
+  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+}

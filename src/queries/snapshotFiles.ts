@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { GuideTexts } from '../domain/guideTexts';
+import { getGuideTextsFileName } from '../domain/snapshot';
+import { useLanguage } from '../i18n/useLanguage';
+import { useServices } from '../services/services';
+
+/** Parses a snapshot file. The catalogue build has validated it, so the caller states its type. */
+export function useSnapshotFileQuery<Content>(fileName: string): UseQueryResult<Content> {
+  const { snapshot } = useServices();
+  return useQuery({
+    queryKey: ['snapshot', fileName],
+    queryFn: async () => JSON.parse(await snapshot.readFile(fileName)) as Content,
+  });
+}
+
+export function useGuideTextsQuery(): UseQueryResult<GuideTexts> {
+  return useSnapshotFileQuery(getGuideTextsFileName(useLanguage()));
+}
+
+/** Returns the model-written description of a daily work's image, in the app's language. */
+export function useImageDescription(workId: string): string | undefined {
+  return useGuideTextsQuery().data?.works[workId]?.description.join(' ');
+}

@@ -1,0 +1,18 @@
+export interface AlertOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
+export interface ConfirmationOptions extends AlertOptions {
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  showAlert(options: AlertOptions): void;
+  /** Resolves to false when the user cancels or dismisses the dialog. */
+  requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
+  /** Confirms a completed action in a few words. Errors belong in an alert or on the screen. */
+  showToast(text: string): void;
+}

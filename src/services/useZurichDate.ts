@@ -1,0 +1,36 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import type { Clock } from './clock';
+import { useServices } from './services';
+import { addDays, getZurichDate, getZurichInstant, type IsoDate } from '../domain/zurichTime';
+
+function subscribeToDateChange(clock: Clock, listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function notifyAndReschedule(): void {
+    listener();
+    const now = clock.getCurrentTime();
+    const nextMidnight = getZurichInstant(addDays(getZurichDate(now), 1), 0);
+    clearTimeout(timer);
+    timer = setTimeout(notifyAndReschedule, nextMidnight.getTime() - now.getTime());
+  }
+
+  notifyAndReschedule();
+  // Timers are suspended in the background, so the date is also read on each state change.
+  const subscription = AppState.addEventListener('change', notifyAndReschedule);
+  return () => {
+    clearTimeout(timer);
+    subscription.remove();
+  };
+}
+
+/** Returns the current date in Zurich, and renders again when it changes. */
+export function useZurichDate(): IsoDate {
+  const { clock } = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToDateChange(clock, listener),
+    [clock],
+  );
+  return useSyncExternalStore(subscribe, () => getZurichDate(clock.getCurrentTime()));
+}
