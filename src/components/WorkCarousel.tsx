@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { WorkCard } from './WorkCard';
+import type { WorkSummary } from '../domain/work';
+import { HorizontalScroll } from '../ui/HorizontalScroll';
+import { layout } from '../ui/tokens';
+
+const CARD_WIDTH = 156;
+
+interface WorkCarouselProps {
+  /** All are mounted, so pass about a dozen at most. */
+  items: { work: WorkSummary; caption?: string }[];
+}
+
+export function WorkCarousel({ items }: WorkCarouselProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cardWidth = Math.min(CARD_WIDTH * Math.max(1, fontScale), width - 3 * layout.margin);
+  return (
+    <HorizontalScroll gap={layout.gutter}>
+      {items.map((item) => (
+        <View key={item.work.id} style={{ width: cardWidth }}>
+          <WorkCard {...item} />
+        </View>
+      ))}
+    </HorizontalScroll>
+  );
+}

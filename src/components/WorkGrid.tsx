@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { WorkCard } from './WorkCard';
+import type { WorkSummary } from '../domain/work';
+import { Grid, type GridProps } from '../ui/Grid';
+
+type WorkGridProps = Omit<GridProps<WorkSummary>, 'keyExtractor' | 'renderCell'>;
+
+function getWorkId(work: WorkSummary): string {
+  return work.id;
+}
+
+function renderWorkCard(work: WorkSummary): ReactNode {
+  return <WorkCard work={work} />;
+}
+
+export function WorkGrid(gridProps: WorkGridProps): ReactNode {
+  return <Grid keyExtractor={getWorkId} renderCell={renderWorkCard} {...gridProps} />;
+}
