@@ -85,7 +85,9 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'parent'],
+          pathGroups: [{ pattern: './**', group: 'parent', position: 'after' }],
+          distinctGroup: false,
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
@@ -128,6 +130,11 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'expo-calendar', message: 'Its Async functions throw. Use expo-calendar/legacy.' },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'It bundles every icon. Use lucide-react-native/icons/<name>.',
+        },
       ],
     },
   },

@@ -2,7 +2,6 @@
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@ark',
   '@expo',
-  '@formatjs',
   '@maplibre',
   '@op-engineering',
   '@react-native',
@@ -30,6 +29,21 @@ const sharedOptions = {
 
 const reactNativeOptions = {
   ...sharedOptions,
+  // Jest does not transform `.mjs` files, so it takes the icons from the CommonJS build.
+  moduleNameMapper: {
+    '^lucide-react-native/(icons/.+)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
+  },
+  // An asynchronous `act` waits for these, and Reanimated replaces the animation frame functions.
+  fakeTimers: {
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],

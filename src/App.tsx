@@ -1,0 +1,69 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { BackgroundTasks } from './BackgroundTasks';
+import { createAppRuntime, type AppRuntime } from './createAppRuntime';
+import { AppNavigation } from './navigation/AppNavigation';
+import { DatabasesContext } from './queries/databases';
+import { ServicesContext, type Services } from './services/services';
+import { fontSources } from './ui/fontSources';
+import { palettes } from './ui/tokens';
+import { PaletteContext } from './ui/usePalette';
+
+interface AppProps {
+  services: Services;
+  /** Called once, when the first screen has rendered. */
+  onFirstScreen?: () => void;
+}
+
+function AppContent({ onFirstScreen }: Pick<AppProps, 'onFirstScreen'>): ReactNode {
+  const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  const [hasFirstScreen, setHasFirstScreen] = useState(false);
+
+  function handleFirstScreen(): void {
+    setHasFirstScreen(true);
+    onFirstScreen?.();
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PaletteContext value={palette}>
+          <StatusBar style="auto" />
+          <AppNavigation onReady={handleFirstScreen} />
+          {hasFirstScreen && <BackgroundTasks />}
+        </PaletteContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ services, onFirstScreen }: AppProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+  useEffect(() => {
+    void createAppRuntime(services).then(setRuntime);
+  }, [services]);
+
+  // After a font error the app continues with the system font.
+  if (!runtime || !(areFontsLoaded || fontError)) return null;
+
+  const { databases, i18n, persistOptions, queryClient } = runtime;
+  return (
+    <ServicesContext value={services}>
+      <DatabasesContext value={databases}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <I18nextProvider i18n={i18n}>
+            <AppContent onFirstScreen={onFirstScreen} />
+          </I18nextProvider>
+        </PersistQueryClientProvider>
+      </DatabasesContext>
+    </ServicesContext>
+  );
+}

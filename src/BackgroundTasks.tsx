@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+
+import { useDatabases } from './queries/databases';
+import { useSavedImageSync } from './queries/savedImages';
+import { useWidgetUpdates } from './services/useWidgetUpdates';
+
+/** Work that starts after the first screen has rendered. */
+export function BackgroundTasks(): null {
+  const { getCatalogue } = useDatabases();
+  useEffect(() => {
+    // After a failure, the first screen that needs the catalogue repeats the import and reports it.
+    getCatalogue().catch(() => undefined);
+  }, [getCatalogue]);
+  useSavedImageSync();
+  useWidgetUpdates();
+  return null;
+}

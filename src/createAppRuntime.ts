@@ -1,0 +1,45 @@
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
+
+import { selectLanguage, type Language } from './domain/language';
+import { createI18n } from './i18n/createI18n';
+import { getErrorMessage } from './i18n/errorMessages';
+import { createDatabases, type Databases } from './queries/databases';
+import { createQueryClient } from './queries/queryClient';
+import { createPersistOptions, type PersistOptions } from './queries/queryPersistence';
+import type { Device } from './services/device';
+import type { Services } from './services/services';
+import { getSetting } from './storage/library/settingsRepository';
+
+/** The objects that live as long as the app. */
+export interface AppRuntime {
+  databases: Databases;
+  i18n: i18n;
+  persistOptions: PersistOptions;
+  queryClient: QueryClient;
+}
+
+async function readLanguage(databases: Databases, device: Device): Promise<Language> {
+  // The app starts without its library; the screens that need it explain the failure.
+  const storedLanguage = await databases
+    .getLibrary()
+    .then((library) => getSetting(library, 'language'))
+    .catch(() => null);
+  return selectLanguage(storedLanguage ? [storedLanguage] : device.getLanguageTags());
+}
+
+/** Waits only for the language setting. It does not open the catalogue. */
+export async function createAppRuntime(services: Services): Promise<AppRuntime> {
+  const { device, dialogs } = services;
+  const databases = createDatabases(services);
+  const i18n = createI18n(await readLanguage(databases, device));
+  const queryClient = createQueryClient((error) => {
+    dialogs.showAlert({
+      title: i18n.t('common.errors.saveTitle'),
+      message: getErrorMessage(error, 'save', i18n.t),
+      confirmLabel: i18n.t('common.ok'),
+    });
+  });
+  onlineManager.setEventListener(device.subscribeToConnectivity);
+  return { databases, i18n, persistOptions: createPersistOptions(databases), queryClient };
+}

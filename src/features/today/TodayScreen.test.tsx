@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildWork } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { setAppState } from '../../../test/systemEvents';
+
+/** The works of 1, 2 and 3 January 2024. */
+const DAILY_WORKS = [1801, 1802, 1803].map((year) =>
+  buildWork({
+    id: `nb-${year}`,
+    title: `Blatt ${year}`,
+    yearFrom: year,
+    yearTo: year,
+    bundled: true,
+  }),
+);
+
+function createServicesAt(time) {
+  const services = createFakeServices({ works: DAILY_WORKS });
+  services.clock.setCurrentTime(time);
+  return services;
+}
+
+describe('Today', () => {
+  it('shows the daily work while the import is pending', async () => {
+    const services = createServicesAt('2024-01-02T12:00:00Z');
+    services.snapshot.readFile = () => new Promise(() => undefined);
+
+    await renderApp({ services });
+
+    expect(screen.getByText('1802')).toBeOnTheScreen();
+  });
+
+  it('opens Work detail from the card', async () => {
+    await renderApp({ services: createServicesAt('2024-01-02T12:00:00Z') });
+
+    await pressControl('1802');
+
+    expect(await screen.findByRole('heading', { name: 'Blatt 1802' })).toBeOnTheScreen();
+  });
+
+  it('lists the work of the previous day with its date', async () => {
+    await renderApp({ services: createServicesAt('2024-01-02T12:00:00Z') });
+
+    expect(await screen.findByLabelText('Blatt 1801, 1 January')).toBeOnTheScreen();
+  });
+
+  it('changes at Zurich midnight while the app stays open', async () => {
+    const services = await renderApp({ services: createServicesAt('2024-01-02T22:59:59.9Z') });
+
+    services.clock.setCurrentTime('2024-01-02T23:00:00Z');
+
+    expect(await screen.findByText('1803')).toBeOnTheScreen();
+  });
+
+  it('changes when the app returns to the foreground on a later day', async () => {
+    const services = await renderApp({ services: createServicesAt('2024-01-02T12:00:00Z') });
+    await setAppState('background');
+
+    services.clock.setCurrentTime('2024-01-03T07:00:00Z');
+    await setAppState('active');
+
+    expect(screen.getByText('1803')).toBeOnTheScreen();
+  });
+});

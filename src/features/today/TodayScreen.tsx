@@ -1,0 +1,69 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DailyWorkCard } from './DailyWorkCard';
+import { DateHeading } from './DateHeading';
+import { WorkCard } from '../../components/WorkCard';
+import { getDailyWork } from '../../domain/dailyWork';
+import { addDays, type IsoDate } from '../../domain/zurichTime';
+import { formatDate } from '../../i18n/format';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useServices } from '../../services/services';
+import { useZurichDate } from '../../services/useZurichDate';
+import { Banner } from '../../ui/Banner';
+import { Grid } from '../../ui/Grid';
+import { Section } from '../../ui/Section';
+import { spacing } from '../../ui/tokens';
+
+const PREVIOUS_DAY_COUNT = 30;
+
+function PreviousDayCard({ date }: { date: IsoDate }): ReactNode {
+  const { snapshot } = useServices();
+  const caption = formatDate(date, useLanguage(), 'dayAndMonth');
+  return <WorkCard work={getDailyWork(snapshot.dailyWorks, date)} caption={caption} />;
+}
+
+function renderPreviousDay(date: IsoDate): ReactNode {
+  return <PreviousDayCard date={date} />;
+}
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { snapshot } = useServices();
+  const today = useZurichDate();
+  const gridRef = useRef<FlashListRef<IsoDate>>(null);
+  useScrollToTop(gridRef);
+
+  return (
+    <Grid
+      ref={gridRef}
+      data={Array.from({ length: PREVIOUS_DAY_COUNT }, (_, index) => addDays(today, -1 - index))}
+      keyExtractor={(date) => date}
+      renderCell={renderPreviousDay}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>
+            <DateHeading date={today} />
+            <DailyWorkCard work={getDailyWork(snapshot.dailyWorks, today)} />
+            <Banner
+              icon={Lightbulb}
+              caption={t('today.quizCaption')}
+              title={t('today.quizTitle')}
+              onPress={() => navigation.navigate('Quiz')}
+            />
+          </View>
+          <Section title={t('today.previousDays')} />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});

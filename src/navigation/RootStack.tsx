@@ -1,0 +1,66 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { activityScreens } from './activityScreens';
+import { galleryScreenConfig } from './galleryScreenConfig';
+import { guideScreens } from './guideScreens';
+import { heritageScreens } from './heritageScreens';
+import { libraryScreens } from './libraryScreens';
+import { plannerScreens } from './plannerScreens';
+import { ScreenLayout } from './ScreenLayout';
+import { Tabs } from './Tabs';
+import { UnavailableState } from '../components/UnavailableState';
+import { ArtistScreen } from '../features/artist/ArtistScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { CreditsScreen } from '../features/settings/CreditsScreen';
+import { PrivacyScreen } from '../features/settings/PrivacyScreen';
+import { WorkScreen } from '../features/work/WorkScreen';
+import { WorkZoomScreen } from '../features/work/WorkZoomScreen';
+
+export const RootStack = createNativeStackNavigator({
+  screenLayout: ({ children }) => <ScreenLayout insetEdge="bottom">{children}</ScreenLayout>,
+  // Each screen sets its title flush left in its own content.
+  screenOptions: ({ theme }) => ({
+    headerTitle: '',
+    headerBackButtonDisplayMode: 'minimal',
+    headerBackButtonMenuEnabled: false,
+    headerShadowVisible: false,
+    headerTintColor: theme.colors.text,
+  }),
+  screens: {
+    Tabs: {
+      screen: Tabs,
+      options: { headerShown: false },
+      linking: {
+        screens: {
+          Today: { path: 'today', alias: [''] },
+          Explore: 'explore',
+          Map: 'map',
+          Library: 'library',
+          Settings: 'settings',
+        },
+      },
+    },
+    Work: { screen: WorkScreen, linking: 'work/:workId' },
+    WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
+    Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },
+    ...guideScreens,
+    ...activityScreens,
+    ...heritageScreens,
+    ...plannerScreens,
+    ...libraryScreens,
+    Backup: { screen: BackupScreen, linking: 'settings/backup' },
+    Privacy: { screen: PrivacyScreen, linking: 'settings/privacy' },
+    Credits: { screen: CreditsScreen, linking: 'settings/credits' },
+    NotFound: { screen: UnavailableState, linking: 'not-found' },
+  },
+});
+
+export type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation` by declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,39 @@
+import { PLACE_SOURCE_IDS } from '../../src/domain/place';
+import { createNodeSqliteDriver } from '../nodeSqliteDriver';
+import { SAMPLE_CATALOGUE } from '../sampleCatalogue';
+import { createTemporaryDirectory } from '../temporaryDirectory';
+import { createFakeBackupFiles } from './fakeBackupFiles';
+import { createFakeCalendar } from './fakeCalendar';
+import { createFakeClock } from './fakeClock';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeDevice } from './fakeDevice';
+import { createFakeDialogs } from './fakeDialogs';
+import { createFakeImageStore } from './fakeImageStore';
+import { createFakeLocation } from './fakeLocation';
+import { FakeMapView } from './FakeMapView';
+import { createFakePlacesSource } from './fakePlacesSource';
+import { createFakeSnapshot, type FakeSnapshotOptions } from './fakeSnapshot';
+import { createFakeSpeech } from './fakeSpeech';
+import { createFakeTileSource } from './fakeTileSource';
+import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
+
+/** One simulated phone. Its databases are files, so they persist across `renderApp` calls. */
+export function createFakeServices(catalogue: FakeSnapshotOptions = {}) {
+  return {
+    backupFiles: createFakeBackupFiles(),
+    calendar: createFakeCalendar(),
+    clock: createFakeClock(),
+    DateTimePicker: FakeDateTimePicker,
+    device: createFakeDevice(),
+    dialogs: createFakeDialogs(),
+    imageStore: createFakeImageStore(),
+    location: createFakeLocation(),
+    MapView: FakeMapView,
+    placesSources: PLACE_SOURCE_IDS.map(createFakePlacesSource),
+    snapshot: createFakeSnapshot({ ...SAMPLE_CATALOGUE, ...catalogue }),
+    speech: createFakeSpeech(),
+    sqliteDriver: createNodeSqliteDriver(createTemporaryDirectory()),
+    tileSource: createFakeTileSource(),
+    widget: createFakeWidgetPublisher(),
+  };
+}
