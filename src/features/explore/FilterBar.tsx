@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FILTER_NAMES,
+  formatFilterOption,
+  type FilterName,
+  type FilterOption,
+} from './filterOption';
+import { FilterOptionList } from './FilterOptionList';
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { Chip } from '../../ui/Chip';
+import { HorizontalScroll } from '../../ui/HorizontalScroll';
+import { Sheet } from '../../ui/Sheet';
+
+interface FilterBarProps {
+  query: WorkQuery;
+  selectedOptions: FilterOption[];
+  onChange: (selectedOptions: FilterOption[]) => void;
+}
+
+export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  // The name outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
+  const [sheetFilterName, setSheetFilterName] = useState<FilterName>('canton');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function getOtherOptions(name: FilterName): FilterOption[] {
+    return selectedOptions.filter((option) => option.name !== name);
+  }
+
+  function renderChip(name: FilterName): ReactNode {
+    const filterLabel = t(`explore.filters.${name}`);
+    const selectedOption = selectedOptions.find((option) => option.name === name);
+    const openSheet = (): void => {
+      setSheetFilterName(name);
+      setIsSheetOpen(true);
+    };
+    if (!selectedOption) return <Chip key={name} label={filterLabel} onPress={openSheet} />;
+
+    const optionLabel = formatFilterOption(selectedOption, t);
+    return (
+      <Chip
+        key={name}
+        isSelected
+        label={optionLabel}
+        accessibilityLabel={`${filterLabel}: ${optionLabel}`}
+        onPress={openSheet}
+        clearAction={{
+          label: t('explore.clearFilter', { name: optionLabel }),
+          onPress: () => onChange(getOtherOptions(name)),
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <HorizontalScroll>{FILTER_NAMES.map(renderChip)}</HorizontalScroll>
+      <Sheet
+        title={t(`explore.filters.${sheetFilterName}`)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <FilterOptionList
+          name={sheetFilterName}
+          query={query}
+          onSelect={(option) => {
+            onChange([...getOtherOptions(option.name), option]);
+            setIsSheetOpen(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

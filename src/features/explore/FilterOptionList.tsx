@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ColourCoverageNotice } from './ColourCoverageNotice';
+import { ColourSwatch } from './ColourSwatch';
+import { formatFilterOption, type FilterName, type FilterOption } from './filterOption';
+import { useFilterOptionsQuery, type CountedOption } from './useFilterOptionsQuery';
+import { QueryContent } from '../../components/QueryContent';
+import { normalizeText } from '../../domain/search/normalizeText';
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { formatNumber, sortByLabel } from '../../i18n/format';
+import { useLanguage } from '../../i18n/useLanguage';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { OptionRow } from '../../ui/OptionRow';
+import { SearchField } from '../../ui/SearchField';
+
+interface LabelledOption extends CountedOption {
+  label: string;
+}
+
+interface FilterOptionListProps {
+  name: FilterName;
+  query: WorkQuery;
+  onSelect: (option: FilterOption) => void;
+}
+
+export function FilterOptionList({ name, query, onSelect }: FilterOptionListProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const optionsQuery = useFilterOptionsQuery(query, name);
+  const [artistText, setArtistText] = useState('');
+
+  function buildRows(options: CountedOption[]): LabelledOption[] {
+    const words = normalizeText(artistText).split(' ');
+    const rows = options
+      .map((counted) => ({ ...counted, label: formatFilterOption(counted.option, t) }))
+      .filter(({ label }) => words.every((word) => normalizeText(label).includes(word)));
+    return name === 'canton' || name === 'theme' ? sortByLabel(rows, language) : rows;
+  }
+
+  return (
+    <>
+      <ContentColumn>
+        {name === 'artistId' && (
+          <SearchField
+            placeholder={t('explore.searchArtists')}
+            value={artistText}
+            onChangeText={setArtistText}
+          />
+        )}
+        {name === 'century' && <Notice message={t('explore.periodNote')} />}
+        {name === 'colour' && <ColourCoverageNotice />}
+      </ContentColumn>
+      <QueryContent query={optionsQuery}>
+        {(options) => (
+          <List
+            data={buildRows(options)}
+            keyExtractor={({ option }) => String(option.value)}
+            ListEmptyComponent={<Notice message={t('explore.noArtists')} />}
+            renderItem={({ item: { option, label, workCount } }) => (
+              <OptionRow
+                title={label}
+                detail={formatNumber(workCount, language)}
+                aria-label={`${label}, ${t('common.workCount', { count: workCount })}`}
+                leading={option.name === 'colour' && <ColourSwatch colour={option.value} />}
+                isChecked={query.filters[name] === option.value}
+                disabled={workCount === 0}
+                onPress={() => onSelect(option)}
+              />
+            )}
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}

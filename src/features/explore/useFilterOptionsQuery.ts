@@ -1,0 +1,60 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { FilterName, FilterOption } from './filterOption';
+import { CANTON_CODES } from '../../domain/canton';
+import { COLOUR_IDS } from '../../domain/colour';
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { THEME_IDS } from '../../domain/theme';
+import { useCatalogueQuery } from '../../queries/catalogueQuery';
+import {
+  countFilterOptions,
+  listArtistFilterOptions,
+  listCenturies,
+  type CountedFilterName,
+} from '../../storage/catalogue/filterCounts';
+import type { Database } from '../../storage/database';
+
+export interface CountedOption {
+  option: FilterOption;
+  /** The number of results if the option were selected. */
+  workCount: number;
+}
+
+async function listOptions(catalogue: Database, name: CountedFilterName): Promise<FilterOption[]> {
+  switch (name) {
+    case 'century':
+      return (await listCenturies(catalogue)).map((value) => ({ name, value }));
+    case 'canton':
+      return CANTON_CODES.map((value) => ({ name, value }));
+    case 'colour':
+      return COLOUR_IDS.map((value) => ({ name, value }));
+    case 'theme':
+      return THEME_IDS.map((value) => ({ name, value }));
+  }
+}
+
+async function listCountedOptions(
+  catalogue: Database,
+  query: WorkQuery,
+  name: FilterName,
+): Promise<CountedOption[]> {
+  if (name === 'artistId') {
+    const artists = await listArtistFilterOptions(catalogue, query);
+    return artists.map((artist) => ({
+      option: { name, value: artist.id, artistName: artist.name },
+      workCount: artist.workCount,
+    }));
+  }
+  const options = await listOptions(catalogue, name);
+  const workCounts = await countFilterOptions(catalogue, query, name);
+  return options.map((option) => ({ option, workCount: workCounts[option.value] ?? 0 }));
+}
+
+export function useFilterOptionsQuery(
+  query: WorkQuery,
+  name: FilterName,
+): UseQueryResult<CountedOption[]> {
+  return useCatalogueQuery(['filterOptions', name, query], (catalogue) =>
+    listCountedOptions(catalogue, query, name),
+  );
+}
