@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModelWrittenSection } from '../../components/ModelWrittenSection';
+import type { Artist } from '../../domain/artist';
+import { formatLifeDates } from '../../i18n/workLabels';
+import { useGuideTextsQuery } from '../../queries/snapshotFiles';
+import { useOpenUrl } from '../../services/useOpenUrl';
+import { buildSikartUrl } from '../../sources/recordUrls';
+import { FieldRow } from '../../ui/FieldRow';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { Text } from '../../ui/Text';
+
+export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const guideSentences = useGuideTextsQuery().data?.artists[artist.id];
+  const { sikartId } = artist;
+
+  return (
+    <>
+      <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
+      {artist.bio === '' ? (
+        <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
+      ) : (
+        <Text variant="prose" selectable>
+          {artist.bio}
+        </Text>
+      )}
+      <FieldRow label={t('artist.places')} value={artist.places.join(', ')} />
+      {sikartId !== null && (
+        <FieldRow
+          label={t('vocabulary.fields.source')}
+          value={t('artist.sikart')}
+          onPress={() => openUrl(buildSikartUrl(sikartId))}
+        />
+      )}
+      <ModelWrittenSection title={t('artist.inBrief')} text={guideSentences?.join(' ')} />
+    </>
+  );
+}

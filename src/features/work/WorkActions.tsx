@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Heart from 'lucide-react-native/icons/heart';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeaderActions } from '../../components/HeaderActions';
+import type { WorkSummary } from '../../domain/work';
+import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { useIsFavouriteQuery, useSetFavouriteMutation } from '../../queries/favourites';
+import { useServices } from '../../services/services';
+import { buildCommonsPageUrl } from '../../sources/commonsUrls';
+import { IconButton } from '../../ui/IconButton';
+
+function FavouriteButton({ workId }: { workId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isFavourite = useIsFavouriteQuery(workId).data ?? false;
+  const { mutate: setFavourite } = useSetFavouriteMutation();
+  return (
+    <IconButton
+      label={t(isFavourite ? 'work.removeFavourite' : 'work.addFavourite')}
+      icon={Heart}
+      isSelected={isFavourite}
+      onPress={() => setFavourite({ workId, isFavourite: !isFavourite })}
+    />
+  );
+}
+
+export function WorkActions({ work }: { work: WorkSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const workId = work.id;
+
+  function shareWork(): void {
+    // The Commons page shows the image to a recipient who does not have the app.
+    const pageUrl = buildCommonsPageUrl(work.commonsFileName);
+    const lines = [formatWorkTitle(work, t), formatWorkByline(work, t), pageUrl];
+    void device.shareText(lines.filter(Boolean).join('\n'));
+  }
+
+  return (
+    <HeaderActions>
+      <FavouriteButton workId={workId} />
+      <IconButton
+        label={t('work.addTo')}
+        icon={FolderPlus}
+        onPress={() => navigation.navigate('AddWork', { workId })}
+      />
+      <IconButton
+        label={t('work.compare')}
+        icon={Columns2}
+        onPress={() => navigation.navigate('Compare', { workId })}
+      />
+      <IconButton label={t('work.share')} icon={Share} onPress={shareWork} />
+    </HeaderActions>
+  );
+}

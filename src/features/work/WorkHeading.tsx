@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkDetail } from '../../domain/work';
+import { formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+import { spacing } from '../../ui/tokens';
+
+export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.heading}>
+      <Text variant="title" role="heading" selectable>
+        {formatWorkTitle(work, t)}
+      </Text>
+      <View style={styles.byline}>
+        {work.artists.map((artist) => (
+          <TextLink
+            key={artist.id}
+            label={artist.name}
+            onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
+          />
+        ))}
+        <Text colour="textSecondary" style={styles.years}>
+          {formatWorkYears(work, t) || t('work.undated')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.xxs, paddingTop: spacing.md },
+  byline: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  years: { paddingVertical: spacing.sm },
+});

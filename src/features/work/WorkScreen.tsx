@@ -1,0 +1,74 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { CatalogueEntry } from './CatalogueEntry';
+import { Classification } from './Classification';
+import { Connections } from './Connections';
+import { VisitPlaceBanner } from './VisitPlaceBanner';
+import { WorkActions } from './WorkActions';
+import { WorkHeading } from './WorkHeading';
+import { GuideButtons } from '../../components/GuideButtons';
+import { HeroImage } from '../../components/HeroImage';
+import { JournalSection } from '../../components/JournalSection';
+import { ModelWrittenSection } from '../../components/ModelWrittenSection';
+import { QueryContent } from '../../components/QueryContent';
+import type { WorkDetail } from '../../domain/work';
+import { useRecordViewMutation } from '../../queries/history';
+import { useImageDescription } from '../../queries/snapshotFiles';
+import { useWorkQuery } from '../../queries/works';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { layout } from '../../ui/tokens';
+
+/** A tap or a pinch opens the zoom screen. */
+function ZoomEntryImage({ work }: { work: WorkDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openZoom = (): void => navigation.navigate('WorkZoom', { workId: work.id });
+  return (
+    <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(openZoom)} touchAction="pan-y">
+      <View>
+        <HeroImage work={work} onPress={openZoom} accessibilityHint={t('work.openZoom')} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+function WorkContent({ work }: { work: WorkDetail }): ReactNode {
+  const { t } = useTranslation();
+  const imageDescription = useImageDescription(work.id);
+  const { mutate: recordView } = useRecordViewMutation();
+  useEffect(() => recordView(work.id), [recordView, work.id]);
+
+  return (
+    <ScrollScreen>
+      <WorkActions work={work} />
+      <ZoomEntryImage work={work} />
+      <WorkHeading work={work} />
+      <View style={styles.actions}>
+        <GuideButtons workId={work.id} primaryScreen="AudioGuide" />
+        {work.placeId && <VisitPlaceBanner placeId={work.placeId} />}
+      </View>
+      <CatalogueEntry work={work} />
+      <ModelWrittenSection title={t('work.inThePicture')} text={imageDescription} />
+      <Classification work={work} />
+      <Connections work={work} />
+      <JournalSection subject={{ workId: work.id }} />
+    </ScrollScreen>
+  );
+}
+
+export function WorkScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
+  const workQuery = useWorkQuery(route.params.workId);
+  return (
+    <QueryContent query={workQuery}>
+      {(work) => <WorkContent key={work.id} work={work} />}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: layout.gutter },
+});
