@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import appIdentity from '../../domain/appIdentity.json';
+import { useOpenUrl } from '../../services/useOpenUrl';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+
+const CREDITS = [
+  { topic: 'works', hosts: ['www.helveticarchives.ch', 'commons.wikimedia.org'] },
+  { topic: 'artists', hosts: ['recherche.sik-isea.ch'] },
+  { topic: 'culturalProperty', hosts: ['www.babs.admin.ch'] },
+  { topic: 'townscapes', hosts: ['www.bak.admin.ch'] },
+  { topic: 'maps', hosts: ['www.swisstopo.admin.ch', 'www.bfs.admin.ch'] },
+  { topic: 'placeNames', hosts: ['www.geonames.org'] },
+  { topic: 'texts', hosts: [] },
+  { topic: 'design', hosts: [] },
+] as const;
+
+export function CreditsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  return (
+    <ScrollScreen>
+      <ScreenTitle
+        title={t('settings.screens.Credits')}
+        subtitle={`${t('common.appName')} ${appIdentity.version}`}
+      />
+      {CREDITS.map(({ topic, hosts }) => (
+        <Section key={topic} title={t(`settings.credits.${topic}.title`)}>
+          <Text selectable>{t(`settings.credits.${topic}.text`)}</Text>
+          {hosts.map((host) => (
+            <TextLink key={host} label={host} onPress={() => openUrl(`https://${host}`)} />
+          ))}
+        </Section>
+      ))}
+    </ScrollScreen>
+  );
+}
