@@ -32,6 +32,16 @@ describe('WorkImage', () => {
     expect(getWorkImage('nb-2').props.source.uri).toMatch(/\?width=500$/);
   });
 
+  it('skips no source when one reports its error twice', async () => {
+    await renderScreen('work/nb-2', 'Share');
+    const { onError } = getWorkImage('nb-2').props;
+
+    act(() => onError());
+    act(() => onError());
+
+    expect(getWorkImage('nb-2').props.source.uri).toMatch(/\?width=500$/);
+  });
+
   it('shows the caption when every source has failed', async () => {
     await renderScreen('work/nb-2', 'Share');
 

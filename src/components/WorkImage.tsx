@@ -34,7 +34,7 @@ export function WorkImage({
   const palette = usePalette();
   const fadeDurationMs = useDurationMs('fade');
   const bundledImage = useServices().snapshot.images[work.id];
-  const { source, handleLoad, handleError } = useWorkImageSource(work, rendition);
+  const { source, sourceIndex, handleLoad, handleError } = useWorkImageSource(work, rendition);
   const isZoom = rendition === 'zoom';
   const thumbHashSource = work.thumbHash ? { thumbhash: work.thumbHash } : null;
   const isLabelled = accessibilityLabel !== undefined;
@@ -51,6 +51,7 @@ export function WorkImage({
         <ImagePlaceholder thumbHash={work.thumbHash} hasCaption={!isCompact} />
       ) : (
         <Image
+          key={sourceIndex}
           testID={`image-${work.id}`}
           accessibilityLabel=""
           source={source}

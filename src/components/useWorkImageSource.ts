@@ -15,6 +15,7 @@ type Source = ImageSource | number;
 export interface WorkImageSource {
   /** Undefined when every source has failed. */
   source: Source | undefined;
+  sourceIndex: number;
   handleLoad: () => void;
   handleError: () => void;
 }
@@ -48,15 +49,13 @@ export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition)
   const [attempt, setAttempt] = useState({ workId: work.id, sourceIndex: 0, isLoaded: false });
   // A recycled list cell keeps its state when it receives another work.
   if (attempt.workId !== work.id) setAttempt({ workId: work.id, sourceIndex: 0, isLoaded: false });
-  const source = sources[attempt.sourceIndex];
+  const { sourceIndex, isLoaded } = attempt;
+  const source = sources[sourceIndex];
 
+  // A source can report its error more than once, so this sets the index instead of incrementing.
   const handleError = useCallback(() => {
-    setAttempt((current) => ({
-      ...current,
-      sourceIndex: current.sourceIndex + 1,
-      isLoaded: false,
-    }));
-  }, []);
+    setAttempt({ workId: work.id, sourceIndex: sourceIndex + 1, isLoaded: false });
+  }, [sourceIndex, work.id]);
 
   useEffect(() => {
     if (source === undefined) {
@@ -64,13 +63,14 @@ export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition)
         if (isOnline) setAttempt((current) => ({ ...current, sourceIndex: 0 }));
       });
     }
-    if (attempt.isLoaded || typeof source === 'number') return;
+    if (isLoaded || typeof source === 'number') return;
     const timer = setTimeout(handleError, LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [attempt.isLoaded, handleError, source]);
+  }, [isLoaded, handleError, source]);
 
   return {
     source,
+    sourceIndex,
     handleLoad: () => setAttempt((current) => ({ ...current, isLoaded: true })),
     handleError,
   };
