@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogueCountsQuery } from '../../queries/catalogueCounts';
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { useWorkSearchQuery } from '../../queries/works';
 import { Notice } from '../../ui/Notice';
+import { useFilterOptionsQuery } from './useFilterOptionsQuery';
 
-/** States how many works the colour filter covers, unless it covers all. */
-export function ColourCoverageNotice(): ReactNode {
+/** States how many works of `kind` the colour filter covers, unless it covers all. */
+export function ColourCoverageNotice({ kind }: Pick<WorkQuery, 'kind'>): ReactNode {
   const { t } = useTranslation();
-  const { data: counts } = useCatalogueCountsQuery();
-  if (!counts) return null;
+  const unfilteredQuery = { kind, text: '', filters: {} };
+  const colourOptions = useFilterOptionsQuery(unfilteredQuery, 'colour').data;
+  const totalCount = useWorkSearchQuery(unfilteredQuery).data?.totalCount;
+  if (!colourOptions || totalCount === undefined) return null;
 
-  const colouredCount = counts.colouredWorkCount;
-  const totalCount = counts.artworkCount + counts.photoCount;
+  const colouredCount = colourOptions.reduce((sum, { workCount }) => sum + workCount, 0);
   if (colouredCount === totalCount) return null;
   return <Notice message={t('explore.colourCoverage', { colouredCount, totalCount })} />;
 }

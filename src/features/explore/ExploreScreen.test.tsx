@@ -151,6 +151,6 @@ describe('filters', () => {
 
     await pressControl('Colour');
 
-    expect(await screen.findByText('Colour is known for 1 of 3 works.')).toBeOnTheScreen();
+    expect(await screen.findByText('Colour is known for 1 of 2 works.')).toBeOnTheScreen();
   });
 });

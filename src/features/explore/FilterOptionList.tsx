@@ -51,7 +51,7 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
           />
         )}
         {name === 'century' && <Notice message={t('explore.periodNote')} />}
-        {name === 'colour' && <ColourCoverageNotice />}
+        {name === 'colour' && <ColourCoverageNotice kind={query.kind} />}
       </ContentColumn>
       <QueryContent query={optionsQuery}>
         {(options) => (

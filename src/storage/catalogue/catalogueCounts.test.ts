@@ -19,7 +19,6 @@ describe('getCatalogueCounts', () => {
       photoCount: 1,
       artistCount: 1,
       placeCount: 1,
-      colouredWorkCount: 1,
     });
   });
 });

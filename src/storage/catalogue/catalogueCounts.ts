@@ -5,8 +5,6 @@ export interface CatalogueCounts {
   photoCount: number;
   artistCount: number;
   placeCount: number;
-  /** The number of works that the colour filter covers. */
-  colouredWorkCount: number;
 }
 
 export async function getCatalogueCounts(database: SqlExecutor): Promise<CatalogueCounts> {
@@ -14,8 +12,7 @@ export async function getCatalogueCounts(database: SqlExecutor): Promise<Catalog
     `SELECT count(*) FILTER (WHERE kind = 'artwork') AS artworkCount,
        count(*) FILTER (WHERE kind = 'photo') AS photoCount,
        (SELECT count(*) FROM artists) AS artistCount,
-       (SELECT count(*) FROM places) AS placeCount,
-       count(colour) AS colouredWorkCount
+       (SELECT count(*) FROM places) AS placeCount
      FROM works`,
   );
   if (!counts) throw new Error('The aggregate query of the catalogue counts returned no row');
