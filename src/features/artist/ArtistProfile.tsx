@@ -20,9 +20,10 @@ export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
   return (
     <>
       <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
-      {artist.bio === '' ? (
+      {artist.bio === '' && !guideSentences && (
         <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
-      ) : (
+      )}
+      {artist.bio !== '' && (
         <Text variant="prose" selectable>
           {artist.bio}
         </Text>
