@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_ASPECT_RATIO } from './useImageAspectRatio';
+import { WorkImage } from './WorkImage';
 import { useWorkReferencesQuery } from '../queries/workReferences';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { usePalette } from '../ui/usePalette';
-import { DEFAULT_ASPECT_RATIO } from './useImageAspectRatio';
-import { WorkImage } from './WorkImage';
 
 const COVER_IMAGE_COUNT = 3;
 

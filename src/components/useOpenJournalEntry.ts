@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-export interface JournalEntryParams {
+export type JournalEntryParams = {
   /** An id that is not in the library opens a new entry. */
   entryId: string;
   /** The work of a new entry. */
   workId?: string;
   /** The place of a new entry. */
   placeId?: string;
-}
+};
 
 /** Returns a function that opens the journal editor. */
 export function useOpenJournalEntry(): (params: JournalEntryParams) => void {

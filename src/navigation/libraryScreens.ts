@@ -1,3 +1,4 @@
+import { galleryScreenConfig } from './galleryScreenConfig';
 import { CollectionScreen } from '../features/collections/CollectionScreen';
 import { CollectionsScreen } from '../features/collections/CollectionsScreen';
 import { ExhibitionPreviewScreen } from '../features/exhibitions/ExhibitionPreviewScreen';
@@ -9,7 +10,6 @@ import { AddWorkScreen } from '../features/library/AddWorkScreen';
 import { FavouritesScreen } from '../features/library/FavouritesScreen';
 import { RecentlyViewedScreen } from '../features/library/RecentlyViewedScreen';
 import { WishlistScreen } from '../features/wishlist/WishlistScreen';
-import { galleryScreenConfig } from './galleryScreenConfig';
 
 export const libraryScreens = {
   AddWork: {

@@ -1,5 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import type { Favourite } from '../domain/library/records';
 import {
   addFavourite,
@@ -7,7 +8,6 @@ import {
   listFavourites,
   removeFavourite,
 } from '../storage/library/favouriteRepository';
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 interface FavouriteChange {
   workId: string;

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollectionNameSheet } from './CollectionNameSheet';
 import { HeaderActions } from '../../components/HeaderActions';
 import { NoWorksState } from '../../components/NoWorksState';
 import { QueryContent } from '../../components/QueryContent';
@@ -21,7 +22,6 @@ import {
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { CollectionNameSheet } from './CollectionNameSheet';
 
 function CollectionContent({ id, name, workIds }: Collection): ReactNode {
   const { t } = useTranslation();

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SubjectField } from './SubjectField';
+import { useJournalEditor } from './useJournalEditor';
 import { HeaderActions } from '../../components/HeaderActions';
 import { LimitedTextField } from '../../components/LimitedTextField';
 import { QueryContent } from '../../components/QueryContent';
@@ -19,8 +21,6 @@ import { Notice } from '../../ui/Notice';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { spacing, typography } from '../../ui/tokens';
-import { SubjectField } from './SubjectField';
-import { useJournalEditor } from './useJournalEditor';
 
 interface JournalFormProps {
   params: JournalEntryParams;

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JournalListRow } from './JournalListRow';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useOpenJournalEntry } from '../../components/useOpenJournalEntry';
@@ -14,7 +15,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
-import { JournalListRow } from './JournalListRow';
 
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {
   return <JournalListRow entry={item} />;

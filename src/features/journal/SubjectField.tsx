@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
+import { PlacePickerSheet } from '../../components/PlacePickerSheet';
+import { WorkSearchList } from '../../components/WorkSearchList';
 import type { JournalEntryInput } from '../../domain/library/records';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Sheet } from '../../ui/Sheet';
-import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
-import { PlaceSearchList } from './PlaceSearchList';
-import { WorkSearchList } from './WorkSearchList';
 
 type SubjectIds = Pick<JournalEntryInput, 'placeId' | 'workId'>;
 
@@ -54,9 +54,12 @@ export function SubjectField({ workId, placeId, onChange }: SubjectFieldProps): 
       <Sheet title={t('journal.linkWork')} isOpen={openPicker === 'work'} onClose={closePicker}>
         <WorkSearchList onSelect={(id) => selectSubject({ workId: id })} />
       </Sheet>
-      <Sheet title={t('journal.linkPlace')} isOpen={openPicker === 'place'} onClose={closePicker}>
-        <PlaceSearchList onSelect={(id) => selectSubject({ placeId: id })} />
-      </Sheet>
+      <PlacePickerSheet
+        title={t('journal.linkPlace')}
+        isOpen={openPicker === 'place'}
+        onClose={closePicker}
+        onSelect={(id) => selectSubject({ placeId: id })}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAutosave } from './useAutosave';
 import type { JournalEntryParams } from '../../components/useOpenJournalEntry';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import type { IsoDate } from '../../domain/zurichTime';
@@ -12,7 +13,6 @@ import {
 } from '../../queries/journal';
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { useZurichDate } from '../../services/useZurichDate';
-import { useAutosave } from './useAutosave';
 
 interface JournalEditor {
   entry: JournalEntryInput;

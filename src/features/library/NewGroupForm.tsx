@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GROUP_KINDS, type GroupKind } from './workGroup';
 import { LimitedTextField } from '../../components/LimitedTextField';
 import { useSubmit } from '../../components/useSubmit';
 import { validateText } from '../../domain/library/limits';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
 import { spacing } from '../../ui/tokens';
-import { GROUP_KINDS, type GroupKind } from './workGroup';
 
 export interface NewGroupFormProps {
   kind: GroupKind;
@@ -56,19 +54,21 @@ function ExpandedForm({
   );
 }
 
-/** A row that expands into the name field of a new collection or exhibition. */
+/** A button that expands into the name field of a new collection or exhibition. */
 export function NewGroupForm({ draftName, ...props }: NewGroupFormProps): ReactNode {
   const { t } = useTranslation();
   if (draftName !== null) return <ExpandedForm draftName={draftName} {...props} />;
   return (
-    <ListRow
-      title={t(`${props.kind}.create`)}
-      indicator={<Icon icon={Plus} />}
+    <Button
+      label={t(`${props.kind}.create`)}
+      icon={Plus}
       onPress={() => props.onChangeDraftName('')}
+      style={styles.expandButton}
     />
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: spacing.sm, paddingVertical: spacing.xs },
+  expandButton: { marginVertical: spacing.xxs },
 });

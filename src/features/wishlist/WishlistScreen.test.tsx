@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { EARLIER_TIME } from '../../../test/libraryBuilders';
+import { renderWithLibrary } from '../../../test/libraryControls';
+import { enterText, pressControl } from '../../../test/renderApp';
+import { listWishlistItems } from '../../storage/library/wishlistRepository';
+
+function renderWishlist(overrides = {}) {
+  const addedAt = EARLIER_TIME.toISOString();
+  const item = { placeId: 'kgs-1', note: '', addedAt, updatedAt: addedAt, ...overrides };
+  return renderWithLibrary('library/wishlist', { wishlistItems: [item] });
+}
+
+describe('Wishlist', () => {
+  it('opens Place detail', async () => {
+    await renderWishlist();
+
+    await pressControl('Schloss Testberg');
+
+    expect(await screen.findByRole('heading', { name: 'Schloss Testberg' })).toBeOnTheScreen();
+  });
+
+  it('shows a saved note', async () => {
+    await renderWishlist();
+
+    await pressControl('Add a note');
+    await enterText('Note', 'By boat');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('Edit note, By boat')).toBeOnTheScreen();
+  });
+
+  it('removes a place after confirmation', async () => {
+    await renderWishlist();
+
+    await pressControl('Remove: Schloss Testberg');
+
+    expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a place when its removal is declined', async () => {
+    const { dialogs, library } = await renderWishlist();
+    dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressControl('Remove: Schloss Testberg');
+
+    await waitFor(() => expect(dialogs.requestConfirmation).toHaveBeenCalledTimes(1));
+    expect(await listWishlistItems(library)).toHaveLength(1);
+  });
+
+  it('shows the note of a place that is no longer available', async () => {
+    await renderWishlist({ placeId: 'kgs-404', note: 'By boat' });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    expect(screen.getByText('By boat')).toBeOnTheScreen();
+  });
+
+  it('warns that removing a missing place deletes its note', async () => {
+    const { dialogs } = await renderWishlist({ placeId: 'kgs-404', note: 'By boat' });
+
+    await pressControl('Remove');
+
+    await screen.findByText('No places yet');
+    expect(dialogs.requestConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ message: 'Your note on this place will be deleted too.' }),
+    );
+  });
+});

@@ -1,0 +1,71 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildWork } from './builders';
+import { createFakeServices } from './fakes/createFakeServices';
+import { buildLibraryContent, buildWorkIds } from './libraryBuilders';
+import { renderApp } from './renderApp';
+import type { LibraryContent } from '../src/domain/library/libraryContent';
+import { upsertCollections } from '../src/storage/library/collectionRepository';
+import { upsertExhibitions } from '../src/storage/library/exhibitionRepository';
+import { insertFavourites } from '../src/storage/library/favouriteRepository';
+import { upsertHistoryEntries } from '../src/storage/library/historyRepository';
+import { upsertJournalEntries } from '../src/storage/library/journalRepository';
+import { LIBRARY_FILE_NAME, openLibrary } from '../src/storage/library/openLibrary';
+import { upsertWishlistItems } from '../src/storage/library/wishlistRepository';
+
+/** `nb-1` to `nb-51`, with the titles `Blatt 1` to `Blatt 51`. The first is the daily work. */
+const NUMBERED_WORKS = buildWorkIds(51).map((id, index) =>
+  buildWork({ id, title: `Blatt ${index + 1}`, bundled: index === 0 }),
+);
+
+/** While `disk.isFull` is true, each write to the library fails as it does on a full disk. */
+function createFailableDriver(driver, disk) {
+  return {
+    ...driver,
+    async openConnection(fileName) {
+      const connection = await driver.openConnection(fileName);
+      if (fileName !== LIBRARY_FILE_NAME) return connection;
+      return {
+        ...connection,
+        async execute(sql, parameters) {
+          if (disk.isFull && /^(INSERT|DELETE)/.test(sql)) throw new Error('SQLITE_FULL');
+          return connection.execute(sql, parameters);
+        },
+      };
+    },
+  };
+}
+
+/** Launches the app at `link`, with `records` in its library and the numbered works. */
+export async function renderWithLibrary(link: string, records: Partial<LibraryContent> = {}) {
+  const services = createFakeServices({ works: NUMBERED_WORKS });
+  const content = buildLibraryContent(records);
+  const library = await openLibrary(services.sqliteDriver);
+  await insertFavourites(library, content.favourites);
+  await upsertCollections(library, content.collections);
+  await upsertExhibitions(library, content.exhibitions);
+  await upsertJournalEntries(library, content.journalEntries);
+  await upsertWishlistItems(library, content.wishlistItems);
+  await upsertHistoryEntries(library, content.historyEntries);
+
+  const disk = { isFull: false };
+  services.sqliteDriver = createFailableDriver(services.sqliteDriver, disk);
+  await renderApp({ services, link });
+  return { services, dialogs: services.dialogs, library, disk };
+}
+
+/** Presses a control twice before the app can render again. */
+export async function doubleTapControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+/** Returns the titles of the numbered works on the screen, in their order. */
+export function getListedTitles() {
+  return screen
+    .queryAllByLabelText(/^Blatt \d+$/)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+}
