@@ -17,7 +17,7 @@ import {
 } from 'react';
 
 import { findPressedCluster, getPressedPlaceIds } from '../src/domain/map/pressedFeatures';
-import { CAMERA_PADDING, ZOOM_LIMITS, type MapViewProps } from '../src/services/mapView';
+import { ZOOM_LIMITS, type MapViewProps } from '../src/services/mapView';
 import { markerImageSources } from '../src/ui/markerImageSources';
 
 type StyleParts = Pick<MapViewProps, 'baseStyle' | 'overlays' | 'tileLayer'>;
@@ -51,12 +51,13 @@ export function PreviewMapView({
   tileLayer,
   overlays,
   bounds,
+  padding,
   animationDurationMs: duration,
   onPressPlaces,
   ref,
 }: MapViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
-  const [initialBounds] = useState(bounds);
+  const [initialCamera] = useState({ bounds, fitBoundsOptions: { padding } });
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
 
   const handleClick = useEffectEvent(async ({ target: map, point }: MapMouseEvent) => {
@@ -78,8 +79,7 @@ export function PreviewMapView({
     const map = new MapLibreMap({
       container,
       style: { version: 8, sources: {}, layers: [] },
-      bounds: initialBounds,
-      fitBoundsOptions: { padding: CAMERA_PADDING },
+      ...initialCamera,
       attributionControl: false,
       dragRotate: false,
       ...ZOOM_LIMITS,
@@ -96,15 +96,15 @@ export function PreviewMapView({
       isRemoved = true;
       map.remove();
     };
-  }, [initialBounds]);
+  }, [initialCamera]);
 
   useEffect(() => {
     loadedMap?.setStyle(mergeStyle({ baseStyle, tileLayer, overlays }));
   }, [baseStyle, loadedMap, overlays, tileLayer]);
 
   useEffect(() => {
-    loadedMap?.fitBounds(bounds, { padding: CAMERA_PADDING, duration, linear: true });
-  }, [bounds, duration, loadedMap]);
+    loadedMap?.fitBounds(bounds, { padding, duration, linear: true });
+  }, [bounds, duration, loadedMap, padding]);
 
   useImperativeHandle(ref, () => ({
     changeZoom: (zoomDelta) => loadedMap?.zoomTo(loadedMap.getZoom() + zoomDelta, { duration }),

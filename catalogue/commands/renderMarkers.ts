@@ -1,13 +1,14 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { renderMarkerImages } from '../map/renderMarkerImages';
+import { ROOT_DIRECTORY } from '../directories';
 import { runCommand } from './runCommand';
+import { renderMarkerImages } from '../map/renderMarkerImages';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/map');
+const MARKER_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/map');
 
 runCommand(async () => {
   for (const [imageName, png] of await renderMarkerImages()) {
-    writeFileSync(path.join(OUTPUT_DIRECTORY, `${imageName}.png`), png);
+    writeFileSync(path.join(MARKER_DIRECTORY, `${imageName}.png`), png);
   }
 });

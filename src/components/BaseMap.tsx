@@ -1,25 +1,27 @@
 import type { FeatureCollection } from 'geojson';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { MapControls } from './MapControls';
+import { QueryContent } from './QueryContent';
+import { useMapTheme } from './useMapTheme';
 import { buildBaseStyle, buildTileLayer, type TileSetId } from '../domain/map/baseStyle';
 import { OUTLINES_FILE_NAME } from '../domain/snapshot';
 import { useSnapshotFileQuery } from '../queries/snapshotFiles';
 import type { MapViewHandle, MapViewProps } from '../services/mapView';
 import { useServices } from '../services/services';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
-import { spacing } from '../ui/tokens';
 import { useDurationMs } from '../ui/useDurationMs';
-import { usePalette } from '../ui/usePalette';
-import { QueryContent } from './QueryContent';
-import { useMapTheme } from './useMapTheme';
+
+/** Keeps the markers at the edge of `bounds` clear of the zoom buttons. */
+const DEFAULT_PADDING = { top: 80, right: 32, bottom: 80, left: 32 };
 
 interface BaseMapProps extends Pick<MapViewProps, 'bounds' | 'overlays'> {
+  padding?: MapViewProps['padding'];
   tileSetId?: TileSetId;
+  /** Shown beside the zoom buttons. */
+  control?: ReactNode;
+  /** Covers the bottom of the map. Resizing the map instead would disturb a camera animation. */
+  footer?: ReactNode;
   /** Without it the map ignores touches, so that a drag on it scrolls the screen. */
   onPressPlaces?: MapViewProps['onPressPlaces'];
   /** The size of the map. */
@@ -30,12 +32,13 @@ function LoadedMap({
   outlines,
   overlays,
   bounds,
+  padding = DEFAULT_PADDING,
   tileSetId = 'current',
+  control,
+  footer,
   onPressPlaces,
 }: Omit<BaseMapProps, 'style'> & { outlines: FeatureCollection }): ReactNode {
-  const { t } = useTranslation();
   const { MapView, tileSource } = useServices();
-  const { background: backgroundColor, controlBorder: borderColor } = usePalette();
   const theme = useMapTheme();
   const animationDurationMs = useDurationMs('zoom');
   const mapRef = useRef<MapViewHandle>(null);
@@ -56,29 +59,16 @@ function LoadedMap({
           tileLayer={tileLayer}
           overlays={overlays}
           bounds={bounds}
+          padding={padding}
           animationDurationMs={animationDurationMs}
           onPressPlaces={(placeIds) => onPressPlaces?.(placeIds)}
         />
       </View>
-      <Text
-        variant="caption"
-        colour="textSecondary"
-        maxFontSizeMultiplier={1.2}
-        style={[styles.attribution, { backgroundColor }]}
-      >
-        {t('map.attribution')}
-      </Text>
-      <View style={[styles.zoomButtons, { backgroundColor, borderColor }]}>
-        <IconButton
-          label={t('common.zoomOut')}
-          icon={Minus}
-          onPress={() => mapRef.current?.changeZoom(-1)}
-        />
-        <IconButton
-          label={t('common.zoomIn')}
-          icon={Plus}
-          onPress={() => mapRef.current?.changeZoom(1)}
-        />
+      <View style={[StyleSheet.absoluteFill, styles.foreground]}>
+        <MapControls onChangeZoom={(zoomDelta) => mapRef.current?.changeZoom(zoomDelta)}>
+          {control}
+        </MapControls>
+        {footer}
       </View>
     </>
   );
@@ -101,19 +91,5 @@ export function BaseMap({ style, ...mapProps }: BaseMapProps): ReactNode {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  attribution: {
-    bottom: 0,
-    fontSize: 10,
-    left: 0,
-    lineHeight: 16,
-    paddingHorizontal: spacing.xxs,
-    position: 'absolute',
-  },
-  zoomButtons: {
-    borderWidth: 1,
-    bottom: spacing.xs,
-    flexDirection: 'row',
-    position: 'absolute',
-    right: spacing.xs,
-  },
+  foreground: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });

@@ -16,7 +16,7 @@ import type { NativeSyntheticEvent } from 'react-native';
 
 import type { MapOverlay } from '../domain/map/overlays';
 import { findPressedCluster, getPressedPlaceIds } from '../domain/map/pressedFeatures';
-import { CAMERA_PADDING, ZOOM_LIMITS, type MapViewProps } from '../services/mapView';
+import { ZOOM_LIMITS, type MapViewProps } from '../services/mapView';
 import { buildUserAgent } from '../sources/userAgent';
 import { markerImageSources } from '../ui/markerImageSources';
 
@@ -67,6 +67,7 @@ export function NativeMapView({
   tileLayer,
   overlays,
   bounds,
+  padding,
   animationDurationMs: duration,
   onPressPlaces,
   ref,
@@ -75,13 +76,13 @@ export function NativeMapView({
   const cameraRef = useRef<CameraRef>(null);
   // Camera methods throw until the native map exists.
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
-  const [initialViewState] = useState({ bounds, padding: CAMERA_PADDING });
+  const [initialViewState] = useState({ bounds, padding });
   const styleJson = useMemo(() => JSON.stringify(baseStyle), [baseStyle]);
 
   useEffect(() => {
     if (!isStyleLoaded) return;
-    cameraRef.current?.fitBounds(bounds, { padding: CAMERA_PADDING, duration, easing: 'ease' });
-  }, [bounds, duration, isStyleLoaded]);
+    cameraRef.current?.fitBounds(bounds, { padding, duration, easing: 'ease' });
+  }, [bounds, duration, isStyleLoaded, padding]);
 
   useImperativeHandle(ref, () => ({
     async changeZoom(zoomDelta) {

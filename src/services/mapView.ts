@@ -6,9 +6,6 @@ import type { MapOverlay } from '../domain/map/overlays';
 
 export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
 
-/** Keeps markers at the edge of `bounds` clear of the controls that lie over the map. */
-export const CAMERA_PADDING = { top: 72, right: 32, bottom: 72, left: 32 };
-
 export interface MapViewHandle {
   changeZoom(zoomDelta: number): void;
 }
@@ -22,6 +19,8 @@ export interface MapViewProps {
   overlays: MapOverlay[];
   /** The camera fits them at first, and again whenever their identity changes. */
   bounds: Bounds;
+  /** The space around `bounds`, in points. */
+  padding: Record<'top' | 'right' | 'bottom' | 'left', number>;
   animationDurationMs: number;
   /** Receives every place under a press, or none. A press on a cluster zooms in instead. */
   onPressPlaces: (placeIds: string[]) => void;

@@ -30,4 +30,5 @@ export const markerImageSources: Record<string, number> = {
   'over-50': require('../../assets/map/over-50.png'),
   'over-100': require('../../assets/map/over-100.png'),
   'over-200': require('../../assets/map/over-200.png'),
+  'over-500': require('../../assets/map/over-500.png'),
 };

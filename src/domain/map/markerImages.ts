@@ -10,7 +10,7 @@ export const MARKER_PIXEL_RATIO = 3;
 export const MARKER_NUMBERS = Array.from({ length: 20 }, (_, index) => index + 1);
 
 /** A cluster with more places than one of these is labelled with it, as in "50+". */
-export const CLUSTER_THRESHOLDS = [20, 50, 100, 200];
+export const CLUSTER_THRESHOLDS = [20, 50, 100, 200, 500];
 
 export function getCategoryImageName(category: PlaceCategory): string {
   return `category-${category}`;

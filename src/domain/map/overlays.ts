@@ -46,6 +46,12 @@ const CLUSTER_LAYOUT: SymbolLayerSpecification['layout'] = {
   ],
 };
 
+/** Where stops overlap, the earliest is drawn on top. */
+const STOP_LAYOUT: SymbolLayerSpecification['layout'] = {
+  ...MARKER_LAYOUT,
+  'symbol-sort-key': ['get', 'sortKey'],
+};
+
 function buildCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
@@ -135,12 +141,12 @@ export function buildRouteLineOverlay(stops: readonly Coordinates[], theme: MapT
 export function buildRouteStopOverlay(stops: readonly PlaceSummary[]): MapOverlay {
   const source = 'route-stops';
   const points = stops.map((place, index) =>
-    buildPoint(place, { placeId: place.id, image: getNumberImageName(index + 1) }),
+    buildPoint(place, { placeId: place.id, image: getNumberImageName(index + 1), sortKey: -index }),
   );
   return {
     sourceId: source,
     data: buildCollection(points),
-    layers: [{ id: 'route-stops', type: 'symbol', source, layout: MARKER_LAYOUT }],
+    layers: [{ id: 'route-stops', type: 'symbol', source, layout: STOP_LAYOUT }],
     isPressable: true,
   };
 }

@@ -1,0 +1,44 @@
+import { MAP_THEMES } from './mapTheme';
+import { buildPinOverlay, buildRouteLineOverlay, buildRouteStopOverlay } from './overlays';
+import { buildPlace } from '../../../test/builders';
+
+const CASTLE = buildPlace({ id: 'kgs-1', category: 'castle', lat: 46, lon: 7 });
+const MUSEUM = buildPlace({ id: 'kgs-2', category: 'museum', lat: 47, lon: 8 });
+
+describe('buildPinOverlay', () => {
+  it('gives a pin its position, longitude first, its id and its pictogram', () => {
+    expect(buildPinOverlay([CASTLE]).data.features).toEqual([
+      {
+        type: 'Feature',
+        geometry: { type: 'Point', coordinates: [7, 46] },
+        properties: { placeId: 'kgs-1', image: 'category-castle' },
+      },
+    ]);
+  });
+});
+
+describe('buildRouteStopOverlay', () => {
+  it('numbers the stops in their order', () => {
+    const { features } = buildRouteStopOverlay([MUSEUM, CASTLE]).data;
+
+    expect(features.map((feature) => feature.properties)).toMatchObject([
+      { placeId: 'kgs-2', image: 'number-1' },
+      { placeId: 'kgs-1', image: 'number-2' },
+    ]);
+  });
+});
+
+describe('buildRouteLineOverlay', () => {
+  it('joins the stops in their order', () => {
+    const [line] = buildRouteLineOverlay([MUSEUM, CASTLE], MAP_THEMES.light).data.features;
+
+    expect(line.geometry.coordinates).toEqual([
+      [8, 47],
+      [7, 46],
+    ]);
+  });
+
+  it('has no line for a single stop', () => {
+    expect(buildRouteLineOverlay([CASTLE], MAP_THEMES.light).data.features).toEqual([]);
+  });
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Action } from '../../ui/action';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+function HeaderButton({ label, icon, onPress }: Action & { icon: LucideIcon }): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon icon={icon} size={22} />
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MapHeader(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ContentColumn style={styles.header}>
+      <Text variant="screenTitle" role="heading">
+        {t('common.tabs.Map')}
+      </Text>
+      <View style={styles.buttons}>
+        <HeaderButton
+          label={t('tours.title')}
+          icon={Route}
+          onPress={() => navigation.navigate('Tours')}
+        />
+        <HeaderButton
+          label={t('map.dayPlans')}
+          icon={CalendarDays}
+          onPress={() => navigation.navigate('DayPlans')}
+        />
+      </View>
+    </ContentColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    columnGap: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.xxs,
+  },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,172 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlace } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
+import { enterText, pressControl, renderApp } from '../../../test/renderApp';
+
+/** The first two share a point. */
+const PLACES = [
+  buildPlace({ id: 'kgs-1', name: 'Burg Testberg', category: 'castle' }),
+  buildPlace({ id: 'kgs-2', name: 'Grabung Testberg', category: 'archaeology' }),
+  buildPlace({
+    id: 'kgs-3',
+    name: 'Kunsthalle',
+    category: 'museum',
+    municipality: 'Musterdorf',
+    lat: 47.4,
+    lon: 8.5,
+  }),
+];
+
+async function renderMapTab({ areTilesAvailable = true } = {}) {
+  const services = createFakeServices({ places: PLACES });
+  services.tileSource.checkAvailability.mockResolvedValue(areTilesAvailable);
+  await renderApp({ services, link: 'map' });
+  await (areTilesAvailable ? screen.findByTestId('map') : screen.findByText(/needs a connection/));
+  return services;
+}
+
+describe('Map', () => {
+  it('shows every place with the attribution', async () => {
+    await renderMapTab();
+
+    expect(getMapPlaceIds('pins')).toEqual(['kgs-1', 'kgs-2', 'kgs-3']);
+    expect(screen.getByText(/© swisstopo/)).toBeOnTheScreen();
+  });
+
+  it('shows the places of any selected category', async () => {
+    await renderMapTab();
+
+    await pressControl('Castle');
+    await pressControl('Museum');
+
+    expect(getMapPlaceIds('pins')).toEqual(['kgs-1', 'kgs-3']);
+  });
+
+  it('keeps the camera when a category is selected', async () => {
+    await renderMapTab();
+    const { bounds } = getMapProps();
+
+    await pressControl('Castle');
+
+    expect(getMapProps().bounds).toBe(bounds);
+  });
+
+  it.each(['kunsthalle', 'Musterdorf'])('moves to the match for "%s"', async (text) => {
+    await renderMapTab();
+
+    await enterText('Name or municipality', text);
+
+    await screen.findByText('1 place');
+    expect(getMapPlaceIds('pins')).toEqual(['kgs-3']);
+    expect(getMapProps().bounds).toEqual(
+      [8.5, 47.4, 8.5, 47.4].map((edge) => expect.closeTo(edge, 1)),
+    );
+  });
+
+  it('shows the card of a single match', async () => {
+    await renderMapTab();
+
+    await enterText('Name or municipality', 'Musterdorf');
+
+    expect(await screen.findByRole('button', { name: 'Kunsthalle' })).toBeOnTheScreen();
+  });
+
+  it('offers to clear the filters when nothing matches', async () => {
+    await renderMapTab();
+    await pressControl('Monastery');
+
+    await pressControl('Clear filters');
+
+    expect(getMapPlaceIds('pins')).toHaveLength(3);
+  });
+
+  it.each(['Burg Testberg', 'Grabung Testberg'])('opens %s from a shared point', async (name) => {
+    await renderMapTab();
+    await pressMap(['kgs-1', 'kgs-2']);
+
+    await pressControl(name);
+
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  it('highlights a pressed pin without rebuilding the other pins', async () => {
+    await renderMapTab();
+    const [pinOverlay] = getMapProps().overlays;
+
+    await pressMap(['kgs-3']);
+
+    expect(getMapPlaceIds('selection')).toEqual(['kgs-3']);
+    expect(getMapProps().overlays[0]).toBe(pinOverlay);
+  });
+
+  it.each([
+    ['a press beside the pins', () => pressMap([])],
+    ['its close button', () => pressControl('Close')],
+    ['a filter that excludes the place', () => pressControl('Castle')],
+  ])('closes the card after %s', async (_, closeCard) => {
+    await renderMapTab();
+    await pressMap(['kgs-3']);
+
+    await closeCard();
+
+    expect(screen.queryByText('Kunsthalle')).not.toBeOnTheScreen();
+  });
+
+  it('switches to the Dufour map', async () => {
+    await renderMapTab();
+
+    await pressControl('Dufour map, 1845–1865');
+
+    expect(getMapProps().tileLayer.source).toBe('dufour');
+  });
+
+  it.each([
+    ['Zoom in', 1],
+    ['Zoom out', -1],
+  ])('has a "%s" button', async (label, expectedOffset) => {
+    await renderMapTab();
+
+    await pressControl(label);
+
+    expect(getMapProps().zoomOffset).toBe(expectedOffset);
+  });
+
+  it('opens a place from the list', async () => {
+    await renderMapTab();
+    await pressControl('Show list');
+
+    await pressControl('Kunsthalle');
+
+    expect(await screen.findByRole('heading', { name: 'Kunsthalle' })).toBeOnTheScreen();
+  });
+});
+
+describe('Map without tiles', () => {
+  it('opens the list by itself', async () => {
+    await renderMapTab({ areTilesAvailable: false });
+
+    expect(await screen.findByRole('button', { name: 'Kunsthalle' })).toBeOnTheScreen();
+  });
+
+  it('still shows the outline map on request', async () => {
+    await renderMapTab({ areTilesAvailable: false });
+
+    await pressControl('Show map');
+
+    await screen.findByTestId('map');
+    expect(getMapPlaceIds('pins')).toHaveLength(3);
+  });
+
+  it('removes the notice but keeps the list after reconnection', async () => {
+    const { device, tileSource } = await renderMapTab({ areTilesAvailable: false });
+    await act(async () => device.setOnline(false));
+    tileSource.checkAvailability.mockResolvedValue(true);
+
+    await act(async () => device.setOnline(true));
+
+    await waitFor(() => expect(screen.queryByText(/needs a connection/)).not.toBeOnTheScreen());
+    expect(screen.getByText('Kunsthalle')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
+import ListIcon from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CantonPicker } from './CantonPicker';
+import { FilterChips } from './FilterChips';
+import { EMPTY_FILTERS, hasFilters, type Area } from './placeFilters';
+import { PlaceResultsView } from './PlaceResultsView';
+import { useNearMe } from './useNearMe';
+import { useViewMode } from './useViewMode';
+import { QueryContent } from '../../components/QueryContent';
+import type { PlaceSummary } from '../../domain/place';
+import { usePlaceSearchQuery } from '../../queries/places';
+import { ContentColumn } from '../../ui/ContentColumn';
+import { IconButton } from '../../ui/IconButton';
+import { SearchField } from '../../ui/SearchField';
+import { Sheet } from '../../ui/Sheet';
+import { spacing } from '../../ui/tokens';
+import { usePalette } from '../../ui/usePalette';
+
+/** The search text, the filters and the view mode, with their controls. */
+export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isFocused = useIsFocused();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const { viewMode, setViewMode, areTilesAvailable } = useViewMode();
+  const searchQuery = usePlaceSearchQuery(text);
+
+  function listArea(area: Area): void {
+    setText('');
+    setFilters((current) => ({ ...current, area }));
+    setViewMode('list');
+  }
+
+  const nearMe = useNearMe(allPlaces, (origin) => listArea({ kind: 'nearby', origin }));
+  const resetAction = hasFilters(filters)
+    ? { label: t('map.clearFilters'), onPress: () => setFilters(EMPTY_FILTERS) }
+    : { label: t('common.clearSearch'), onPress: () => setText('') };
+
+  return (
+    <>
+      <ContentColumn style={styles.controls}>
+        <View style={styles.searchRow}>
+          <View style={styles.searchField}>
+            <SearchField placeholder={t('map.searchPlaces')} value={text} onChangeText={setText} />
+          </View>
+          <View style={[styles.viewToggle, { backgroundColor: palette.surface }]}>
+            {viewMode === 'map' ? (
+              <IconButton
+                label={t('map.showList')}
+                icon={ListIcon}
+                onPress={() => setViewMode('list')}
+              />
+            ) : (
+              <IconButton
+                label={t('map.showMap')}
+                icon={MapIcon}
+                onPress={() => setViewMode('map')}
+              />
+            )}
+          </View>
+        </View>
+        <FilterChips
+          filters={filters}
+          isLocating={nearMe.isLocating}
+          onChange={setFilters}
+          onPressNearMe={nearMe.requestPosition}
+        />
+      </ContentColumn>
+      <QueryContent query={searchQuery}>
+        {(searchResult) => (
+          <PlaceResultsView
+            allPlaces={allPlaces}
+            searchResult={searchResult}
+            filters={filters}
+            position={nearMe.position}
+            viewMode={viewMode}
+            areTilesAvailable={areTilesAvailable}
+            resetAction={resetAction}
+          />
+        )}
+      </QueryContent>
+      <Sheet
+        title={t('map.chooseCanton')}
+        // A request can time out after the user has left for another screen.
+        isOpen={nearMe.isPickerOpen && isFocused}
+        onClose={nearMe.closePicker}
+      >
+        <CantonPicker
+          failure={nearMe.failure}
+          onSelect={(canton) => {
+            nearMe.closePicker();
+            listArea({ kind: 'canton', canton });
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips lie over the map.
+  controls: { gap: spacing.sm, zIndex: 1 },
+  searchRow: { flexDirection: 'row', gap: spacing.xs },
+  searchField: { flex: 1 },
+  viewToggle: { justifyContent: 'center' },
+});

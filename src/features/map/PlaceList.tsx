@@ -1,0 +1,43 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceResultRow } from './PlaceResultRow';
+import type { PlaceSummary } from '../../domain/place';
+import type { DevicePosition } from '../../services/location';
+import type { Action } from '../../ui/action';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+
+interface PlaceListProps {
+  places: PlaceSummary[];
+  position: DevicePosition | null;
+  header: ReactElement;
+  /** Offered when nothing matches. */
+  resetAction: Action;
+}
+
+export function PlaceList({ places, position, header, resetAction }: PlaceListProps): ReactNode {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<PlaceSummary>>(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [places]);
+
+  return (
+    <List
+      ref={listRef}
+      data={places}
+      keyExtractor={(place) => place.id}
+      renderItem={({ item }) => <PlaceResultRow place={item} position={position} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={t('map.noPlaces')} action={resetAction} />
+      }
+    />
+  );
+}

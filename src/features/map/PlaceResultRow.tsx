@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlaceRow } from '../../components/PlaceRow';
+import { useOpenPlace } from '../../components/useOpenPlace';
+import { getDistanceKm } from '../../domain/coordinates';
+import type { Language } from '../../domain/language';
+import type { PlaceSummary } from '../../domain/place';
+import { formatDistance } from '../../i18n/placeLabels';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { DevicePosition } from '../../services/location';
+
+/** A position from the system's "approximate location" setting is less accurate than this. */
+const MAX_PRECISE_ACCURACY_METRES = 500;
+
+function formatPlaceDistance(
+  place: PlaceSummary,
+  position: DevicePosition,
+  language: Language,
+  t: TFunction,
+): string {
+  const distanceKm = getDistanceKm(position, place);
+  const isPrecise = (position.accuracyMetres ?? 0) <= MAX_PRECISE_ACCURACY_METRES;
+  if (isPrecise) return formatDistance(distanceKm, language);
+  const roundedKm = Math.max(1, Math.round(distanceKm));
+  return t('map.approximateDistance', { distance: formatDistance(roundedKm, language) });
+}
+
+interface PlaceResultRowProps {
+  place: PlaceSummary;
+  /** Adds the distance to the place. */
+  position: DevicePosition | null;
+}
+
+export function PlaceResultRow({ place, position }: PlaceResultRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openPlace = useOpenPlace();
+  const distance = position ? formatPlaceDistance(place, position, language, t) : undefined;
+
+  return <PlaceRow place={place} detail={distance} onPress={() => openPlace(place.id)} />;
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlaceFilters } from './placeFilters';
+import { PlaceList } from './PlaceList';
+import { PlacesMap } from './PlacesMap';
+import { usePlaceResults } from './usePlaceResults';
+import type { ViewMode } from './useViewMode';
+import type { PlaceSummary } from '../../domain/place';
+import type { DevicePosition } from '../../services/location';
+import type { PlaceSearchResult } from '../../storage/catalogue/searchPlaces';
+import type { Action } from '../../ui/action';
+import { Notice } from '../../ui/Notice';
+import { ResultSummary } from '../../ui/ResultSummary';
+
+interface PlaceResultsViewProps {
+  allPlaces: PlaceSummary[];
+  searchResult: PlaceSearchResult;
+  filters: PlaceFilters;
+  position: DevicePosition | null;
+  viewMode: ViewMode;
+  areTilesAvailable: boolean;
+  resetAction: Action;
+}
+
+/** The matching places, as a map or as a list. */
+export function PlaceResultsView({
+  allPlaces,
+  searchResult,
+  filters,
+  position,
+  viewMode,
+  areTilesAvailable,
+  resetAction,
+}: PlaceResultsViewProps): ReactNode {
+  const { t } = useTranslation();
+  const results = usePlaceResults(allPlaces, searchResult.placeIds, filters);
+  const { places, radiusKm } = results;
+  const count = places.length;
+  const countLabel = radiusKm
+    ? t('map.nearbyCount', { count, radiusKm })
+    : t('map.placeCount', { count });
+  const summary = (
+    <ResultSummary countLabel={countLabel} correctedText={searchResult.correctedText} />
+  );
+
+  if (viewMode === 'map') {
+    return (
+      <PlacesMap
+        results={results}
+        position={position}
+        summary={summary}
+        resetAction={resetAction}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {!areTilesAvailable && <Notice message={t('map.tilesUnavailable')} />}
+      {summary}
+    </>
+  );
+  return (
+    <PlaceList places={places} position={position} header={header} resetAction={resetAction} />
+  );
+}

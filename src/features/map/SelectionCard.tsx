@@ -1,0 +1,48 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PlaceResultRow } from './PlaceResultRow';
+import type { PlaceSummary } from '../../domain/place';
+import type { DevicePosition } from '../../services/location';
+import { IconButton } from '../../ui/IconButton';
+import { layout, spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { usePalette } from '../../ui/usePalette';
+
+interface SelectionCardProps {
+  /** Every place under the pressed point. */
+  places: PlaceSummary[];
+  position: DevicePosition | null;
+  onClose: () => void;
+}
+
+export function SelectionCard({ places, position, onClose }: SelectionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  useAnnouncement(places.map((place) => place.name).join(', '));
+
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: palette.background, borderColor: palette.textPrimary },
+      ]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {places.map((place) => (
+          <PlaceResultRow key={place.id} place={place} position={position} />
+        ))}
+      </ScrollView>
+      <View style={styles.closeButton}>
+        <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderTopWidth: 2, flexDirection: 'row', maxHeight: '40%', paddingLeft: layout.margin },
+  closeButton: { paddingHorizontal: spacing.xs, paddingTop: 10 },
+});

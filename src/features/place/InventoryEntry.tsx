@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isPlaceFromSource, type Place } from '../../domain/place';
+import { formatDate } from '../../i18n/format';
+import { useLanguage } from '../../i18n/useLanguage';
+import { FieldRow } from '../../ui/FieldRow';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+/** Uses a decimal point in every language, so that the text can be pasted into a maps app. */
+function formatCoordinates({ lat, lon, isApproximate }: Place, t: TFunction): string {
+  const fractionDigitCount = isApproximate ? 3 : 5;
+  const coordinates = `${lat.toFixed(fractionDigitCount)}, ${lon.toFixed(fractionDigitCount)}`;
+  return isApproximate ? t('place.approximateCoordinates', { coordinates }) : coordinates;
+}
+
+/** The federal inventory's record, in its original language. */
+export function InventoryEntry({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const sourceId = isPlaceFromSource(place, 'isos') ? 'isos' : 'kgs';
+
+  return (
+    <Section title={t('place.inventoryEntry')}>
+      {place.description !== '' && (
+        <Text variant="prose" selectable>
+          {place.description}
+        </Text>
+      )}
+      <FieldRow
+        label={t('place.category')}
+        value={t(`vocabulary.placeCategories.${place.category}`)}
+      />
+      <FieldRow label={t('place.municipality')} value={place.municipality} />
+      <FieldRow
+        label={t('vocabulary.fields.canton')}
+        value={t(`vocabulary.cantons.${place.canton}`)}
+      />
+      <FieldRow label={t('place.coordinates')} value={formatCoordinates(place, t)} />
+      <FieldRow label={t('vocabulary.fields.source')} value={t(`place.sources.${sourceId}`)} />
+      <FieldRow label={t('place.dataDate')} value={formatDate(place.updatedAt, language)} />
+    </Section>
+  );
+}

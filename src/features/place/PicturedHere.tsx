@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../components/QueryContent';
+import { WorkCarousel } from '../../components/WorkCarousel';
+import { useWorksByPlacesQuery } from '../../queries/works';
+import { Section } from '../../ui/Section';
+import { TextLink } from '../../ui/TextLink';
+
+const MAX_CAROUSEL_WORK_COUNT = 8;
+
+/** The oldest works that depict a place, and a link to all of them. */
+export function PicturedHere({ placeId }: { placeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const worksQuery = useWorksByPlacesQuery([placeId]);
+  if (worksQuery.isPending || worksQuery.data?.length === 0) return null;
+
+  return (
+    <Section title={t('place.picturedHere')}>
+      <QueryContent query={worksQuery}>
+        {(works) => (
+          <>
+            <WorkCarousel
+              items={works.slice(0, MAX_CAROUSEL_WORK_COUNT).map((work) => ({ work }))}
+            />
+            {works.length > MAX_CAROUSEL_WORK_COUNT && (
+              <TextLink
+                label={t('place.showAllWorks', { workCount: works.length })}
+                onPress={() => navigation.navigate('PlaceWorks', { placeId })}
+              />
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { buildDirectionsUrl } from './directionsUrl';
+import type { PlaceSummary } from '../../domain/place';
+import {
+  useAddToWishlistMutation,
+  useIsOnWishlistQuery,
+  useRemoveFromWishlistMutation,
+} from '../../queries/wishlist';
+import { useOpenUrl } from '../../services/useOpenUrl';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+
+function WishlistButton({ placeId }: { placeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const isOnWishlist = useIsOnWishlistQuery(placeId).data ?? false;
+  const { mutate: addToWishlist } = useAddToWishlistMutation();
+  const { mutate: removeFromWishlist } = useRemoveFromWishlistMutation();
+
+  return isOnWishlist ? (
+    <Button
+      label={t('place.removeFromWishlist')}
+      icon={BookmarkCheck}
+      onPress={() => removeFromWishlist(placeId)}
+    />
+  ) : (
+    <Button
+      label={t('place.addToWishlist')}
+      icon={Bookmark}
+      onPress={() => addToWishlist(placeId)}
+    />
+  );
+}
+
+export function PlaceActions({ place }: { place: PlaceSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="primary"
+        label={t('place.addToDayPlan')}
+        onPress={() => navigation.navigate('AddToDayPlan', { placeId: place.id })}
+      />
+      <Button
+        label={t('place.directions')}
+        icon={Navigation}
+        onPress={() => openUrl(buildDirectionsUrl(place, Platform.OS))}
+      />
+      <WishlistButton placeId={place.id} />
+    </ButtonRow>
+  );
+}

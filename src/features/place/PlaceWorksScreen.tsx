@@ -1,0 +1,38 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '../../components/QueryContent';
+import { WorkGrid } from '../../components/WorkGrid';
+import type { Place } from '../../domain/place';
+import { usePlaceQuery } from '../../queries/places';
+import { useWorksByPlacesQuery } from '../../queries/works';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+
+function PlaceWorks({ place }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  const worksQuery = useWorksByPlacesQuery([place.id]);
+
+  return (
+    <QueryContent query={worksQuery}>
+      {(works) => (
+        <WorkGrid
+          data={works}
+          ListHeaderComponent={
+            <ScreenTitle
+              variant="title"
+              title={place.name}
+              subtitle={`${t('common.workCount', { count: works.length })}, ${t('place.oldestFirst')}`}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+/** Every work that depicts a place, in a virtualised grid: a town can have hundreds. */
+export function PlaceWorksScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
+  const placeQuery = usePlaceQuery(route.params.placeId);
+  return <QueryContent query={placeQuery}>{(place) => <PlaceWorks place={place} />}</QueryContent>;
+}

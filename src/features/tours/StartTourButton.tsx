@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateDayPlanMutation } from '../../queries/dayPlans';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+
+interface StartTourButtonProps {
+  title: string;
+  placeIds: string[];
+}
+
+export function StartTourButton({ title, placeIds }: StartTourButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device } = useServices();
+  const { mutate: createDayPlan, isPending } = useCreateDayPlanMutation();
+
+  function startDayPlan(): void {
+    const planId = device.createUuid();
+    createDayPlan(
+      { planId, title, placeIds },
+      { onSuccess: () => navigation.navigate('DayPlan', { planId }) },
+    );
+  }
+
+  return (
+    <Button
+      variant="primary"
+      label={t('tours.startAsDayPlan')}
+      isBusy={isPending}
+      isDisabled={placeIds.length === 0}
+      onPress={startDayPlan}
+    />
+  );
+}

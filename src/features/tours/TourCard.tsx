@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useCoverWork } from './useCoverWork';
+import { useImageAspectRatio } from '../../components/useImageAspectRatio';
+import { WorkImage } from '../../components/WorkImage';
+import type { Tour } from '../../domain/tour';
+import type { WorkSummary } from '../../domain/work';
+import { useLanguage } from '../../i18n/useLanguage';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+function CoverImage({ work }: { work: WorkSummary }): ReactNode {
+  const aspectRatio = useImageAspectRatio(work);
+  return <WorkImage work={work} rendition="display" style={[styles.cover, { aspectRatio }]} />;
+}
+
+export function TourCard({ tour }: { tour: Tour }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const coverWork = useCoverWork(tour);
+  const title = tour.titleByLang[language];
+  const subtitle = `${t(`tours.themes.${tour.theme}`)} · ${t('tours.stopCount', { count: tour.stopIds.length })}`;
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() => navigation.navigate('Tour', { tourId: tour.id })}
+      style={styles.card}
+    >
+      {coverWork && <CoverImage work={coverWork} />}
+      <Text variant="title">{title}</Text>
+      <Text colour="textSecondary">{subtitle}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs, paddingBottom: spacing.lg, paddingTop: spacing.xs },
+  cover: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlace } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { createFakeDevice } from '../../../test/fakes/fakeDevice';
+import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { listDayPlans } from '../../storage/library/dayPlanRepository';
+import { openLibrary } from '../../storage/library/openLibrary';
+
+function buildLocalizedText(text) {
+  return { de: `${text} (de)`, en: text, fr: `${text} (fr)`, it: `${text} (it)` };
+}
+
+const PLACES = [
+  buildPlace({ id: 'kgs-1', name: 'Burg Eins', lon: 7.1 }),
+  buildPlace({ id: 'kgs-2', name: 'Burg Zwei', lon: 7.2 }),
+  buildPlace({ id: 'kgs-3', name: 'Burg Drei', lon: 7.9 }),
+];
+
+const TOUR = {
+  id: 'three-castles',
+  theme: 'castle',
+  titleByLang: buildLocalizedText('Three castles'),
+  introByLang: buildLocalizedText('A day of castles.'),
+  coverWorkId: 'nb-1',
+  stopIds: ['kgs-3', 'kgs-1', 'kgs-2'],
+  stopTexts: Object.fromEntries(
+    PLACES.map(({ id, name }) => [id, buildLocalizedText(`About ${name}.`)]),
+  ),
+};
+
+async function renderTour(places = PLACES) {
+  const services = createFakeServices({ places, tours: [TOUR] });
+  await renderApp({ services, link: 'tour/three-castles' });
+  await screen.findByTestId('map');
+  return services;
+}
+
+async function readDayPlans({ sqliteDriver }) {
+  return listDayPlans(await openLibrary(sqliteDriver));
+}
+
+describe('Tours', () => {
+  it('leads from the Map tab to a tour', async () => {
+    await renderApp({
+      services: createFakeServices({ places: PLACES, tours: [TOUR] }),
+      link: 'map',
+    });
+
+    await pressControl('Tours');
+    await pressControl('Three castles, Castles · 3 stops');
+
+    expect(await screen.findByText('A day of castles.')).toBeOnTheScreen();
+  });
+
+  it('shows the stops in visiting order, on the map and with their sentences', async () => {
+    await renderTour();
+
+    const sentences = screen.getAllByText(/^About/).map((text) => text.props.children);
+    expect(sentences).toEqual(['About Burg Drei.', 'About Burg Eins.', 'About Burg Zwei.']);
+    expect(getMapPlaceIds('route-stops')).toEqual(TOUR.stopIds);
+  });
+
+  it('marks the texts as model-written', async () => {
+    await renderTour();
+
+    expect(screen.getByText(/written by an AI model/)).toBeOnTheScreen();
+  });
+
+  it('shows the texts in the language of the app', async () => {
+    const services = createFakeServices({ places: PLACES, tours: [TOUR] });
+    services.device = createFakeDevice(['fr-CH']);
+
+    await renderApp({ services, link: 'tour/three-castles' });
+
+    expect(await screen.findByText('About Burg Eins. (fr)')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['list', () => pressControl(/^Stop 2: Burg Eins/)],
+    ['map', () => pressMap(['kgs-1'])],
+  ])('opens a stop from the %s', async (_, pressStop) => {
+    await renderTour();
+
+    await pressStop();
+
+    expect(await screen.findByRole('heading', { name: 'Burg Eins' })).toBeOnTheScreen();
+  });
+
+  it('zooms in on overlapping stops', async () => {
+    await renderTour();
+
+    await pressMap(['kgs-1', 'kgs-2']);
+
+    const [west, , east] = getMapProps().bounds;
+    expect([west, east]).toEqual([7.1, 7.2]);
+  });
+
+  it('omits and reports a stop that has left the catalogue', async () => {
+    await renderTour(PLACES.slice(1));
+
+    expect(screen.getByText('1 stop of this tour is no longer available.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Stop 2: Burg Zwei/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['all stops', PLACES, ['kgs-3', 'kgs-1', 'kgs-2']],
+    ['the remaining stops', PLACES.slice(1), ['kgs-3', 'kgs-2']],
+  ])('starts a day plan with %s', async (_, places, expectedPlaceIds) => {
+    const services = await renderTour(places);
+
+    await pressControl('Start as day plan');
+
+    await waitFor(() => expect(screen.queryByText('A day of castles.')).not.toBeOnTheScreen());
+    expect(await readDayPlans(services)).toMatchObject([
+      { title: 'Three castles', stops: expectedPlaceIds.map((placeId) => ({ placeId })) },
+    ]);
+  });
+
+  it('shows "No longer available" for an unknown tour', async () => {
+    await renderApp({ link: 'tour/unknown' });
+
+    expect(await screen.findByRole('heading', { name: 'No longer available' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TourCard } from './TourCard';
+import { useToursQuery } from './useToursQuery';
+import { QueryContent } from '../../components/QueryContent';
+import { List } from '../../ui/List';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+
+export function ToursScreen(): ReactNode {
+  const { t } = useTranslation();
+  const toursQuery = useToursQuery();
+
+  return (
+    <QueryContent query={toursQuery}>
+      {(tours) => (
+        <List
+          data={tours}
+          keyExtractor={(tour) => tour.id}
+          renderItem={({ item }) => <TourCard tour={item} />}
+          ListHeaderComponent={
+            <ScreenTitle title={t('tours.title')} subtitle={t('tours.subtitle')} />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
