@@ -1,5 +1,5 @@
-import type { Voice } from '../src/domain/guide/voices';
 import { estimateDurationMs } from '../src/domain/guide/seek';
+import type { Voice } from '../src/domain/guide/voices';
 import { LANGUAGES, parseLanguageTag } from '../src/domain/language';
 import type { Speech } from '../src/services/speech';
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Speech } from '../services/speech';
 
-/** The iOS rate scale is not linear: a rate of 1.1 is about 1.5 times the normal speed. */
+/** The iOS rate scale is not linear: 1.1 is estimated to be 1.5 times the normal speed. */
 const IOS_RATE_SLOPE = 0.2;
 
 function convertSpeedToRate(speed: number): number {

@@ -11,7 +11,6 @@ const NOTATION_REPLACEMENTS: Replacement[] = [
   // The double hyphen of blackletter type.
   [/(\S)=(\S)/g, '$1-$2'],
   [/ [=¿] |\.{3}|…/g, ', '],
-  [/\.\./g, '.'],
   [/(\D)\/(\D)/g, '$1, $2'],
 ];
 
@@ -46,12 +45,13 @@ const UNCERTAINTY_PHRASES: LocalizedText = {
   it: 'senza certezza',
 };
 
-/** Turns brackets into commas, then removes the commas that are redundant. */
+/** Turns brackets into commas, then removes redundant punctuation. */
 const PUNCTUATION_REPLACEMENTS: Replacement[] = [
   [/[()[\]]/g, ', '],
   [/\s+/g, ' '],
   [/ ?,[, ]* /g, ', '],
   [/,? ([.:;!?])/g, '$1'],
+  [/\.\./g, '.'],
   [/([:;]),/g, '$1'],
   [/^[,.:; -]+|[,:; -]+$/g, ''],
 ];

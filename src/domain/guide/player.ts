@@ -2,9 +2,9 @@ import type { GuideScript } from './guideScript';
 import { estimateDurationMs, findSkipTarget, type SkipDirection } from './seek';
 import { findWorkingVoice, type Voice, type VoicesByLanguage } from './voices';
 
-export const SPEEDS = [0.75, 1, 1.25, 1.5] as const;
+const SPEEDS = [0.75, 1, 1.25, 1.5] as const;
 
-export type Speed = (typeof SPEEDS)[number];
+type Speed = (typeof SPEEDS)[number];
 
 export type UtteranceOutcome = 'done' | 'interrupted' | 'failed';
 

@@ -1,0 +1,32 @@
+import { expect, test } from '@playwright/test';
+
+test.beforeEach(async ({ page }) => {
+  // Without browser voices the preview uses its silent timer, whatever the machine has installed.
+  await page.addInitScript(() => {
+    speechSynthesis.getVoices = () => [];
+  });
+  await page.goto('/today');
+  await page.getByRole('button', { name: 'Listen' }).click();
+  await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+});
+
+test('advances through the guide while offline', async ({ context, page }) => {
+  await context.setOffline(true);
+
+  await expect(page.getByText(/^Sentence 3 of/)).toBeVisible({ timeout: 30_000 });
+});
+
+test('scrolls the highlighted sentence into view', async ({ page }) => {
+  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+
+  await page.getByRole('button', { name: 'Forward 15 seconds' }).click({ clickCount: 3 });
+
+  await expect(page.locator('button[aria-selected=true]:visible')).toBeInViewport({ ratio: 0.99 });
+  await expect(page.getByText('You are looking at a work')).not.toBeInViewport();
+});
+
+test('plays from a pressed sentence to the end', async ({ page }) => {
+  await page.getByRole('button', { name: 'The original is kept' }).click();
+
+  await expect(page.getByRole('button', { name: 'Play again' })).toBeVisible({ timeout: 30_000 });
+});

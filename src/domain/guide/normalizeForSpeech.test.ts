@@ -1,0 +1,20 @@
+import { normalizeForSpeech } from './normalizeForSpeech';
+
+describe('normalizeForSpeech', () => {
+  it.each([
+    ['de', '[Seeufer]', 'Seeufer.'],
+    ['de', '(Testwil.)', 'Testwil.'],
+    ['de', 'zwei Boote (Weidlinge) am Ufer..', 'Zwei Boote, Weidlinge, am Ufer.'],
+    ['de', 'Testsee (?), von Norden', 'Testsee, nicht gesichert, von Norden.'],
+    ['de', 'Ein Tier (Ziege?)', 'Ein Tier, Ziege, nicht gesichert.'],
+    ['de', 'Thor u. Brücke b. St. Test', 'Thor und Brücke bei Sankt Test.'],
+    ['de', 'Bad-u. Gasthaus', 'Bad- und Gasthaus.'],
+    ['de', 'Erbaut 50 v. Chr.', 'Erbaut 50 v. Chr.'],
+    ['de', 'Ein 2,5 Meter hoher Stein, 1798/1799', 'Ein 2,5 Meter hoher Stein, 1798/1799.'],
+    ['de', 'Das Zeug=Haus [sic]', 'Das Zeug-Haus.'],
+    ['de', 'USA, Testville/GA: Haus', 'USA, Testville: Haus.'],
+    ['fr', 'Essai (FR), Chapelle Ste„ Anne', 'Essai, Chapelle Sainte Anne.'],
+  ])('rewrites the %s text "%s"', (language, text, expectedText) => {
+    expect(normalizeForSpeech(text, language)).toBe(expectedText);
+  });
+});

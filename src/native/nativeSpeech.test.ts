@@ -1,0 +1,73 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { expoSpeechMock, NATIVE_VOICES } from '../../test/mockExpoSpeech';
+import { createNativeSpeech } from './nativeSpeech';
+
+jest.mock('expo-speech', () => jest.requireActual('../../test/mockExpoSpeech').expoSpeechMock);
+
+function getSpeechOptions({ speed = 1, listener = {} }) {
+  createNativeSpeech().speak(
+    { text: 'Hallo.', language: 'de', voiceId: 'voice-1', speed },
+    listener,
+  );
+  return expoSpeechMock.speak.mock.lastCall[1];
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('createNativeSpeech', () => {
+  it('passes an explicit voice and a language without a region', () => {
+    expect(getSpeechOptions({})).toMatchObject({ language: 'de', voice: 'voice-1' });
+  });
+
+  it('does not use the audio session of the app', () => {
+    expect(getSpeechOptions({}).useApplicationAudioSession).toBe(false);
+  });
+
+  it('forwards every callback', () => {
+    const listener = {
+      onStart: jest.fn(),
+      onDone: jest.fn(),
+      onStopped: jest.fn(),
+      onError: jest.fn(),
+    };
+
+    expect(getSpeechOptions({ listener })).toMatchObject(listener);
+  });
+
+  it.each([
+    [0.75, { android: 0.75, ios: 0.75 }],
+    [1, { android: 1, ios: 1 }],
+    [1.5, { android: 1.5, ios: 1.1 }],
+  ])('converts speed %d to the rate %j', (speed, expectedRates) => {
+    expect(getSpeechOptions({ speed }).rate).toBeCloseTo(expectedRates[Platform.OS]);
+  });
+
+  it('does not present an identifier as a name', async () => {
+    const [voice] = await createNativeSpeech().listVoices();
+
+    expect(voice).toEqual({
+      id: NATIVE_VOICES.british.identifier,
+      name: Platform.OS === 'ios' ? 'Daniel' : '',
+      languageTag: 'en-GB',
+      isEnhanced: false,
+    });
+  });
+
+  it.each([{ quality: 'Enhanced' }, { identifier: 'com.apple.voice.premium.en-GB.Serena' }])(
+    'reports the voice %j as enhanced',
+    async (fields) => {
+      expoSpeechMock.getAvailableVoicesAsync.mockResolvedValueOnce([
+        { ...NATIVE_VOICES.british, ...fields },
+      ]);
+
+      expect(await createNativeSpeech().listVoices()).toMatchObject([{ isEnhanced: true }]);
+    },
+  );
+
+  it('reports a running screen reader', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    expect(await createNativeSpeech().isScreenReaderEnabled()).toBe(true);
+  });
+});
