@@ -1,6 +1,6 @@
+import { buildPlace, buildWork } from '../../test/builders';
 import { createWorkClassifier } from './classifyWork';
 import { EMPTY_GAZETTEER } from './gazetteer';
-import { buildPlace, buildWork } from '../../test/builders';
 
 const THUN = { canton: 'BE', lat: 46.76, lon: 7.63 };
 const BERN = { canton: 'BE', lat: 46.95, lon: 7.45 };
@@ -33,6 +33,8 @@ const gazetteer = {
     buildEntry('Hütten', { canton: 'ZH' }),
     buildEntry('Weide', { canton: 'ZH', population: 0 }),
     buildEntry('Kreuzlingen', { canton: 'TG' }),
+    buildEntry('Locarno', { canton: 'TI' }),
+    buildEntry('Ascona', { canton: 'TI' }),
   ],
 };
 
@@ -42,6 +44,8 @@ const places = [
   buildPlace({ ...THUN, id: 'kgs-thun', name: 'Schloss Thun' }),
   buildPlace({ ...THUN, id: 'kgs-schadau', name: 'Schloss Schadau' }),
   buildPlace({ id: 'kgs-chillon', name: 'Château de Chillon', canton: 'VD' }),
+  buildPlace({ id: 'kgs-5507', name: 'Castello Visconteo', canton: 'TI' }),
+  buildPlace({ id: 'isos-sils', category: 'townscape', name: 'Sils im Domleschg', canton: 'GR' }),
 ];
 
 const classifyWork = createWorkClassifier(gazetteer, places);
@@ -96,7 +100,9 @@ describe('the place of a work', () => {
     ['Chillon', 'kgs-chillon'],
     ['Le château de Chillon au soir', 'kgs-chillon'],
     ['Thun, Schloss', 'kgs-thun'],
+    ['Thun, Schloss Thun', 'kgs-thun'],
     ['Thun, Schloss Schadau', 'kgs-schadau'],
+    ['Locarno, Castello', 'kgs-5507'],
   ])('is the building that "%s" names', (title, expectedPlaceId) => {
     expect(classifyWork(buildRecord({ title })).placeId).toBe(expectedPlaceId);
   });
@@ -120,6 +126,12 @@ describe('the place of a work', () => {
     ['a costume plate', { title: 'Thun', catalogueText: 'Mädchen in Tracht' }],
     ['a name that may mean the canton', { title: 'Bern' }],
     ['a building far from the town in the title', { title: 'Schadau, bei Bern' }],
+    ['an unlisted castle with a name of its own', { title: 'Thun, Schloss Testegg' }],
+    ['a sight outside the town', { title: 'Thun, Siechenhaus' }],
+    ['the terms of a sight in another town', { title: 'Ascona, Castello' }],
+    ['a sight that is the viewpoint', { title: 'Locarno, vom Schloss aus' }],
+    ['the town in an imprint', { title: 'Sechs Blätter, in Thun zu finden' }],
+    ['a short name that two villages share', { title: 'Sils, Kirche' }],
   ])('is null for %s', (_reason, fields) => {
     expect(classifyWork(buildRecord(fields)).placeId).toBeNull();
   });

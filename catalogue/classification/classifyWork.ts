@@ -1,12 +1,13 @@
+import type { Place, PlaceCategory } from '../../src/domain/place';
+import type { Work } from '../../src/domain/work';
 import { assignCanton } from './assignCanton';
 import { assignThemes } from './assignThemes';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { findMentions } from './findMentions';
+import { buildSights, findSight } from './findSight';
 import type { Gazetteer } from './gazetteer';
 import { buildPlaceIndex, linkPlace } from './linkPlace';
 import { buildToponymIndex } from './toponymIndex';
-import type { Place, PlaceCategory } from '../../src/domain/place';
-import type { Work } from '../../src/domain/work';
 
 /** An excavation or an archive shares its name with a town but is not what a view of it shows. */
 const DEPICTABLE_CATEGORIES: PlaceCategory[] = ['townscape', 'castle', 'monastery', 'museum'];
@@ -22,6 +23,7 @@ export function createWorkClassifier(
   );
   const toponymIndex = buildToponymIndex(gazetteer, depictablePlaces);
   const placeIndex = buildPlaceIndex(depictablePlaces);
+  const sights = buildSights(places);
 
   return (record) => {
     if (isTakenAbroad(record)) return { canton: null, themes: assignThemes(record), placeId: null };
@@ -29,8 +31,11 @@ export function createWorkClassifier(
     const titleMentions = findMentions(record.title, toponymIndex);
     const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
     const canton = assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions]);
+    if (canton === null) return { canton, themes: assignThemes(record), placeId: null };
+
     const place =
-      canton === null ? undefined : linkPlace(record, canton, titleMentions, placeIndex);
+      findSight(record.title, canton, titleMentions, sights) ??
+      linkPlace(record, canton, titleMentions, placeIndex);
     return { canton, themes: assignThemes(record, place), placeId: place?.id ?? null };
   };
 }

@@ -1,12 +1,17 @@
+import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
-import { normalizeText } from '../../src/domain/search/normalizeText';
+import { TOPONYM_RULES } from './toponymRules';
 
 /** In "Bern, Oberland" and "Heiden, Wasserfall", the town's name stands for the area around it. */
 const COUNTRYSIDE_PATTERN = compileTerms([
   'oberland mittelland kanton umgebung waldpartie sihlwald schweizer-hauser schlacht* carte',
-  'wasserfall cascade quell* zusammenfluss tobel *hohle *grotte',
+  'wasserfall cascade quell* zusammenfluss jonction tobel *hohle *grotte',
+  ...TOPONYM_RULES.exclusions.outlyingSights,
 ]);
+
+/** A title page names the town of its artist or seller. */
+const IMPRINT_PATTERN = compileTerms(['inv zu-finden se-vend chez verlag titelblatt']);
 
 /** "Chur und Umgebung" includes the town. */
 const WITH_SURROUNDINGS = 'und umgebung';
@@ -22,14 +27,15 @@ const FIGURE_PATTERN = compileTerms([
   'militar soldat offizier infanteri* grenadier scharfschutze uniform*',
 ]);
 
-/** Titles that begin with a name that a canton shares with its capital. */
+/** Titles that begin with the name of a canton, which is often also that of its capital. */
 const CANTON_HEADING_PATTERN =
-  /^(appenzell|basel|bern|freiburg|fribourg|glarus|luzern|neuchatel|sankt gallen|schaffhausen|schwyz|solothurn|zug|zurich)\b/;
+  /^(aargau|appenzell|basel|bern|freiburg|fribourg|glarus|luzern|neuchatel|sankt gallen|schaffhausen|schwyz|solothurn|thurgau|unterwalden|uri|waadt|wallis|zug|zurich)\b/;
 
 /** Returns whether a work that is titled with a settlement's name shows that settlement. */
 export function isTopographicView(record: ClassifiableRecord): boolean {
   const title = normalizeText(record.title);
   if (COUNTRYSIDE_PATTERN.test(title.replace(WITH_SURROUNDINGS, ''))) return false;
+  if (IMPRINT_PATTERN.test(title)) return false;
   if (VIEW_PATTERN.test(title)) return true;
   // Schwarzenbach's Swiss photographs mostly show friends and family.
   if (record.source === 'schwarzenbach') return false;

@@ -1,27 +1,19 @@
+import type { CantonCode } from '../../src/domain/canton';
+import { type Coordinates, getDistanceKm } from '../../src/domain/coordinates';
+import type { Place } from '../../src/domain/place';
+import { namesBuildingType, namesOtherCastle } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
 import type { Mention } from './findMentions';
 import { isTopographicView } from './isTopographicView';
 import { getProperName } from './properName';
-import { getToponymKeyVariants } from './toponymKey';
-import type { CantonCode } from '../../src/domain/canton';
-import { type Coordinates, getDistanceKm } from '../../src/domain/coordinates';
-import type { Place, PlaceCategory } from '../../src/domain/place';
-import { normalizeText } from '../../src/domain/search/normalizeText';
+import { getToponymKey, getToponymKeyVariants } from './toponymKey';
+import { TOPONYM_RULES } from './toponymRules';
 
 /** A place further than this from a settlement in the title is a namesake. */
 const MAX_DISTANCE_KM = 12;
 const TOWNSCAPE_RADIUS_KM = 3;
 
-/** "Thun" is the town, and "Thun, Schloss" is the castle. */
-const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
-  castle: /\b(\w*schloss(es|ruine)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
-  monastery:
-    /\b(\w*klosters?|klosterkirche|abtei|karth?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
-};
-
-/** "Vom Schloss aus", "prise du Château", "Rue du Château" and "Vufflens-le-Château". */
-const BUILDING_OUT_OF_VIEW_PATTERN =
-  /\b(vom|(von|gegen) d\w+( \w+en)?|rue du) \w+| prise .*| le chateau(?! d)/g;
+const AMBIGUOUS_KEYS = new Set(TOPONYM_RULES.exclusions.ambiguousNames.map(getToponymKey));
 
 /** Toponym key -> the places of that name. */
 type PlaceIndex = ReadonlyMap<string, Place[]>;
@@ -63,6 +55,7 @@ export function linkPlace(
 
   const settlementBuilding = mentions
     .flatMap(findCandidates)
+    .filter((place) => !namesOtherCastle(record.title, place))
     .find(({ category }) => namesBuildingType(record.title, category));
   if (settlementBuilding !== undefined) return settlementBuilding;
 
@@ -71,6 +64,7 @@ export function linkPlace(
   return findCandidates(firstMention).find(
     (place) =>
       place.category === 'townscape' &&
+      !namesOtherCastle(record.title, place) &&
       !laterMentions.some((mention) => namesOtherSettlement(mention, place)),
   );
 }
@@ -87,11 +81,6 @@ function namesOtherSettlement({ role, referents }: Mention, townscape: Place): b
   );
 }
 
-function namesBuildingType(title: string, category: PlaceCategory): boolean {
-  const subject = normalizeText(title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
-  return BUILDING_WORD_PATTERNS[category]?.test(subject) ?? false;
-}
-
 function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
   const referents = mention.referents.filter((referent) => referent.canton === canton);
   return { ...mention, referents };
@@ -103,9 +92,9 @@ function findSettlementCentre({ referents, isObscure }: Mention): Coordinates | 
   return referents.toSorted((a, b) => b.prominence - a.prominence)[0]?.settlementCentre;
 }
 
-function findPlacesByName({ role, referents }: Mention, index: PlaceIndex): Place[] {
-  if (role !== 'subject') return [];
+function findPlacesByName({ key, role, referents }: Mention, index: PlaceIndex): Place[] {
+  if (role !== 'subject' || AMBIGUOUS_KEYS.has(key)) return [];
   return referents
     .flatMap(({ name }) => getToponymKeyVariants(name))
-    .flatMap((key) => index.get(key) ?? []);
+    .flatMap((variant) => index.get(variant) ?? []);
 }

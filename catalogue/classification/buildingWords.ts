@@ -1,0 +1,31 @@
+import type { Place, PlaceCategory } from '../../src/domain/place';
+import { normalizeText } from '../../src/domain/search/normalizeText';
+
+/** "Thun" is the town, and "Thun, Schloss" is the castle. */
+const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
+  castle: /\b(\w*schloss(es|ruine)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
+  monastery:
+    /\b(\w*klosters?|klosterkirche|abtei|karth?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
+};
+
+/** "Vom Schloss aus", "prise du Château", "Rue du Château" and "Vufflens-le-Château". */
+const BUILDING_OUT_OF_VIEW_PATTERN =
+  /\b(vom|(von|gegen) d\w+( \w+en)?|rue du) \w+| prise .*| le chateau(?! d)/g;
+
+/** Captures `Glérolles` in "Saint-Saphorin, Château de Glérolles". */
+const CASTLE_NAME_PATTERN = /,.* (?:Schloss|Ruine|Château) (?:des? |du |d')?(\p{Lu}\p{L}+)/u;
+
+/** Returns the normalised title without the buildings that only locate the view. */
+export function getTitleSubject(title: string): string {
+  return normalizeText(title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
+}
+
+export function namesBuildingType(title: string, category: PlaceCategory): boolean {
+  return BUILDING_WORD_PATTERNS[category]?.test(getTitleSubject(title)) ?? false;
+}
+
+/** A castle with a name of its own often stands outside the settlement that it is filed under. */
+export function namesOtherCastle(title: string, place: Place): boolean {
+  const castleName = CASTLE_NAME_PATTERN.exec(title)?.[1];
+  return castleName !== undefined && !normalizeText(place.name).includes(normalizeText(castleName));
+}

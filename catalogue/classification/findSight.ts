@@ -1,0 +1,44 @@
+import type { CantonCode } from '../../src/domain/canton';
+import type { Place } from '../../src/domain/place';
+import { getTitleSubject } from './buildingWords';
+import { compileTerms } from './compileTerms';
+import type { Mention } from './findMentions';
+import { getToponymKey, getToponymKeyVariants } from './toponymKey';
+import { TOPONYM_RULES } from './toponymRules';
+
+/** A place that titles call by another name: "Locarno, Castello" is the Castello Visconteo. */
+interface Sight {
+  place: Place;
+  settlement: string | undefined;
+  pattern: RegExp;
+}
+
+/** Skips the rules whose `placeId` is not in `places`, as when an inventory is missing. */
+export function buildSights(places: Place[]): Sight[] {
+  return TOPONYM_RULES.sights.flatMap(({ placeId, settlement, terms }) => {
+    const place = places.find(({ id }) => id === placeId);
+    return place ? [{ place, settlement, pattern: compileTerms([terms]) }] : [];
+  });
+}
+
+export function findSight(
+  title: string,
+  canton: CantonCode,
+  titleMentions: Mention[],
+  sights: Sight[],
+): Place | undefined {
+  const subject = getTitleSubject(title);
+  return sights.find(
+    ({ place, settlement, pattern }) =>
+      place.canton === canton &&
+      pattern.test(subject) &&
+      (settlement === undefined || namesSettlement(titleMentions, settlement)),
+  )?.place;
+}
+
+function namesSettlement(mentions: Mention[], settlement: string): boolean {
+  return mentions
+    .filter(({ role }) => role === 'subject')
+    .flatMap(({ referents }) => referents)
+    .some(({ name }) => getToponymKeyVariants(name).includes(getToponymKey(settlement)));
+}
