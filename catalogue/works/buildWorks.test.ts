@@ -1,6 +1,6 @@
+import { buildCuratedDailyWork } from '../../test/catalogueFixtures';
 import { buildWorks } from './buildWorks';
 import { createLibraryRecord } from './libraryRecord';
-import { buildCuratedDailyWork } from '../../test/catalogueFixtures';
 
 const COMMONS_RECORD = {
   title: 'Testwil am See',

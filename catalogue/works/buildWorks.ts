@@ -1,7 +1,7 @@
-import { createLibraryRecord, type LibraryRecord } from './libraryRecord';
 import type { Work } from '../../src/domain/work';
 import type { ArtistRegistry } from '../artists/artistRegistry';
 import type { CommonsRecord, CuratedContent, CuratedDailyWork } from '../curated/curatedContent';
+import { createLibraryRecord, type LibraryRecord } from './libraryRecord';
 
 interface WorkInputs {
   records: LibraryRecord[];

@@ -2,10 +2,10 @@ import { type } from 'arktype';
 
 import { isKnownPerson } from '../artists/personName';
 import { parseJson } from '../json';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { createLibraryRecord, type LibraryRecord, parseWorkId } from './libraryRecord';
 import { buildScanFileName } from './scanFileName';
 import { parseLibraryDate } from './workDate';
-import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const fileSchema = type({
   '[string]': {

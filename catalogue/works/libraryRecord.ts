@@ -1,6 +1,6 @@
+import type { Work } from '../../src/domain/work';
 import { parseScanFileName } from './scanFileName';
 import { UNDATED } from './workDate';
-import type { Work } from '../../src/domain/work';
 
 /** What the library's files say about a work, before artists are resolved and fields derived. */
 export interface LibraryRecord extends Omit<

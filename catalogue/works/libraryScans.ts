@@ -1,8 +1,8 @@
+import type { Work } from '../../src/domain/work';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { parseCsv } from './csv';
 import { createLibraryRecord, type LibraryRecord } from './libraryRecord';
 import { decodeFileName } from './scanFileName';
-import type { Work } from '../../src/domain/work';
-import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 type ScanSize = Pick<Work, 'scanWidth' | 'scanHeight'>;
 

@@ -1,5 +1,5 @@
-import { readLibraryRecords } from './readLibraryRecords';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
+import { readLibraryRecords } from './readLibraryRecords';
 
 const FILE_NAME = 'CH-NB - Testmühle (?) - Collection Gugelmann - GS-GUGE-TEST-1.tif';
 const ENCODED_FILE_NAME = encodeURIComponent(FILE_NAME.replaceAll(' ', '_'));
@@ -145,6 +145,15 @@ describe('a Schwarzenbach photograph', () => {
     const schwarzenbach = buildPhotoFile({ [column]: 'Markttag¦Das Bild ist gemeinfrei.' });
 
     expect(readRecords({ schwarzenbach })[0].rights).toBe('Das Bild ist gemeinfrei.');
+  });
+
+  it.each([
+    ['Schweiz, Testwil: Haus, Schweiz, Testwil', 'Schweiz, Testwil: Haus'],
+    ['Testland, Testort:', 'Testland, Testort'],
+  ])('shortens the title "%s" to "%s"', (title, expectedTitle) => {
+    const [record] = readRecords({ schwarzenbach: buildPhotoFile({ title }) });
+
+    expect(record.title).toBe(expectedTitle);
   });
 
   it('has its description before the remarks', () => {

@@ -1,8 +1,8 @@
+import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
 import { parseGugelmannRecords } from './gugelmannRecords';
 import type { LibraryRecord } from './libraryRecord';
 import { parseLibraryScans, parseScanSizes } from './libraryScans';
 import { parseSchwarzenbachPhotos } from './schwarzenbachPhotos';
-import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
 
 /** Full records precede the scan list, so they win when an id or a file occurs twice. */
 const PARSERS_BY_FILE_NAME = {

@@ -20,6 +20,9 @@ it.each([
   ['Testberg- from the bridge', 'Testberg: from the bridge'],
   ['Wohn- und Gasthaus', 'Wohn- und Gasthaus'],
   ['Test-les-Bains - am See', 'Test-les-Bains - am See'],
+  ['Le pont St„ Test', 'Le pont St. Test'],
+  ['Testwil,Kirche', 'Testwil, Kirche'],
+  ['Vallon de Test-', 'Vallon de Test'],
 ])('reads the title "%s" as "%s"', (fileNameTitle, expectedTitle) => {
   const { title } = parseScanFileName(`CH-NB - ${fileNameTitle} - Collection Gugelmann - GS-1.tif`);
 

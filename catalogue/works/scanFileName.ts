@@ -19,7 +19,8 @@ export function parseScanFileName(
   if (!collection || !shelfMark) {
     throw new Error(`Scan file name has no known collection and shelf mark: ${fileName}`);
   }
-  return { ...collection, title: restoreTitle(parts.slice(1, -2).join(' - ')), shelfMark };
+  const title = repairPunctuation(restoreTitle(parts.slice(1, -2).join(' - ')));
+  return { ...collection, title, shelfMark };
 }
 
 /** Commons forbids `:/[]` in a file name, so the library's upload replaced each with a hyphen. */
@@ -43,4 +44,12 @@ function restoreTitle(fileNameTitle: string): string {
       // A hyphen before a conjunction shortens a German compound: `Zucht- und Strafhaus`.
       .replace(/(?<=\p{L})- (?!und |u\. |oder |& )/gu, ': ')
   );
+}
+
+/** Repairs `St„ Pierre`, `Kirche,vue partielle` and the hyphen of an unpaired bracket. */
+function repairPunctuation(title: string): string {
+  return title
+    .replace(/(?<=\bSte?)„/g, '.')
+    .replace(/,(?=\p{L})/gu, ', ')
+    .replace(/-$/, '');
 }

@@ -1,9 +1,9 @@
+import { isKnownPerson } from '../artists/personName';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { parseCsv } from './csv';
 import { createLibraryRecord, type LibraryRecord, parseWorkId } from './libraryRecord';
 import { decodeFileName } from './scanFileName';
 import { UNDATED, type WorkDate } from './workDate';
-import { isKnownPerson } from '../artists/personName';
-import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const COLUMNS = [
   'id_sla',
@@ -32,7 +32,7 @@ export function parseSchwarzenbachPhotos(bytes: Uint8Array): LibraryRecord[] {
         decodeFileName(row.url_wikimedia).replace(/^.*?\/File:/, ''),
       ),
       ...parsePhotoDate(row.date, row.date_normalised),
-      title: row.title.trim(),
+      title: formatTitle(row.title),
       shelfMark: row.id_sla,
       artistNames: row.photographer.split(VALUE_SEPARATOR).filter(isKnownPerson),
       technique: row.characteristics,
@@ -40,6 +40,11 @@ export function parseSchwarzenbachPhotos(bytes: Uint8Array): LibraryRecord[] {
       rights: findRightsStatement([row.captions_1, row.captions_2]),
       catalogueText: formatDescription(row.comments_1),
     }));
+}
+
+/** Removes the location that Swiss titles repeat at the end, and a colon without a subject. */
+function formatTitle(cell: string): string {
+  return cell.trim().replace(/, Schweiz, [^,]+$|:$/, '');
 }
 
 /** `isoInterval` is an ISO 8601 date or interval of any precision, such as `1939-06/1940`. */
