@@ -1,6 +1,6 @@
-import { assignThemes } from './assignThemes';
 import themeRules from '../../content/themes.json';
 import { buildPlace, buildWork } from '../../test/builders';
+import { assignThemes } from './assignThemes';
 
 function buildRecord(overrides) {
   return { ...buildWork(overrides), depictedLocation: '' };
@@ -20,6 +20,13 @@ describe('assignThemes', () => {
 
   it.each(['Freiburg', 'Laufenburg', "Château-d'Oex", 'Sursee', 'Klosters', 'Romanshorn'])(
     'finds no theme in the place name %s',
+    (title) => {
+      expect(assignThemes(buildRecord({ title }))).toEqual([]);
+    },
+  );
+
+  it.each(['Rue du Château', 'Rue du Marché', 'Hôtel de musique', 'Ein Bahntrassee'])(
+    'finds no theme in "%s", which only contains a keyword',
     (title) => {
       expect(assignThemes(buildRecord({ title }))).toEqual([]);
     },
