@@ -22,12 +22,14 @@ const THUMBNAIL_HEIGHT = 92;
 const MAX_THUMBNAIL_WIDTH_FRACTION = 0.35;
 /** Leaves room for the current sentence. */
 const MAX_ENLARGED_HEIGHT_FRACTION = 0.38;
+/** The header does not scroll. The transcript repeats its texts at the full font scale. */
+const MAX_FONT_SCALE = 1.3;
 
 /** The picture enlarges in place, because opening the zoom screen would pause the guide. */
 export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const aspectRatio = useImageAspectRatio(work);
   const imageLabel = useImageLabel(work);
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -68,11 +70,21 @@ export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
       </Touchable>
       {!isEnlarged && (
         <View style={styles.texts}>
-          <Text variant="heading" role="heading" numberOfLines={fontScale > 1 ? 2 : 3}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {formatWorkTitle(work, t)}
           </Text>
           {work.artistName ? (
-            <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              colour="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {work.artistName}
             </Text>
           ) : null}
