@@ -1,3 +1,5 @@
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+
 import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
 import { findText } from './xmlRecordParser';
 import {
@@ -53,6 +55,24 @@ describe('readInventoryArchive', () => {
     });
 
     await expect(readWordings(archive)).rejects.toThrow('not valid');
+  });
+
+  it('rejects a corrupted member that is still well-formed', async () => {
+    const archive = Buffer.from(buildArchive({ [KGS_MEMBER_NAME]: XML }, { level: 0 }));
+    archive.write('2700000', archive.indexOf('2600000'));
+
+    await expect(readWordings(archive)).rejects.toThrow(`CRC-32 mismatch for ${KGS_MEMBER_NAME}`);
+  });
+
+  it('reads a streamed archive, whose local headers have no checksum', async () => {
+    const chunks: Uint8Array[] = [];
+    const zip = new Zip((_, chunk) => chunks.push(chunk));
+    const member = new ZipDeflate(KGS_MEMBER_NAME);
+    zip.add(member);
+    member.push(strToU8(XML), true);
+    zip.end();
+
+    expect(await readWordings(Buffer.concat(chunks))).toEqual(['Château']);
   });
 
   it('rejects an archive without a data member', async () => {

@@ -1,6 +1,7 @@
-import { Unzip, type UnzipFile, UnzipInflate, unzipSync } from 'fflate';
+import { Unzip, type UnzipFile, UnzipInflate } from 'fflate';
 
 import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
+import { createChecksumVerifier, listZipMembers, type ZipMember } from './zipMembers';
 import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
 import type { IsoDate } from '../../domain/zurichTime';
 
@@ -22,20 +23,10 @@ function assertInflatedSize(byteCount: number): void {
 }
 
 /** Reads only the central directory, so a truncated or oversized archive is refused at once. */
-function listInventoryMembers(archive: Uint8Array): string[] {
-  const memberNames: string[] = [];
-  let declaredByteCount = 0;
-  unzipSync(archive, {
-    filter({ name, originalSize }) {
-      if (isInventoryMember(name)) {
-        memberNames.push(name);
-        declaredByteCount += originalSize;
-      }
-      return false;
-    },
-  });
-  assertInflatedSize(declaredByteCount);
-  return memberNames;
+function listInventoryMembers(archive: Uint8Array): ZipMember[] {
+  const members = listZipMembers(archive).filter(({ name }) => isInventoryMember(name));
+  assertInflatedSize(members.reduce((byteCount, member) => byteCount + member.originalSize, 0));
+  return members;
 }
 
 function getInventoryDate(memberNames: string[]): IsoDate {
@@ -60,33 +51,38 @@ export async function readInventoryArchive(
   archive: Uint8Array,
   handlers: RecordHandlers,
 ): Promise<IsoDate> {
-  const unreadMemberNames = new Set(listInventoryMembers(archive));
-  const date = getInventoryDate([...unreadMemberNames]);
+  const unreadMembers = new Map(
+    listInventoryMembers(archive).map((member) => [member.name, member]),
+  );
+  const date = getInventoryDate([...unreadMembers.keys()]);
   let inflatedByteCount = 0;
 
-  function readMember(member: UnzipFile): void {
-    if (!unreadMemberNames.has(member.name)) return;
+  function readMember(file: UnzipFile): void {
+    const member = unreadMembers.get(file.name);
+    if (!member) return;
+    const verifyChunk = createChecksumVerifier(member);
     const decoder = new TextDecoder('utf-8', { fatal: true });
     const parser = createXmlRecordParser(handlers);
-    member.ondata = (error, bytes, isFinal) => {
+    file.ondata = (error, bytes, isFinal) => {
       if (error) throw error;
       // The sizes in the central directory can be false.
       inflatedByteCount += bytes.length;
       assertInflatedSize(inflatedByteCount);
+      verifyChunk(bytes, isFinal);
       parser.write(decoder.decode(bytes, { stream: !isFinal }));
       if (!isFinal) return;
       parser.end();
-      unreadMemberNames.delete(member.name);
+      unreadMembers.delete(member.name);
     };
-    member.start();
+    file.start();
   }
 
   const unzip = new Unzip(readMember);
   unzip.register(UnzipInflate);
   await mapInTimeSlices(splitIntoChunks(archive), (chunk) => unzip.push(chunk));
 
-  if (unreadMemberNames.size > 0) {
-    throw new Error(`Archive has incomplete members: ${[...unreadMemberNames].join(', ')}`);
+  if (unreadMembers.size > 0) {
+    throw new Error(`Archive has incomplete members: ${[...unreadMembers.keys()].join(', ')}`);
   }
   return date;
 }

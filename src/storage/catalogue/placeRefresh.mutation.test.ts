@@ -96,3 +96,23 @@ it('saves valid places or keeps the saved ones for any mutation of a place file'
   await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT });
   expect(statuses).toEqual(new Set(['failed', 'updated']));
 });
+
+async function listPlacesAfterRefresh(archive: Uint8Array) {
+  const database = await openPlaceDatabase([]);
+  await refreshPlaces(database, [createArchiveSource(archive)]);
+  const places = await listPlaces(database);
+  await database.close();
+  return places;
+}
+
+it('saves the original places or none for any corruption of an archive', async () => {
+  const originalArchive = buildKgsArchiveFromMember(XML_BYTES);
+  const originalPlaces = await listPlacesAfterRefresh(originalArchive);
+
+  const property = fc.asyncProperty(createMutationArbitrary(originalArchive), async (archive) => {
+    expect([originalPlaces, []]).toContainEqual(await listPlacesAfterRefresh(archive));
+  });
+
+  expect(originalPlaces).toHaveLength(OBJECT_NUMBERS.length);
+  await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT });
+});
