@@ -1,7 +1,8 @@
-import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
+import { damageTable } from '../../../test/damageTable';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
 import { createNodeSqliteDriver } from '../../../test/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
@@ -44,13 +45,7 @@ async function installCatalogue(snapshot = FIRST_SNAPSHOT) {
 
 async function installCatalogueWithDamagedTable(tableName: string) {
   const { driver, filePath } = await installCatalogue();
-  const database = await openDatabase(driver, CATALOGUE_FILE_NAME);
-  const [page] = await database.query('SELECT pageno, pgsize FROM dbstat WHERE name = ?', [
-    tableName,
-  ]);
-  await database.close();
-  const pageEnd = page.pageno * page.pgsize;
-  writeFileSync(filePath, readFileSync(filePath).fill(0xff, pageEnd - page.pgsize, pageEnd));
+  damageTable(filePath, tableName);
   return driver;
 }
 

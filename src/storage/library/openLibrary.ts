@@ -1,5 +1,5 @@
 import { LibraryUnavailableError } from '../../domain/library/errors';
-import type { SqliteDriver } from '../../services/sqlite';
+import type { SqliteConnection, SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { applyMigrations, LIBRARY_MIGRATIONS } from './migrations';
 
@@ -16,20 +16,18 @@ const SELECT_FILE_STATUS = `SELECT
   (SELECT count(*) FROM sqlite_schema) AS schemaObjectCount,
   (SELECT quick_check FROM pragma_quick_check) AS integrity`;
 
-/** Uses a connection of its own, because `openDatabase` writes the journal mode to the file. */
-async function readFileStatus(driver: SqliteDriver): Promise<FileStatus> {
-  const connection = await driver.openConnection(LIBRARY_FILE_NAME);
-  try {
-    const [status] = await connection.execute(SELECT_FILE_STATUS, []);
-    return status as FileStatus;
-  } finally {
-    await connection.close();
-  }
-}
+/**
+ * The connection to a rejected file stays open for the next attempt. Closing it would copy the
+ * write-ahead log into that file and delete the log, even one that SQLite could not read.
+ */
+const statusConnections = new WeakMap<SqliteDriver, SqliteConnection>();
 
-function assertUsableFile({ version, schemaObjectCount, integrity }: FileStatus): void {
-  if (version > LIBRARY_MIGRATIONS.length) {
-    const detail = `user_version is ${version}, expected at most ${LIBRARY_MIGRATIONS.length}`;
+function assertUsableFile(
+  { version, schemaObjectCount, integrity }: FileStatus,
+  maxVersion: number,
+): void {
+  if (version > maxVersion) {
+    const detail = `user_version is ${version}, expected at most ${maxVersion}`;
     throw new LibraryUnavailableError('newerVersion', detail);
   }
   if (version < 1 && schemaObjectCount > 0) {
@@ -41,17 +39,31 @@ function assertUsableFile({ version, schemaObjectCount, integrity }: FileStatus)
   }
 }
 
+/** Uses a connection of its own, because `openDatabase` writes the journal mode to the file. */
+async function readUsableVersion(driver: SqliteDriver, maxVersion: number): Promise<number> {
+  const connection =
+    statusConnections.get(driver) ?? (await driver.openConnection(LIBRARY_FILE_NAME));
+  statusConnections.set(driver, connection);
+  const [status] = (await connection.execute(SELECT_FILE_STATUS, [])) as [FileStatus];
+  assertUsableFile(status, maxVersion);
+  statusConnections.delete(driver);
+  await connection.close();
+  return status.version;
+}
+
 /** Opens, creates or upgrades `library.db`. Rejects only with `LibraryUnavailableError`. */
-export async function openLibrary(driver: SqliteDriver): Promise<Database> {
+export async function openLibrary(
+  driver: SqliteDriver,
+  migrations = LIBRARY_MIGRATIONS,
+): Promise<Database> {
   let database: Database | undefined;
   try {
-    const status = await readFileStatus(driver);
-    assertUsableFile(status);
+    const version = await readUsableVersion(driver, migrations.length);
     database = await openDatabase(driver, LIBRARY_FILE_NAME);
     // A commit must survive a power loss. On iOS, plain fsync does not flush the drive's cache.
     await database.execute('PRAGMA synchronous = FULL');
     await database.execute('PRAGMA fullfsync = ON');
-    await applyMigrations(database, LIBRARY_MIGRATIONS, status.version);
+    await applyMigrations(database, migrations, version);
     return database;
   } catch (error) {
     await database?.close();
