@@ -3,8 +3,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PlaceRow } from './PlaceRow';
-import { QueryContent } from './QueryContent';
 import type { PlaceSummary } from '../domain/place';
 import { useAllPlacesQuery, usePlaceSearchQuery } from '../queries/places';
 import { useWishlistQuery } from '../queries/wishlist';
@@ -16,6 +14,8 @@ import { SearchField } from '../ui/SearchField';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { Sheet } from '../ui/Sheet';
 import { spacing } from '../ui/tokens';
+import { PlaceRow } from './PlaceRow';
+import { QueryContent } from './QueryContent';
 
 const SOURCES = ['search', 'wishlist'] as const;
 

@@ -1,6 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
 import { createStop, getDefaultStart, type PlanEdit } from '../domain/planner/planEdits';
 import { useServices } from '../services/services';
@@ -11,6 +10,7 @@ import {
   saveDayPlan,
   updateDayPlan,
 } from '../storage/library/dayPlanRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 interface NewDayPlan {
   planId: string;

@@ -14,6 +14,7 @@ export function createFakeCalendar() {
   return {
     eventsById,
     getAllEvents: () => [...eventsById.values()],
+    getEventTitles: () => [...eventsById.values()].map((event) => event.title),
     requestPermission: jest.fn(async () => true),
     listCalendars: jest.fn(async () => [
       { id: 'home', title: 'Home' },

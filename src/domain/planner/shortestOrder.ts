@@ -1,7 +1,7 @@
 import { getDistanceKm, type Coordinates } from '../coordinates';
 
 /** Bounds the time that the search blocks the JavaScript thread. */
-const MAX_SEARCH_STEP_COUNT = 5000;
+const MAX_SEARCH_STEP_COUNT = 20_000;
 /** A route must be shorter by a metre, so that rounding errors never reorder the points. */
 const MIN_SAVING_KM = 0.001;
 

@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanRow } from './PlanRow';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useCloseScreen } from '../../components/useCloseScreen';
@@ -26,6 +25,7 @@ import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Section } from '../../ui/Section';
+import { PlanRow } from './PlanRow';
 
 function PlanPicker({ place, plans }: { place: PlaceSummary; plans: DayPlanInput[] }): ReactNode {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../services/services';
+import { Notice } from '../../ui/Notice';
 import { CalendarPermissionError } from './calendarExport';
 import type { ExportOutcome } from './calendarMutations';
 import type { CalendarState } from './usePlanActions';
-import { useServices } from '../../services/services';
-import { Notice } from '../../ui/Notice';
 
 function formatOutcome(outcome: ExportOutcome, t: TFunction): string {
   const { savedEventCount, deletedEventCount, obsoleteEventCount } = outcome;

@@ -3,8 +3,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayPlanContent } from './DayPlanContent';
-import { formatPlanTitle, formatZurichTime } from './planLabels';
 import { PlaceRow } from '../../components/PlaceRow';
 import { RouteMap } from '../../components/RouteMap';
 import { useOpenPlace } from '../../components/useOpenPlace';
@@ -15,6 +13,8 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { DayPlanContent } from './DayPlanContent';
+import { formatPlanTitle, formatZurichTime } from './planLabels';
 
 function PlanMap({ plan, places }: { plan: DayPlan; places: PlaceSummary[] }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,11 @@ function PlanMap({ plan, places }: { plan: DayPlan; places: PlaceSummary[] }): R
             <PlaceRow
               key={id}
               place={place}
-              leading={<Text variant="title">{index + 1}</Text>}
+              leading={
+                <Text variant="title" style={styles.stopNumber}>
+                  {index + 1}
+                </Text>
+              }
               detail={formatZurichTime(start)}
               onPress={() => openPlace(place.id)}
             />
@@ -54,4 +58,5 @@ export function DayPlanMapScreen({ route }: StaticScreenProps<{ planId: string }
 const styles = StyleSheet.create({
   map: { flex: 3 },
   legend: { flex: 2, paddingTop: spacing.md },
+  stopNumber: { minWidth: spacing.xl },
 });

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanRow } from './PlanRow';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { sortUpcomingFirst } from '../../domain/planner/planOrder';
@@ -16,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { TextLink } from '../../ui/TextLink';
+import { PlanRow } from './PlanRow';
 
 export function DayPlansScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CalendarStatus } from './CalendarStatus';
-import type { CalendarState } from './usePlanActions';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { spacing } from '../../ui/tokens';
+import { CalendarStatus } from './CalendarStatus';
+import type { CalendarState } from './usePlanActions';
 
 interface ExportBarProps {
   calendarState: CalendarState;

@@ -2,7 +2,6 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listNearbyWorks } from './nearbyWorks';
 import { QueryContent } from '../../components/QueryContent';
 import { WorkCarousel } from '../../components/WorkCarousel';
 import type { PlaceSummary } from '../../domain/place';
@@ -11,6 +10,7 @@ import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { useServices } from '../../services/services';
 import { listPlaces } from '../../storage/catalogue/placeRepository';
 import { Section } from '../../ui/Section';
+import { listNearbyWorks } from './nearbyWorks';
 
 function useNearbyWorksQuery(stopPlaces: PlaceSummary[]): UseQueryResult<WorkSummary[]> {
   const { snapshot } = useServices();

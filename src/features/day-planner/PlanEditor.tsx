@@ -5,14 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportBar } from './ExportBar';
-import { PicturedNearby } from './PicturedNearby';
-import { PlanHeader } from './PlanHeader';
-import { PlanOptions } from './PlanOptions';
-import { RouteSummary } from './RouteSummary';
-import { hasStoredEvents } from './stopEvents';
-import { StopRow } from './StopRow';
-import { usePlanActions } from './usePlanActions';
 import { HeaderActions } from '../../components/HeaderActions';
 import { PlacePickerSheet } from '../../components/PlacePickerSheet';
 import type { DayPlan } from '../../domain/library/dayPlan';
@@ -27,6 +19,14 @@ import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ReorderableList } from '../../ui/ReorderableList';
+import { ExportBar } from './ExportBar';
+import { PicturedNearby } from './PicturedNearby';
+import { PlanHeader } from './PlanHeader';
+import { PlanOptions } from './PlanOptions';
+import { RouteSummary } from './RouteSummary';
+import { hasStoredEvents } from './stopEvents';
+import { StopRow } from './StopRow';
+import { usePlanActions } from './usePlanActions';
 
 interface PlanEditorProps {
   plan: DayPlan;

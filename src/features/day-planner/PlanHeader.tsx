@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatPlanTitle, formatZurichTime } from './planLabels';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { isPlanFull, type PlanEdit } from '../../domain/planner/planEdits';
 import type { Schedule } from '../../domain/planner/schedule';
@@ -14,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/tokens';
+import { formatPlanTitle, formatZurichTime } from './planLabels';
 
 interface PlanHeaderProps {
   plan: DayPlan;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatPlanTitle } from './planLabels';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -10,6 +9,7 @@ import { useAllPlacesQuery } from '../../queries/places';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { formatPlanTitle } from './planLabels';
 
 interface PlanRowProps extends Omit<ListRowProps, 'title'> {
   plan: DayPlanInput;

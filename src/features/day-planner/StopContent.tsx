@@ -6,8 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StopControls } from './StopControls';
-import { useHasTimeColumn } from './TimelineRow';
 import type { DayPlanStopInput } from '../../domain/library/dayPlan';
 import type { PlaceSummary } from '../../domain/place';
 import { toggleStopSelection, type PlanEdit } from '../../domain/planner/planEdits';
@@ -16,58 +14,69 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { StopControls } from './StopControls';
 
 interface StopContentProps {
   stop: DayPlanStopInput;
   place: PlaceSummary;
   handle: ReactNode;
+  /** On a narrow screen the times share the first line with the controls, above the name. */
+  inlineTimes: ReactNode | null;
   onEdit: (edit: PlanEdit) => void;
 }
 
 /** A stop's name, checkbox and drag handle. A press on the name shows its `StopControls`. */
-export function StopContent({ stop, place, handle, onEdit }: StopContentProps): ReactNode {
+export function StopContent({
+  stop,
+  place,
+  handle,
+  inlineTimes,
+  onEdit,
+}: StopContentProps): ReactNode {
   const { t } = useTranslation();
-  const hasTimeColumn = useHasTimeColumn();
   const [isExpanded, setIsExpanded] = useState(false);
   const subtitle = formatPlaceSubtitle(place, t);
   const duration = t('dayPlanner.duration', { durationMin: stop.durationMin });
 
+  const summary = (
+    <Touchable
+      aria-label={`${place.name}, ${subtitle}, ${duration}`}
+      aria-expanded={isExpanded}
+      onPress={() => setIsExpanded(!isExpanded)}
+      style={[styles.summary, inlineTimes === null && styles.firstLine]}
+    >
+      <Text variant="heading">{place.name}</Text>
+      <View style={styles.captions}>
+        <Text variant="caption" colour="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <View style={styles.duration}>
+          <Text variant="caption">{duration}</Text>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} />
+        </View>
+      </View>
+    </Touchable>
+  );
+
   return (
     <>
       <View style={styles.row}>
+        <View style={styles.fill}>{inlineTimes ?? summary}</View>
         <Touchable
-          aria-label={`${place.name}, ${subtitle}, ${duration}`}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.summary}
+          role="checkbox"
+          aria-label={t('dayPlanner.selectStop', { name: place.name })}
+          aria-checked={stop.selected}
+          onPress={() => onEdit(toggleStopSelection(stop.id))}
+          style={styles.checkbox}
         >
-          <Text variant="heading">{place.name}</Text>
-          <View style={styles.captions}>
-            <Text variant="caption" colour="textSecondary" style={styles.subtitle}>
-              {subtitle}
-            </Text>
-            <View style={styles.duration}>
-              <Text variant="caption">{duration}</Text>
-              <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} />
-            </View>
-          </View>
+          <Icon
+            icon={stop.selected ? SquareCheck : Square}
+            colour={stop.selected ? 'accent' : 'controlBorder'}
+          />
         </Touchable>
-        <View style={hasTimeColumn && styles.row}>
-          <Touchable
-            role="checkbox"
-            aria-label={t('dayPlanner.selectStop', { name: place.name })}
-            aria-checked={stop.selected}
-            onPress={() => onEdit(toggleStopSelection(stop.id))}
-            style={styles.checkbox}
-          >
-            <Icon
-              icon={stop.selected ? SquareCheck : Square}
-              colour={stop.selected ? 'accent' : 'controlBorder'}
-            />
-          </Touchable>
-          {handle}
-        </View>
+        {handle}
       </View>
+      {inlineTimes !== null && summary}
       {isExpanded && <StopControls stop={stop} onEdit={onEdit} />}
     </>
   );
@@ -75,7 +84,9 @@ export function StopContent({ stop, place, handle, onEdit }: StopContentProps): 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', flexDirection: 'row' },
-  summary: { flex: 1, paddingBottom: spacing.xs, paddingTop: spacing.sm },
+  fill: { flex: 1 },
+  summary: { paddingBottom: spacing.xs },
+  firstLine: { paddingTop: spacing.sm },
   captions: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
   subtitle: { maxWidth: '100%' },
   duration: { alignItems: 'center', flexDirection: 'row' },

@@ -13,13 +13,13 @@ import {
   removeStop,
   type PlanEdit,
 } from '../../domain/planner/planEdits';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePalette } from '../../ui/usePalette';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
 
 interface StopControlsProps {
   stop: DayPlanStopInput;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StopContent } from './StopContent';
-import { StopTimes } from './StopTimes';
-import { TimelineRow, useHasTimeColumn } from './TimelineRow';
-import { TravelRow } from './TravelRow';
 import { UnavailableRow } from '../../components/UnavailableRow';
 import { removeStop, type PlanEdit } from '../../domain/planner/planEdits';
 import type { ScheduledStop } from '../../domain/planner/schedule';
 import type { IsoDate } from '../../domain/zurichTime';
 import { spacing } from '../../ui/tokens';
+import { StopContent } from './StopContent';
+import { StopTimes } from './StopTimes';
+import { TimelineRow, useHasTimeColumn } from './TimelineRow';
+import { TravelRow } from './TravelRow';
 
 interface StopRowProps {
   stop: ScheduledStop;
@@ -21,15 +21,20 @@ interface StopRowProps {
 /** A stop on the timeline, below the travel that leads to it. */
 export function StopRow({ stop, planDate, handle, onEdit }: StopRowProps): ReactNode {
   const hasTimeColumn = useHasTimeColumn();
-  const times = <StopTimes stop={stop} planDate={planDate} />;
+  const times = <StopTimes stop={stop} planDate={planDate} isInline={!hasTimeColumn} />;
 
   return (
     <>
       {stop.arrivalLeg && <TravelRow {...stop.arrivalLeg} />}
       <TimelineRow kind="stop" times={times}>
-        {!hasTimeColumn && times}
         {stop.place ? (
-          <StopContent stop={stop} place={stop.place} handle={handle} onEdit={onEdit} />
+          <StopContent
+            stop={stop}
+            place={stop.place}
+            handle={handle}
+            inlineTimes={hasTimeColumn ? null : times}
+            onEdit={onEdit}
+          />
         ) : (
           <View style={styles.unavailableRow}>
             <View style={styles.fill}>

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatZurichTime } from './planLabels';
 import { getDayOffset, type ScheduledStop } from '../../domain/planner/schedule';
 import type { IsoDate } from '../../domain/zurichTime';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { formatZurichTime } from './planLabels';
 
 interface StopTimesProps {
   stop: ScheduledStop;
   planDate: IsoDate;
+  /** Sets the times on one line instead of in a column. */
+  isInline: boolean;
 }
 
-export function StopTimes({ stop, planDate }: StopTimesProps): ReactNode {
+export function StopTimes({ stop, planDate, isInline }: StopTimesProps): ReactNode {
   const { t } = useTranslation();
   const startTime = formatZurichTime(stop.start);
   const endTime = formatZurichTime(stop.end);
@@ -24,9 +26,14 @@ export function StopTimes({ stop, planDate }: StopTimesProps): ReactNode {
       : t('dayPlanner.timeSlotOnLaterDay', { startTime, endTime, dayNumber: endDayOffset + 1 });
 
   return (
-    <View accessible role="group" aria-label={label} style={styles.times}>
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.times, isInline && styles.inline]}
+    >
       <Text variant="heading">{startTime}</Text>
-      <Text colour="textSecondary">{endTime}</Text>
+      <Text colour="textSecondary">{isInline ? `– ${endTime}` : endTime}</Text>
       {endDayOffset > 0 && (
         <Text variant="caption" colour="textSecondary">{`+${endDayOffset}`}</Text>
       )}
@@ -36,4 +43,10 @@ export function StopTimes({ stop, planDate }: StopTimesProps): ReactNode {
 
 const styles = StyleSheet.create({
   times: { paddingTop: spacing.sm },
+  inline: {
+    alignItems: 'baseline',
+    columnGap: spacing.xxs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
 });

@@ -6,13 +6,32 @@ import { spacing, typography } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 
 /** Below this window width, measured in unscaled text points, the times move above the stop. */
-const MIN_TWO_COLUMN_WIDTH = 280;
+const MIN_TWO_COLUMN_WIDTH = 340;
 const TIME_COLUMN_WIDTH = 50;
 const DOT_SIZE = 12;
+const LINE_WIDTH = 2;
 
 export function useHasTimeColumn(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+}
+
+/** An SVG, because iOS cannot dot a border on one side only. Its viewport clips the line. */
+function DottedLine(): ReactNode {
+  const palette = usePalette();
+  const { height } = useWindowDimensions();
+  return (
+    <Svg width={DOT_SIZE} height="100%">
+      <Line
+        x1={DOT_SIZE / 2}
+        x2={DOT_SIZE / 2}
+        y2={height}
+        stroke={palette.controlBorder}
+        strokeWidth={LINE_WIDTH}
+        strokeDasharray="2 3"
+      />
+    </Svg>
+  );
 }
 
 interface TimelineRowProps {
@@ -34,20 +53,17 @@ export function TimelineRow({ kind, times, children }: TimelineRowProps): ReactN
     <View style={styles.row}>
       {hasTimeColumn && <View style={{ width: TIME_COLUMN_WIDTH * fontScale }}>{times}</View>}
       <View aria-hidden style={[styles.rail, isStop && { marginTop: dotTop }]}>
-        {/* iOS cannot dot a border on one side only, so the line is an SVG. */}
-        <View style={[StyleSheet.absoluteFill, !isStop && { bottom: -dotTop }]}>
-          <Svg width="100%" height="100%">
-            <Line
-              x1="50%"
-              x2="50%"
-              y2="100%"
-              stroke={isStop ? palette.textPrimary : palette.controlBorder}
-              strokeWidth={2}
-              strokeDasharray={isStop ? undefined : '2 3'}
-            />
-          </Svg>
-        </View>
-        {isStop && <View style={[styles.dot, { backgroundColor: palette.textPrimary }]} />}
+        {isStop ? (
+          <>
+            <View style={[styles.dot, { backgroundColor: palette.textPrimary }]} />
+            <View style={[styles.solidLine, { backgroundColor: palette.textPrimary }]} />
+          </>
+        ) : (
+          // The line extends into the next row, as far as its dot.
+          <View style={[StyleSheet.absoluteFill, { bottom: -dotTop }]}>
+            <DottedLine />
+          </View>
+        )}
       </View>
       <View style={styles.content}>{children}</View>
     </View>
@@ -56,7 +72,8 @@ export function TimelineRow({ kind, times, children }: TimelineRowProps): ReactN
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xxs },
-  rail: { marginRight: spacing.xs, width: DOT_SIZE },
-  dot: { borderRadius: DOT_SIZE / 2, height: DOT_SIZE },
+  rail: { alignItems: 'center', marginRight: spacing.xs, width: DOT_SIZE },
+  dot: { borderRadius: DOT_SIZE / 2, height: DOT_SIZE, width: DOT_SIZE },
+  solidLine: { flex: 1, width: LINE_WIDTH },
   content: { flex: 1 },
 });

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { TimelineRow } from './TimelineRow';
 import type { TravelLeg } from '../../domain/planner/schedule';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { TimelineRow } from './TimelineRow';
 
 export function TravelRow({ distanceKm, durationMin }: TravelLeg): ReactNode {
   const { t } = useTranslation();

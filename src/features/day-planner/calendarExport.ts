@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { TFunction } from 'i18next';
 
-import { buildEventMarker, reconcileStopEvents, type CalendarContext } from './stopEvents';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../domain/library/errors';
 import type { PlaceSummary } from '../../domain/place';
@@ -16,6 +15,7 @@ import {
   getDayPlan,
   setStopEventId,
 } from '../../storage/library/dayPlanRepository';
+import { buildEventMarker, reconcileStopEvents, type CalendarContext } from './stopEvents';
 
 interface ExportContext extends CalendarContext {
   places: readonly PlaceSummary[];

@@ -1,12 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deleteStopEvents, exportSelectedStops, type ExportResult } from './calendarExport';
-import { hasStoredEvents } from './stopEvents';
 import type { PlaceSummary } from '../../domain/place';
 import { useLibraryMutation } from '../../queries/libraryQuery';
 import { useServices } from '../../services/services';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
+import { deleteStopEvents, exportSelectedStops, type ExportResult } from './calendarExport';
+import { hasStoredEvents } from './stopEvents';
 
 /** `CalendarStatus` shows the error, with a link to the system settings where that helps. */
 const INLINE_ERROR_META = { suppressesErrorAlert: true };

@@ -1,0 +1,13 @@
+import type { Locator, Page } from '@playwright/test';
+
+const DRAG_STEP_COUNT = 20;
+
+/** Drags `source` to the height of `target`. The list reacts to the mouse, not to emulated touch. */
+export async function dragVertically(page: Page, source: Locator, target: Locator) {
+  await source.hover();
+  const { x, y, width, height } = await source.boundingBox();
+  const distance = (await target.boundingBox()).y - y;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2 + distance, { steps: DRAG_STEP_COUNT });
+  await page.mouse.up();
+}

@@ -1,0 +1,63 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getStopNames, renderWithPlans } from '../../../test/dayPlanControls';
+import { buildStops, buildThreeStopPlan } from '../../../test/dayPlanFixtures';
+import { buildStop } from '../../../test/libraryBuilders';
+import { doubleTapControl } from '../../../test/libraryControls';
+import { pressControl } from '../../../test/renderApp';
+import { listDayPlans } from '../../storage/library/dayPlanRepository';
+
+async function openFromPlace(plans) {
+  const context = await renderWithPlans('place/kgs-2', plans);
+  await pressControl('Add to day plan');
+  return context;
+}
+
+describe('Add to day plan', () => {
+  it('opens one new plan with the place, also after a double tap', async () => {
+    const { library } = await openFromPlace([]);
+
+    await doubleTapControl('New day plan');
+
+    await waitFor(() => expect(getStopNames()).toEqual(['Burg Zwei']));
+    expect(await listDayPlans(library)).toHaveLength(1);
+  });
+
+  it('appends one stop to an existing plan, also after a double tap', async () => {
+    const { library } = await openFromPlace([
+      buildThreeStopPlan({ title: 'Autumn', stops: buildStops(1) }),
+    ]);
+
+    await doubleTapControl(/^Autumn/);
+
+    await screen.findByRole('heading', { name: 'Burg Zwei' });
+    expect(await listDayPlans(library)).toMatchObject([
+      { stops: [{ placeId: 'kgs-1' }, { placeId: 'kgs-2' }] },
+    ]);
+  });
+
+  it('confirms the addition and closes', async () => {
+    const { dialogs } = await openFromPlace([buildThreeStopPlan({ title: 'Autumn', stops: [] })]);
+
+    await pressControl(/^Autumn/);
+
+    await waitFor(() => expect(screen.queryByText('Your day plans')).not.toBeOnTheScreen());
+    expect(dialogs.showToast).toHaveBeenCalledWith('Added to day plan');
+  });
+
+  it('marks a plan that already includes the place', async () => {
+    await openFromPlace([buildThreeStopPlan()]);
+
+    expect(
+      await screen.findByRole('button', { name: /Already includes this place/ }),
+    ).toBeEnabled();
+  });
+
+  it('disables a full plan', async () => {
+    const stops = Array.from({ length: 20 }, (_, index) => buildStop({ id: `stop-${index}` }));
+
+    await openFromPlace([buildThreeStopPlan({ stops })]);
+
+    expect(await screen.findByRole('button', { name: /This day plan is full/ })).toBeDisabled();
+  });
+});

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderWithPlans } from '../../../test/dayPlanControls';
+import { buildStops, buildThreeStopPlan } from '../../../test/dayPlanFixtures';
+import { doubleTapControl } from '../../../test/libraryControls';
+import { pressControl } from '../../../test/renderApp';
+import { listDayPlans } from '../../storage/library/dayPlanRepository';
+
+describe('Day plans', () => {
+  it('creates and opens one plan, also after a double tap', async () => {
+    const { library } = await renderWithPlans('day-plans', []);
+
+    await doubleTapControl('New day plan');
+
+    expect(await screen.findByRole('heading', { name: 'No stops yet' })).toBeOnTheScreen();
+    expect(await listDayPlans(library)).toMatchObject([{ date: '2027-01-08', stops: [] }]);
+  });
+
+  it('lists a plan with its date and its stops', async () => {
+    await renderWithPlans('day-plans', [buildThreeStopPlan({ stops: buildStops(2, 1) })]);
+
+    const row = await screen.findByRole('button', { name: /Burg Zwei, Burg Eins/ });
+
+    expect(row).toHaveTextContent(/15 May 2027\s2 stops/);
+  });
+
+  it('opens one of several plans', async () => {
+    const plans = [buildThreeStopPlan(), buildThreeStopPlan({ id: 'plan-2', title: 'Autumn' })];
+    await renderWithPlans('day-plans', plans);
+
+    await pressControl(/^Autumn/);
+
+    expect(await screen.findByRole('heading', { name: 'Autumn' })).toBeOnTheScreen();
+  });
+
+  it('no longer lists a plan after its deletion', async () => {
+    await renderWithPlans('day-plans', [buildThreeStopPlan({ title: 'Autumn' })]);
+    await pressControl(/^Autumn/);
+
+    await pressControl('Delete plan');
+
+    expect(await screen.findByRole('heading', { name: 'No day plans yet' })).toBeOnTheScreen();
+  });
+});
