@@ -1,7 +1,7 @@
+import { type CantonCode, isCantonCode } from '../../src/domain/canton';
 import type { Mention } from './findMentions';
 import type { Referent } from './toponymIndex';
 import { TOPONYM_RULES } from './toponymRules';
-import { type CantonCode, isCantonCode } from '../../src/domain/canton';
 
 /** The views are shelved by canton, and those from abroad by country. */
 const REGION_CODE_PATTERN = /^GS-GRAF-ANSI-(?!CH-)([A-Z]+)-/;

@@ -1,9 +1,9 @@
-import type { ClassifiableRecord } from './classifiableRecord';
-import { compileTerms } from './compileTerms';
 import themesJson from '../../content/themes.json';
 import type { Place } from '../../src/domain/place';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import { THEME_IDS, type ThemeId } from '../../src/domain/theme';
+import type { ClassifiableRecord } from './classifiableRecord';
+import { compileTerms } from './compileTerms';
 
 /** The term syntax is that of `compileTerms`. */
 interface ThemeRule {

@@ -130,6 +130,7 @@ describe('the place of a work', () => {
     ['a sight outside the town', { title: 'Thun, Siechenhaus' }],
     ['the terms of a sight in another town', { title: 'Ascona, Castello' }],
     ['a sight that is the viewpoint', { title: 'Locarno, vom Schloss aus' }],
+    ['another castle in the town of a sight', { title: 'Locarno, Schloss Testegg' }],
     ['the town in an imprint', { title: 'Sechs Blätter, in Thun zu finden' }],
     ['a short name that two villages share', { title: 'Sils, Kirche' }],
   ])('is null for %s', (_reason, fields) => {

@@ -1,6 +1,6 @@
 import type { CantonCode } from '../../src/domain/canton';
 import type { Place } from '../../src/domain/place';
-import { getTitleSubject } from './buildingWords';
+import { getTitleSubject, namesOtherCastle } from './buildingWords';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
@@ -32,6 +32,7 @@ export function findSight(
     ({ place, settlement, pattern }) =>
       place.canton === canton &&
       pattern.test(subject) &&
+      !namesOtherCastle(title, place) &&
       (settlement === undefined || namesSettlement(titleMentions, settlement)),
   )?.place;
 }

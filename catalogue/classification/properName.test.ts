@@ -1,9 +1,10 @@
-import { getProperName } from './properName';
 import { buildPlace } from '../../test/builders';
+import { getProperName } from './properName';
 
 describe('getProperName', () => {
   it.each([
     ['Schloss Thun', 'Thun'],
+    ['Schlössli Testwil', 'Testwil'],
     ['Château de la Bâtiaz', 'Bâtiaz'],
     ["Abbaye d'Hauterive", 'Hauterive'],
     ['Ehemaliges Kloster Interlaken', 'Interlaken'],

@@ -6,7 +6,7 @@ const LEADING_ADJECTIVE_PATTERN = /^(Ehemalige[sr]?|Altes|Neues|Ancien(ne)?) /;
 const BUILDING_TYPES = [
   '\\w*schloss', 'Burg', 'Burgruine', 'Festung', 'Landgut', 'Kartause', 'Kloster\\w*', 'Stift\\w*',
   'Abbatiale', 'Abbaye', 'Chartreuse', 'Château', 'Commanderie', 'Couvent', 'Hospice', 'Monastère',
-  'Maison forte', 'Prieuré', 'Castello', 'Convento', 'Chastè',
+  'Maison forte', 'Prieuré', 'Schlössli', 'Castello', 'Convento', 'Chastè',
 ];
 
 /** Matches `Schloss `, `Château de la ` and `Burgruine und Kirche `. */

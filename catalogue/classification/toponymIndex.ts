@@ -1,10 +1,10 @@
+import type { CantonCode } from '../../src/domain/canton';
+import type { Coordinates } from '../../src/domain/coordinates';
+import type { Place } from '../../src/domain/place';
 import type { Gazetteer, GazetteerEntry } from './gazetteer';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 import { TOPONYM_RULES } from './toponymRules';
-import type { CantonCode } from '../../src/domain/canton';
-import type { Coordinates } from '../../src/domain/coordinates';
-import type { Place } from '../../src/domain/place';
 
 // Stations, hotels and single houses are left out: they repeat the names of other places.
 const SETTLEMENT_CODE_PATTERN = /^(PPL|ADM3)/;
