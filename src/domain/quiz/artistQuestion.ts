@@ -1,8 +1,8 @@
-import { DISTRACTOR_COUNT, type Question } from './question';
-import { shuffleItems, shuffleOptions, type RandomFunction } from './random';
 import type { ArtistReference } from '../artist';
 import { splitWords } from '../search/words';
 import type { WorkDetail } from '../work';
+import { DISTRACTOR_COUNT, type Question } from './question';
+import { shuffleItems, shuffleOptions, type RandomFunction } from './random';
 
 /** The distractors are drawn from this many artists with the nearest birth years. */
 const CONTEMPORARY_COUNT = 8;

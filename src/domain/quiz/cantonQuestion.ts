@@ -1,7 +1,7 @@
-import { DISTRACTOR_COUNT, type Question } from './question';
-import { shuffleItems, shuffleOptions, type RandomFunction } from './random';
 import type { CantonCode } from '../canton';
 import type { WorkDetail } from '../work';
+import { DISTRACTOR_COUNT, type Question } from './question';
+import { shuffleItems, shuffleOptions, type RandomFunction } from './random';
 
 const ADJACENT_CANTONS: Record<CantonCode, CantonCode[]> = {
   AG: ['BE', 'BL', 'LU', 'SO', 'ZG', 'ZH'],

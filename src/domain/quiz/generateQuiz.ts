@@ -1,11 +1,11 @@
+import type { ArtistReference } from '../artist';
+import type { BundledSnapshot } from '../snapshot';
+import type { WorkDetail } from '../work';
 import { buildArtistQuestion } from './artistQuestion';
 import { buildCantonQuestion } from './cantonQuestion';
 import { QUESTION_COUNT, type QuizQuestion } from './question';
 import { shuffleItems, type RandomFunction } from './random';
 import { buildYearRangeQuestion } from './yearRangeQuestion';
-import type { ArtistReference } from '../artist';
-import type { BundledSnapshot } from '../snapshot';
-import type { WorkDetail } from '../work';
 
 type QuizSource = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
 
@@ -13,8 +13,10 @@ type QuizSource = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
 const CAPTIONED_WORK_IDS = new Set([
   'nb-476947',
   'nb-477060',
+  'nb-477818',
   'nb-480864',
   'nb-741175',
+  'nb-795464',
   'nb-879939',
   'nb-1001066',
 ]);

@@ -1,11 +1,11 @@
+import type { WorkDetail } from '../work';
 import { OPTION_COUNT, type Question, type YearRange } from './question';
 import { getRandomIndex, type RandomFunction } from './random';
-import type { WorkDetail } from '../work';
 
 const YEARS_PER_DECADE = 10;
 
 /** Four longer ranges would reach into periods that nobody takes for the right one. */
-const MAX_RANGE_LENGTH = 30;
+const MAX_RANGE_LENGTH = 20;
 
 function getDecadeStart(year: number): number {
   return year - (year % YEARS_PER_DECADE);

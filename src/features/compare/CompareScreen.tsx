@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Comparison } from './Comparison';
 import { QueryContent } from '../../components/QueryContent';
 import type { WorkDetail } from '../../domain/work';
 import { useConnectionsQuery, useWorkQuery } from '../../queries/works';
+import { Comparison } from './Comparison';
 
 function ComparisonWithFirstConnection({ work }: { work: WorkDetail }): ReactNode {
   const connectionsQuery = useConnectionsQuery(work);

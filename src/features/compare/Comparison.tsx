@@ -2,17 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryContent } from '../../components/QueryContent';
+import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScrollScreen } from '../../ui/ScrollScreen';
+import { Sheet } from '../../ui/Sheet';
+import { layout } from '../../ui/tokens';
 import { ComparisonTable } from './ComparisonTable';
 import { EmptySlot } from './EmptySlot';
 import { assignSlot, type Slot, type SlotPair } from './slots';
 import { useWorkPairQuery } from './useWorkPairQuery';
 import { WorkPicker } from './WorkPicker';
 import { WorkSlot } from './WorkSlot';
-import { QueryContent } from '../../components/QueryContent';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { Sheet } from '../../ui/Sheet';
-import { layout } from '../../ui/tokens';
 
 export function Comparison({ initialWorkIds }: { initialWorkIds: SlotPair<string> }): ReactNode {
   const { t } = useTranslation();

@@ -3,6 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { WorkDetail } from '../../domain/work';
+import { Icon } from '../../ui/Icon';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import {
   buildComparisonRows,
   countSharedValues,
@@ -10,12 +16,6 @@ import {
   RECORD_FIELDS,
 } from './comparisonRows';
 import { ComparisonTableRow } from './ComparisonTableRow';
-import type { WorkDetail } from '../../domain/work';
-import { Icon } from '../../ui/Icon';
-import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 
 /** Also the legend of the icon that marks a shared value. */
 function SharedValueSummary({ count }: { count: number }): ReactNode {
@@ -25,7 +25,9 @@ function SharedValueSummary({ count }: { count: number }): ReactNode {
   return (
     <View style={styles.summary}>
       {count > 0 && <Icon icon={Equal} size={16} />}
-      <Text style={styles.summaryText}>{summary}</Text>
+      <Text variant="captionStrong" style={styles.summaryText}>
+        {summary}
+      </Text>
     </View>
   );
 }

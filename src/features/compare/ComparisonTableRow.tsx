@@ -4,66 +4,83 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ComparedValue, ComparisonRow } from './comparisonRows';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import type { ComparedValue, ComparisonRow } from './comparisonRows';
 
-/** Below this window width, in unscaled text points, a German word overflows a column of body text. */
+// The narrowest windows, in unscaled text points, in which a long German word fits a column.
 const MIN_BODY_TEXT_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+function formatSide(cellIndex: number, t: TFunction): string {
+  return t(cellIndex === 0 ? 'compare.sides.left' : 'compare.sides.right');
+}
 
 /** A screen reader cannot see the columns or the icons, so the label states both. */
 function formatRowLabel({ field, cells }: ComparisonRow, t: TFunction): string {
   const formatValue = ({ label, isShared }: ComparedValue): string =>
     isShared ? t('compare.sharedValue', { label }) : label;
-  const [left, right] = cells.map(
-    (values) => values.map(formatValue).join(', ') || t('common.notRecorded'),
-  );
-  const content = right === undefined ? left : t('compare.bothSides', { left, right });
-  return `${t(`vocabulary.fields.${field}`)}. ${content}`;
+  const cellLabels = cells.map((values, cellIndex) => {
+    const content = values.map(formatValue).join(', ') || t('common.notRecorded');
+    return `${formatSide(cellIndex, t)}: ${content}`;
+  });
+  return [t(`vocabulary.fields.${field}`), ...cellLabels].join('. ');
 }
 
-function Cell({ values }: { values: ComparedValue[] }): ReactNode {
+interface CellValuesProps {
+  values: ComparedValue[];
+  variant: 'body' | 'caption';
+}
+
+function CellValues({ values, variant }: CellValuesProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale >= MIN_BODY_TEXT_WIDTH ? 'body' : 'caption';
 
-  return (
-    <View style={styles.cell}>
-      {values.length === 0 && (
-        <Text variant={variant} colour="textSecondary">
-          {t('common.notRecorded')}
-        </Text>
-      )}
-      {values.map(({ key, label, isShared }) => (
-        <View key={key} style={[styles.value, isShared && { backgroundColor: palette.surface }]}>
-          <Text variant={variant} style={styles.label}>
-            {label}
-          </Text>
-          {isShared && <Icon icon={Equal} size={16} />}
-        </View>
-      ))}
+  if (values.length === 0) {
+    return (
+      <Text variant={variant} colour="textSecondary">
+        {t('common.notRecorded')}
+      </Text>
+    );
+  }
+  return values.map(({ key, label, isShared }) => (
+    <View key={key} style={[styles.value, isShared && { backgroundColor: palette.surface }]}>
+      <Text variant={variant} style={styles.label}>
+        {label}
+      </Text>
+      {isShared && <Icon icon={Equal} size={16} />}
     </View>
-  );
+  ));
 }
 
 export function ComparisonTableRow({ row }: { row: ComparisonRow }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const variant = width / fontScale >= MIN_BODY_TEXT_WIDTH ? 'body' : 'caption';
+
   return (
     <View
       accessible
       aria-label={formatRowLabel(row, t)}
       style={[styles.row, { borderColor: palette.separator }]}
     >
-      <Text variant="caption" colour="textSecondary">
+      <Text variant="captionStrong" colour="textSecondary">
         {t(`vocabulary.fields.${row.field}`)}
       </Text>
-      <View style={styles.cells}>
-        {row.cells.map((values, index) => (
-          <Cell key={index} values={values} />
+      <View style={[styles.cells, hasColumns && styles.columns]}>
+        {row.cells.map((values, cellIndex) => (
+          <View key={cellIndex} style={[styles.cell, hasColumns && styles.column]}>
+            {!hasColumns && (
+              <Text variant="caption" colour="textSecondary">
+                {formatSide(cellIndex, t)}
+              </Text>
+            )}
+            <CellValues values={values} variant={variant} />
+          </View>
         ))}
       </View>
     </View>
@@ -72,8 +89,10 @@ export function ComparisonTableRow({ row }: { row: ComparisonRow }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, gap: spacing.xxs, paddingVertical: spacing.xs },
-  cells: { flexDirection: 'row', gap: layout.gutter },
-  cell: { flex: 1, gap: spacing.xxs },
+  cells: { gap: layout.gutter },
+  columns: { flexDirection: 'row' },
+  cell: { gap: spacing.xxs },
+  column: { flex: 1 },
   // The negative margin keeps the text flush left inside its highlight.
   value: {
     alignItems: 'center',
@@ -81,5 +100,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xxs,
     paddingHorizontal: spacing.xxs,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

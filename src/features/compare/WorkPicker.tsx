@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CandidateList, SavedCandidateList } from './CandidateList';
 import { QueryContent } from '../../components/QueryContent';
 import { WorkSearchList } from '../../components/WorkSearchList';
 import type { WorkDetail } from '../../domain/work';
@@ -17,6 +16,7 @@ import { ContentColumn } from '../../ui/ContentColumn';
 import { EmptyState } from '../../ui/EmptyState';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
 import { spacing } from '../../ui/tokens';
+import { CandidateList, SavedCandidateList } from './CandidateList';
 
 const SOURCES = ['connections', 'favourites', 'recent', 'search'] as const;
 const EMPTY_STATE_ICONS = { connections: Link, favourites: Heart, recent: Clock };

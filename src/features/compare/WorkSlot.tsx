@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Slot } from './slots';
 import { DEFAULT_ASPECT_RATIO } from '../../components/useImageAspectRatio';
 import { useImageLabel } from '../../components/useImageLabel';
 import { useOpenWork } from '../../components/useOpenWork';
@@ -16,6 +15,10 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
+import type { Slot } from './slots';
+
+/** At a larger scale, the caption of a missing image does not fit its frame. */
+const MAX_CAPTION_FONT_SCALE = 1.3;
 
 interface WorkSlotProps {
   slot: Slot;
@@ -28,6 +31,7 @@ export function WorkSlot({ slot, work, onReplace }: WorkSlotProps): ReactNode {
   const palette = usePalette();
   const navigation = useNavigation();
   const openWork = useOpenWork();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.slot}>
@@ -36,7 +40,12 @@ export function WorkSlot({ slot, work, onReplace }: WorkSlotProps): ReactNode {
         accessibilityHint={t('work.openZoom')}
         onPress={() => navigation.navigate('WorkZoom', { workId: work.id })}
       >
-        <WorkImage work={work} rendition="display" style={styles.image} />
+        <WorkImage
+          work={work}
+          rendition="display"
+          isCompact={fontScale > MAX_CAPTION_FONT_SCALE}
+          style={styles.image}
+        />
       </Touchable>
       <Touchable role="link" onPress={() => openWork(work.id)} style={styles.title}>
         <Text variant="captionStrong" numberOfLines={5}>

@@ -2,10 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PromptPanel } from './PromptPanel';
 import { QueryContent } from '../../components/QueryContent';
 import { ZoomableImage } from '../../components/ZoomableImage';
 import { useWorkQuery } from '../../queries/works';
+import { PromptPanel } from './PromptPanel';
 
 /** Fits the longest prompt at the default text size. */
 const PANEL_HEIGHT = 300;

@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CompletionPanel } from './CompletionPanel';
-import { listPrompts } from './prompts';
-import { TimerControls } from './TimerControls';
-import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
 import type { Work } from '../../domain/work';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { useWakeLock } from '../../services/useWakeLock';
@@ -14,6 +10,13 @@ import { StepProgress } from '../../ui/StepProgress';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { CompletionPanel } from './CompletionPanel';
+import { listPrompts } from './prompts';
+import { TimerControls } from './TimerControls';
+import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
+
+/** At this scale, a prompt has the size of body text at 200%. */
+const MAX_PROMPT_FONT_SCALE = 1.5;
 
 /** Holds the timer's state, so that a tick renders this panel and not the image beside it. */
 export function PromptPanel({ work }: { work: Work }): ReactNode {
@@ -44,7 +47,9 @@ export function PromptPanel({ work }: { work: Work }): ReactNode {
         detail={timer.isPaused ? t('lookClosely.paused') : remainingTime}
       />
       <ScrollView key={timer.promptIndex} contentContainerStyle={styles.texts}>
-        <Text variant="transcript">{prompt}</Text>
+        <Text variant="transcript" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
+          {prompt}
+        </Text>
         <Text variant="caption" colour="textSecondary">
           {t('lookClosely.modelWritten')}
         </Text>

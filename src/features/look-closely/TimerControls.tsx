@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PromptTimer } from './usePromptTimer';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
+import type { PromptTimer } from './usePromptTimer';
 
 export function TimerControls({ timer }: { timer: PromptTimer }): ReactNode {
   const { t } = useTranslation();

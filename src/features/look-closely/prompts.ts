@@ -18,9 +18,7 @@ const SUBJECT_THEMES: Record<Subject, ThemeId[]> = {
 };
 
 /** Returns the subject that most themes of `work` belong to. `general` presumes no subject. */
-export function selectPromptSet(
-  work: Pick<Work, 'kind' | 'themes'>,
-): Subject | 'photograph' | 'general' {
+function selectPromptSet(work: Pick<Work, 'kind' | 'themes'>): Subject | 'photograph' | 'general' {
   if (work.kind === 'photo') return 'photograph';
   const countThemes = (subject: Subject): number =>
     work.themes.filter((theme) => SUBJECT_THEMES[subject].includes(theme)).length;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatFeedback } from './optionLabels';
 import type { QuizQuestion } from '../../domain/quiz/question';
 import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { formatFeedback } from './optionLabels';
 
 interface AnswerFeedbackProps {
   question: QuizQuestion;

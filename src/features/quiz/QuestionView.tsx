@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { AnswerFeedback } from './AnswerFeedback';
-import { AnswerOption } from './AnswerOption';
-import { listOptionLabels } from './optionLabels';
-import { QuestionSubject } from './QuestionSubject';
 import type { QuizQuestion } from '../../domain/quiz/question';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { AnswerFeedback } from './AnswerFeedback';
+import { AnswerOption } from './AnswerOption';
+import { listOptionLabels } from './optionLabels';
+import { QuestionSubject } from './QuestionSubject';
 
 interface QuestionViewProps {
   question: QuizQuestion;

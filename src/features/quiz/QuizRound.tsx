@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QuestionView } from './QuestionView';
-import { useSaveResultMutation } from './quizQueries';
-import { ResultView } from './ResultView';
 import { calculateScore, type QuizQuestion } from '../../domain/quiz/question';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { StepProgress } from '../../ui/StepProgress';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { QuestionView } from './QuestionView';
+import { useSaveResultMutation } from './quizQueries';
+import { ResultView } from './ResultView';
 
 interface QuizRoundProps {
   /** The id of the stored result, which makes a repeated save idempotent. */
@@ -72,7 +72,7 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
       <ContentColumn style={styles.footer}>
         <Button
           label={t(isLastQuestion ? 'quiz.showResult' : 'quiz.next')}
-          variant={selectedIndex === undefined ? 'secondary' : 'primary'}
+          variant="primary"
           isDisabled={selectedIndex === undefined}
           onPress={() => setQuestionIndex(questionIndex + 1)}
         />

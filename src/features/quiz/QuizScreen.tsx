@@ -2,13 +2,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuizRound } from './QuizRound';
 import { useOpenTab } from '../../components/useOpenTab';
 import { generateQuiz } from '../../domain/quiz/generateQuiz';
 import type { QuizQuestion } from '../../domain/quiz/question';
 import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import { QuizRound } from './QuizRound';
 
 export function QuizScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatFeedback } from './optionLabels';
-import type { SaveResultMutation } from './quizQueries';
-import { ScoreSummary } from './ScoreSummary';
 import { useCloseScreen } from '../../components/useCloseScreen';
 import { useOpenWork } from '../../components/useOpenWork';
 import { WorkRow } from '../../components/WorkRow';
@@ -16,6 +13,9 @@ import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
+import { formatFeedback } from './optionLabels';
+import type { SaveResultMutation } from './quizQueries';
+import { ScoreSummary } from './ScoreSummary';
 
 interface ResultViewProps {
   questions: QuizQuestion[];

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useBestScoreQuery } from './quizQueries';
 import { QUESTION_COUNT } from '../../domain/quiz/question';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing, typography } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useBestScoreQuery } from './quizQueries';
 
 interface ScoreSummaryProps {
   score: number;
