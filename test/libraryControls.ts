@@ -1,9 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildWork } from './builders';
-import { createFakeServices } from './fakes/createFakeServices';
-import { buildLibraryContent, buildWorkIds } from './libraryBuilders';
-import { renderApp } from './renderApp';
 import type { LibraryContent } from '../src/domain/library/libraryContent';
 import { upsertCollections } from '../src/storage/library/collectionRepository';
 import { upsertExhibitions } from '../src/storage/library/exhibitionRepository';
@@ -12,6 +8,10 @@ import { upsertHistoryEntries } from '../src/storage/library/historyRepository';
 import { upsertJournalEntries } from '../src/storage/library/journalRepository';
 import { LIBRARY_FILE_NAME, openLibrary } from '../src/storage/library/openLibrary';
 import { upsertWishlistItems } from '../src/storage/library/wishlistRepository';
+import { buildWork } from './builders';
+import { createFakeServices } from './fakes/createFakeServices';
+import { buildLibraryContent, buildWorkIds } from './libraryBuilders';
+import { renderApp } from './renderApp';
 
 /** `nb-1` to `nb-51`, with the titles `Blatt 1` to `Blatt 51`. The first is the daily work. */
 const NUMBERED_WORKS = buildWorkIds(51).map((id, index) =>

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DEFAULT_ASPECT_RATIO } from './useImageAspectRatio';
-import { WorkImage } from './WorkImage';
 import { useWorkReferencesQuery } from '../queries/workReferences';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { usePalette } from '../ui/usePalette';
+import { WorkImage } from './WorkImage';
 
 const COVER_IMAGE_COUNT = 3;
 
@@ -20,16 +19,21 @@ function CoverImages({ workIds }: { workIds: string[] }): ReactNode {
   // In a recycled cell, the placeholder data belongs to another card.
   const references = isPlaceholderData ? undefined : data;
 
+  function renderFrame(index: number): ReactNode {
+    const work = references?.[index]?.work;
+    if (!work) return <View style={[styles.fill, { backgroundColor: palette.surface }]} />;
+    return (
+      <WorkImage work={work} rendition="thumbnail" isCompact={index > 0} style={styles.fill} />
+    );
+  }
+
   return (
     <View style={styles.images}>
-      {Array.from({ length: COVER_IMAGE_COUNT }, (_, index) => {
-        const work = references?.[index]?.work;
-        return work ? (
-          <WorkImage key={index} work={work} rendition="thumbnail" isCompact style={styles.frame} />
-        ) : (
-          <View key={index} style={[styles.frame, { backgroundColor: palette.surface }]} />
-        );
-      })}
+      <View style={styles.wideColumn}>{renderFrame(0)}</View>
+      <View style={styles.narrowColumn}>
+        {renderFrame(1)}
+        {renderFrame(2)}
+      </View>
     </View>
   );
 }
@@ -48,7 +52,7 @@ export function CoverCard({ title, workIds, onPress }: CoverCardProps): ReactNod
     <Touchable aria-label={`${title}, ${countLabel}`} onPress={onPress} style={styles.card}>
       <CoverImages workIds={workIds} />
       <View style={styles.caption}>
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" colour="textSecondary">
             {countLabel}
@@ -62,8 +66,10 @@ export function CoverCard({ title, workIds, onPress }: CoverCardProps): ReactNod
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.lg },
-  images: { flexDirection: 'row', gap: spacing.xxs },
-  frame: { aspectRatio: DEFAULT_ASPECT_RATIO, flex: 1 },
+  // Each of the three frames is then about 4:3.
+  images: { aspectRatio: 2, flexDirection: 'row', gap: spacing.xxs },
+  wideColumn: { flex: 2 },
+  narrowColumn: { flex: 1, gap: spacing.xxs },
   caption: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenJournalEntry } from './useOpenJournalEntry';
 import type { JournalEntry } from '../domain/library/records';
 import { formatDate } from '../i18n/format';
 import { useLanguage } from '../i18n/useLanguage';
@@ -10,6 +9,7 @@ import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
 import { usePalette } from '../ui/usePalette';
+import { useOpenJournalEntry } from './useOpenJournalEntry';
 
 /** Fills three lines on a tablet, and spares the layout and a screen reader the whole text. */
 const EXCERPT_PATTERN = /^[\s\S]{0,320}/u;

@@ -3,8 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { JournalEntryRow } from './JournalEntryRow';
-import { useOpenJournalEntry } from './useOpenJournalEntry';
 import { getErrorMessage } from '../i18n/errorMessages';
 import { useSubjectJournalQuery, type JournalSubject } from '../queries/journal';
 import { useServices } from '../services/services';
@@ -13,6 +11,8 @@ import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { TextLink } from '../ui/TextLink';
 import { spacing } from '../ui/tokens';
+import { JournalEntryRow } from './JournalEntryRow';
+import { useOpenJournalEntry } from './useOpenJournalEntry';
 
 /** The section is not virtualised, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 5;

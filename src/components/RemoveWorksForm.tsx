@@ -2,8 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSubmit } from './useSubmit';
-import { WorkImage } from './WorkImage';
 import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
 import type { WorkReference } from '../queries/workReferences';
 import { Button } from '../ui/Button';
@@ -11,6 +9,8 @@ import { ContentColumn } from '../ui/ContentColumn';
 import { List } from '../ui/List';
 import { OptionRow } from '../ui/OptionRow';
 import { spacing } from '../ui/tokens';
+import { useSubmit } from './useSubmit';
+import { WorkImage } from './WorkImage';
 
 interface RemoveWorksFormProps {
   references: WorkReference[];

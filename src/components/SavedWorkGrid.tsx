@@ -2,16 +2,16 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from './QueryContent';
-import { RemoveWorksForm } from './RemoveWorksForm';
-import { UnavailableRow } from './UnavailableRow';
-import { WorkCard } from './WorkCard';
 import { useWorkReferencesQuery, type WorkReference } from '../queries/workReferences';
 import { Grid } from '../ui/Grid';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 import { spacing } from '../ui/tokens';
+import { QueryContent } from './QueryContent';
+import { RemoveWorksForm } from './RemoveWorksForm';
+import { UnavailableRow } from './UnavailableRow';
+import { WorkCard } from './WorkCard';
 
 interface SavedWorkGridProps {
   workIds: string[];

@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LimitedTextField } from './LimitedTextField';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
-import { useSubmit } from './useSubmit';
 import { validateText, type TextField } from '../domain/library/limits';
 import { Button } from '../ui/Button';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Sheet } from '../ui/Sheet';
 import { spacing } from '../ui/tokens';
+import { LimitedTextField } from './LimitedTextField';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useSubmit } from './useSubmit';
 
 interface TextFormSheetProps<Field extends TextField> {
   title: string;

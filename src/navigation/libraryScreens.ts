@@ -1,4 +1,3 @@
-import { galleryScreenConfig } from './galleryScreenConfig';
 import { CollectionScreen } from '../features/collections/CollectionScreen';
 import { CollectionsScreen } from '../features/collections/CollectionsScreen';
 import { ExhibitionPreviewScreen } from '../features/exhibitions/ExhibitionPreviewScreen';
@@ -10,6 +9,7 @@ import { AddWorkScreen } from '../features/library/AddWorkScreen';
 import { FavouritesScreen } from '../features/library/FavouritesScreen';
 import { RecentlyViewedScreen } from '../features/library/RecentlyViewedScreen';
 import { WishlistScreen } from '../features/wishlist/WishlistScreen';
+import { galleryScreenConfig } from './galleryScreenConfig';
 
 export const libraryScreens = {
   AddWork: {
@@ -26,7 +26,9 @@ export const libraryScreens = {
   ExhibitionPreview: {
     screen: ExhibitionPreviewScreen,
     linking: 'library/exhibitions/:exhibitionId/preview',
-    ...galleryScreenConfig,
+    layout: galleryScreenConfig.layout,
+    // From iOS 26, a swipe anywhere goes back by default, which competes with paging.
+    options: { ...galleryScreenConfig.options, fullScreenGestureEnabled: false },
   },
   Journal: { screen: JournalScreen, linking: 'library/journal' },
   JournalEntry: {

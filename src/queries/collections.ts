@@ -1,7 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
-import type { MembershipChange } from './membershipChange';
 import type { Collection } from '../domain/library/records';
 import { useServices } from '../services/services';
 import {
@@ -13,6 +11,8 @@ import {
   removeWorkFromCollection,
   renameCollection,
 } from '../storage/library/collectionRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import type { MembershipChange } from './membershipChange';
 
 type NewCollection = Pick<Collection, 'name' | 'workIds'>;
 

@@ -1,7 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
-import type { MembershipChange } from './membershipChange';
 import type { Exhibition } from '../domain/library/records';
 import { useServices } from '../services/services';
 import {
@@ -14,6 +12,8 @@ import {
   reorderExhibitionWorks,
   updateExhibitionTexts,
 } from '../storage/library/exhibitionRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import type { MembershipChange } from './membershipChange';
 
 export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
 

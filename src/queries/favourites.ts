@@ -1,6 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import type { Favourite } from '../domain/library/records';
 import {
   addFavourite,
@@ -8,6 +7,7 @@ import {
   listFavourites,
   removeFavourite,
 } from '../storage/library/favouriteRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 interface FavouriteChange {
   workId: string;

@@ -1,6 +1,5 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import type { HistoryEntry } from '../domain/library/records';
 import {
   clearHistory,
@@ -8,6 +7,7 @@ import {
   recordView,
   removeHistoryEntry,
 } from '../storage/library/historyRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 export function useHistoryQuery(): UseQueryResult<HistoryEntry[]> {
   return useLibraryQuery(['history'], listHistoryEntries);

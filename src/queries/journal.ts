@@ -5,8 +5,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useDatabases } from './databases';
-import { LIBRARY_KEY, useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import { validateText } from '../domain/library/limits';
 import type { JournalEntry, JournalEntryInput } from '../domain/library/records';
 import {
@@ -18,6 +16,8 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from '../storage/library/journalRepository';
+import { useDatabases } from './databases';
+import { LIBRARY_KEY, useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 const JOURNAL_PAGE_SIZE = 100;
 

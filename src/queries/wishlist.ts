@@ -1,7 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 import type { WishlistItem } from '../domain/library/records';
 import { useDestructiveConfirmation } from '../services/useDestructiveConfirmation';
 import {
@@ -11,6 +10,7 @@ import {
   removeWishlistItem,
   setWishlistNote,
 } from '../storage/library/wishlistRepository';
+import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 type NoteChange = Pick<WishlistItem, 'placeId' | 'note'>;
 

@@ -1,5 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type FlatListProps } from 'react-native';
@@ -70,10 +68,10 @@ export function ReorderableList<Item>({
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const isExpanded = getKey(item) === expandedKey;
     const moveActions = [
-      { label: t('common.moveUp'), icon: ArrowUp, toIndex: index - 1 },
-      { label: t('common.moveDown'), icon: ArrowDown, toIndex: index + 1 },
-    ].map(({ toIndex, ...appearance }) => ({
-      ...appearance,
+      { label: t('common.moveUp'), toIndex: index - 1 },
+      { label: t('common.moveDown'), toIndex: index + 1 },
+    ].map(({ label, toIndex }) => ({
+      label,
       isDisabled: toIndex < 0 || toIndex >= items.length,
       onPress: () => moveItem(index, toIndex),
     }));

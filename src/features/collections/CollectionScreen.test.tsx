@@ -27,6 +27,16 @@ describe('Collection', () => {
     expect(await screen.findByRole('heading', { name: 'Rivers' })).toBeOnTheScreen();
   });
 
+  it('adds a work from the search', async () => {
+    await renderCollection(['nb-1']);
+
+    await pressControl('Add a work');
+    await enterText('Title, artist or theme', 'Blatt 42');
+    await pressControl('Blatt 42');
+
+    await waitFor(() => expect(getListedTitles()).toEqual(['Blatt 1', 'Blatt 42']));
+  });
+
   it('removes only the selected works', async () => {
     await renderCollection(['nb-1', 'nb-2', 'nb-3']);
 

@@ -1,16 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Folder from 'lucide-react-native/icons/folder';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CollectionNameSheet } from './CollectionNameSheet';
 import { HeaderActions } from '../../components/HeaderActions';
-import { NoWorksState } from '../../components/NoWorksState';
 import { QueryContent } from '../../components/QueryContent';
 import { SavedWorkGrid } from '../../components/SavedWorkGrid';
 import { useCloseScreen } from '../../components/useCloseScreen';
+import { WorkPickerSheet } from '../../components/WorkPickerSheet';
 import { COUNT_LIMITS } from '../../domain/library/limits';
 import type { Collection } from '../../domain/library/records';
 import {
@@ -18,19 +18,35 @@ import {
   useDeleteCollectionMutation,
   useRemoveCollectionWorksMutation,
   useRenameCollectionMutation,
+  useSetCollectionMembershipMutation,
 } from '../../queries/collections';
+import { useServices } from '../../services/services';
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { CollectionNameSheet } from './CollectionNameSheet';
 
 function CollectionContent({ id, name, workIds }: Collection): ReactNode {
   const { t } = useTranslation();
+  const { dialogs } = useServices();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useDestructiveConfirmation();
   const { mutateAsync: renameCollection } = useRenameCollectionMutation(id);
   const { mutateAsync: removeWorks } = useRemoveCollectionWorksMutation(id);
   const { mutate: deleteCollection } = useDeleteCollectionMutation();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { mutate: setMembership } = useSetCollectionMembershipMutation();
+  const [openSheet, setOpenSheet] = useState<'name' | 'workPicker' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const addAction = { label: t('library.pickWork'), onPress: () => setOpenSheet('workPicker') };
+
+  function addWork(workId: string): void {
+    setMembership(
+      { groupId: id, workId, isMember: true },
+      { onSuccess: () => dialogs.showToast(t('collections.added')) },
+    );
+    closeSheet();
+  }
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -46,10 +62,11 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
   return (
     <>
       <HeaderActions>
+        {workIds.length > 0 && <IconButton icon={Plus} {...addAction} />}
         <IconButton
           label={t('collections.rename')}
           icon={Pencil}
-          onPress={() => setIsRenaming(true)}
+          onPress={() => setOpenSheet('name')}
         />
         <IconButton label={t('collections.delete')} icon={Trash} onPress={confirmDeletion} />
       </HeaderActions>
@@ -57,20 +74,27 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
         workIds={workIds}
         title={<ScreenTitle title={name} variant="title" />}
         emptyState={
-          <NoWorksState
-            icon={FolderPlus}
+          <EmptyState
+            icon={Folder}
             title={t('library.noWorksTitle')}
             message={t('collections.noWorksMessage', { maxCount: COUNT_LIMITS.collectionWorks })}
+            action={addAction}
           />
         }
         onRemove={removeWorks}
       />
       <CollectionNameSheet
         title={t('collections.rename')}
-        isOpen={isRenaming}
+        isOpen={openSheet === 'name'}
         initialName={name}
         onSave={renameCollection}
-        onClose={() => setIsRenaming(false)}
+        onClose={closeSheet}
+      />
+      <WorkPickerSheet
+        title={addAction.label}
+        isOpen={openSheet === 'workPicker'}
+        onSelect={addWork}
+        onClose={closeSheet}
       />
     </>
   );

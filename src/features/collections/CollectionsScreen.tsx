@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CollectionNameSheet } from './CollectionNameSheet';
 import { CoverCard } from '../../components/CoverCard';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { CollectionNameSheet } from './CollectionNameSheet';
 
 export function CollectionsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -17,6 +17,8 @@ import { usePalette } from '../../ui/usePalette';
 
 /** Leaves the label visible below a portrait-format work. */
 const MAX_IMAGE_HEIGHT_FRACTION = 0.55;
+/** On a 320 pt window, a word of this length overflows a line of the larger title style. */
+const LONG_WORD_PATTERN = /\S{15}/;
 
 /** Centres its content vertically, and scrolls when it is too long. */
 function Page({ children }: { children: ReactNode }): ReactNode {
@@ -33,12 +35,13 @@ export function TitlePage({ title, workCount }: { title: string; workCount: numb
   return (
     <Page>
       <View style={[styles.rule, { borderColor: palette.textPrimary }]} />
-      <Text variant="screenTitle" role="heading">
+      <Text variant={LONG_WORD_PATTERN.test(title) ? 'title' : 'screenTitle'} role="heading">
         {title}
       </Text>
-      <Text colour="textSecondary">
-        {t('exhibitions.personalExhibition')} · {t('common.workCount', { count: workCount })}
-      </Text>
+      <View>
+        <Text>{t('exhibitions.personalExhibition')}</Text>
+        <Text colour="textSecondary">{t('common.workCount', { count: workCount })}</Text>
+      </View>
     </Page>
   );
 }

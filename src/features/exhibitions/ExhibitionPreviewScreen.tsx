@@ -1,13 +1,13 @@
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { IntroPage, TitlePage, UnavailablePage, WorkPage } from './ExhibitionPages';
-import { Pager } from './Pager';
 import { QueryContent } from '../../components/QueryContent';
 import type { Exhibition } from '../../domain/library/records';
 import { useExhibitionQuery, useSetExhibitionMembershipMutation } from '../../queries/exhibitions';
 import { useWorkReferencesQuery, type WorkReference } from '../../queries/workReferences';
 import { useWakeLock } from '../../services/useWakeLock';
+import { IntroPage, TitlePage, UnavailablePage, WorkPage } from './ExhibitionPages';
+import { Pager } from './Pager';
 
 function ExhibitionPresentation({ id, title, intro, workIds }: Exhibition): ReactNode {
   const referencesQuery = useWorkReferencesQuery(workIds);

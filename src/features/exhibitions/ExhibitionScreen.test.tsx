@@ -98,6 +98,22 @@ describe('Exhibition', () => {
     expect(getListedTitles()).toEqual(['Blatt 1', 'Blatt 2', 'Blatt 3']);
   });
 
+  it('appends a work from the search', async () => {
+    const { library } = await renderExhibition(['nb-1']);
+
+    await pressControl('Add a work');
+    await enterText('Title, artist or theme', 'Blatt 42');
+    await pressControl('Blatt 42');
+
+    await expectStoredExhibitions(library, [{ workIds: ['nb-1', 'nb-42'] }]);
+  });
+
+  it('disables the add button at 30 works', async () => {
+    await renderExhibition(buildWorkIds(30));
+
+    expect(await screen.findByLabelText('Add a work')).toBeDisabled();
+  });
+
   it('removes a work', async () => {
     await renderExhibition();
 

@@ -6,8 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
-import { ExhibitionWorkList } from './ExhibitionWorkList';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useCloseScreen } from '../../components/useCloseScreen';
@@ -24,6 +22,8 @@ import { IconButton } from '../../ui/IconButton';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
+import { ExhibitionWorkList } from './ExhibitionWorkList';
 
 function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode {
   const { t } = useTranslation();

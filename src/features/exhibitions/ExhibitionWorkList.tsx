@@ -1,10 +1,7 @@
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { NoWorksState } from '../../components/NoWorksState';
 import { QueryContent } from '../../components/QueryContent';
 import { UnavailableRow } from '../../components/UnavailableRow';
 import { useOpenWork } from '../../components/useOpenWork';
@@ -21,6 +18,7 @@ import { ReorderableList } from '../../ui/ReorderableList';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { AddWorkButton } from './AddWorkButton';
 
 interface ExhibitionWorkListProps {
   exhibitionId: string;
@@ -53,10 +51,13 @@ export function ExhibitionWorkList({
     return <WorkRow work={work} actions={handle} onPress={() => openWork(workId)} />;
   }
 
-  const reorderHint = (
-    <Text variant="caption" colour="textSecondary" style={styles.hint}>
-      {t('exhibitions.reorderHint')}
-    </Text>
+  const footer = (
+    <View style={styles.footer}>
+      <Text variant="caption" colour="textSecondary">
+        {t(workIds.length > 0 ? 'exhibitions.reorderHint' : 'exhibitions.noWorksMessage')}
+      </Text>
+      <AddWorkButton exhibitionId={exhibitionId} isDisabled={workIds.length >= maxCount} />
+    </View>
   );
 
   return (
@@ -68,7 +69,7 @@ export function ExhibitionWorkList({
           getLabel={({ work }) => (work ? formatWorkTitle(work, t) : t('common.noLongerAvailable'))}
           renderRow={renderRow}
           renderRowButton={({ workId }) => (
-            <Button label={t('common.remove')} icon={X} onPress={() => removeWork(workId)} />
+            <Button label={t('common.remove')} onPress={() => removeWork(workId)} />
           )}
           onReorder={(orderedReferences) => reorderWorks(orderedReferences.map(getWorkId))}
           ListHeaderComponent={
@@ -79,14 +80,7 @@ export function ExhibitionWorkList({
               />
             </>
           }
-          ListFooterComponent={references.length > 0 ? reorderHint : null}
-          ListEmptyComponent={
-            <NoWorksState
-              icon={FolderPlus}
-              title={t('library.noWorksTitle')}
-              message={t('exhibitions.noWorksMessage')}
-            />
-          }
+          ListFooterComponent={footer}
         />
       )}
     </QueryContent>
@@ -94,5 +88,5 @@ export function ExhibitionWorkList({
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: spacing.sm },
+  footer: { gap: spacing.sm, marginTop: spacing.sm },
 });

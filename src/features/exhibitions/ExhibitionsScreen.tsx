@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
 import { CoverCard } from '../../components/CoverCard';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
 
 export function ExhibitionsScreen(): ReactNode {
   const { t } = useTranslation();

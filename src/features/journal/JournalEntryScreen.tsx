@@ -5,8 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SubjectField } from './SubjectField';
-import { useJournalEditor } from './useJournalEditor';
 import { HeaderActions } from '../../components/HeaderActions';
 import { LimitedTextField } from '../../components/LimitedTextField';
 import { QueryContent } from '../../components/QueryContent';
@@ -21,6 +19,8 @@ import { Notice } from '../../ui/Notice';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { spacing, typography } from '../../ui/tokens';
+import { SubjectField } from './SubjectField';
+import { useJournalEditor } from './useJournalEditor';
 
 interface JournalFormProps {
   params: JournalEntryParams;

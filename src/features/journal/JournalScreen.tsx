@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JournalListRow } from './JournalListRow';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useOpenJournalEntry } from '../../components/useOpenJournalEntry';
@@ -15,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { JournalListRow } from './JournalListRow';
 
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {
   return <JournalListRow entry={item} />;

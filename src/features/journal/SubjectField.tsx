@@ -4,13 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
 import { PlacePickerSheet } from '../../components/PlacePickerSheet';
-import { WorkSearchList } from '../../components/WorkSearchList';
+import { WorkPickerSheet } from '../../components/WorkPickerSheet';
 import type { JournalEntryInput } from '../../domain/library/records';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Sheet } from '../../ui/Sheet';
+import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
 
 type SubjectIds = Pick<JournalEntryInput, 'placeId' | 'workId'>;
 
@@ -51,9 +50,12 @@ export function SubjectField({ workId, placeId, onChange }: SubjectFieldProps): 
           />
         </ButtonRow>
       )}
-      <Sheet title={t('journal.linkWork')} isOpen={openPicker === 'work'} onClose={closePicker}>
-        <WorkSearchList onSelect={(id) => selectSubject({ workId: id })} />
-      </Sheet>
+      <WorkPickerSheet
+        title={t('journal.linkWork')}
+        isOpen={openPicker === 'work'}
+        onClose={closePicker}
+        onSelect={(id) => selectSubject({ workId: id })}
+      />
       <PlacePickerSheet
         title={t('journal.linkPlace')}
         isOpen={openPicker === 'place'}

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { createAutosaver, type Autosaver, type AutosaveStatus } from './autosaver';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { createAutosaver, type Autosaver, type AutosaveStatus } from './autosaver';
 
 /**
  * Returns an autosaver that also saves when the app leaves the foreground and before the screen

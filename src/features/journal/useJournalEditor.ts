@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAutosave } from './useAutosave';
+import { useCloseScreen } from '../../components/useCloseScreen';
 import type { JournalEntryParams } from '../../components/useOpenJournalEntry';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import type { IsoDate } from '../../domain/zurichTime';
@@ -13,6 +12,7 @@ import {
 } from '../../queries/journal';
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { useZurichDate } from '../../services/useZurichDate';
+import { useAutosave } from './useAutosave';
 
 interface JournalEditor {
   entry: JournalEntryInput;
@@ -48,7 +48,7 @@ export function useJournalEditor(
   storedEntry: JournalEntry | null,
 ): JournalEditor {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const today = useZurichDate();
   const requestConfirmation = useDestructiveConfirmation();
   const saveMutation = useSaveJournalEntryMutation();
@@ -79,7 +79,7 @@ export function useJournalEditor(
     deleteMutation.mutate(entry.id, {
       onSuccess() {
         autosaver.discardChange();
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

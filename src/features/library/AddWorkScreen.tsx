@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MembershipSection } from './MembershipSection';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useCloseScreen } from '../../components/useCloseScreen';
@@ -25,6 +24,7 @@ import { useWorkQuery } from '../../queries/works';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import { MembershipSection } from './MembershipSection';
 
 interface AddWorkFormProps {
   work: WorkSummary;

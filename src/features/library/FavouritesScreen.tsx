@@ -3,11 +3,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoWorksState } from '../../components/NoWorksState';
 import { QueryContent } from '../../components/QueryContent';
 import { SavedWorkGrid } from '../../components/SavedWorkGrid';
 import { useFavouritesQuery, useRemoveFavouritesMutation } from '../../queries/favourites';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { NoWorksState } from './NoWorksState';
 
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecentWorks } from './RecentWorks';
-import { SectionTiles } from './SectionTiles';
-import { useLibraryCountsQuery } from './useLibraryCountsQuery';
 import { ErrorState } from '../../components/ErrorState';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import { RecentWorks } from './RecentWorks';
+import { SectionTiles } from './SectionTiles';
+import { useLibraryCountsQuery } from './useLibraryCountsQuery';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();

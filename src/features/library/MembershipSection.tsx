@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewGroupForm, type NewGroupFormProps } from './NewGroupForm';
-import { GROUP_KINDS, type WorkGroup } from './workGroup';
 import type { MembershipChange } from '../../queries/membershipChange';
 import { useServices } from '../../services/services';
 import { OptionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
 import { TextLink } from '../../ui/TextLink';
+import { NewGroupForm, type NewGroupFormProps } from './NewGroupForm';
+import { GROUP_KINDS, type WorkGroup } from './workGroup';
 
 /** The section is not virtualised, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 30;

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GROUP_KINDS, type GroupKind } from './workGroup';
 import { LimitedTextField } from '../../components/LimitedTextField';
 import { useSubmit } from '../../components/useSubmit';
 import { validateText } from '../../domain/library/limits';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { spacing } from '../../ui/tokens';
+import { GROUP_KINDS, type GroupKind } from './workGroup';
 
 export interface NewGroupFormProps {
   kind: GroupKind;

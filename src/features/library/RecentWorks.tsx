@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryContent } from '../../components/QueryContent';
 import { WorkCard } from '../../components/WorkCard';
 import { WorkCarousel } from '../../components/WorkCarousel';
 import { getDailyWork } from '../../domain/dailyWork';
@@ -36,8 +37,13 @@ function DailyWorkSuggestion(): ReactNode {
 
 /** Omits missing works. The full list shows them, with their remove button. */
 function HistoryCarousel({ workIds }: { workIds: string[] }): ReactNode {
-  const references = useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT)).data ?? [];
-  return <WorkCarousel items={references.flatMap(({ work }) => (work ? [{ work }] : []))} />;
+  return (
+    <QueryContent query={useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT))}>
+      {(references) => (
+        <WorkCarousel items={references.flatMap(({ work }) => (work ? [{ work }] : []))} />
+      )}
+    </QueryContent>
+  );
 }
 
 /** The latest history entries, or the daily work while there are none. */

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { NoWorksState } from '../../components/NoWorksState';
 import { QueryContent } from '../../components/QueryContent';
 import { SavedWorkGrid } from '../../components/SavedWorkGrid';
 import { COUNT_LIMITS } from '../../domain/library/limits';
@@ -16,6 +15,7 @@ import {
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { NoWorksState } from './NoWorksState';
 
 export function RecentlyViewedScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WishlistRow } from './WishlistRow';
 import { QueryContent } from '../../components/QueryContent';
 import { TextFormSheet } from '../../components/TextFormSheet';
 import { useOpenTab } from '../../components/useOpenTab';
@@ -17,6 +16,7 @@ import {
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { WishlistRow } from './WishlistRow';
 
 interface WishlistContentProps {
   items: WishlistItem[];
