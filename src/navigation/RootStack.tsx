@@ -1,4 +1,3 @@
-import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { activityScreens } from './activityScreens';
@@ -28,19 +27,7 @@ export const RootStack = createNativeStackNavigator({
     headerTintColor: theme.colors.text,
   }),
   screens: {
-    Tabs: {
-      screen: Tabs,
-      options: { headerShown: false },
-      linking: {
-        screens: {
-          Today: { path: 'today', alias: [''] },
-          Explore: 'explore',
-          Map: 'map',
-          Library: 'library',
-          Settings: 'settings',
-        },
-      },
-    },
+    Tabs: { screen: Tabs, options: { headerShown: false } },
     Work: { screen: WorkScreen, linking: 'work/:workId' },
     WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
     Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },
@@ -56,11 +43,9 @@ export const RootStack = createNativeStackNavigator({
   },
 });
 
-export type RootStackParamList = StaticParamList<typeof RootStack>;
+type RootStackType = typeof RootStack;
 
-declare global {
-  namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation` by declaration merging.
-    interface RootParamList extends RootStackParamList {}
-  }
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation`.
+  interface RootNavigator extends RootStackType {}
 }

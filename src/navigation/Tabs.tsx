@@ -1,12 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,10 +18,6 @@ import { TodayScreen } from '../features/today/TodayScreen';
 import { Icon } from '../ui/Icon';
 import { usePalette } from '../ui/usePalette';
 
-type TabParamList = Record<TabName, undefined>;
-
-const Tab = createBottomTabNavigator<TabParamList>();
-
 const TAB_ICONS: Record<TabName, LucideIcon> = {
   Today: Sun,
   Explore: Search,
@@ -32,35 +26,38 @@ const TAB_ICONS: Record<TabName, LucideIcon> = {
   Settings: Settings2,
 };
 
-/** The root stack infers the parameters of its `Tabs` route from the props type. */
-export function Tabs(
-  _props: StaticScreenProps<NavigatorScreenParams<TabParamList> | undefined>,
-): ReactNode {
+export const Tabs = createBottomTabNavigator({
+  screenLayout: ({ children }) => <ScreenLayout insetEdge="top">{children}</ScreenLayout>,
+  screens: {
+    Today: { screen: TodayScreen, linking: { path: 'today', alias: [''] } },
+    Explore: { screen: ExploreScreen, linking: 'explore' },
+    Map: { screen: MapScreen, linking: 'map' },
+    Library: { screen: LibraryScreen, linking: 'library' },
+    Settings: { screen: SettingsScreen, linking: 'settings' },
+  },
+}).with(function LocalizedTabs({ Navigator }) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <Tab.Navigator
-      screenLayout={({ children }) => <ScreenLayout insetEdge="top">{children}</ScreenLayout>}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        title: t(`common.tabs.${route.name}`),
-        tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
-        tabBarInactiveTintColor: palette.textSecondary,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarIcon: ({ focused }) => (
-          <Icon icon={TAB_ICONS[route.name]} colour={focused ? 'accent' : 'textSecondary'} />
-        ),
-      })}
-    >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Explore" component={ExploreScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <Navigator
+      screenOptions={({ route }) => {
+        const tabName = route.name as TabName;
+        const title = t(`common.tabs.${tabName}`);
+        return {
+          headerShown: false,
+          title,
+          tabBarAccessibilityLabel: title,
+          tabBarInactiveTintColor: palette.textSecondary,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: styles.label,
+          tabBarIcon: ({ focused }) => (
+            <Icon icon={TAB_ICONS[tabName]} colour={focused ? 'accent' : 'textSecondary'} />
+          ),
+        };
+      }}
+    />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Wider than the padding of a tab allows, so that "Einstellungen" fits a 320 pt window.
