@@ -11,6 +11,7 @@ import { TextLink } from '../../ui/TextLink';
 
 const CREDITS = [
   { topic: 'works', hosts: ['www.helveticarchives.ch', 'commons.wikimedia.org'] },
+  { topic: 'wording', hosts: [] },
   { topic: 'artists', hosts: ['recherche.sik-isea.ch'] },
   { topic: 'culturalProperty', hosts: ['www.babs.admin.ch'] },
   { topic: 'townscapes', hosts: ['www.bak.admin.ch'] },
