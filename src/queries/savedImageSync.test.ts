@@ -1,6 +1,6 @@
-import { createSavedImageSync } from './savedImageSync';
 import { buildWorkDetail } from '../../test/builders';
 import { createFakeImageStore } from '../../test/fakes/fakeImageStore';
+import { createSavedImageSync } from './savedImageSync';
 
 const RATE_LIMIT_ERROR = new Error('response has status 429');
 
@@ -8,7 +8,7 @@ function createTestSync(requiredWorkIds: string[], savedUris = {}) {
   const options = {
     imageStore: createFakeImageStore(savedUris),
     listRequiredWorkIds: jest.fn(async () => requiredWorkIds),
-    getWorks: jest.fn(async (ids: string[]) => ids.map((id) => buildWorkDetail({ id }))),
+    getWork: jest.fn(async (id: string) => buildWorkDetail({ id })),
     onChange: jest.fn(),
   };
   const listRequestedIds = () => options.imageStore.saveImage.mock.calls.map(([id]) => id);
@@ -109,8 +109,8 @@ describe('deletion', () => {
   });
 
   it('keeps the images of works that the catalogue no longer has', async () => {
-    const { sync, imageStore, getWorks } = createTestSync(['nb-1', 'nb-2', 'nb-3'], savedUris);
-    getWorks.mockResolvedValue([]);
+    const { sync, imageStore, getWork } = createTestSync(['nb-1', 'nb-2', 'nb-3'], savedUris);
+    getWork.mockResolvedValue(null);
 
     await sync.synchroniseImages();
 

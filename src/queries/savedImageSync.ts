@@ -8,8 +8,8 @@ interface SavedImageSyncOptions {
   imageStore: ImageStore;
   /** Returns the ids of the works whose images belong in the store. */
   listRequiredWorkIds(): Promise<string[]>;
-  /** Omits the ids that the catalogue does not have. */
-  getWorks(workIds: string[]): Promise<WorkSummary[]>;
+  /** Returns null when the catalogue does not have the work. */
+  getWork(workId: string): Promise<WorkSummary | null>;
   onChange(uris: SavedImageUris): void;
 }
 
@@ -23,7 +23,7 @@ export interface SavedImageSync {
 }
 
 export function createSavedImageSync(options: SavedImageSyncOptions): SavedImageSync {
-  const { imageStore, listRequiredWorkIds, getWorks, onChange } = options;
+  const { imageStore, listRequiredWorkIds, getWork, onChange } = options;
   const mutex = new Mutex();
   const unavailableWorkIds = new Set<string>();
   let abortController = new AbortController();
@@ -52,13 +52,13 @@ export function createSavedImageSync(options: SavedImageSyncOptions): SavedImage
     }
     onChange({ ...uris });
 
-    const missingIds = [...requiredIds].filter((id) => !uris[id] && !unavailableWorkIds.has(id));
-    if (missingIds.length === 0) return;
-    for (const work of await getWorks(missingIds)) {
+    for (const workId of requiredIds) {
       if (signal.aborted || areDownloadsPaused) return;
-      const uri = await downloadImage(work);
+      if (uris[workId] || unavailableWorkIds.has(workId)) continue;
+      const work = await getWork(workId);
+      const uri = work && (await downloadImage(work));
       if (uri === null) continue;
-      uris[work.id] = uri;
+      uris[workId] = uri;
       onChange({ ...uris });
     }
   }

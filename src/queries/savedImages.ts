@@ -1,13 +1,19 @@
-import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type QueryKey,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { type Databases, useDatabases } from './databases';
-import { useLibraryQuery } from './libraryQuery';
-import { createSavedImageSync, type SavedImageSync } from './savedImageSync';
 import type { SavedImageUris } from '../services/imageStore';
 import { type Services, useServices } from '../services/services';
-import { getWorkSummaries } from '../storage/catalogue/workRepository';
-import { listSavedWorkIds } from '../storage/library/librarySummary';
+import { getWork } from '../storage/catalogue/workRepository';
+import { listSavedWorkIds, SAVED_WORK_SECTIONS } from '../storage/library/librarySummary';
+import { type Databases, useDatabases } from './databases';
+import { LIBRARY_KEY } from './libraryQuery';
+import { createSavedImageSync, type SavedImageSync } from './savedImageSync';
 
 const SAVED_IMAGES_KEY = ['savedImages'];
 
@@ -29,18 +35,30 @@ export function useSavedImageCount(): number {
   return useSavedImages((uris) => Object.keys(uris).length) ?? 0;
 }
 
+/** One query for each section, so that a write causes a read of only the section it changed. */
+function buildWorkIdQueries({
+  getLibrary,
+}: Databases): { queryKey: QueryKey; queryFn: () => Promise<string[]> }[] {
+  return SAVED_WORK_SECTIONS.map((section) => ({
+    queryKey: [LIBRARY_KEY, section, 'savedWorkIds'],
+    queryFn: async () => listSavedWorkIds(await getLibrary(), section),
+  }));
+}
+
 function createLibraryImageSync(
   { imageStore, snapshot }: Services,
-  { getCatalogue, getLibrary }: Databases,
+  databases: Databases,
   queryClient: QueryClient,
 ): SavedImageSync {
   return createSavedImageSync({
     imageStore,
     async listRequiredWorkIds() {
-      const workIds = await listSavedWorkIds(await getLibrary());
-      return workIds.filter((workId) => !snapshot.images[workId]);
+      const workIdsBySection = await Promise.all(
+        buildWorkIdQueries(databases).map((query) => queryClient.fetchQuery(query)),
+      );
+      return workIdsBySection.flat().filter((workId) => !snapshot.images[workId]);
     },
-    getWorks: async (workIds) => getWorkSummaries(await getCatalogue(), workIds),
+    getWork: async (workId) => getWork(await databases.getCatalogue(), workId),
     onChange: (uris) => queryClient.setQueryData(SAVED_IMAGES_KEY, uris),
   });
 }
@@ -51,12 +69,15 @@ export function useSavedImageSync(): void {
   const databases = useDatabases();
   const queryClient = useQueryClient();
   const [sync] = useState(() => createLibraryImageSync(services, databases, queryClient));
-  const { data: savedWorkIds } = useLibraryQuery(['summary', 'savedWorkIds'], listSavedWorkIds);
+  const workIdsBySection = useQueries({
+    queries: buildWorkIdQueries(databases),
+    combine: (results) => results.map((result) => result.data),
+  });
 
   useEffect(() => {
-    if (savedWorkIds) void sync.synchroniseImages();
+    if (workIdsBySection.every(Boolean)) void sync.synchroniseImages();
     return sync.cancelSynchronisation;
-  }, [savedWorkIds, sync]);
+  }, [workIdsBySection, sync]);
 
   useEffect(
     () =>

@@ -38,6 +38,16 @@ it('counts the records of each section', async () => {
   });
 });
 
-it('lists each work of the favourites, collections and exhibitions once', async () => {
-  expect(await listSavedWorkIds(database)).toEqual(['nb-1', 'nb-2', 'nb-3', 'nb-4']);
+it.each([
+  ['favourites', ['nb-1', 'nb-2']],
+  ['collections', ['nb-2', 'nb-3']],
+  ['exhibitions', ['nb-3', 'nb-4']],
+] as const)('lists the works of the %s', async (section, expectedIds) => {
+  expect((await listSavedWorkIds(database, section)).sort()).toEqual(expectedIds);
+});
+
+it('lists a work of several collections once', async () => {
+  await upsertCollections(database, [buildCollection({ id: 'collection-2', workIds: ['nb-3'] })]);
+
+  expect((await listSavedWorkIds(database, 'collections')).sort()).toEqual(['nb-2', 'nb-3']);
 });

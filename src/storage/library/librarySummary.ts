@@ -18,13 +18,20 @@ export async function getLibraryCounts(database: SqlExecutor): Promise<LibraryCo
   return counts as LibraryCounts;
 }
 
-/** Returns the sorted, distinct ids of the works in favourites, collections and exhibitions. */
-export async function listSavedWorkIds(database: SqlExecutor): Promise<string[]> {
-  const rows = await database.query<{ workId: string }>(
-    `SELECT work_id AS workId FROM favourites
-     UNION SELECT value FROM collections, json_each(work_ids)
-     UNION SELECT value FROM exhibitions, json_each(work_ids)
-     ORDER BY workId`,
+export const SAVED_WORK_SECTIONS = ['favourites', 'collections', 'exhibitions'] as const;
+
+type SavedWorkSection = (typeof SAVED_WORK_SECTIONS)[number];
+
+/** Returns the distinct ids of the works in `section`, in no particular order. */
+export async function listSavedWorkIds(
+  database: SqlExecutor,
+  section: SavedWorkSection,
+): Promise<string[]> {
+  // One JSON array is cheaper to convert than thousands of rows.
+  const [row] = await database.query<{ workIdsJson: string }>(
+    section === 'favourites'
+      ? 'SELECT json_group_array(work_id) AS workIdsJson FROM favourites'
+      : `SELECT json_group_array(value) AS workIdsJson FROM ${section}, json_each(work_ids)`,
   );
-  return rows.map((row) => row.workId);
+  return [...new Set(JSON.parse(row?.workIdsJson ?? '[]') as string[])];
 }
