@@ -1,4 +1,3 @@
-import { buildRecords, createVersionedSnapshot, type Scenario } from './scenario';
 import { serialiseBackup } from '../../src/domain/library/backupFormat';
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/place';
 import type { Databases } from '../../src/queries/databases';
@@ -34,6 +33,7 @@ import {
   buildLibraryContent,
   LATER_TIME,
 } from '../libraryBuilders';
+import { buildRecords, createVersionedSnapshot, type Scenario } from './scenario';
 
 const LIBRARY_WRITES: ((library: Database) => Promise<unknown>)[] = [
   (library) => addFavourite(library, 'nb-1', LATER_TIME),

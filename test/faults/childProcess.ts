@@ -3,6 +3,8 @@ import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
+import { interceptStatements } from '../interceptStatements';
+import { createNodeSqliteDriver } from '../nodeSqliteDriver';
 import {
   type ChildEvent,
   type ChildOptions,
@@ -10,8 +12,6 @@ import {
   getScenario,
 } from './childProtocol';
 import { createScenarioDatabases } from './scenario';
-import { interceptStatements } from '../interceptStatements';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
 
 const { scenarioName, directory, killPoint }: ChildOptions = JSON.parse(process.argv[2] ?? '');
 

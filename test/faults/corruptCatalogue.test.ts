@@ -1,7 +1,6 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { CURRENT_SNAPSHOT } from './scenario';
 import { CATALOGUE_FILE_NAME, openCatalogue } from '../../src/storage/catalogue/openCatalogue';
 import { getWork } from '../../src/storage/catalogue/workRepository';
 import { importBackup, readLibraryContent } from '../../src/storage/library/backup';
@@ -11,6 +10,7 @@ import { buildPickedFile } from '../fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../fixtures/version-1/content';
 import { createNodeSqliteDriver } from '../nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
+import { CURRENT_SNAPSHOT } from './scenario';
 
 it.each([
   ['is not a database', (filePath: string) => writeFileSync(filePath, 'x'.repeat(5000))],

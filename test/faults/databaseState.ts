@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { getScenario } from './childProtocol';
-import { createScenarioDatabases } from './scenario';
 import type { Databases } from '../../src/queries/databases';
 import type { Database } from '../../src/storage/database';
 import { createNodeSqliteDriver } from '../nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
+import { getScenario } from './childProtocol';
+import { createScenarioDatabases } from './scenario';
 
 /** The internal tables of FTS5 are omitted; its `fts5vocab` tables show what each index holds. */
 const SELECT_TABLE_NAMES = `SELECT name FROM pragma_table_list

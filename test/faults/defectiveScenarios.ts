@@ -1,5 +1,5 @@
-import type { Scenario } from './scenario';
 import type { Databases } from '../../src/queries/databases';
+import type { Scenario } from './scenario';
 
 const INSERT_FIRST_ROW = "INSERT INTO settings VALUES ('first', '')";
 const INSERT_SECOND_ROW = "INSERT INTO settings VALUES ('second', '')";

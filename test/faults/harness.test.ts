@@ -1,9 +1,9 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { damageTable } from '../damageTable';
 import { readStateAfterRestart, recordReferenceStates, selectValidStates } from './databaseState';
 import { runChildProcess } from './runChildProcess';
-import { damageTable } from '../damageTable';
 
 it('kills the child while SQLite executes a statement', () => {
   const run = runChildProcess('infinite statement', { statementIndex: 0, delayMs: 1 });

@@ -2,14 +2,14 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { bundleNodeScript } from '../bundleNodeScript';
+import { createTemporaryDirectory } from '../temporaryDirectory';
 import {
   type ChildEvent,
   type ChildOptions,
   EVENT_LOG_FILE_NAME,
   type KillPoint,
 } from './childProtocol';
-import { bundleNodeScript } from '../bundleNodeScript';
-import { createTemporaryDirectory } from '../temporaryDirectory';
 
 const CHILD_TIMEOUT_MS = 60_000;
 

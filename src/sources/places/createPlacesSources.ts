@@ -1,9 +1,9 @@
-import { downloadArchive } from './downloadArchive';
-import { parseIsosArchive } from './parseIsosArchive';
-import { parseKgsArchive } from './parseKgsArchive';
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../domain/place';
 import type { PlaceInventory } from '../../domain/placeInventory';
 import type { PlacesSource } from '../../services/placesSource';
+import { downloadArchive } from './downloadArchive';
+import { parseIsosArchive } from './parseIsosArchive';
+import { parseKgsArchive } from './parseKgsArchive';
 
 const ARCHIVE_PATHS: Record<PlaceSourceId, string> = {
   kgs: '/ch.babs.kulturgueter/kulturgueter/kulturgueter_2056.xtf.zip',

@@ -1,13 +1,13 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
-import { findText } from './xmlRecordParser';
 import {
   buildArchive,
   buildKgsObjectXml,
   buildTransferXml,
   KGS_MEMBER_NAME,
 } from '../../../test/inventoryArchives';
+import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
+import { findText } from './xmlRecordParser';
 
 const XML = buildTransferXml([buildKgsObjectXml({ wording: 'Château' })]);
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';

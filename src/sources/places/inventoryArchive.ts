@@ -1,9 +1,9 @@
 import { Unzip, type UnzipFile, UnzipInflate } from 'fflate';
 
-import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
-import { createChecksumVerifier, listZipMembers, type ZipMember } from './zipMembers';
 import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
 import type { IsoDate } from '../../domain/zurichTime';
+import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
+import { createChecksumVerifier, listZipMembers, type ZipMember } from './zipMembers';
 
 export const MAX_INFLATED_BYTES = 200_000_000;
 

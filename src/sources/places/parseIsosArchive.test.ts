@@ -1,5 +1,5 @@
-import { parseIsosArchive } from './parseIsosArchive';
 import { buildIsosArchive } from '../../../test/inventoryArchives';
+import { parseIsosArchive } from './parseIsosArchive';
 
 describe('parseIsosArchive', () => {
   it('reads the fields of a site', async () => {

@@ -1,7 +1,7 @@
+import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
 import { readInventoryArchive } from './inventoryArchive';
 import { getRegionLanguage, type InventoryLanguage, readCoordinates } from './placeLocation';
 import { findText, type XmlElement } from './xmlRecordParser';
-import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
 
 const SETTLEMENT_LABELS = new Map<string, Record<InventoryLanguage, string>>([
   ['stadt', { de: 'Stadt', fr: 'Ville', it: 'Città' }],

@@ -1,5 +1,5 @@
-import { parseKgsArchive } from './parseKgsArchive';
 import { buildKgsArchive } from '../../../test/inventoryArchives';
+import { parseKgsArchive } from './parseKgsArchive';
 
 async function parseObject(object: Parameters<typeof buildKgsArchive>[0][number]) {
   const { records } = await parseKgsArchive(buildKgsArchive([object]));

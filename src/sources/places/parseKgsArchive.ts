@@ -1,10 +1,10 @@
+import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
+import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
 import { readInventoryArchive } from './inventoryArchive';
 import { getKgsCategory } from './kgsCategory';
 import { buildKgsName } from './kgsName';
 import { getRegionLanguage, readCoordinates } from './placeLocation';
 import { findElements, findText, type XmlElement } from './xmlRecordParser';
-import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
-import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
 
 interface ObjectType {
   code: string;

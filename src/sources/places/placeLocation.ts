@@ -1,7 +1,7 @@
 import { fast as approximateProjection } from 'swissgrid';
 
-import { findText, type XmlElement } from './xmlRecordParser';
 import type { Coordinates } from '../../domain/coordinates';
+import { findText, type XmlElement } from './xmlRecordParser';
 
 export type InventoryLanguage = 'de' | 'fr' | 'it';
 

@@ -1,6 +1,6 @@
-import { getArtist } from './artistRepository';
 import { buildArtist } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { getArtist } from './artistRepository';
 
 describe('getArtist', () => {
   it('returns every field of the artist', async () => {

@@ -1,6 +1,6 @@
-import { getCatalogueCounts } from './catalogueCounts';
 import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { getCatalogueCounts } from './catalogueCounts';
 
 describe('getCatalogueCounts', () => {
   it('counts each type of record', async () => {

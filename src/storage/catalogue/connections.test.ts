@@ -1,8 +1,8 @@
-import { listConnections } from './connections';
-import { getWork } from './workRepository';
 import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
 import type { Work } from '../../domain/work';
+import { listConnections } from './connections';
+import { getWork } from './workRepository';
 
 const SHARED_FIELDS: Partial<Work> = {
   placeId: 'kgs-1',

@@ -1,6 +1,6 @@
-import { countFilterOptions, listArtistFilterOptions, listCenturies } from './filterCounts';
 import { buildArtist, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { countFilterOptions, listArtistFilterOptions, listCenturies } from './filterCounts';
 
 function openCatalogue() {
   return openTestCatalogue({

@@ -1,6 +1,6 @@
+import type { SearchTerm } from '../../domain/search/searchTerms';
 import type { SearchIndexName } from './searchIndexSchema';
 import type { SqlFragment } from './sqlFragment';
-import type { SearchTerm } from '../../domain/search/searchTerms';
 
 /** A normalised word has only letters and digits, so quoting it needs no escape. */
 function joinTerms(terms: readonly SearchTerm[], suffix: '' | '*'): string {

@@ -1,5 +1,3 @@
-import { importSnapshotPlaces } from './placeImport';
-import { getPlace, getPlaceSourceStates, listPlaces, replacePlaces } from './placeRepository';
 import { buildPlace } from '../../../test/builders';
 import {
   addSearchText,
@@ -7,6 +5,8 @@ import {
   findIndexedPlaceIds,
   openPlaceDatabase,
 } from '../../../test/placeDatabase';
+import { importSnapshotPlaces } from './placeImport';
+import { getPlace, getPlaceSourceStates, listPlaces, replacePlaces } from './placeRepository';
 
 const REFRESHED_CASTLE = buildPlace({ name: 'Wolkenstein', lat: 47, updatedAt: '2026-12-01' });
 const OLDER_DATE = '2026-10-01';

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 
-import { refreshPlaces } from './placeRefresh';
-import { listPlaces } from './placeRepository';
 import { buildPlace } from '../../../test/builders';
 import {
   buildKgsArchiveFromMember,
@@ -15,6 +13,8 @@ import { getDistanceKm } from '../../domain/coordinates';
 import type { PlaceSummary } from '../../domain/place';
 import type { PlacesSource } from '../../services/placesSource';
 import { parseKgsArchive } from '../../sources/places/parseKgsArchive';
+import { refreshPlaces } from './placeRefresh';
+import { listPlaces } from './placeRepository';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
 const OBJECT_NUMBERS = [11, 12, 13, 14, 15, 16];

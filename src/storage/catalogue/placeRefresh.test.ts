@@ -1,7 +1,5 @@
 import type { IncomingHttpHeaders, RequestListener } from 'node:http';
 
-import { refreshPlaces } from './placeRefresh';
-import { getPlace, getPlacesByIds, getPlaceSourceStates } from './placeRepository';
 import { buildPlace } from '../../../test/builders';
 import { createFakePlacesSource } from '../../../test/fakes/fakePlacesSource';
 import { buildIsosArchive, buildKgsArchive } from '../../../test/inventoryArchives';
@@ -10,6 +8,8 @@ import { findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatab
 import { createPlacesSources } from '../../sources/places/createPlacesSources';
 import { MAX_ARCHIVE_BYTES } from '../../sources/places/downloadArchive';
 import { buildUserAgent } from '../../sources/userAgent';
+import { refreshPlaces } from './placeRefresh';
+import { getPlace, getPlacesByIds, getPlaceSourceStates } from './placeRepository';
 
 const SAVED_PLACE_IDS = ['kgs-1', 'kgs-2', 'kgs-3', 'kgs-4'];
 const SAVED_PLACES = SAVED_PLACE_IDS.map((id) => buildPlace({ id }));

@@ -1,3 +1,5 @@
+import { buildPlace } from '../../../test/builders';
+import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
 import { listSimilarWords } from './indexedWords';
 import {
   getPlace,
@@ -6,8 +8,6 @@ import {
   listPlaces,
   replacePlaces,
 } from './placeRepository';
-import { buildPlace } from '../../../test/builders';
-import { addSearchText, findIndexedPlaceIds, openPlaceDatabase } from '../../../test/placeDatabase';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Zinnenburg' });
 const VILLAGE = buildPlace({

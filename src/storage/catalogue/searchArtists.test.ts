@@ -1,6 +1,6 @@
-import { searchArtists } from './searchArtists';
 import { buildArtist, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { searchArtists } from './searchArtists';
 
 describe('searchArtists', () => {
   it('lists artists with works first, and the others by name', async () => {

@@ -1,6 +1,6 @@
-import { searchPlaces } from './searchPlaces';
 import { buildPlace } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { searchPlaces } from './searchPlaces';
 
 const PLACES = [
   buildPlace({ id: 'kgs-1', name: 'Musée du test', municipality: 'Genève' }),

@@ -1,6 +1,6 @@
-import { getWork, getWorkSummaries, listWorksByPlaces } from './workRepository';
 import { buildArtist, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { getWork, getWorkSummaries, listWorksByPlaces } from './workRepository';
 
 describe('getWork', () => {
   it('returns every field of the work, and its artists in order', async () => {

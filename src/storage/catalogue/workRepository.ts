@@ -4,7 +4,7 @@ import type { WorkDetail, WorkSummary } from '../../domain/work';
 import type { SqlExecutor } from '../database';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
 
-const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
+export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
   'id',
   'kind',
   'title',

@@ -1,9 +1,9 @@
-import { buildMatchExpression } from './matchExpression';
-import type { SqlFragment } from './sqlFragment';
 import { buildCenturyMask, buildThemeMask } from '../../domain/search/filterMasks';
 import type { SearchTerm } from '../../domain/search/searchTerms';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import type { SqlValue } from '../../services/sqlite';
+import { buildMatchExpression } from './matchExpression';
+import type { SqlFragment } from './sqlFragment';
 
 /** Conditions on a row of `works`, each with one parameter. */
 export const WORK_CONDITIONS = {

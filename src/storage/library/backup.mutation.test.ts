@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { importBackup, readLibraryContent } from './backup';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content';
 import { buildLibraryContent } from '../../../test/libraryBuilders';
 import { openTestLibrary } from '../../../test/openTestLibrary';
 import { BackupError } from '../../domain/library/errors';
 import { getLibraryContentSchema } from '../../domain/library/libraryContentSchema';
+import { importBackup, readLibraryContent } from './backup';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
 

@@ -1,6 +1,3 @@
-import { exportBackup, importBackup, readLibraryContent } from './backup';
-import { getDayPlan, saveDayPlan, setStopEventId } from './dayPlanRepository';
-import { listHistoryEntries, recordView } from './historyRepository';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import {
@@ -14,6 +11,9 @@ import { openTestLibrary } from '../../../test/openTestLibrary';
 import { serialiseBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
+import { exportBackup, importBackup, readLibraryContent } from './backup';
+import { getDayPlan, saveDayPlan, setStopEventId } from './dayPlanRepository';
+import { listHistoryEntries, recordView } from './historyRepository';
 
 let database: Database;
 

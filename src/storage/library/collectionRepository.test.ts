@@ -1,13 +1,4 @@
 import {
-  addWorkToCollection,
-  createCollection,
-  deleteCollection,
-  getCollection,
-  listCollections,
-  removeWorkFromCollection,
-  renameCollection,
-} from './collectionRepository';
-import {
   buildCollection,
   buildWorkIds,
   EARLIER_TIME,
@@ -16,6 +7,15 @@ import {
 import { openTestLibrary } from '../../../test/openTestLibrary';
 import { CapacityError, RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
 import type { Database } from '../database';
+import {
+  addWorkToCollection,
+  createCollection,
+  deleteCollection,
+  getCollection,
+  listCollections,
+  removeWorkFromCollection,
+  renameCollection,
+} from './collectionRepository';
 
 let database: Database;
 

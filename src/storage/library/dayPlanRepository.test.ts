@@ -1,3 +1,7 @@
+import { buildDayPlan, buildStop, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { CapacityError, RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
+import type { Database } from '../database';
 import {
   clearStopEventId,
   deleteDayPlan,
@@ -7,10 +11,6 @@ import {
   setStopEventId,
   updateDayPlan,
 } from './dayPlanRepository';
-import { buildDayPlan, buildStop, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
-import { CapacityError, RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
-import type { Database } from '../database';
 
 let database: Database;
 

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
 import {
+  buildExhibition,
+  buildWorkIds,
+  EARLIER_TIME,
+  LATER_TIME,
+} from '../../../test/libraryBuilders';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { CapacityError, TextLengthError } from '../../domain/library/errors';
+import type { Database } from '../database';
+import {
   addWorkToExhibition,
   createExhibition,
   deleteExhibition,
@@ -10,15 +19,6 @@ import {
   reorderExhibitionWorks,
   updateExhibitionTexts,
 } from './exhibitionRepository';
-import {
-  buildExhibition,
-  buildWorkIds,
-  EARLIER_TIME,
-  LATER_TIME,
-} from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
-import { CapacityError, TextLengthError } from '../../domain/library/errors';
-import type { Database } from '../database';
 
 let database: Database;
 

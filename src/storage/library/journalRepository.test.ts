@@ -1,3 +1,8 @@
+import { buildJournalEntry, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { TextLengthError } from '../../domain/library/errors';
+import type { JournalEntry } from '../../domain/library/records';
+import type { Database } from '../database';
 import {
   deleteJournalEntry,
   getJournalEntry,
@@ -7,11 +12,6 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from './journalRepository';
-import { buildJournalEntry, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
-import { TextLengthError } from '../../domain/library/errors';
-import type { JournalEntry } from '../../domain/library/records';
-import type { Database } from '../database';
 
 let database: Database;
 

@@ -3,16 +3,16 @@ import path from 'node:path';
 
 import BetterSqlite from 'better-sqlite3';
 
-import { readLibraryContent } from './backup';
-import { getDayPlan } from './dayPlanRepository';
-import { LIBRARY_FILE_NAME } from './openLibrary';
-import { getSetting, setSetting } from './settingsRepository';
 import {
   VERSION_1_CONTENT,
   VERSION_1_DATABASE_PATH,
 } from '../../../test/fixtures/version-1/content';
 import { openTestLibrary } from '../../../test/openTestLibrary';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { readLibraryContent } from './backup';
+import { getDayPlan } from './dayPlanRepository';
+import { LIBRARY_FILE_NAME } from './openLibrary';
+import { getSetting, setSetting } from './settingsRepository';
 
 const PAGE_SIZE = 4096;
 const version1Bytes = readFileSync(VERSION_1_DATABASE_PATH);

@@ -1,13 +1,13 @@
+import { EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
+import { openTestLibrary } from '../../../test/openTestLibrary';
+import { RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
+import type { Database } from '../database';
 import {
   addWishlistItem,
   listWishlistItems,
   removeWishlistItem,
   setWishlistNote,
 } from './wishlistRepository';
-import { EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
-import { RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
-import type { Database } from '../database';
 
 let database: Database;
 
