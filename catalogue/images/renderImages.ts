@@ -10,15 +10,17 @@ import { computeSha256 } from '../sha256';
 import type { SourceFiles } from '../sources/sourceFiles';
 
 interface Rendition {
+  format: 'jpeg' | 'webp';
   maxSide: number;
   quality: number;
 }
 
-const DISPLAY: Rendition = { maxSide: 1400, quality: 78 };
-const THUMBNAIL: Rendition = { maxSide: 480, quality: 74 };
+const DISPLAY: Rendition = { format: 'webp', maxSide: 1400, quality: 72 };
+/** JPEG, because the widgets display it too. */
+const THUMBNAIL: Rendition = { format: 'jpeg', maxSide: 480, quality: 74 };
 const MAX_TOTAL_BYTE_COUNT = 20_000_000;
 
-/** A daily work's JPEG files, and the pixel size of `display`. */
+/** A daily work's image files, and the pixel size of `display`. */
 export interface RenderedImage {
   workId: string;
   display: Uint8Array;
@@ -41,9 +43,9 @@ export async function renderImages(
   const images = await reporter.trackProgress('Rendering images', originals.length, (advance) =>
     Promise.all(
       originals.map(async ({ workId, bytes }) => {
-        const display = await renderJpeg(bytes, DISPLAY, cacheDirectory);
+        const display = await renderImage(bytes, DISPLAY, cacheDirectory);
         advance(1);
-        const thumbnail = await renderJpeg(bytes, THUMBNAIL, cacheDirectory);
+        const thumbnail = await renderImage(bytes, THUMBNAIL, cacheDirectory);
         const { width, height } = await sharp(display).metadata();
         return { workId, display, thumbnail, width, height };
       }),
@@ -62,18 +64,21 @@ export function countImageBytes(images: RenderedImage[]): number {
 }
 
 /** Encoding takes most of a build's time, so results are cached by their inputs. */
-async function renderJpeg(
+async function renderImage(
   original: Uint8Array,
-  { maxSide, quality }: Rendition,
+  { format, maxSide, quality }: Rendition,
   cacheDirectory: string,
 ): Promise<Uint8Array> {
-  const cachePath = path.join(cacheDirectory, `${computeSha256(original)}-${maxSide}-${quality}`);
+  const cachePath = path.join(
+    cacheDirectory,
+    `${computeSha256(original)}-${maxSide}-${quality}.${format}`,
+  );
   if (existsSync(cachePath)) return readFileSync(cachePath);
 
-  const jpeg = await sharp(original)
+  const image = await sharp(original)
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality, mozjpeg: true })
+    .toFormat(format, { quality, mozjpeg: true })
     .toBuffer();
-  writeFileAtomically(cachePath, jpeg);
-  return jpeg;
+  writeFileAtomically(cachePath, image);
+  return image;
 }

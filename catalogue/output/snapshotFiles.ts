@@ -67,7 +67,7 @@ function buildRecordFiles(baseName: string, records: object[]): Record<string, s
 
 /** An Android resource name drops hyphens, case and the extension; paths stay unique without them. */
 function getImagePath({ workId }: RenderedImage, rendition: 'display' | 'thumbnail'): string {
-  return `images/${workId}-${rendition}.jpg`;
+  return `images/${workId}-${rendition}.${rendition === 'display' ? 'webp' : 'jpg'}`;
 }
 
 function buildSnapshotModule(
