@@ -8,6 +8,7 @@ interface WorkerRequest {
 }
 
 interface WorkerResponse {
+  requestId: string;
   rows?: unknown[];
   errorMessage?: string;
 }
@@ -15,17 +16,20 @@ interface WorkerResponse {
 /** SQLite as WebAssembly in a worker. Only one browser tab can have its files open. */
 export function createPreviewSqliteDriver(): SqliteDriver {
   const worker = new window.Worker('/sqliteWorker.js', { type: 'module' });
+  const responseHandlers = new Map<string, (response: WorkerResponse) => void>();
+  worker.onmessage = ({ data: response }: MessageEvent<WorkerResponse>) => {
+    responseHandlers.get(response.requestId)?.(response);
+    responseHandlers.delete(response.requestId);
+  };
 
-  function sendRequest(request: WorkerRequest): Promise<unknown[]> {
-    return new Promise((resolve, reject) => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = ({ data }: MessageEvent<WorkerResponse>) => {
-        port1.close();
-        if (data.errorMessage === undefined) resolve(data.rows ?? []);
-        else reject(new Error(data.errorMessage));
-      };
-      worker.postMessage(request, [port2]);
+  async function sendRequest(request: WorkerRequest): Promise<unknown[]> {
+    const requestId = crypto.randomUUID();
+    const { rows = [], errorMessage } = await new Promise<WorkerResponse>((resolve) => {
+      responseHandlers.set(requestId, resolve);
+      worker.postMessage({ requestId, ...request });
     });
+    if (errorMessage !== undefined) throw new Error(errorMessage);
+    return rows;
   }
 
   return {

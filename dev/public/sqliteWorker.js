@@ -1,6 +1,14 @@
 import initSqlite from './sqlite/index.mjs';
 
-const poolPromise = initSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs());
+const POOL_OPTIONS = {
+  // Two databases, their journals and SQLite's temporary files.
+  initialCapacity: 12,
+  // Installation fails while another tab has the files open. By default that deletes them.
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
+
+const sqlitePromise = initSqlite();
 const databases = new Map();
 
 const commandHandlers = {
@@ -12,11 +20,11 @@ const commandHandlers = {
   delete: (pool, { fileName }) => void pool.unlink(`/${fileName}`),
 };
 
-self.onmessage = async ({ data: request, ports: [responsePort] }) => {
+self.onmessage = async ({ data: { requestId, ...request } }) => {
   try {
-    const rows = commandHandlers[request.command](await poolPromise, request);
-    responsePort.postMessage({ rows });
+    const pool = await (await sqlitePromise).installOpfsSAHPoolVfs(POOL_OPTIONS);
+    self.postMessage({ requestId, rows: commandHandlers[request.command](pool, request) });
   } catch (error) {
-    responsePort.postMessage({ errorMessage: error.message });
+    self.postMessage({ requestId, errorMessage: error.message });
   }
 };
