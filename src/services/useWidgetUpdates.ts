@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useServices } from './services';
 import { useLanguage } from '../i18n/useLanguage';
 import { useIsAppActive } from '../ui/useIsAppActive';
+import { useServices } from './services';
 
 /** Publishes the widget at launch, on each return to the foreground and after a language change. */
 export function useWidgetUpdates(): void {

@@ -8,10 +8,10 @@ import {
   frame,
   layoutPriority,
   lineLimit,
+  padding,
   resizable,
   widgetAccentedRenderingMode,
   widgetURL,
-  padding,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
@@ -47,6 +47,8 @@ export function DailyWorkWidget(
         widgetAccentedRenderingMode('fullColor'),
         aspectRatio({ contentMode: 'fit' }),
         accessibilityHidden(),
+        // The caption takes its space first in the small widget, and the image in the medium one.
+        layoutPriority(isSmall ? -1 : 1),
       ]}
     />
   ) : null;
@@ -57,7 +59,11 @@ export function DailyWorkWidget(
     lineLimit(isCaptionBelowImage ? 1 : 2),
   ];
   const caption = (
-    <VStack alignment="leading" spacing={2} modifiers={[layoutPriority(isSmall ? 1 : 0)]}>
+    <VStack
+      alignment="leading"
+      spacing={2}
+      modifiers={[frame({ minWidth: 104, alignment: 'leading' })]}
+    >
       {isCaptionBelowImage ? null : <Text modifiers={secondaryModifiers}>{props.heading}</Text>}
       <Text
         modifiers={[

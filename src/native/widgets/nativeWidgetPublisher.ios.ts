@@ -4,9 +4,9 @@ import { Directory, File } from 'expo-file-system';
 import { createWidget, widgetsDirectory } from 'expo-widgets';
 
 import type { Language } from '../../domain/language';
-import type { WorkDetail } from '../../domain/work';
 import { buildWidgetTimeline } from '../../domain/widget/timeline';
 import { WIDGET_NAME } from '../../domain/widget/widgetName';
+import type { WorkDetail } from '../../domain/work';
 import { createI18n } from '../../i18n/createI18n';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { Clock } from '../../services/clock';

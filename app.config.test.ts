@@ -1,0 +1,178 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import easConfig from './eas.json';
+import packageJson from './package.json';
+import appIdentity from './src/domain/appIdentity.json';
+import { LANGUAGES } from './src/domain/language';
+
+// Jest compiles the TypeScript imports of app.config.ts itself.
+jest.mock('tsx/cjs', () => ({}));
+
+const USAGE_DESCRIPTION_KEYS = [
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+];
+
+/** Android grants these at installation, without a dialog. */
+const NETWORK_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET'];
+
+function runExpoTool(toolName: string, ...toolArguments: string[]) {
+  const toolPath = path.join(__dirname, 'node_modules/expo/bin', toolName);
+  const output = execFileSync(process.execPath, [toolPath, ...toolArguments, '--json'], {
+    cwd: __dirname,
+    encoding: 'utf8',
+    env: { ...process.env, APP_VARIANT: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  return JSON.parse(output);
+}
+
+const config = runExpoTool('cli', 'config', '--type', 'introspect');
+const { android, ios } = config._internal.modResults;
+const { manifest } = android.manifest;
+const [application] = manifest.application;
+
+describe('iOS', () => {
+  it('has usage descriptions only for the calendar, foreground location and CoreMotion', () => {
+    const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    // A build phase of expo-dev-launcher removes its own description from a release.
+    const releaseKeys = keys.filter((key) => !ios.infoPlist[key].includes('Expo Dev Launcher'));
+    expect(releaseKeys.sort()).toEqual(USAGE_DESCRIPTION_KEYS);
+  });
+
+  describe.each(['CFBundleDisplayName', ...USAGE_DESCRIPTION_KEYS])('%s', (key) => {
+    it('defaults to the English text of the app', () => {
+      expect(ios.infoPlist[key]).toBe(config.locales.en.ios[key]);
+    });
+
+    it('has a different text in each language', () => {
+      const texts = LANGUAGES.map((language) => config.locales[language].ios[key]);
+
+      expect(new Set(texts.filter(Boolean)).size).toBe(LANGUAGES.length);
+    });
+  });
+
+  it('has the app group of the widget as its only entitlement', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.security.application-groups': [`group.${appIdentity.bundleIdentifier}`],
+    });
+  });
+
+  it.each(['NSSupportsLiveActivities', 'UIBackgroundModes'])('does not declare %s', (key) => {
+    expect(ios.infoPlist).not.toHaveProperty(key);
+  });
+
+  it('handles the link scheme', () => {
+    expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('swissart');
+  });
+});
+
+describe('Android', () => {
+  /** Introspection omits the manifests of libraries, which Gradle merges into that of the app. */
+  function listLibraryPermissions() {
+    return Object.keys(packageJson.dependencies)
+      .map((name) =>
+        path.join(__dirname, 'node_modules', name, 'android/src/main/AndroidManifest.xml'),
+      )
+      .filter((manifestPath) => existsSync(manifestPath))
+      .flatMap(
+        (manifestPath) =>
+          readFileSync(manifestPath, 'utf8').match(/android\.permission\.\w+/g) ?? [],
+      );
+  }
+
+  it('has the calendar and foreground location as its only runtime permissions', () => {
+    const permissions = new Set(listLibraryPermissions());
+    for (const { $: attributes } of manifest['uses-permission']) {
+      if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
+      else permissions.add(attributes['android:name']);
+    }
+
+    const names = [...permissions].map((name) => name.replace('android.permission.', ''));
+    expect(names.filter((name) => !NETWORK_PERMISSIONS.includes(name)).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+    ]);
+  });
+
+  describe.each(['app_name', 'widget_name', 'widget_description'])('%s', (name) => {
+    it('defaults to the English text of the app', () => {
+      const resource = android.strings.resources.string.find((item) => item.$.name === name);
+
+      expect(resource._).toBe(config.locales.en.android[name]);
+    });
+
+    it('has a different text in each language', () => {
+      const texts = LANGUAGES.map((language) => config.locales[language].android[name]);
+
+      expect(new Set(texts.filter(Boolean)).size).toBe(LANGUAGES.length);
+    });
+  });
+
+  it.each(['android:allowBackup', 'android:enableOnBackInvokedCallback'])('disables %s', (name) => {
+    expect(application.$[name]).toBe('false');
+  });
+
+  it('declares the widget', () => {
+    expect(application.receiver).toMatchObject([{ $: { 'android:name': '.widget.DailyWork' } }]);
+  });
+
+  it('handles the link scheme', () => {
+    const intentData = application.activity[0]['intent-filter'].flatMap((filter) => filter.data);
+
+    expect(intentData).toContainEqual({ $: { 'android:scheme': 'swissart' } });
+  });
+});
+
+it('has no character that the unescaped native string files cannot hold', () => {
+  const texts = Object.values(config.locales).flatMap((locale) =>
+    Object.values({ ...locale.ios, ...locale.android }),
+  );
+
+  expect(texts.filter((text) => /["\\]/.test(text))).toEqual([]);
+});
+
+// On Android the WorkManager dependencies of the two widget libraries conflict.
+it.each([
+  ['apple', true],
+  ['android', false],
+])('links expo-widgets on %s: %s', (platform, expectedIsLinked) => {
+  const { modules } = runExpoTool('autolinking', 'resolve', '--platform', platform);
+
+  expect(modules.some(({ packageName }) => packageName === 'expo-widgets')).toBe(expectedIsLinked);
+});
+
+it('compiles SQLite with FTS5', () => {
+  expect(packageJson['op-sqlite'].fts5).toBe(true);
+});
+
+it.each([
+  ['ios', /^npm run catalogue &&/],
+  ['android', /^npm run catalogue &&/],
+  ['eas-build-post-install', /^npm run catalogue -- --download$/],
+])('builds the catalogue in the %s script', (scriptName, expectedPattern) => {
+  expect(packageJson.scripts[scriptName]).toMatch(expectedPattern);
+});
+
+describe('the production profile', () => {
+  function loadProductionConfig(userAgentContact: string) {
+    jest.resetModules();
+    jest.replaceProperty(process, 'env', { ...process.env, ...easConfig.build.production.env });
+    jest.doMock('./src/domain/appIdentity.json', () => ({ ...appIdentity, userAgentContact }));
+    return jest.requireActual('./app.config').default;
+  }
+
+  it.each(['', ' '])('throws for userAgentContact %j', (userAgentContact) => {
+    expect(() => loadProductionConfig(userAgentContact)).toThrow('userAgentContact');
+  });
+
+  it('accepts a contact', () => {
+    expect(loadProductionConfig('team@example.org').name).toBe('Swiss Art Museum Guide');
+  });
+});

@@ -1,0 +1,23 @@
+import path from 'node:path';
+
+import { runCommand } from '../catalogue/commands/runCommand';
+import { ROOT_DIRECTORY } from '../catalogue/directories';
+import { listViolations, readPhoneBundle } from './phoneBundle';
+
+const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+runCommand(async () => {
+  const violations: string[] = [];
+  for (const platform of ['ios', 'android']) {
+    const bundle = readPhoneBundle(EXPORT_DIRECTORY, platform);
+    const bytecodeSize = formatMegabytes(bundle.bytecodeByteCount);
+    const assetSize = formatMegabytes(bundle.assetByteCount);
+    console.log(`${platform}: ${bytecodeSize} of bytecode, ${assetSize} of assets`);
+    violations.push(...listViolations(bundle).map((message) => `${platform}: ${message}`));
+  }
+  if (violations.length > 0) throw new Error(violations.join('\n'));
+});

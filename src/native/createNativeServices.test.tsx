@@ -1,0 +1,122 @@
+import '../../test/mockMapLibreModules';
+import '../../test/mockWidgetModules';
+
+import { readdirSync } from 'node:fs';
+
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { Directory } from 'expo-file-system';
+import { AppRegistry, Linking, NativeModules, Platform } from 'react-native';
+
+import { createFakeSnapshot } from '../../test/fakes/fakeSnapshot';
+import { registerMockAsset } from '../../test/mockAssets';
+import { getDatabaseDirectory } from '../../test/opSqliteNodeBuild';
+import { pressControl } from '../../test/renderApp';
+import { SAMPLE_CATALOGUE, SAMPLE_DAILY_WORK } from '../../test/sampleCatalogue';
+import { androidWidgetModule, iosWidgetModule, runWidgetTask } from '../../test/widgetModules';
+import { LANGUAGES } from '../domain/language';
+import { getGuideTextsFileName, OUTLINES_FILE_NAME, TOURS_FILE_NAME } from '../domain/snapshot';
+
+jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../../test/opSqliteNodeBuild'));
+
+const hideSplashScreen = jest.fn();
+
+// The native modules whose mocks in jest-expo are missing or incomplete.
+Object.assign(globalThis.expo.modules, {
+  Burnt: {},
+  ExpoNetwork: { addListener: () => ({ remove: () => undefined }) },
+  ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: () => hideSplashScreen() },
+});
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCTimePicker: {},
+});
+
+// The Map tab requests one tile to detect a connection.
+globalThis.fetch = jest.fn(async () => ({ ok: true }));
+
+/** Returns the sample catalogue in the form of generated/snapshot.ts. */
+async function buildBundledSnapshot() {
+  const { readFile, ...content } = createFakeSnapshot(SAMPLE_CATALOGUE);
+  const { workFileNames, artistFileNames, placeFileNames } = content.manifest;
+  const fileNames = [
+    ...workFileNames,
+    ...artistFileNames,
+    ...placeFileNames,
+    ...LANGUAGES.map(getGuideTextsFileName),
+    TOURS_FILE_NAME,
+    OUTLINES_FILE_NAME,
+  ];
+  const fileAssets = {};
+  for (const fileName of fileNames)
+    fileAssets[fileName] = registerMockAsset(await readFile(fileName));
+  for (const image of Object.values(content.images)) image.thumbnail = registerMockAsset('JPEG');
+  return { ...content, fileAssets };
+}
+
+let RootComponent;
+
+beforeAll(async () => {
+  new Directory(iosWidgetModule.widgetsDirectory).create({ intermediates: true });
+  const snapshot = await buildBundledSnapshot();
+  jest.doMock('../../generated/snapshot', () => ({ snapshot }), { virtual: true });
+  jest.spyOn(AppRegistry, 'registerComponent').mockImplementation((_, getComponent) => {
+    RootComponent = getComponent();
+  });
+  jest.requireActual('../../index');
+});
+
+async function launchApp(initialUrl = null) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
+  render(<RootComponent />);
+  await screen.findAllByRole('heading');
+}
+
+function getWidgetUrl() {
+  return Platform.OS === 'ios'
+    ? iosWidgetModule.updateTimeline.mock.lastCall[0][0].props.url
+    : androidWidgetModule.drawWidgetById.mock.lastCall[0].light.props.clickActionData.uri;
+}
+
+it.each([
+  ['Today', 'Previous days'],
+  ['Explore', '1 work'],
+  ['Map', '1 place'],
+  ['Library', 'Favourites'],
+  ['Settings', 'Refresh data'],
+])('opens the %s tab', async (tabName, expectedText) => {
+  await launchApp();
+
+  await pressControl(tabName, Platform.OS === 'ios' ? 'button' : 'tab');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+});
+
+it('opens the daily work from the link that it published to the widget', async () => {
+  await launchApp();
+  const widgetUrl = await waitFor(getWidgetUrl);
+  await screen.unmountAsync();
+
+  await launchApp(widgetUrl);
+
+  expect(await screen.findByText(SAMPLE_DAILY_WORK.catalogueText)).toBeOnTheScreen();
+});
+
+it('keeps the splash screen until the first screen has rendered', async () => {
+  hideSplashScreen.mockImplementationOnce(() => screen.queryByText('Previous days') !== null);
+
+  await launchApp();
+
+  await waitFor(() => expect(hideSplashScreen).toHaveNthReturnedWith(1, true));
+});
+
+if (Platform.OS === 'android') {
+  it('draws the widget in the headless task without opening a database', async () => {
+    await runWidgetTask('WIDGET_UPDATE');
+
+    expect(getWidgetUrl()).toBe(`swissart://work/${SAMPLE_DAILY_WORK.id}`);
+    expect(readdirSync(getDatabaseDirectory())).toEqual([]);
+  });
+}

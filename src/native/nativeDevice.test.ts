@@ -1,0 +1,86 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { addNetworkStateListener } from 'expo-network';
+import { Linking, Share } from 'react-native';
+
+import { buildUserAgent } from '../sources/userAgent';
+import { createNativeDevice } from './nativeDevice';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'rm-CH' }, { languageTag: 'it-CH' }],
+}));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+const device = createNativeDevice();
+
+it('sends the User-Agent of the app with image requests', () => {
+  expect(device.imageRequestHeaders).toEqual({ 'User-Agent': buildUserAgent() });
+});
+
+it('lists the languages in the order of preference', () => {
+  expect(device.getLanguageTags()).toEqual(['rm-CH', 'it-CH']);
+});
+
+it('rejects when no app handles a URL', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'));
+
+  await expect(device.openUrl('geo:46.9,7.4')).rejects.toThrow('No Activity found');
+});
+
+it('opens the system settings', async () => {
+  await device.openSystemSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+it('shares text as the message, which both platforms send', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await device.shareText('Testberg');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Testberg' });
+});
+
+describe('acquireWakeLock', () => {
+  it('releases only its own lock', () => {
+    const releaseFirstLock = device.acquireWakeLock();
+    device.acquireWakeLock();
+
+    releaseFirstLock();
+
+    const [[firstTag], [secondTag]] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+    expect(firstTag).not.toBe(secondTag);
+    expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([[firstTag]]);
+  });
+});
+
+describe('subscribeToConnectivity', () => {
+  it.each([
+    [{ isConnected: true }, true],
+    [{ isConnected: false }, false],
+    [{}, false],
+  ])('reports the network state %j as %s', (networkState, expectedIsOnline) => {
+    const listener = jest.fn();
+    device.subscribeToConnectivity(listener);
+    const [emitNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall;
+
+    emitNetworkState(networkState);
+
+    expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+  });
+
+  it('removes the native listener', () => {
+    const unsubscribe = device.subscribeToConnectivity(jest.fn());
+
+    unsubscribe();
+
+    const [{ value: subscription }] = jest.mocked(addNetworkStateListener).mock.results;
+    expect(subscription.remove).toHaveBeenCalled();
+  });
+});
