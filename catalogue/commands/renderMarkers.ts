@@ -2,8 +2,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../directories';
-import { runCommand } from './runCommand';
 import { renderMarkerImages } from '../map/renderMarkerImages';
+import { runCommand } from './runCommand';
 
 const MARKER_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/map');
 

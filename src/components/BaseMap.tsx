@@ -2,15 +2,15 @@ import type { FeatureCollection } from 'geojson';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MapControls } from './MapControls';
-import { QueryContent } from './QueryContent';
-import { useMapTheme } from './useMapTheme';
 import { buildBaseStyle, buildTileLayer, type TileSetId } from '../domain/map/baseStyle';
 import { OUTLINES_FILE_NAME } from '../domain/snapshot';
 import { useSnapshotFileQuery } from '../queries/snapshotFiles';
 import type { MapViewHandle, MapViewProps } from '../services/mapView';
 import { useServices } from '../services/services';
 import { useDurationMs } from '../ui/useDurationMs';
+import { MapControls } from './MapControls';
+import { QueryContent } from './QueryContent';
+import { useMapTheme } from './useMapTheme';
 
 /** Keeps the markers at the edge of `bounds` clear of the zoom buttons. */
 const DEFAULT_PADDING = { top: 80, right: 32, bottom: 80, left: 32 };
@@ -50,7 +50,7 @@ function LoadedMap({
 
   return (
     <>
-      <View aria-hidden style={[styles.map, !onPressPlaces && styles.inert]}>
+      <View style={[styles.map, !onPressPlaces && styles.inert]}>
         <MapView
           // A change of theme changes `baseStyle`, which needs a new map.
           key={theme.backgroundColour}

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { BaseMap } from './BaseMap';
-import { useMapTheme } from './useMapTheme';
 import { getBounds } from '../domain/map/bounds';
 import { buildRouteLineOverlay, buildRouteStopOverlay } from '../domain/map/overlays';
 import type { PlaceSummary } from '../domain/place';
+import { BaseMap } from './BaseMap';
+import { useMapTheme } from './useMapTheme';
 
 const MIN_SPAN_KM = 0.3;
 

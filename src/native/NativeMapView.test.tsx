@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { NativeMapView } from './NativeMapView';
 import { buildPlace } from '../../test/builders';
 import { createFakeTileSource } from '../../test/fakes/fakeTileSource';
 import { mapLibreModules } from '../../test/mockMapLibreModules';
@@ -10,6 +9,7 @@ import { SWITZERLAND_BOUNDS } from '../domain/map/bounds';
 import { MAP_THEMES } from '../domain/map/mapTheme';
 import { buildPinOverlay, buildPositionOverlay } from '../domain/map/overlays';
 import { buildUserAgent } from '../sources/userAgent';
+import { NativeMapView } from './NativeMapView';
 
 const { setStop } = mapLibreModules.MLRNCameraModule;
 const { getClusterExpansionZoom } = mapLibreModules.MLRNGeoJSONSourceModule;

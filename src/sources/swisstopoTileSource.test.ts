@@ -1,6 +1,6 @@
+import { startLoopbackServer } from '../../test/loopbackServer';
 import { createSwisstopoTileSource } from './swisstopoTileSource';
 import { buildUserAgent } from './userAgent';
-import { startLoopbackServer } from '../../test/loopbackServer';
 
 describe('createSwisstopoTileSource', () => {
   it.each([

@@ -1,8 +1,8 @@
 import type { RasterSourceSpecification } from '@maplibre/maplibre-react-native';
 
-import { buildUserAgent } from './userAgent';
 import type { Bounds } from '../domain/map/bounds';
 import type { TileSource } from '../services/tileSource';
+import { buildUserAgent } from './userAgent';
 
 /** A request for a tile outside these bounds fails with HTTP status 400. */
 const COVERAGE_BOUNDS: Bounds = [5.140242, 45.398181, 11.47757, 48.230651];

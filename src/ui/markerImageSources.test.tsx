@@ -1,8 +1,8 @@
-import { markerImageSources } from './markerImageSources';
 import { buildPlace } from '../../test/builders';
 import { COUNT_LIMITS } from '../domain/library/limits';
 import { buildPinOverlay, buildRouteStopOverlay } from '../domain/map/overlays';
 import { PLACE_CATEGORIES } from '../domain/place';
+import { markerImageSources } from './markerImageSources';
 
 describe('markerImageSources', () => {
   it('has exactly the images of pins, clusters and the longest route', () => {

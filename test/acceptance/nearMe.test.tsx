@@ -80,8 +80,9 @@ describe('Near me without a usable position', () => {
   });
 
   it('shows the canton picker after the timeout', async () => {
-    jest.useFakeTimers();
     const { location } = await renderMapTab();
+    await screen.findByTestId('map');
+    jest.useFakeTimers();
     location.getPosition.mockReturnValue(new Promise(() => undefined));
     await pressControl('Near me');
 

@@ -1,5 +1,5 @@
-import { findNearbyPlaces } from './nearbyPlaces';
 import { buildPlace } from '../../../test/builders';
+import { findNearbyPlaces } from './nearbyPlaces';
 
 const ORIGIN = { lat: 46.5, lon: 8 };
 const KM_PER_DEGREE_OF_LATITUDE = 111.195;

@@ -1,6 +1,6 @@
+import { buildPlace } from '../../../test/builders';
 import { MAP_THEMES } from './mapTheme';
 import { buildPinOverlay, buildRouteLineOverlay, buildRouteStopOverlay } from './overlays';
-import { buildPlace } from '../../../test/builders';
 
 const CASTLE = buildPlace({ id: 'kgs-1', category: 'castle', lat: 46, lon: 7 });
 const MUSEUM = buildPlace({ id: 'kgs-2', category: 'museum', lat: 47, lon: 8 });

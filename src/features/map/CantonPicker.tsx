@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NearMeFailure } from './useNearMe';
 import { CANTON_CODES, type CantonCode } from '../../domain/canton';
 import { WIDENED_RADIUS_KM } from '../../domain/map/nearbyPlaces';
 import { sortByLabel } from '../../i18n/format';
@@ -10,6 +9,7 @@ import { useServices } from '../../services/services';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import type { NearMeFailure } from './useNearMe';
 
 interface CantonPickerProps {
   failure: NearMeFailure;

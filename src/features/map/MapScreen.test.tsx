@@ -133,6 +133,14 @@ describe('Map', () => {
     expect(getMapProps().zoomOffset).toBe(expectedOffset);
   });
 
+  it('leads to the day plans', async () => {
+    await renderMapTab();
+
+    await pressControl('Day plans');
+
+    expect(await screen.findByRole('heading', { name: 'Day plans' })).toBeOnTheScreen();
+  });
+
   it('opens a place from the list', async () => {
     await renderMapTab();
     await pressControl('Show list');

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { MapHeader } from './MapHeader';
-import { PlaceBrowser } from './PlaceBrowser';
 import { QueryContent } from '../../components/QueryContent';
 import { useAllPlacesQuery } from '../../queries/places';
+import { MapHeader } from './MapHeader';
+import { PlaceBrowser } from './PlaceBrowser';
 
 export function MapScreen(): ReactNode {
   const placesQuery = useAllPlacesQuery();

@@ -5,12 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CantonPicker } from './CantonPicker';
-import { FilterChips } from './FilterChips';
-import { EMPTY_FILTERS, hasFilters, type Area } from './placeFilters';
-import { PlaceResultsView } from './PlaceResultsView';
-import { useNearMe } from './useNearMe';
-import { useViewMode } from './useViewMode';
 import { QueryContent } from '../../components/QueryContent';
 import type { PlaceSummary } from '../../domain/place';
 import { usePlaceSearchQuery } from '../../queries/places';
@@ -20,6 +14,12 @@ import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { CantonPicker } from './CantonPicker';
+import { FilterChips } from './FilterChips';
+import { EMPTY_FILTERS, hasFilters, type Area } from './placeFilters';
+import { PlaceResultsView } from './PlaceResultsView';
+import { useNearMe } from './useNearMe';
+import { useViewMode } from './useViewMode';
 
 /** The search text, the filters and the view mode, with their controls. */
 export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): ReactNode {
@@ -69,7 +69,7 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
           filters={filters}
           isLocating={nearMe.isLocating}
           onChange={setFilters}
-          onPressNearMe={nearMe.requestPosition}
+          onPressNearMe={() => void nearMe.requestPosition()}
         />
       </ContentColumn>
       <QueryContent query={searchQuery}>

@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceResultRow } from './PlaceResultRow';
 import type { PlaceSummary } from '../../domain/place';
 import type { DevicePosition } from '../../services/location';
 import type { Action } from '../../ui/action';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { PlaceResultRow } from './PlaceResultRow';
 
 interface PlaceListProps {
   places: PlaceSummary[];

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceFilters } from './placeFilters';
-import { PlaceList } from './PlaceList';
-import { PlacesMap } from './PlacesMap';
-import { usePlaceResults } from './usePlaceResults';
-import type { ViewMode } from './useViewMode';
 import type { PlaceSummary } from '../../domain/place';
 import type { DevicePosition } from '../../services/location';
 import type { PlaceSearchResult } from '../../storage/catalogue/searchPlaces';
 import type { Action } from '../../ui/action';
 import { Notice } from '../../ui/Notice';
 import { ResultSummary } from '../../ui/ResultSummary';
+import type { PlaceFilters } from './placeFilters';
+import { PlaceList } from './PlaceList';
+import { PlacesMap } from './PlacesMap';
+import { usePlaceResults } from './usePlaceResults';
+import type { ViewMode } from './useViewMode';
 
 interface PlaceResultsViewProps {
   allPlaces: PlaceSummary[];

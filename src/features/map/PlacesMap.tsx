@@ -2,9 +2,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { SelectionCard } from './SelectionCard';
-import type { PlaceResults } from './usePlaceResults';
-import { useSelectedPlaces } from './useSelectedPlaces';
 import { BaseMap } from '../../components/BaseMap';
 import { useMapTheme } from '../../components/useMapTheme';
 import {
@@ -18,6 +15,9 @@ import { Chip } from '../../ui/Chip';
 import { Notice } from '../../ui/Notice';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { SelectionCard } from './SelectionCard';
+import type { PlaceResults } from './usePlaceResults';
+import { useSelectedPlaces } from './useSelectedPlaces';
 
 /** The map extends beneath the row of filter chips above it. */
 const CHIP_ROW_HEIGHT = layout.minTouchSize + spacing.xxs;

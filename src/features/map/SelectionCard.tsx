@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PlaceResultRow } from './PlaceResultRow';
 import type { PlaceSummary } from '../../domain/place';
 import type { DevicePosition } from '../../services/location';
 import { IconButton } from '../../ui/IconButton';
 import { layout, spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePalette } from '../../ui/usePalette';
+import { PlaceResultRow } from './PlaceResultRow';
 
 interface SelectionCardProps {
   /** Every place under the pressed point. */

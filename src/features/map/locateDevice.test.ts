@@ -1,5 +1,5 @@
-import { LOCATION_TIMEOUT_MS, locateDevice } from './locateDevice';
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
+import { LOCATION_TIMEOUT_MS, locateDevice } from './locateDevice';
 
 function resolveAfter(delayMs, value) {
   return new Promise((resolve) => setTimeout(() => resolve(value), delayMs));

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { buildDirectionsUrl } from './directionsUrl';
 import type { PlaceSummary } from '../../domain/place';
 import {
   useAddToWishlistMutation,
@@ -16,6 +15,7 @@ import {
 import { useOpenUrl } from '../../services/useOpenUrl';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { buildDirectionsUrl } from './directionsUrl';
 
 function WishlistButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();

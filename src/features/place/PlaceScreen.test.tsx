@@ -92,6 +92,14 @@ describe('Place detail', () => {
     expect(device.openUrl).toHaveBeenCalledWith('https://maps.apple.com/?daddr=46.76,7.63');
   });
 
+  it('opens the choice of a day plan', async () => {
+    await renderPlace();
+
+    await pressControl('Add to day plan');
+
+    expect(await screen.findByRole('heading', { name: /day plan/ })).toBeOnTheScreen();
+  });
+
   it('keeps the place on the wishlist after a restart', async () => {
     const services = await renderPlace();
     await pressControl('Add to wishlist');

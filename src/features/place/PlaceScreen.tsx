@@ -2,16 +2,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InventoryEntry } from './InventoryEntry';
-import { LocationMap } from './LocationMap';
-import { PicturedHere } from './PicturedHere';
-import { PlaceActions } from './PlaceActions';
 import { JournalSection } from '../../components/JournalSection';
 import { QueryContent } from '../../components/QueryContent';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { usePlaceQuery } from '../../queries/places';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
+import { InventoryEntry } from './InventoryEntry';
+import { LocationMap } from './LocationMap';
+import { PicturedHere } from './PicturedHere';
+import { PlaceActions } from './PlaceActions';
 
 export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
   const { t } = useTranslation();

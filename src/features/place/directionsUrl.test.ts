@@ -1,5 +1,5 @@
-import { buildDirectionsUrl } from './directionsUrl';
 import { buildPlace } from '../../../test/builders';
+import { buildDirectionsUrl } from './directionsUrl';
 
 describe('buildDirectionsUrl', () => {
   it.each([

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateDayPlanMutation } from '../../queries/dayPlans';
@@ -16,13 +16,12 @@ export function StartTourButton({ title, placeIds }: StartTourButtonProps): Reac
   const navigation = useNavigation();
   const { device } = useServices();
   const { mutate: createDayPlan, isPending } = useCreateDayPlanMutation();
+  // Both taps of a double tap use this id, so they create one plan.
+  const [planId, setPlanId] = useState(() => device.createUuid());
 
-  function startDayPlan(): void {
-    const planId = device.createUuid();
-    createDayPlan(
-      { planId, title, placeIds },
-      { onSuccess: () => navigation.navigate('DayPlan', { planId }) },
-    );
+  function openDayPlan(): void {
+    setPlanId(device.createUuid());
+    navigation.navigate('DayPlan', { planId });
   }
 
   return (
@@ -31,7 +30,7 @@ export function StartTourButton({ title, placeIds }: StartTourButtonProps): Reac
       label={t('tours.startAsDayPlan')}
       isBusy={isPending}
       isDisabled={placeIds.length === 0}
-      onPress={startDayPlan}
+      onPress={() => createDayPlan({ planId, title, placeIds }, { onSuccess: openDayPlan })}
     />
   );
 }

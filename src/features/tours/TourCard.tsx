@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useCoverWork } from './useCoverWork';
 import { useImageAspectRatio } from '../../components/useImageAspectRatio';
 import { WorkImage } from '../../components/WorkImage';
 import type { Tour } from '../../domain/tour';
@@ -12,6 +11,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useCoverWork } from './useCoverWork';
 
 function CoverImage({ work }: { work: WorkSummary }): ReactNode {
   const aspectRatio = useImageAspectRatio(work);

@@ -3,10 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StartTourButton } from './StartTourButton';
-import { TourStop } from './TourStop';
-import { useCoverWork } from './useCoverWork';
-import { useToursQuery } from './useToursQuery';
 import { HeroImage } from '../../components/HeroImage';
 import { QueryContent } from '../../components/QueryContent';
 import { RouteMap } from '../../components/RouteMap';
@@ -23,6 +19,10 @@ import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { StartTourButton } from './StartTourButton';
+import { TourStop } from './TourStop';
+import { useCoverWork } from './useCoverWork';
+import { useToursQuery } from './useToursQuery';
 
 /** `places` are the stops that the catalogue still has. */
 function TourRoute({ tour, places }: { tour: Tour; places: Place[] }): ReactNode {

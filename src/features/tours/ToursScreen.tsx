@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TourCard } from './TourCard';
-import { useToursQuery } from './useToursQuery';
 import { QueryContent } from '../../components/QueryContent';
 import { List } from '../../ui/List';
 import { ScreenTitle } from '../../ui/ScreenTitle';
+import { TourCard } from './TourCard';
+import { useToursQuery } from './useToursQuery';
 
 export function ToursScreen(): ReactNode {
   const { t } = useTranslation();
