@@ -26,6 +26,8 @@ const dailyWorkSchema = type({
   id: /^nb-\d+$/,
   /** The `fileName` of a source. */
   imageFile: 'string > 0',
+  /** The image includes a caption with the place, the artist or the year. */
+  'hasCaption?': 'true',
   title: 'string > 0',
   artistIds: 'string[]',
   dateText: 'string',

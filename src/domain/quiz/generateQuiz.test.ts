@@ -59,19 +59,19 @@ describe('generateQuiz', () => {
     ['empty', ['']],
     ['ambiguous', ['Testwil, von Norden', 'Testwil, von Norden']],
   ])('omits a work without an image whose title is %s', (_description, titles) => {
-    const unfairWorks = titles.map((title, index) => ({
+    const ineligibleWorks = titles.map((title, index) => ({
       ...WORKS[index],
       id: `nb-9${index}`,
       title,
     }));
 
-    const quizzes = generateQuizzes([...WORKS, ...unfairWorks], {});
+    const quizzes = generateQuizzes([...WORKS, ...ineligibleWorks], {});
 
     expect(listAskedWorks(quizzes)).toEqual(new Set(WORKS));
   });
 
   it('omits a work whose image has a caption', () => {
-    const captionedWork = { ...WORKS[0], id: 'nb-480864' };
+    const captionedWork = { ...WORKS[0], id: 'nb-99', hasCaption: true };
 
     const quizzes = generateQuizzes([...WORKS, captionedWork]);
 

@@ -1,5 +1,5 @@
 import type { ArtistReference } from '../artist';
-import type { BundledSnapshot } from '../snapshot';
+import type { BundledSnapshot, DailyWork } from '../snapshot';
 import type { WorkDetail } from '../work';
 import { buildArtistQuestion } from './artistQuestion';
 import { buildCantonQuestion } from './cantonQuestion';
@@ -9,21 +9,10 @@ import { buildYearRangeQuestion } from './yearRangeQuestion';
 
 type QuizSource = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
 
-/** Daily works whose bundled image includes a caption with the place, the artist or the year. */
-const CAPTIONED_WORK_IDS = new Set([
-  'nb-476947',
-  'nb-477060',
-  'nb-477818',
-  'nb-480864',
-  'nb-741175',
-  'nb-795464',
-  'nb-879939',
-  'nb-1001066',
-]);
-
-/** Without an image the title is the whole prompt, so it must identify one work. */
-function hasFairPrompt(work: WorkDetail, { dailyWorks, images }: QuizSource): boolean {
-  if (work.id in images) return !CAPTIONED_WORK_IDS.has(work.id);
+function isEligibleWork(work: DailyWork, { dailyWorks, images }: QuizSource): boolean {
+  // A caption would reveal the answer.
+  if (work.id in images) return !work.hasCaption;
+  // Without an image the title is the whole prompt, so it must identify one work.
   return work.title !== '' && dailyWorks.filter(({ title }) => title === work.title).length === 1;
 }
 
@@ -42,14 +31,14 @@ function countQuestionsOfType(questions: QuizQuestion[], type: QuizQuestion['typ
 
 /**
  * Returns `QUESTION_COUNT` questions on distinct daily works, or null when too few works allow a
- * fair question. Each work gets the least used question type that it allows.
+ * question. Each work gets the least used question type that it allows.
  */
 export function generateQuiz(source: QuizSource, random: RandomFunction): QuizQuestion[] | null {
   const artists = listPrincipalArtists(source.dailyWorks);
   const questions: QuizQuestion[] = [];
 
   for (const work of shuffleItems(source.dailyWorks, random)) {
-    if (!hasFairPrompt(work, source)) continue;
+    if (!isEligibleWork(work, source)) continue;
     const candidates = [
       buildArtistQuestion(work, artists, random),
       buildYearRangeQuestion(work, random),
