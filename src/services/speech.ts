@@ -20,7 +20,7 @@ export interface UtteranceListener {
 
 /** The system's speech engine. */
 export interface Speech {
-  /** Waits for the engine to initialise. It can reject or stay pending. */
+  /** Waits for the engine to initialize. It can reject or stay pending. */
   listVoices(): Promise<Voice[]>;
   /** Appends `utterance` to the engine's queue. */
   speak(utterance: Utterance, listener: UtteranceListener): void;

@@ -1,5 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { Dispatch, ReactNode } from 'react';
@@ -11,12 +9,12 @@ import { SKIP_SECONDS, type SkipDirection } from '../../domain/guide/seek';
 import { formatNumber } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Icon } from '../../ui/Icon';
+import { PlayPauseButton } from '../../ui/PlayPauseButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { usePalette } from '../../ui/usePalette';
 
-const MAIN_BUTTON_LABEL_KEYS = {
+const PLAY_BUTTON_LABEL_KEYS = {
   paused: 'audioGuide.play',
   playing: 'audioGuide.pause',
   finished: 'audioGuide.replay',
@@ -60,7 +58,6 @@ export function PlayerControls({
   dispatch,
 }: ControlProps & { state: PlayerState }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const speedText = `${formatNumber(state.speed, useLanguage())}×`;
   const isPlaying = state.status === 'playing';
 
@@ -77,14 +74,12 @@ export function PlayerControls({
         </Text>
       </Touchable>
       <SkipButton direction="backward" isDisabled={isDisabled} dispatch={dispatch} />
-      <Touchable
-        aria-label={t(MAIN_BUTTON_LABEL_KEYS[state.status])}
-        disabled={isDisabled}
+      <PlayPauseButton
+        label={t(PLAY_BUTTON_LABEL_KEYS[state.status])}
+        isPlaying={isPlaying}
+        isDisabled={isDisabled}
         onPress={() => dispatch({ type: isPlaying ? 'pause' : 'play' })}
-        style={[styles.centred, styles.mainButton, { backgroundColor: palette.accent }]}
-      >
-        <Icon icon={isPlaying ? Pause : Play} size={32} colour="background" />
-      </Touchable>
+      />
       <SkipButton direction="forward" isDisabled={isDisabled} dispatch={dispatch} />
       <View style={styles.sideColumn} />
     </View>
@@ -97,5 +92,4 @@ const styles = StyleSheet.create({
   sideColumn: { justifyContent: 'center', width: 58 },
   skipButton: { flex: 1 },
   skipSeconds: { fontSize: 11 },
-  mainButton: { height: 68, width: 68 },
 });

@@ -20,7 +20,7 @@ interface TranscriptSentenceProps {
   onLayout: (index: number, extent: VerticalExtent) => void;
 }
 
-/** Memoised, so that advancing renders only the previous and the current sentence. */
+/** Memoized, so that advancing renders only the previous and the current sentence. */
 export const TranscriptSentence = memo(function TranscriptSentence({
   sentence,
   index,

@@ -1,5 +1,6 @@
 import { useEffect, useReducer, type Dispatch } from 'react';
 
+import { useIsScreenActive } from '../../components/useIsScreenActive';
 import {
   INITIAL_PLAYER_STATE,
   reducePlayerState,
@@ -10,7 +11,6 @@ import {
 import { useServices } from '../../services/services';
 import { useWakeLock } from '../../services/useWakeLock';
 import { speakUtterance } from './speakUtterance';
-import { useIsScreenActive } from './useIsScreenActive';
 
 /** Connects the state machine to the speech engine, and starts playback once `isReady` is true. */
 export function usePlayer(
@@ -27,6 +27,7 @@ export function usePlayer(
   const sentence = context.script.sentences[state.sentenceIndex];
   const isPlaying = state.status === 'playing';
 
+  // Speech has no lock-screen controls, so it runs only while its own controls are visible.
   const isScreenActive = useIsScreenActive();
   if (isPlaying && !isScreenActive) dispatch({ type: 'pause' });
 

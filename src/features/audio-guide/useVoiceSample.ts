@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsScreenActive } from '../../components/useIsScreenActive';
 import type { Language } from '../../domain/language';
 import { useServices } from '../../services/services';
 import { speakUtterance } from './speakUtterance';
-import { useIsScreenActive } from './useIsScreenActive';
 
 interface VoiceSample {
   playingVoiceId: string | null;

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useIsAppActive } from '../../ui/useIsAppActive';
+import { useIsScreenActive } from '../../components/useIsScreenActive';
 
 export const PROMPT_DURATION_SECONDS = 30;
 
@@ -22,12 +21,11 @@ export interface PromptTimer {
 }
 
 export function usePromptTimer(promptCount: number): PromptTimer {
-  const isAppActive = useIsAppActive();
-  const isFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const [totalSeconds, setTotalSeconds] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const promptIndex = Math.floor(totalSeconds / PROMPT_DURATION_SECONDS);
-  const isRunning = isAppActive && isFocused && !isPaused && promptIndex < promptCount;
+  const isRunning = isScreenActive && !isPaused && promptIndex < promptCount;
 
   // `promptIndex` restarts the interval, so that the first second after a skip is a whole one.
   useEffect(() => {

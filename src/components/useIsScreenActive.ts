@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsAppActive } from '../../ui/useIsAppActive';
+import { useIsAppActive } from '../ui/useIsAppActive';
 
-/** Speech has no lock-screen controls, so it may run only while its own controls are visible. */
+/** Returns false while another screen covers this one, or the app is not in the foreground. */
 export function useIsScreenActive(): boolean {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
