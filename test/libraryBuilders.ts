@@ -1,6 +1,11 @@
 import type { DayPlanStopInput, PortableDayPlan } from '../src/domain/library/dayPlan';
 import type { LibraryContent } from '../src/domain/library/libraryContent';
-import type { Collection, Exhibition, JournalEntry } from '../src/domain/library/records';
+import type {
+  Collection,
+  Exhibition,
+  JournalEntry,
+  WishlistItem,
+} from '../src/domain/library/records';
 
 export const EARLIER_TIME = new Date('2026-05-01T08:00:00Z');
 export const LATER_TIME = new Date('2026-05-02T08:00:00Z');
@@ -31,6 +36,11 @@ export function buildJournalEntry(overrides: Partial<JournalEntry> = {}): Journa
     ...TIMESTAMPS,
     ...overrides,
   };
+}
+
+export function buildWishlistItem(overrides: Partial<WishlistItem> = {}): WishlistItem {
+  const addedAt = EARLIER_TIME.toISOString();
+  return { placeId: 'kgs-1', note: '', addedAt, updatedAt: addedAt, ...overrides };
 }
 
 export function buildStop(overrides: Partial<DayPlanStopInput> = {}): DayPlanStopInput {

@@ -27,7 +27,7 @@ export interface PortableDayPlan extends DayPlanInput {
   updatedAt: IsoTimestamp;
 }
 
-export interface DayPlanStop extends DayPlanStopInput {
+interface DayPlanStop extends DayPlanStopInput {
   calendarEventId: string | null;
 }
 

@@ -7,6 +7,7 @@ import {
   buildJournalEntry,
   buildLibraryContent,
   buildStop,
+  buildWishlistItem,
   buildWorkIds,
   EARLIER_TIME,
   LATER_TIME,
@@ -42,6 +43,33 @@ describe('journal entries', () => {
     const imported = buildJournalEntry({ text: 'Imported' });
 
     const changes = mergeRecords('journalEntries', [buildJournalEntry(overrides)], [imported]);
+
+    expect(changes).toEqual(NO_CHANGES);
+  });
+});
+
+describe('wishlist items', () => {
+  it('takes the newer of two notes', () => {
+    const local = buildWishlistItem({ note: 'By boat' });
+    const imported = buildWishlistItem({ note: 'By train', ...NEWER });
+
+    const changes = mergeRecords('wishlistItems', [local], [imported]);
+
+    expect(changes.updated).toEqual([imported]);
+  });
+
+  it('takes an imported note when the newer local item has none', () => {
+    const imported = buildWishlistItem({ note: 'By boat' });
+
+    const changes = mergeRecords('wishlistItems', [buildWishlistItem(NEWER)], [imported]);
+
+    expect(changes.updated).toEqual([imported]);
+  });
+
+  it('keeps a local note when the newer imported item has none', () => {
+    const local = buildWishlistItem({ note: 'By boat' });
+
+    const changes = mergeRecords('wishlistItems', [local], [buildWishlistItem(NEWER)]);
 
     expect(changes).toEqual(NO_CHANGES);
   });

@@ -1,7 +1,7 @@
 import type { PortableDayPlan } from './dayPlan';
 import type { LibraryContent, LibrarySection } from './libraryContent';
 import { COUNT_LIMITS } from './limits';
-import type { Collection, Exhibition, HistoryEntry, IsoTimestamp } from './records';
+import type { Collection, Exhibition, HistoryEntry, IsoTimestamp, WishlistItem } from './records';
 
 export interface SectionChanges<Item> {
   added: Item[];
@@ -69,6 +69,12 @@ function keepNewer<Item extends { updatedAt: IsoTimestamp }>(
   return imported.updatedAt > local.updatedAt ? { replacement: imported } : {};
 }
 
+/** Adding the same place on a second phone creates a newer item, which must not erase a note. */
+function mergeWishlistItem(local: WishlistItem, imported: WishlistItem): Resolution<WishlistItem> {
+  if (imported.note === '') return {};
+  return local.note === '' ? { replacement: imported } : keepNewer(local, imported);
+}
+
 /** A collection is a set, like the favourites, so an older version also contributes its works. */
 function mergeCollection(local: Collection, imported: Collection): Resolution<Collection> {
   const { ids, skippedCount } = mergeIds(
@@ -128,7 +134,12 @@ export function mergeLibraries(local: LibraryContent, imported: LibraryContent):
     collections: mergeSection(local.collections, imported.collections, 'id', mergeCollection),
     exhibitions: mergeSection(local.exhibitions, imported.exhibitions, 'id', mergeExhibition),
     journalEntries: mergeSection(local.journalEntries, imported.journalEntries, 'id', keepNewer),
-    wishlistItems: mergeSection(local.wishlistItems, imported.wishlistItems, 'placeId', keepNewer),
+    wishlistItems: mergeSection(
+      local.wishlistItems,
+      imported.wishlistItems,
+      'placeId',
+      mergeWishlistItem,
+    ),
     dayPlans: mergeSection(local.dayPlans, imported.dayPlans, 'id', mergeDayPlan),
     quizResults: mergeSection(local.quizResults, imported.quizResults, 'id', keepLocal),
     historyEntries: mergeHistory(local.historyEntries, imported.historyEntries),

@@ -1,14 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { EARLIER_TIME } from '../../../test/libraryBuilders';
+import { buildWishlistItem } from '../../../test/libraryBuilders';
 import { renderWithLibrary } from '../../../test/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { listWishlistItems } from '../../storage/library/wishlistRepository';
 
 function renderWishlist(overrides = {}) {
-  const addedAt = EARLIER_TIME.toISOString();
-  const item = { placeId: 'kgs-1', note: '', addedAt, updatedAt: addedAt, ...overrides };
-  return renderWithLibrary('library/wishlist', { wishlistItems: [item] });
+  return renderWithLibrary('library/wishlist', { wishlistItems: [buildWishlistItem(overrides)] });
 }
 
 describe('Wishlist', () => {
