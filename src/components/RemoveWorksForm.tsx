@@ -27,7 +27,7 @@ export function RemoveWorksForm({
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const { submitForm } = useSubmit({
-    isValid: selectedIds.length > 0,
+    canSave: selectedIds.length > 0,
     saveInput: () => onRemove(selectedIds),
     onSaved: onRemoved,
   });

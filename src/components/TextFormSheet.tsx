@@ -9,6 +9,7 @@ import { Sheet } from '../ui/Sheet';
 import { spacing } from '../ui/tokens';
 import { LimitedTextField } from './LimitedTextField';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useDiscardGuard } from './useDiscardGuard';
 import { useSubmit } from './useSubmit';
 
 interface TextFormSheetProps<Field extends TextField> {
@@ -33,22 +34,28 @@ export function TextFormSheet<Field extends TextField>({
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const [editedTexts, setEditedTexts] = useState<Record<Field, string> | null>(null);
+  const [wasOpen, setWasOpen] = useState(isOpen);
   const texts = editedTexts ?? initialTexts;
+  const hasChanges = fields.some(({ field }) => texts[field].trim() !== initialTexts[field]);
+  const areTextsValid = fields.every(({ field }) => !validateText(field, texts[field]).violation);
   const { isSubmitted, submitForm, resetSubmission } = useSubmit({
-    isValid: fields.every(({ field }) => validateText(field, texts[field]).violation === null),
+    canSave: isOpen && areTextsValid,
     saveInput: () => onSave(texts),
-    onSaved: () => closeSheet(),
+    onSaved: onClose,
   });
+  useDiscardGuard(isOpen && hasChanges);
 
-  function closeSheet(): void {
-    setEditedTexts(null);
-    resetSubmission();
-    onClose();
+  // Resets on opening, because on iOS the fields still emit events while the sheet is closing.
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setEditedTexts(null);
+      resetSubmission();
+    }
   }
 
   async function requestClose(): Promise<void> {
-    const isUnchanged = fields.every(({ field }) => texts[field].trim() === initialTexts[field]);
-    if (isUnchanged || (await confirmDiscard())) closeSheet();
+    if (!hasChanges || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -61,7 +68,9 @@ export function TextFormSheet<Field extends TextField>({
               field={field}
               label={label}
               multiline={multiline}
-              autoFocus={index === 0}
+              // On Android, the scroll view cannot track the caret of an input that took the focus
+              // before the sheet appeared.
+              autoFocus={index === 0 && !multiline}
               isSubmitted={isSubmitted}
               // The input grows instead, and the sheet scrolls to keep the caret above the keyboard.
               scrollEnabled={!multiline}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 interface SubmitOptions {
-  isValid: boolean;
+  canSave: boolean;
   /** A mutation's `mutateAsync`, which reports its own failure in an alert. */
   saveInput: () => Promise<unknown>;
   onSaved: () => void;
@@ -15,13 +15,13 @@ interface Submission {
 }
 
 /** Saves a valid form once, even after a double tap. A failure leaves the form as it is. */
-export function useSubmit({ isValid, saveInput, onSaved }: SubmitOptions): Submission {
+export function useSubmit({ canSave, saveInput, onSaved }: SubmitOptions): Submission {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavingRef = useRef(false);
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
-    if (!isValid || isSavingRef.current) return;
+    if (!canSave || isSavingRef.current) return;
     isSavingRef.current = true;
     await saveInput().then(onSaved, () => undefined);
     isSavingRef.current = false;

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCollection } from '../../../test/libraryBuilders';
 import { doubleTapControl, renderWithLibrary } from '../../../test/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
+import { openLink } from '../../../test/systemEvents';
 import { listCollections } from '../../storage/library/collectionRepository';
 
 const LINK = 'library/collections';
@@ -61,6 +62,26 @@ describe('Collections', () => {
     await pressControl('Close');
 
     expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Lakes');
+  });
+
+  it('keeps the name after a deep link when discarding is declined', async () => {
+    const { dialogs } = await renderFormWithName('Lakes');
+    dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await openLink('today');
+
+    expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Lakes');
+  });
+
+  it('opens an empty form after an autocorrection that arrived while it was closing', async () => {
+    await renderFormWithName('Lkaes');
+    const { onChangeText } = screen.getByLabelText('Collection name').props;
+    await pressControl('Close');
+    await act(async () => onChangeText('Lakes'));
+
+    await pressControl('New collection');
+
+    expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('');
   });
 
   it('opens an empty form after a name was discarded', async () => {

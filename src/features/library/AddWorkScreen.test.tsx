@@ -62,14 +62,17 @@ describe('Add to…', () => {
     expect(screen.getByLabelText('Ice, Full: at most 30 works')).not.toBeChecked();
   });
 
-  it('stays open when the user declines to discard a name', async () => {
-    const { dialogs } = await renderWithLibrary(LINK);
-    dialogs.requestConfirmation.mockResolvedValue(false);
-    await pressControl('New collection');
-    await enterText('Collection name', 'Rivers');
+  it.each(['Done', 'Cancel'])(
+    'keeps a name after %s when discarding is declined',
+    async (label) => {
+      const { dialogs } = await renderWithLibrary(LINK);
+      dialogs.requestConfirmation.mockResolvedValue(false);
+      await pressControl('New collection');
+      await enterText('Collection name', 'Rivers');
 
-    await pressControl('Done');
+      await pressControl(label);
 
-    expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Rivers');
-  });
+      expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Rivers');
+    },
+  );
 });

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useCloseScreen } from '../../components/useCloseScreen';
-import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { Collection, Exhibition } from '../../domain/library/records';
 import type { WorkSummary } from '../../domain/work';
 import { formatWorkTitle } from '../../i18n/workLabels';
@@ -34,19 +34,13 @@ interface AddWorkFormProps {
 
 function AddWorkForm({ work, collections, exhibitions }: AddWorkFormProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
   const { mutateAsync: createCollection } = useCreateCollectionMutation();
   const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
   const { mutate: setCollectionMembership } = useSetCollectionMembershipMutation();
   const { mutate: setExhibitionMembership } = useSetExhibitionMembershipMutation();
   const [collectionName, setCollectionName] = useState<string | null>(null);
   const [exhibitionTitle, setExhibitionTitle] = useState<string | null>(null);
-
-  const hasUnsavedName = [collectionName, exhibitionTitle].some((name) => name?.trim());
-  usePreventRemove(hasUnsavedName, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useDiscardGuard([collectionName, exhibitionTitle].some((name) => name?.trim()));
 
   return (
     <ScrollScreen>

@@ -9,7 +9,7 @@ import { TextLink } from '../../ui/TextLink';
 import { NewGroupForm, type NewGroupFormProps } from './NewGroupForm';
 import { GROUP_KINDS, type WorkGroup } from './workGroup';
 
-/** The section is not virtualised, so it mounts its rows in batches. */
+/** The section is not virtualized, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 30;
 
 interface MembershipSectionProps extends NewGroupFormProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LimitedTextField } from '../../components/LimitedTextField';
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { useSubmit } from '../../components/useSubmit';
 import { validateText } from '../../domain/library/limits';
 import { Button } from '../../ui/Button';
@@ -26,13 +27,18 @@ function ExpandedForm({
   onCreate,
 }: NewGroupFormProps & { draftName: string }): ReactNode {
   const { t } = useTranslation();
+  const confirmDiscard = useDiscardConfirmation();
   const { nameField } = GROUP_KINDS[kind];
   const collapseForm = (): void => onChangeDraftName(null);
   const { isSubmitted, submitForm } = useSubmit({
-    isValid: validateText(nameField, draftName).violation === null,
+    canSave: validateText(nameField, draftName).violation === null,
     saveInput: () => onCreate(draftName),
     onSaved: collapseForm,
   });
+
+  async function cancelForm(): Promise<void> {
+    if (draftName.trim() === '' || (await confirmDiscard())) collapseForm();
+  }
 
   return (
     <View style={styles.form}>
@@ -48,7 +54,7 @@ function ExpandedForm({
       />
       <ButtonRow>
         <Button label={t('library.addWork.create')} variant="primary" onPress={submitForm} />
-        <Button label={t('common.cancel')} onPress={collapseForm} />
+        <Button label={t('common.cancel')} onPress={cancelForm} />
       </ButtonRow>
     </View>
   );

@@ -1,0 +1,12 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+import { useDiscardConfirmation } from './useDiscardConfirmation';
+
+/** While `hasUnsavedInput` is true, asks before going back or a deep link closes the screen. */
+export function useDiscardGuard(hasUnsavedInput: boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}
