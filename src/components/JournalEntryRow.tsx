@@ -23,10 +23,17 @@ interface JournalEntryRowProps {
   /** The name of the entry's work or place. */
   subjectName?: string;
   trailing?: ReactNode;
+  /** Rendered below the entry and outside its button, so it can contain another one. */
+  footer?: ReactNode;
 }
 
 /** The date and the beginning of an entry. It opens the editor. */
-export function JournalEntryRow({ entry, subjectName, trailing }: JournalEntryRowProps): ReactNode {
+export function JournalEntryRow({
+  entry,
+  subjectName,
+  trailing,
+  footer,
+}: JournalEntryRowProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const openJournalEntry = useOpenJournalEntry();
@@ -35,36 +42,40 @@ export function JournalEntryRow({ entry, subjectName, trailing }: JournalEntryRo
   const draftWarning = entry.draftText === null ? null : t('journal.draftWarning');
 
   return (
-    <Touchable
-      aria-label={[date, subjectName, excerpt, draftWarning].filter(Boolean).join(', ')}
-      onPress={() => openJournalEntry({ entryId: entry.id })}
-      style={[styles.row, { borderColor: palette.separator }]}
-    >
-      <View style={styles.texts}>
-        <Text variant="captionStrong">{date}</Text>
-        {subjectName ? (
-          <Text variant="caption" colour="textSecondary" numberOfLines={1}>
-            {subjectName}
-          </Text>
-        ) : null}
-        {excerpt ? (
-          <Text variant="prose" numberOfLines={3} style={styles.excerpt}>
-            {excerpt}
-          </Text>
-        ) : null}
-        {draftWarning ? (
-          <Text variant="caption" colour="accent">
-            {draftWarning}
-          </Text>
-        ) : null}
-      </View>
-      {trailing}
-    </Touchable>
+    <View style={[styles.container, { borderColor: palette.separator }]}>
+      <Touchable
+        aria-label={[date, subjectName, excerpt, draftWarning].filter(Boolean).join(', ')}
+        onPress={() => openJournalEntry({ entryId: entry.id })}
+        style={styles.row}
+      >
+        <View style={styles.texts}>
+          <Text variant="captionStrong">{date}</Text>
+          {subjectName ? (
+            <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+              {subjectName}
+            </Text>
+          ) : null}
+          {excerpt ? (
+            <Text variant="prose" numberOfLines={3} style={styles.excerpt}>
+              {excerpt}
+            </Text>
+          ) : null}
+          {draftWarning ? (
+            <Text variant="caption" colour="accent">
+              {draftWarning}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </Touchable>
+      {footer}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { borderBottomWidth: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  container: { borderBottomWidth: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
   texts: { flex: 1 },
   excerpt: { marginTop: spacing.xxs },
 });

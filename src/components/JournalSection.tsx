@@ -14,7 +14,7 @@ import { spacing } from '../ui/tokens';
 import { JournalEntryRow } from './JournalEntryRow';
 import { useOpenJournalEntry } from './useOpenJournalEntry';
 
-/** The section is not virtualised, so it mounts its rows in batches. */
+/** The section is not virtualized, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 5;
 
 /** The journal entries about one work or place, and a button that starts another. */

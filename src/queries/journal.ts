@@ -7,6 +7,7 @@ import {
 
 import { validateText } from '../domain/library/limits';
 import type { JournalEntry, JournalEntryInput } from '../domain/library/records';
+import type { Database } from '../storage/database';
 import {
   deleteJournalEntry,
   getJournalEntry,
@@ -22,6 +23,8 @@ import { LIBRARY_KEY, useLibraryMutation, useLibraryQuery } from './libraryQuery
 const JOURNAL_PAGE_SIZE = 100;
 
 export type JournalSubject = { workId: string } | { placeId: string };
+
+type SubjectKey = 'placeId' | 'workId';
 
 export interface JournalEntryChange {
   entry: JournalEntryInput;
@@ -66,18 +69,33 @@ export function useJournalEntryQuery(
   );
 }
 
-/** Stores text past the limit as a draft. The editor reports a failure without an alert. */
+/** Stores text past the limit as a draft. */
+function saveEntryOrDraft(library: Database, entry: JournalEntryInput, now: Date): Promise<void> {
+  return validateText('journalText', entry.text).violation
+    ? saveJournalDraft(library, entry, now)
+    : saveJournalEntry(library, entry, now);
+}
+
+/** The editor reports a failure without an alert. */
 export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, JournalEntryChange> {
   return useLibraryMutation(
     'journal',
-    (library, { entry, isBlank }: JournalEntryChange, now) => {
-      if (isBlank) return deleteJournalEntry(library, entry.id);
-      return validateText('journalText', entry.text).violation
-        ? saveJournalDraft(library, entry, now)
-        : saveJournalEntry(library, entry, now);
-    },
+    (library, { entry, isBlank }: JournalEntryChange, now) =>
+      isBlank ? deleteJournalEntry(library, entry.id) : saveEntryOrDraft(library, entry, now),
     { suppressesErrorAlert: true },
   );
+}
+
+/** Reads the entry again, because a list can still hold the text from before the last edit. */
+export function useUnlinkJournalSubjectMutation(
+  entryId: string,
+): UseMutationResult<void, Error, SubjectKey> {
+  return useLibraryMutation('journal', async (library, subjectKey: SubjectKey, now) => {
+    const entry = await getJournalEntry(library, entryId);
+    if (!entry) return;
+    const text = entry.draftText ?? entry.text;
+    await saveEntryOrDraft(library, { ...entry, text, [subjectKey]: null }, now);
+  });
 }
 
 export function useDeleteJournalEntryMutation(): UseMutationResult<void, Error, string> {

@@ -3,32 +3,40 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { JournalEntryRow } from '../../components/JournalEntryRow';
+import { UnavailableRow } from '../../components/UnavailableRow';
 import { WorkImage } from '../../components/WorkImage';
 import type { JournalEntry } from '../../domain/library/records';
 import { formatWorkTitle } from '../../i18n/workLabels';
+import { useUnlinkJournalSubjectMutation } from '../../queries/journal';
 import { usePlaceQuery } from '../../queries/places';
 import { useWorkQuery } from '../../queries/works';
 
 function WorkEntryRow({ entry, workId }: { entry: JournalEntry; workId: string }): ReactNode {
   const { t } = useTranslation();
   const work = useWorkQuery(workId).data;
-  const title = work && formatWorkTitle(work, t);
+  const { mutate: unlinkSubject } = useUnlinkJournalSubjectMutation(entry.id);
   return (
     <JournalEntryRow
       entry={entry}
-      subjectName={title === null ? t('common.noLongerAvailable') : title}
+      subjectName={work ? formatWorkTitle(work, t) : undefined}
       trailing={
         work && <WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />
       }
+      footer={work === null && <UnavailableRow onRemove={() => unlinkSubject('workId')} />}
     />
   );
 }
 
 function PlaceEntryRow({ entry, placeId }: { entry: JournalEntry; placeId: string }): ReactNode {
-  const { t } = useTranslation();
   const place = usePlaceQuery(placeId).data;
-  const subjectName = place === null ? t('common.noLongerAvailable') : place?.name;
-  return <JournalEntryRow entry={entry} subjectName={subjectName} />;
+  const { mutate: unlinkSubject } = useUnlinkJournalSubjectMutation(entry.id);
+  return (
+    <JournalEntryRow
+      entry={entry}
+      subjectName={place?.name}
+      footer={place === null && <UnavailableRow onRemove={() => unlinkSubject('placeId')} />}
+    />
+  );
 }
 
 /** An entry with the name of its work or place. Only mounted rows query the catalogue. */

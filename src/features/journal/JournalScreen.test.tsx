@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildJournalEntry } from '../../../test/libraryBuilders';
 import { doubleTapControl, renderWithLibrary } from '../../../test/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
+import { listJournalEntries } from '../../storage/library/journalRepository';
 import { List } from '../../ui/List';
 
 const LINK = 'library/journal';
@@ -11,12 +12,22 @@ describe('Journal', () => {
   it.each([
     [{ workId: 'nb-2' }, '1 May 2026, Blatt 2, Mist on the lake.'],
     [{ placeId: 'kgs-1' }, '1 May 2026, Schloss Testberg, Mist on the lake.'],
-    [{ workId: 'nb-404' }, '1 May 2026, No longer available, Mist on the lake.'],
     [{ draftText: 'Fog' }, '1 May 2026, Fog, Too long; saved as a draft'],
   ])('lists an entry with %j', async (overrides, expectedLabel) => {
     await renderWithLibrary(LINK, { journalEntries: [buildJournalEntry(overrides)] });
 
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each(['workId', 'placeId'])('keeps both texts when a missing %s is removed', async (field) => {
+    const texts = { text: 'Snow', draftText: 'a'.repeat(5001) };
+    const journalEntries = [buildJournalEntry({ ...texts, [field]: 'missing' })];
+    const { library } = await renderWithLibrary(LINK, { journalEntries });
+
+    await pressControl('Remove');
+
+    await waitFor(() => expect(screen.queryByText('No longer available')).not.toBeOnTheScreen());
+    expect(await listJournalEntries(library)).toMatchObject([{ ...texts, [field]: null }]);
   });
 
   it('shows an edit after the editor closes', async () => {

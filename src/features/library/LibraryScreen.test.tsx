@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { buildWorkIds, EARLIER_TIME } from '../../../test/libraryBuilders';
 import { getListedTitles, renderWithLibrary } from '../../../test/libraryControls';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { listHistoryEntries } from '../../storage/library/historyRepository';
 import { openLibrary } from '../../storage/library/openLibrary';
 
 const TIMESTAMP = EARLIER_TIME.toISOString();
@@ -32,6 +33,15 @@ describe('Library tab', () => {
     await renderWithLibrary('library', buildHistory(['nb-2', 'nb-3']));
 
     await waitFor(() => expect(getListedTitles()).toEqual(['Blatt 3', 'Blatt 2']));
+  });
+
+  it('removes only the missing works from the history', async () => {
+    const { library } = await renderWithLibrary('library', buildHistory(['nb-404', 'nb-2']));
+
+    await pressControl('Remove');
+
+    await waitFor(() => expect(screen.queryByText('No longer available')).not.toBeOnTheScreen());
+    expect(await listHistoryEntries(library)).toMatchObject([{ workId: 'nb-2' }]);
   });
 
   it('suggests the daily work while the history is empty', async () => {

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../components/QueryContent';
+import { UnavailableRow } from '../../components/UnavailableRow';
 import { WorkCard } from '../../components/WorkCard';
 import { WorkCarousel } from '../../components/WorkCarousel';
 import { getDailyWork } from '../../domain/dailyWork';
 import { COUNT_LIMITS } from '../../domain/library/limits';
-import { useHistoryQuery } from '../../queries/history';
-import { useWorkReferencesQuery } from '../../queries/workReferences';
+import { useHistoryQuery, useRemoveHistoryEntriesMutation } from '../../queries/history';
+import { useWorkReferencesQuery, type WorkReference } from '../../queries/workReferences';
 import { useServices } from '../../services/services';
 import { useZurichDate } from '../../services/useZurichDate';
 import { Text } from '../../ui/Text';
@@ -35,15 +36,22 @@ function DailyWorkSuggestion(): ReactNode {
   );
 }
 
-/** Omits missing works. The full list shows them, with their remove button. */
+/** One row below the carousel stands for all of its missing works. */
 function HistoryCarousel({ workIds }: { workIds: string[] }): ReactNode {
-  return (
-    <QueryContent query={useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT))}>
-      {(references) => (
+  const referencesQuery = useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT));
+  const { mutate: removeEntries } = useRemoveHistoryEntriesMutation();
+
+  function renderReferences(references: WorkReference[]): ReactNode {
+    const missingIds = references.filter(({ work }) => !work).map(({ workId }) => workId);
+    return (
+      <View style={styles.history}>
         <WorkCarousel items={references.flatMap(({ work }) => (work ? [{ work }] : []))} />
-      )}
-    </QueryContent>
-  );
+        {missingIds.length > 0 && <UnavailableRow onRemove={() => removeEntries(missingIds)} />}
+      </View>
+    );
+  }
+
+  return <QueryContent query={referencesQuery}>{renderReferences}</QueryContent>;
 }
 
 /** The latest history entries, or the daily work while there are none. */
@@ -81,6 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   title: { paddingVertical: spacing.sm },
+  history: { gap: spacing.sm },
   suggestion: { flexDirection: 'row', gap: layout.gutter },
   column: { flex: 1 },
 });
