@@ -6,6 +6,16 @@ import type { PlaceCategory } from '../place';
 /** Image pixels per point. */
 export const MARKER_PIXEL_RATIO = 3;
 
+/** White has a contrast above 5:1 on each colour. */
+export const CATEGORY_COLOURS: Record<PlaceCategory, string> = {
+  townscape: '#2F6B4F',
+  museum: '#24558F',
+  castle: '#A04A1C',
+  monastery: '#6B3F8C',
+  archive: '#0F6A78',
+  archaeology: '#75601A',
+};
+
 /** Stop numbers and exact cluster sizes. */
 export const MARKER_NUMBERS = Array.from({ length: 20 }, (_, index) => index + 1);
 
