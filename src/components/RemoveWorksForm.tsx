@@ -2,15 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
 import type { WorkReference } from '../queries/workReferences';
 import { Button } from '../ui/Button';
 import { ContentColumn } from '../ui/ContentColumn';
 import { List } from '../ui/List';
-import { OptionRow } from '../ui/OptionRow';
 import { spacing } from '../ui/tokens';
 import { useSubmit } from './useSubmit';
-import { WorkImage } from './WorkImage';
+import { WorkOptionRow } from './WorkOptionRow';
 
 interface RemoveWorksFormProps {
   references: WorkReference[];
@@ -44,15 +42,8 @@ export function RemoveWorksForm({
         data={references}
         keyExtractor={(reference) => reference.workId}
         renderItem={({ item: { workId, work } }) => (
-          <OptionRow
-            role="checkbox"
-            title={work ? formatWorkTitle(work, t) : t('common.noLongerAvailable')}
-            subtitle={work ? formatWorkByline(work, t) : undefined}
-            leading={
-              work && (
-                <WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />
-              )
-            }
+          <WorkOptionRow
+            work={work}
             isChecked={selectedIds.includes(workId)}
             onPress={() => toggleWork(workId)}
           />
@@ -71,6 +62,5 @@ export function RemoveWorksForm({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { height: 54, width: 72 },
   footer: { paddingVertical: spacing.sm },
 });

@@ -1,19 +1,35 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from './QueryContent';
-import { WorkRow } from './WorkRow';
+import type { WorkSummary } from '../domain/work';
 import { loadNextPage } from '../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../queries/works';
 import { ContentColumn } from '../ui/ContentColumn';
 import { List } from '../ui/List';
 import { ResultSummary } from '../ui/ResultSummary';
 import { SearchField } from '../ui/SearchField';
+import { QueryContent } from './QueryContent';
+import { WorkOptionRow } from './WorkOptionRow';
+import { WorkRow } from './WorkRow';
 
-export function WorkSearchList({ onSelect }: { onSelect: (workId: string) => void }): ReactNode {
+interface WorkSearchListProps {
+  /** When it is given, the rows are checkboxes. */
+  checkedIds?: string[];
+  onSelect: (workId: string) => void;
+}
+
+export function WorkSearchList({ checkedIds, onSelect }: WorkSearchListProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const searchQuery = useWorkSearchQuery({ text, filters: {} });
+
+  function renderWork({ item: work }: { item: WorkSummary }): ReactElement {
+    const selectWork = (): void => onSelect(work.id);
+    if (!checkedIds) return <WorkRow work={work} onPress={selectWork} />;
+    return (
+      <WorkOptionRow work={work} isChecked={checkedIds.includes(work.id)} onPress={selectWork} />
+    );
+  }
 
   return (
     <>
@@ -26,7 +42,7 @@ export function WorkSearchList({ onSelect }: { onSelect: (workId: string) => voi
             key={text}
             data={items}
             keyExtractor={(work) => work.id}
-            renderItem={({ item }) => <WorkRow work={item} onPress={() => onSelect(item.id)} />}
+            renderItem={renderWork}
             onEndReached={() => loadNextPage(searchQuery)}
             ListHeaderComponent={
               <ResultSummary

@@ -30,9 +30,10 @@ describe('Collection', () => {
   it('adds a work from the search', async () => {
     await renderCollection(['nb-1']);
 
-    await pressControl('Add a work');
+    await pressControl('Add works');
     await enterText('Title, artist or theme', 'Blatt 42');
-    await pressControl('Blatt 42');
+    await pressControl('Blatt 42', 'checkbox');
+    await pressControl('Close');
 
     await waitFor(() => expect(getListedTitles()).toEqual(['Blatt 1', 'Blatt 42']));
   });

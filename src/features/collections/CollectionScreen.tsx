@@ -6,11 +6,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddWorksSheet } from '../../components/AddWorksSheet';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { SavedWorkGrid } from '../../components/SavedWorkGrid';
 import { useCloseScreen } from '../../components/useCloseScreen';
-import { WorkPickerSheet } from '../../components/WorkPickerSheet';
 import { COUNT_LIMITS } from '../../domain/library/limits';
 import type { Collection } from '../../domain/library/records';
 import {
@@ -20,7 +20,6 @@ import {
   useRenameCollectionMutation,
   useSetCollectionMembershipMutation,
 } from '../../queries/collections';
-import { useServices } from '../../services/services';
 import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -29,7 +28,6 @@ import { CollectionNameSheet } from './CollectionNameSheet';
 
 function CollectionContent({ id, name, workIds }: Collection): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useDestructiveConfirmation();
   const { mutateAsync: renameCollection } = useRenameCollectionMutation(id);
@@ -38,15 +36,7 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
   const { mutate: setMembership } = useSetCollectionMembershipMutation();
   const [openSheet, setOpenSheet] = useState<'name' | 'workPicker' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const addAction = { label: t('library.pickWork'), onPress: () => setOpenSheet('workPicker') };
-
-  function addWork(workId: string): void {
-    setMembership(
-      { groupId: id, workId, isMember: true },
-      { onSuccess: () => dialogs.showToast(t('collections.added')) },
-    );
-    closeSheet();
-  }
+  const addAction = { label: t('library.addWorks'), onPress: () => setOpenSheet('workPicker') };
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -90,10 +80,11 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
         onSave={renameCollection}
         onClose={closeSheet}
       />
-      <WorkPickerSheet
-        title={addAction.label}
+      <AddWorksSheet
+        groupId={id}
+        workIds={workIds}
         isOpen={openSheet === 'workPicker'}
-        onSelect={addWork}
+        onChangeMembership={setMembership}
         onClose={closeSheet}
       />
     </>

@@ -98,20 +98,30 @@ describe('Exhibition', () => {
     expect(getListedTitles()).toEqual(['Blatt 1', 'Blatt 2', 'Blatt 3']);
   });
 
-  it('appends a work from the search', async () => {
+  it('appends several works from one search', async () => {
     const { library } = await renderExhibition(['nb-1']);
+    await pressControl('Add works');
+    await enterText('Title, artist or theme', 'Blatt 4');
 
-    await pressControl('Add a work');
+    await pressControl('Blatt 42', 'checkbox');
+    await pressControl('Blatt 41', 'checkbox');
+
+    await expectStoredExhibitions(library, [{ workIds: ['nb-1', 'nb-42', 'nb-41'] }]);
+  });
+
+  it('checks its works in the search', async () => {
+    await renderExhibition(['nb-42']);
+
+    await pressControl('Add works');
     await enterText('Title, artist or theme', 'Blatt 42');
-    await pressControl('Blatt 42');
 
-    await expectStoredExhibitions(library, [{ workIds: ['nb-1', 'nb-42'] }]);
+    expect(await screen.findByRole('checkbox', { name: 'Blatt 42' })).toBeChecked();
   });
 
   it('disables the add button at 30 works', async () => {
     await renderExhibition(buildWorkIds(30));
 
-    expect(await screen.findByLabelText('Add a work')).toBeDisabled();
+    expect(await screen.findByLabelText('Add works')).toBeDisabled();
   });
 
   it('removes a work', async () => {

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddWorksSheet } from '../../components/AddWorksSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { UnavailableRow } from '../../components/UnavailableRow';
 import { useOpenWork } from '../../components/useOpenWork';
@@ -18,7 +20,6 @@ import { ReorderableList } from '../../ui/ReorderableList';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { AddWorkButton } from './AddWorkButton';
 
 interface ExhibitionWorkListProps {
   exhibitionId: string;
@@ -40,6 +41,7 @@ export function ExhibitionWorkList({
   const referencesQuery = useWorkReferencesQuery(workIds);
   const { mutateAsync: reorderWorks } = useReorderExhibitionMutation(exhibitionId);
   const { mutate: setMembership } = useSetExhibitionMembershipMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const maxCount = COUNT_LIMITS.exhibitionWorks;
 
   function removeWork(workId: string): void {
@@ -56,34 +58,51 @@ export function ExhibitionWorkList({
       <Text variant="caption" colour="textSecondary">
         {t(workIds.length > 0 ? 'exhibitions.reorderHint' : 'exhibitions.noWorksMessage')}
       </Text>
-      <AddWorkButton exhibitionId={exhibitionId} isDisabled={workIds.length >= maxCount} />
+      <Button
+        label={t('library.addWorks')}
+        icon={Plus}
+        isDisabled={workIds.length >= maxCount}
+        onPress={() => setIsSheetOpen(true)}
+      />
     </View>
   );
 
   return (
-    <QueryContent query={referencesQuery}>
-      {(references) => (
-        <ReorderableList
-          items={references}
-          getKey={getWorkId}
-          getLabel={({ work }) => (work ? formatWorkTitle(work, t) : t('common.noLongerAvailable'))}
-          renderRow={renderRow}
-          renderRowButton={({ workId }) => (
-            <Button label={t('common.remove')} onPress={() => removeWork(workId)} />
-          )}
-          onReorder={(orderedReferences) => reorderWorks(orderedReferences.map(getWorkId))}
-          ListHeaderComponent={
-            <>
-              {header}
-              <Section
-                title={t('exhibitions.workCount', { workCount: workIds.length, maxCount })}
-              />
-            </>
-          }
-          ListFooterComponent={footer}
-        />
-      )}
-    </QueryContent>
+    <>
+      <QueryContent query={referencesQuery}>
+        {(references) => (
+          <ReorderableList
+            items={references}
+            getKey={getWorkId}
+            getLabel={({ work }) =>
+              work ? formatWorkTitle(work, t) : t('common.noLongerAvailable')
+            }
+            renderRow={renderRow}
+            renderRowButton={({ workId }) => (
+              <Button label={t('common.remove')} onPress={() => removeWork(workId)} />
+            )}
+            onReorder={(orderedReferences) => reorderWorks(orderedReferences.map(getWorkId))}
+            ListHeaderComponent={
+              <>
+                {header}
+                <Section
+                  title={t('exhibitions.workCount', { workCount: workIds.length, maxCount })}
+                />
+              </>
+            }
+            ListFooterComponent={footer}
+          />
+        )}
+      </QueryContent>
+      {/* Not in the footer: Android detaches a clipped footer, which closes its modal. */}
+      <AddWorksSheet
+        groupId={exhibitionId}
+        workIds={workIds}
+        isOpen={isSheetOpen}
+        onChangeMembership={setMembership}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
   );
 }
 

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlacePickerSheet } from '../../components/PlacePickerSheet';
-import { WorkPickerSheet } from '../../components/WorkPickerSheet';
+import { WorkSearchList } from '../../components/WorkSearchList';
 import type { JournalEntryInput } from '../../domain/library/records';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { Sheet } from '../../ui/Sheet';
 import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
 
 type SubjectIds = Pick<JournalEntryInput, 'placeId' | 'workId'>;
@@ -50,12 +51,9 @@ export function SubjectField({ workId, placeId, onChange }: SubjectFieldProps): 
           />
         </ButtonRow>
       )}
-      <WorkPickerSheet
-        title={t('journal.linkWork')}
-        isOpen={openPicker === 'work'}
-        onClose={closePicker}
-        onSelect={(id) => selectSubject({ workId: id })}
-      />
+      <Sheet title={t('journal.linkWork')} isOpen={openPicker === 'work'} onClose={closePicker}>
+        <WorkSearchList onSelect={(id) => selectSubject({ workId: id })} />
+      </Sheet>
       <PlacePickerSheet
         title={t('journal.linkPlace')}
         isOpen={openPicker === 'place'}

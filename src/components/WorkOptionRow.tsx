@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { WorkSummary } from '../domain/work';
+import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
+import { OptionRow } from '../ui/OptionRow';
+import { WorkImage } from './WorkImage';
+
+interface WorkOptionRowProps {
+  /** Null when the catalogue no longer has the work. */
+  work: WorkSummary | null;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+export function WorkOptionRow({ work, ...rowProps }: WorkOptionRowProps): ReactNode {
+  const { t } = useTranslation();
+  if (!work)
+    return <OptionRow role="checkbox" title={t('common.noLongerAvailable')} {...rowProps} />;
+
+  return (
+    <OptionRow
+      role="checkbox"
+      title={formatWorkTitle(work, t)}
+      subtitle={formatWorkByline(work, t)}
+      leading={<WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />}
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { height: 54, width: 72 },
+});
