@@ -26,7 +26,7 @@ test('scrolls the highlighted sentence into view', async ({ page }) => {
 });
 
 test('plays from a pressed sentence to the end', async ({ page }) => {
-  await page.getByRole('button', { name: 'The original is kept' }).click();
+  await page.getByRole('button', { name: 'Finally, spend a moment' }).click();
 
   await expect(page.getByRole('button', { name: 'Play again' })).toBeVisible({ timeout: 30_000 });
 });

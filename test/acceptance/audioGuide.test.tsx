@@ -33,7 +33,7 @@ describe('the audio guide in airplane mode', () => {
       await act(async () => speech.finishUtterance());
     }
 
-    expect(speech.speak).toHaveBeenCalledTimes(11);
+    expect(speech.speak).toHaveBeenCalledTimes(13);
     expect(screen.getByText('End of the guide')).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ describe('detectLanguage', () => {
     ['de', 'Testwil, von Südosten'],
     ['de', 'Blick auf den Lago di Prova'],
     ['de', 'Testersee'],
+    ['de', 'Linkes Foto: Prova'],
     ['en', 'View of the Lake of Testwil'],
     ['fr', 'Vue prise aux environs de Testwil'],
     ['fr', "Testwil, Kirche, vue d'ensemble"],

@@ -8,7 +8,7 @@ const MARKER_WORDS: Record<Language, string> = {
   de: `am an auf aus bei beim bey das dem den der des die ein eine einem einer es für gegen im in
     ist links mit nach ob oder rechts sich u über um und vom von vor zu zum zur zwei zwischen
     ansicht blick gesamtansicht haus kathedrale kirche kloster landschaft menschen schloss stadt
-    teilansicht umgebung genf tessin waadt`,
+    teilansicht umgebung linkes rechtes genf tessin waadt`,
   en: `an and at between by for from in is it near of on or the this to was were with bridge castle
     lake mosque palace tomb tower valley view`,
   fr: `à au aux avec côté dans de depuis des du elle en est et l la le les par pres près prise sur

@@ -24,11 +24,8 @@ function introduceWork(work: WorkDetail, context: ScriptContext): ScriptPart[] {
     : [t(`audioGuide.script.unidentified.${work.kind}`)];
 }
 
-/** Without any description, it invites the listener to look. */
-function describePicture(work: WorkDetail, { language, texts, t }: ScriptContext): ScriptPart[] {
-  const description = texts.works[work.id]?.description;
-  if (description) return markModelWritten(description, language);
-  return work.catalogueText ? [] : [t('audioGuide.script.invitation')];
+function describePicture(work: WorkDetail, { language, texts }: ScriptContext): ScriptPart[] {
+  return markModelWritten(texts.works[work.id]?.description ?? [], language);
 }
 
 function quoteDescription(work: WorkDetail, { language, t }: ScriptContext): ScriptPart[] {
@@ -55,6 +52,15 @@ function describeSubject({ canton, themes }: WorkDetail, { t }: ScriptContext): 
   return sentences;
 }
 
+/** The looking prompt is last, so that no further speech interrupts the listener who follows it. */
+function buildClosing(work: WorkDetail, { language, texts, t }: ScriptContext): ScriptPart[] {
+  const lookingPrompt = texts.works[work.id]?.lookingPrompt;
+  const closing = t('audioGuide.script.closing');
+  return lookingPrompt
+    ? [closing, ...markModelWritten([lookingPrompt], language)]
+    : [closing, t('audioGuide.script.invitation')];
+}
+
 export function buildGuideScript(work: WorkDetail, context: ScriptContext): GuideScript {
   const { language, t } = context;
   const parts = [
@@ -68,6 +74,7 @@ export function buildGuideScript(work: WorkDetail, context: ScriptContext): Guid
     t('audioGuide.script.location', {
       collection: t(`audioGuide.script.collections.${work.source}`),
     }),
+    ...buildClosing(work, context),
   ];
   return {
     language,
