@@ -31,6 +31,7 @@ export function Transcript({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const extentsRef = useRef<VerticalExtent[]>([]);
+  const isDraggingRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const hasNotice = Boolean(notice);
 
@@ -39,6 +40,8 @@ export function Transcript({
   }, []);
 
   useEffect(() => {
+    // Scrolling now would move the transcript away under the user's finger.
+    if (isDraggingRef.current) return;
     const extent = extentsRef.current[currentIndex];
     const y = extent && !hasNotice ? getScrollOffset(extent, viewportHeight) : 0;
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
@@ -49,6 +52,8 @@ export function Transcript({
       ref={scrollViewRef}
       style={styles.viewport}
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onScrollBeginDrag={() => (isDraggingRef.current = true)}
+      onScrollEndDrag={() => (isDraggingRef.current = false)}
     >
       <ContentColumn>{notice}</ContentColumn>
       <ContentColumn style={styles.sentences}>
