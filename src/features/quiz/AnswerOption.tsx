@@ -2,66 +2,51 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { layout, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 const APPEARANCES = {
+  unanswered: { fill: 'background', border: 'controlBorder', content: 'textPrimary', icon: null },
   correct: { fill: 'textPrimary', border: 'textPrimary', content: 'background', icon: Check },
   incorrect: { fill: 'background', border: 'accent', content: 'accent', icon: X },
   unselected: { fill: 'background', border: 'separator', content: 'textSecondary', icon: null },
 } as const;
 
+export type OptionState = keyof typeof APPEARANCES;
+
 interface AnswerOptionProps {
   label: string;
-  isAnswered: boolean;
-  isCorrect: boolean;
-  isSelected: boolean;
+  state: OptionState;
   onPress: () => void;
 }
 
-/** A button until the question is answered, and then text that is marked right or wrong. */
-export function AnswerOption({
-  label,
-  isAnswered,
-  isCorrect,
-  isSelected,
-  onPress,
-}: AnswerOptionProps): ReactNode {
+/** The same element renders every state, so that a screen reader keeps its focus on an answer. */
+export function AnswerOption({ label, state, onPress }: AnswerOptionProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-
-  if (!isAnswered) {
-    return (
-      <Touchable
-        testID="answer-option"
-        aria-label={label}
-        onPress={onPress}
-        style={[styles.option, { borderColor: palette.controlBorder }]}
-      >
-        <Text style={styles.label}>{label}</Text>
-      </Touchable>
-    );
-  }
-
-  const distractorState = isSelected ? 'incorrect' : 'unselected';
-  const state = isCorrect ? 'correct' : distractorState;
   const { fill, border, content, icon } = APPEARANCES[state];
+  const isAnswered = state !== 'unanswered';
+  const isMarked = state === 'correct' || state === 'incorrect';
+
   return (
-    <View
-      accessible
-      aria-label={state === 'unselected' ? label : t(`quiz.option.${state}`, { label })}
+    <Touchable
+      testID="answer-option"
+      aria-label={isMarked ? t(`quiz.option.${state}`, { label }) : label}
+      // `disabled` would also dim the right answer.
+      aria-disabled={isAnswered}
+      onPress={isAnswered ? undefined : onPress}
       style={[styles.option, { backgroundColor: palette[fill], borderColor: palette[border] }]}
     >
       <Text colour={content} style={styles.label}>
         {label}
       </Text>
       {icon && <Icon icon={icon} colour={content} />}
-    </View>
+    </Touchable>
   );
 }
 
@@ -71,7 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.xs,
-    minHeight: layout.minTouchSize,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },

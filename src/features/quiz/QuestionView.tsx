@@ -8,7 +8,7 @@ import { ContentColumn } from '../../ui/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { AnswerFeedback } from './AnswerFeedback';
-import { AnswerOption } from './AnswerOption';
+import { AnswerOption, type OptionState } from './AnswerOption';
 import { listOptionLabels } from './optionLabels';
 import { QuestionSubject } from './QuestionSubject';
 
@@ -24,6 +24,12 @@ export function QuestionView({ question, selectedIndex, onSelect }: QuestionView
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const isAnswered = selectedIndex !== undefined;
+
+  function getOptionState(optionIndex: number): OptionState {
+    if (!isAnswered) return 'unanswered';
+    if (optionIndex === question.correctIndex) return 'correct';
+    return optionIndex === selectedIndex ? 'incorrect' : 'unselected';
+  }
 
   function scrollToFeedback(): void {
     if (isAnswered) scrollRef.current?.scrollToEnd({ animated: !isMotionReduced });
@@ -41,9 +47,7 @@ export function QuestionView({ question, selectedIndex, onSelect }: QuestionView
             <AnswerOption
               key={label}
               label={label}
-              isAnswered={isAnswered}
-              isCorrect={index === question.correctIndex}
-              isSelected={index === selectedIndex}
+              state={getOptionState(index)}
               onPress={() => onSelect(index)}
             />
           ))}

@@ -91,6 +91,16 @@ describe('Quiz question', () => {
     expect(screen.getByLabelText('Bern, correct answer')).toBeOnTheScreen();
   });
 
+  it('keeps the pressed option mounted, as a disabled button', async () => {
+    await renderQuiz();
+    const option = screen.getByRole('button', { name: 'Bern' });
+
+    await pressControl('Bern');
+
+    expect(option).toBeOnTheScreen();
+    expect(option).toBeDisabled();
+  });
+
   it('cannot be skipped', async () => {
     await renderQuiz();
 
