@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LibraryContent } from '../src/domain/library/libraryContent';
 import { upsertCollections } from '../src/storage/library/collectionRepository';
+import { upsertDayPlans } from '../src/storage/library/dayPlanRepository';
 import { upsertExhibitions } from '../src/storage/library/exhibitionRepository';
 import { insertFavourites } from '../src/storage/library/favouriteRepository';
 import { upsertHistoryEntries } from '../src/storage/library/historyRepository';
@@ -46,6 +47,7 @@ export async function renderWithLibrary(link: string, records: Partial<LibraryCo
   await upsertExhibitions(library, content.exhibitions);
   await upsertJournalEntries(library, content.journalEntries);
   await upsertWishlistItems(library, content.wishlistItems);
+  await upsertDayPlans(library, content.dayPlans);
   await upsertHistoryEntries(library, content.historyEntries);
 
   const disk = { isFull: false };

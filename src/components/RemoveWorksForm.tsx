@@ -12,6 +12,7 @@ import { WorkOptionRow } from './WorkOptionRow';
 
 interface RemoveWorksFormProps {
   references: WorkReference[];
+  onEndReached: () => void;
   onRemove: (workIds: string[]) => Promise<unknown>;
   onRemoved: () => void;
 }
@@ -19,6 +20,7 @@ interface RemoveWorksFormProps {
 /** A checklist of works, and a button that removes the checked ones. */
 export function RemoveWorksForm({
   references,
+  onEndReached,
   onRemove,
   onRemoved,
 }: RemoveWorksFormProps): ReactNode {
@@ -40,6 +42,7 @@ export function RemoveWorksForm({
     <>
       <List
         data={references}
+        onEndReached={onEndReached}
         keyExtractor={(reference) => reference.workId}
         renderItem={({ item: { workId, work } }) => (
           <WorkOptionRow

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useWorkReferencesQuery, type WorkReference } from '../queries/workReferences';
+import { usePagedWorkReferences, type WorkReference } from '../queries/workReferences';
 import { Grid } from '../ui/Grid';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -29,7 +29,7 @@ export function SavedWorkGrid({
   onRemove,
 }: SavedWorkGridProps): ReactNode {
   const { t } = useTranslation();
-  const referencesQuery = useWorkReferencesQuery(workIds);
+  const { referencesQuery, loadMoreReferences } = usePagedWorkReferences(workIds);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
 
@@ -63,11 +63,17 @@ export function SavedWorkGrid({
             data={references}
             keyExtractor={(reference) => reference.workId}
             renderCell={renderCell}
+            onEndReached={loadMoreReferences}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
           />
           <Sheet title={t('library.removeWorks')} isOpen={isSheetOpen} onClose={closeSheet}>
-            <RemoveWorksForm references={references} onRemove={onRemove} onRemoved={closeSheet} />
+            <RemoveWorksForm
+              references={references}
+              onEndReached={loadMoreReferences}
+              onRemove={onRemove}
+              onRemoved={closeSheet}
+            />
           </Sheet>
         </>
       )}

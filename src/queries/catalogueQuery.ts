@@ -9,9 +9,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useDatabases } from './databases';
 import { PAGE_SIZE, type ResultPage } from '../domain/search/workQuery';
 import type { Database } from '../storage/database';
+import { useDatabases } from './databases';
 
 /** The first element of the key of every query on `catalogue.db`. */
 export const CATALOGUE_KEY = 'catalogue';
@@ -60,6 +60,6 @@ export function usePagedCatalogueQuery<Item>(
 }
 
 /** The `onEndReached` action of a list. */
-export function loadNextPage(query: PagedQueryResult<unknown>): void {
+export function loadNextPage(query: UseInfiniteQueryResult): void {
   if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
 }

@@ -1,4 +1,8 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Collection } from '../domain/library/records';
 import { useServices } from '../services/services';
@@ -11,13 +15,13 @@ import {
   removeWorkFromCollection,
   renameCollection,
 } from '../storage/library/collectionRepository';
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 import type { MembershipChange } from './membershipChange';
 
 type NewCollection = Pick<Collection, 'name' | 'workIds'>;
 
-export function useCollectionsQuery(): UseQueryResult<Collection[]> {
-  return useLibraryQuery(['collections'], listCollections);
+export function useCollectionsQuery(): UseInfiniteQueryResult<Collection[]> {
+  return usePagedLibraryQuery(['collections'], listCollections);
 }
 
 export function useCollectionQuery(id: string): UseQueryResult<Collection | null> {

@@ -1,16 +1,21 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
 import { createStop, getDefaultStart, type PlanEdit } from '../domain/planner/planEdits';
 import { useServices } from '../services/services';
+import { useZurichDate } from '../services/useZurichDate';
 import {
   deleteDayPlan,
   getDayPlan,
-  listDayPlans,
+  listDayPlansUpcomingFirst,
   saveDayPlan,
   updateDayPlan,
 } from '../storage/library/dayPlanRepository';
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 
 interface NewDayPlan {
   planId: string;
@@ -23,8 +28,11 @@ interface DayPlanUpdate {
   edit: PlanEdit;
 }
 
-export function useDayPlansQuery(): UseQueryResult<PortableDayPlan[]> {
-  return useLibraryQuery(['dayPlans'], listDayPlans);
+export function useDayPlansQuery(): UseInfiniteQueryResult<PortableDayPlan[]> {
+  const today = useZurichDate();
+  return usePagedLibraryQuery(['dayPlans', today], (library, range) =>
+    listDayPlansUpcomingFirst(library, today, range),
+  );
 }
 
 export function useDayPlanQuery(planId: string): UseQueryResult<DayPlan | null> {

@@ -1,4 +1,8 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Exhibition } from '../domain/library/records';
 import { useServices } from '../services/services';
@@ -12,15 +16,15 @@ import {
   reorderExhibitionWorks,
   updateExhibitionTexts,
 } from '../storage/library/exhibitionRepository';
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 import type { MembershipChange } from './membershipChange';
 
 export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
 
 type NewExhibition = Pick<Exhibition, 'intro' | 'title' | 'workIds'>;
 
-export function useExhibitionsQuery(): UseQueryResult<Exhibition[]> {
-  return useLibraryQuery(['exhibitions'], listExhibitions);
+export function useExhibitionsQuery(): UseInfiniteQueryResult<Exhibition[]> {
+  return usePagedLibraryQuery(['exhibitions'], listExhibitions);
 }
 
 export function useExhibitionQuery(id: string): UseQueryResult<Exhibition | null> {

@@ -1,8 +1,7 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  type UseQueryResult,
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
 } from '@tanstack/react-query';
 
 import { validateText } from '../domain/library/limits';
@@ -17,10 +16,7 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from '../storage/library/journalRepository';
-import { useDatabases } from './databases';
-import { LIBRARY_KEY, useLibraryMutation, useLibraryQuery } from './libraryQuery';
-
-const JOURNAL_PAGE_SIZE = 100;
+import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 
 export type JournalSubject = { workId: string } | { placeId: string };
 
@@ -36,17 +32,7 @@ export interface JournalEntryChange {
 export function useJournalQuery(options: {
   enabled: boolean;
 }): UseInfiniteQueryResult<JournalEntry[]> {
-  const { getLibrary } = useDatabases();
-  return useInfiniteQuery({
-    queryKey: [LIBRARY_KEY, 'journal', 'pages'],
-    queryFn: async ({ pageParam: offset }) =>
-      listJournalEntries(await getLibrary(), { limit: JOURNAL_PAGE_SIZE, offset }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length === JOURNAL_PAGE_SIZE ? pages.length * JOURNAL_PAGE_SIZE : undefined,
-    select: ({ pages }) => pages.flat(),
-    ...options,
-  });
+  return usePagedLibraryQuery(['journal'], listJournalEntries, options);
 }
 
 export function useSubjectJournalQuery(subject: JournalSubject): UseQueryResult<JournalEntry[]> {

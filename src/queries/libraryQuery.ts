@@ -1,16 +1,19 @@
 import {
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type MutationMeta,
+  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useDatabases } from './databases';
 import { useServices } from '../services/services';
 import type { Database } from '../storage/database';
+import { LIBRARY_PAGE_SIZE, type RowRange } from '../storage/library/rowRange';
+import { useDatabases } from './databases';
 
 /** The first element of the key of every query on `library.db`. */
 export const LIBRARY_KEY = 'library';
@@ -38,6 +41,25 @@ export function useLibraryQuery<Data>(
   return useQuery({
     queryKey: [LIBRARY_KEY, ...key],
     queryFn: async () => read(await getLibrary()),
+    ...options,
+  });
+}
+
+/** Returns the loaded pages as one list. */
+export function usePagedLibraryQuery<Item>(
+  key: readonly [LibrarySection, ...unknown[]],
+  readPage: (library: Database, range: RowRange) => Promise<Item[]>,
+  options?: { enabled: boolean },
+): UseInfiniteQueryResult<Item[]> {
+  const { getLibrary } = useDatabases();
+  return useInfiniteQuery({
+    queryKey: [LIBRARY_KEY, ...key, 'pages'],
+    queryFn: async ({ pageParam: offset }) =>
+      readPage(await getLibrary(), { limit: LIBRARY_PAGE_SIZE, offset }),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === LIBRARY_PAGE_SIZE ? pages.length * LIBRARY_PAGE_SIZE : undefined,
+    select: ({ pages }) => pages.flat(),
     ...options,
   });
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CoverCard } from '../../components/CoverCard';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import { useCollectionsQuery, useCreateCollectionMutation } from '../../queries/collections';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -41,6 +42,7 @@ export function CollectionsScreen(): ReactNode {
                 onPress={() => navigation.navigate('Collection', { collectionId: id })}
               />
             )}
+            onEndReached={() => loadNextPage(collectionsQuery)}
             ListHeaderComponent={<ScreenTitle title={t('collections.title')} />}
             ListEmptyComponent={
               <EmptyState

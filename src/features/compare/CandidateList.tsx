@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { QueryContent } from '../../components/QueryContent';
 import { WorkRow } from '../../components/WorkRow';
 import type { WorkSummary } from '../../domain/work';
-import { useWorkReferencesQuery } from '../../queries/workReferences';
+import { usePagedWorkReferences } from '../../queries/workReferences';
 import { List } from '../../ui/List';
 
 interface Candidate {
@@ -23,12 +23,14 @@ export function CandidateList({
   excludedWorkIds,
   emptyState,
   onSelect,
-}: CommonProps & { candidates: Candidate[] }): ReactNode {
+  onEndReached,
+}: CommonProps & { candidates: Candidate[]; onEndReached?: () => void }): ReactNode {
   return (
     <List
       data={candidates.filter(({ work }) => !excludedWorkIds.includes(work.id))}
       keyExtractor={({ work }) => work.id}
       renderItem={({ item }) => <WorkRow {...item} onPress={() => onSelect(item.work.id)} />}
+      onEndReached={onEndReached}
       ListEmptyComponent={emptyState}
     />
   );
@@ -39,12 +41,13 @@ export function SavedCandidateList({
   workIds,
   ...listProps
 }: CommonProps & { workIds: string[] }): ReactNode {
-  const referencesQuery = useWorkReferencesQuery(workIds);
+  const { referencesQuery, loadMoreReferences } = usePagedWorkReferences(workIds);
   return (
     <QueryContent query={referencesQuery}>
       {(references) => (
         <CandidateList
           candidates={references.flatMap(({ work }) => (work ? [{ work }] : []))}
+          onEndReached={loadMoreReferences}
           {...listProps}
         />
       )}

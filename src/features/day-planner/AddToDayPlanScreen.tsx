@@ -10,7 +10,7 @@ import { useCloseScreen } from '../../components/useCloseScreen';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import type { PlaceSummary } from '../../domain/place';
 import { appendStop, createStop, isPlanFull } from '../../domain/planner/planEdits';
-import { sortUpcomingFirst } from '../../domain/planner/planOrder';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import {
   useCreateDayPlanMutation,
   useDayPlansQuery,
@@ -18,7 +18,6 @@ import {
 } from '../../queries/dayPlans';
 import { usePlaceQuery } from '../../queries/places';
 import { useServices } from '../../services/services';
-import { useZurichDate } from '../../services/useZurichDate';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -27,12 +26,17 @@ import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Section } from '../../ui/Section';
 import { PlanRow } from './PlanRow';
 
-function PlanPicker({ place, plans }: { place: PlaceSummary; plans: DayPlanInput[] }): ReactNode {
+interface PlanPickerProps {
+  place: PlaceSummary;
+  plans: DayPlanInput[];
+  onEndReached: () => void;
+}
+
+function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { device, dialogs } = useServices();
-  const today = useZurichDate();
   const { mutate: createPlan } = useCreateDayPlanMutation();
   const { mutate: updatePlan } = useUpdateDayPlanMutation();
   // The ids precede the press, so that a double tap creates one plan or one stop.
@@ -65,7 +69,8 @@ function PlanPicker({ place, plans }: { place: PlaceSummary; plans: DayPlanInput
 
   return (
     <List
-      data={sortUpcomingFirst(plans, today)}
+      data={plans}
+      onEndReached={onEndReached}
       keyExtractor={(plan) => plan.id}
       renderItem={({ item }) => (
         <PlanRow
@@ -101,7 +106,14 @@ export function AddToDayPlanScreen({ route }: StaticScreenProps<{ placeId: strin
       <QueryContent query={placeQuery}>
         {(place) => (
           <QueryContent query={plansQuery}>
-            {(plans) => <PlanPicker key={place.id} place={place} plans={plans} />}
+            {(plans) => (
+              <PlanPicker
+                key={place.id}
+                place={place}
+                plans={plans}
+                onEndReached={() => loadNextPage(plansQuery)}
+              />
+            )}
           </QueryContent>
         )}
       </QueryContent>

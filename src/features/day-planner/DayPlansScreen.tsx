@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
-import { sortUpcomingFirst } from '../../domain/planner/planOrder';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import { useCreateDayPlanMutation, useDayPlansQuery } from '../../queries/dayPlans';
 import { useServices } from '../../services/services';
-import { useZurichDate } from '../../services/useZurichDate';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
@@ -21,7 +20,6 @@ export function DayPlansScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device } = useServices();
-  const today = useZurichDate();
   const plansQuery = useDayPlansQuery();
   const { mutate: createPlan } = useCreateDayPlanMutation();
   // The id precedes the press, so that a double tap creates one plan.
@@ -48,7 +46,8 @@ export function DayPlansScreen(): ReactNode {
             </HeaderActions>
           )}
           <List
-            data={sortUpcomingFirst(plans, today)}
+            data={plans}
+            onEndReached={() => loadNextPage(plansQuery)}
             keyExtractor={(plan) => plan.id}
             renderItem={({ item }) => (
               <PlanRow

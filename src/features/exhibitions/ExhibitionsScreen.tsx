@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CoverCard } from '../../components/CoverCard';
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import { useCreateExhibitionMutation, useExhibitionsQuery } from '../../queries/exhibitions';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -41,6 +42,7 @@ export function ExhibitionsScreen(): ReactNode {
                 onPress={() => navigation.navigate('Exhibition', { exhibitionId: id })}
               />
             )}
+            onEndReached={() => loadNextPage(exhibitionsQuery)}
             ListHeaderComponent={<ScreenTitle title={t('exhibitions.title')} />}
             ListEmptyComponent={
               <EmptyState

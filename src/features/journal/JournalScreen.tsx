@@ -8,6 +8,7 @@ import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
 import { useOpenJournalEntry } from '../../components/useOpenJournalEntry';
 import type { JournalEntry } from '../../domain/library/records';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import { useJournalQuery } from '../../queries/journal';
 import { useServices } from '../../services/services';
 import { EmptyState } from '../../ui/EmptyState';
@@ -31,10 +32,6 @@ export function JournalScreen(): ReactNode {
     onPress: () => openJournalEntry({ entryId: device.createUuid() }),
   };
 
-  function loadOlderEntries(): void {
-    if (journalQuery.hasNextPage && !journalQuery.isFetching) void journalQuery.fetchNextPage();
-  }
-
   return (
     <QueryContent query={journalQuery}>
       {(entries) => (
@@ -48,7 +45,7 @@ export function JournalScreen(): ReactNode {
             data={entries}
             keyExtractor={(entry) => entry.id}
             renderItem={renderEntry}
-            onEndReached={loadOlderEntries}
+            onEndReached={() => loadNextPage(journalQuery)}
             onEndReachedThreshold={2}
             ListHeaderComponent={<ScreenTitle title={t('journal.title')} />}
             ListEmptyComponent={

@@ -10,6 +10,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { Collection, Exhibition } from '../../domain/library/records';
 import type { WorkSummary } from '../../domain/work';
 import { formatWorkTitle } from '../../i18n/workLabels';
+import { loadNextPage } from '../../queries/catalogueQuery';
 import {
   useCollectionsQuery,
   useCreateCollectionMutation,
@@ -30,9 +31,17 @@ interface AddWorkFormProps {
   work: WorkSummary;
   collections: Collection[];
   exhibitions: Exhibition[];
+  onLoadMoreCollections: () => void;
+  onLoadMoreExhibitions: () => void;
 }
 
-function AddWorkForm({ work, collections, exhibitions }: AddWorkFormProps): ReactNode {
+function AddWorkForm({
+  work,
+  collections,
+  exhibitions,
+  onLoadMoreCollections,
+  onLoadMoreExhibitions,
+}: AddWorkFormProps): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync: createCollection } = useCreateCollectionMutation();
   const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
@@ -49,6 +58,7 @@ function AddWorkForm({ work, collections, exhibitions }: AddWorkFormProps): Reac
         kind="collections"
         workId={work.id}
         groups={collections}
+        onLoadMore={onLoadMoreCollections}
         onChangeMembership={setCollectionMembership}
         draftName={collectionName}
         onChangeDraftName={setCollectionName}
@@ -58,6 +68,7 @@ function AddWorkForm({ work, collections, exhibitions }: AddWorkFormProps): Reac
         kind="exhibitions"
         workId={work.id}
         groups={exhibitions.map(({ id, title, workIds }) => ({ id, name: title, workIds }))}
+        onLoadMore={onLoadMoreExhibitions}
         onChangeMembership={setExhibitionMembership}
         draftName={exhibitionTitle}
         onChangeDraftName={setExhibitionTitle}
@@ -80,7 +91,13 @@ export function AddWorkScreen({ route }: StaticScreenProps<{ workId: string }>):
         {(collections) => (
           <QueryContent query={exhibitionsQuery}>
             {(exhibitions) => (
-              <AddWorkForm work={work} collections={collections} exhibitions={exhibitions} />
+              <AddWorkForm
+                work={work}
+                collections={collections}
+                exhibitions={exhibitions}
+                onLoadMoreCollections={() => loadNextPage(collectionsQuery)}
+                onLoadMoreExhibitions={() => loadNextPage(exhibitionsQuery)}
+              />
             )}
           </QueryContent>
         )}

@@ -15,6 +15,8 @@ const ROW_BATCH_SIZE = 30;
 interface MembershipSectionProps extends NewGroupFormProps {
   workId: string;
   groups: WorkGroup[];
+  /** Called before the rows reach the end of `groups`. */
+  onLoadMore: () => void;
   /** A mutation's `mutate`. */
   onChangeMembership: (change: MembershipChange, callbacks: { onSuccess?: () => void }) => void;
 }
@@ -24,6 +26,7 @@ export function MembershipSection({
   kind,
   workId,
   groups,
+  onLoadMore,
   onChangeMembership,
   onCreate,
   ...formProps
@@ -33,6 +36,12 @@ export function MembershipSection({
   const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
   const maxCount = GROUP_KINDS[kind].maxWorkCount;
   const showAddedToast = (): void => dialogs.showToast(t(`${kind}.added`));
+
+  function showMoreRows(): void {
+    const nextRowCount = rowCount + ROW_BATCH_SIZE;
+    setRowCount(nextRowCount);
+    if (nextRowCount + ROW_BATCH_SIZE >= groups.length) onLoadMore();
+  }
 
   function renderGroup({ id, name, workIds }: WorkGroup): ReactNode {
     const isMember = workIds.includes(workId);
@@ -60,10 +69,7 @@ export function MembershipSection({
       />
       {groups.slice(0, rowCount).map(renderGroup)}
       {groups.length > rowCount && (
-        <TextLink
-          label={t('library.addWork.showMore')}
-          onPress={() => setRowCount(rowCount + ROW_BATCH_SIZE)}
-        />
+        <TextLink label={t('library.addWork.showMore')} onPress={showMoreRows} />
       )}
     </Section>
   );

@@ -2,6 +2,7 @@ import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, parseText } from '../../domain/library/limits';
 import type { Collection } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
+import { ALL_ROWS } from './rowRange';
 
 type CollectionRow = Omit<Collection, 'workIds'> & { workIds: string };
 
@@ -19,9 +20,13 @@ function validateCollection(collection: Collection): Collection {
 }
 
 /** Returns the newest collection first. */
-export async function listCollections(database: SqlExecutor): Promise<Collection[]> {
+export async function listCollections(
+  database: SqlExecutor,
+  { limit, offset } = ALL_ROWS,
+): Promise<Collection[]> {
   const rows = await database.query<CollectionRow>(
-    `${SELECT_COLLECTIONS} ORDER BY created_at DESC, rowid DESC`,
+    `${SELECT_COLLECTIONS} ORDER BY created_at DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
   );
   return rows.map(parseRow);
 }

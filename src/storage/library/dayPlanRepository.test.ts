@@ -7,6 +7,7 @@ import {
   deleteDayPlan,
   getDayPlan,
   listDayPlans,
+  listDayPlansUpcomingFirst,
   saveDayPlan,
   setStopEventId,
   updateDayPlan,
@@ -106,4 +107,19 @@ describe('with an exported stop', () => {
 
     expect(await getEventId()).toBeNull();
   });
+});
+
+it('lists plans from today on ascending, before past plans descending', async () => {
+  for (const date of ['2026-12-01', '2027-03-01', '2027-01-06', '2027-01-07']) {
+    await saveDayPlan(database, buildDayPlan({ id: date, date }), EARLIER_TIME);
+  }
+
+  const plans = await listDayPlansUpcomingFirst(database, '2027-01-07', { limit: 4, offset: 0 });
+
+  expect(plans.map((plan) => plan.date)).toEqual([
+    '2027-01-07',
+    '2027-03-01',
+    '2027-01-06',
+    '2026-12-01',
+  ]);
 });

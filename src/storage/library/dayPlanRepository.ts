@@ -7,7 +7,9 @@ import type {
 } from '../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, assertInteger, assertIsoDate, parseText } from '../../domain/library/limits';
+import type { IsoDate } from '../../domain/zurichTime';
 import type { Database, SqlExecutor } from '../database';
+import type { RowRange } from './rowRange';
 
 type DayPlanRow = Omit<PortableDayPlan, 'stops'> & { stops: string };
 
@@ -36,6 +38,21 @@ function validatePlan(plan: PortableDayPlan): PortableDayPlan {
 export async function listDayPlans(database: SqlExecutor): Promise<PortableDayPlan[]> {
   const rows = await database.query<DayPlanRow>(
     `${SELECT_PLANS} ORDER BY date DESC, created_at DESC, rowid DESC`,
+  );
+  return rows.map(parseRow);
+}
+
+/** Returns the plans from `today` on, the soonest first, and then past plans, the latest first. */
+export async function listDayPlansUpcomingFirst(
+  database: SqlExecutor,
+  today: IsoDate,
+  { limit, offset }: RowRange,
+): Promise<PortableDayPlan[]> {
+  const rows = await database.query<DayPlanRow>(
+    `${SELECT_PLANS}
+     ORDER BY iif(date >= ?, date, NULL) NULLS LAST, date DESC, created_at DESC, rowid DESC
+     LIMIT ? OFFSET ?`,
+    [today, limit, offset],
   );
   return rows.map(parseRow);
 }

@@ -2,6 +2,7 @@ import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, parseText } from '../../domain/library/limits';
 import type { Exhibition } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
+import { ALL_ROWS } from './rowRange';
 
 type ExhibitionRow = Omit<Exhibition, 'workIds'> & { workIds: string };
 
@@ -31,9 +32,13 @@ function validateExhibition(exhibition: Exhibition): Exhibition {
 }
 
 /** Returns the newest exhibition first. */
-export async function listExhibitions(database: SqlExecutor): Promise<Exhibition[]> {
+export async function listExhibitions(
+  database: SqlExecutor,
+  { limit, offset } = ALL_ROWS,
+): Promise<Exhibition[]> {
   const rows = await database.query<ExhibitionRow>(
-    `${SELECT_EXHIBITIONS} ORDER BY created_at DESC, rowid DESC`,
+    `${SELECT_EXHIBITIONS} ORDER BY created_at DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
   );
   return rows.map(parseRow);
 }

@@ -1,12 +1,11 @@
 import { assertIsoDate, parseText, replaceLoneSurrogates } from '../../domain/library/limits';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
+import { ALL_ROWS } from './rowRange';
 
 const SELECT_ENTRIES = `SELECT id, date, work_id AS workId, place_id AS placeId, text,
   draft_text AS draftText, created_at AS createdAt, updated_at AS updatedAt FROM journal_entries`;
 const NEWEST_FIRST = 'ORDER BY date DESC, created_at DESC, rowid DESC';
-/** SQLite reads a negative LIMIT as no limit. */
-const ALL_ROWS = { limit: -1, offset: 0 };
 
 function validateEntry(entry: JournalEntry): JournalEntry {
   assertIsoDate(entry.date);
@@ -19,7 +18,7 @@ function validateEntry(entry: JournalEntry): JournalEntry {
 
 export function listJournalEntries(
   database: SqlExecutor,
-  { limit, offset }: { limit: number; offset: number } = ALL_ROWS,
+  { limit, offset } = ALL_ROWS,
 ): Promise<JournalEntry[]> {
   return database.query(`${SELECT_ENTRIES} ${NEWEST_FIRST} LIMIT ? OFFSET ?`, [limit, offset]);
 }
