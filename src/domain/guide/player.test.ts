@@ -27,8 +27,8 @@ const INTERRUPTED = { type: 'utteranceEnded', outcome: 'interrupted' };
 const buildSeek = (sentenceIndex) => ({ type: 'seek', sentenceIndex });
 
 /** An event without `utteranceId` refers to the current utterance. */
-function applyEvents(events, voices = Object.values(SAMPLE_VOICES)) {
-  const context = { script: SCRIPT, voices: selectVoices(voices, {}) };
+function applyEvents(events, voices = Object.values(SAMPLE_VOICES), script = SCRIPT) {
+  const context = { script, voices: selectVoices(voices, {}) };
   return events.reduce(
     (state, event) =>
       reducePlayerState(context, state, { utteranceId: state.utteranceId, ...event }),
@@ -78,6 +78,18 @@ describe('reducePlayerState', () => {
 
   it('skips a quotation without a voice together with its lead-in', () => {
     expect(applyEvents([PLAY, DONE], [SAMPLE_VOICES.en]).sentenceIndex).toBe(3);
+  });
+
+  it('speaks the lead-in of a quotation when only its second sentence has a voice', () => {
+    const sentences = [
+      { text: TEXT, language: 'en', kind: 'leadIn' },
+      { text: TEXT, language: 'fr', kind: 'catalogue' },
+      { text: TEXT, language: 'en', kind: 'catalogue' },
+    ];
+
+    const state = applyEvents([PLAY], [SAMPLE_VOICES.en], { ...SCRIPT, sentences });
+
+    expect(state).toMatchObject({ status: 'playing', sentenceIndex: 0 });
   });
 
   it('repeats a failed sentence with the next voice', () => {

@@ -1,4 +1,4 @@
-import type { GuideScript } from './guideScript';
+import type { GuideScript, GuideSentence } from './guideScript';
 import { estimateDurationMs, findSkipTarget, type SkipDirection } from './seek';
 import { findWorkingVoice, type Voice, type VoicesByLanguage } from './voices';
 
@@ -41,16 +41,25 @@ export const INITIAL_PLAYER_STATE: PlayerState = {
   failedVoiceIds: [],
 };
 
+/** Returns the catalogue sentences that the lead-in at `leadInIndex` introduces. */
+function getQuotation({ sentences }: GuideScript, leadInIndex: number): GuideSentence[] {
+  let endIndex = leadInIndex + 1;
+  while (sentences[endIndex]?.kind === 'catalogue') endIndex += 1;
+  return sentences.slice(leadInIndex + 1, endIndex);
+}
+
 /** Returns null for a sentence that playback skips. A lead-in is skipped with its quotation. */
 function findSentenceVoice(
-  context: PlayerContext,
+  { script, voices }: PlayerContext,
   state: PlayerState,
   index: number,
 ): Voice | null {
-  const sentence = context.script.sentences[index];
+  const findVoice = ({ language }: GuideSentence): Voice | null =>
+    findWorkingVoice(voices[language], state.failedVoiceIds);
+  const sentence = script.sentences[index];
   if (!sentence) return null;
-  if (sentence.kind === 'leadIn' && !findSentenceVoice(context, state, index + 1)) return null;
-  return findWorkingVoice(context.voices[sentence.language], state.failedVoiceIds);
+  if (sentence.kind === 'leadIn' && !getQuotation(script, index).some(findVoice)) return null;
+  return findVoice(sentence);
 }
 
 /** Starts the first sentence from `startIndex` on that has a voice. */
