@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { WorkSummary } from '../domain/work';
+import { Touchable } from '../ui/Touchable';
 import { useImageAspectRatio } from './useImageAspectRatio';
 import { useImageLabel } from './useImageLabel';
 import { WorkImage } from './WorkImage';
-import type { WorkSummary } from '../domain/work';
-import { Touchable } from '../ui/Touchable';
 
 /** Leaves the title and the main actions visible below a portrait-format work. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.55;
@@ -16,9 +17,11 @@ interface HeroImageProps {
   accessibilityHint?: string;
 }
 
-/** A work's image across the whole window, even inside the screen margins. */
+/** A work's image across the whole safe area, even inside the screen margins. */
 export function HeroImage({ work, onPress, accessibilityHint }: HeroImageProps): ReactNode {
-  const { width, height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = windowWidth - insets.left - insets.right;
   const aspectRatio = useImageAspectRatio(work);
   const height = Math.min(width / aspectRatio, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
   return (

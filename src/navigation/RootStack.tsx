@@ -1,5 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { UnavailableState } from '../components/UnavailableState';
+import { ArtistScreen } from '../features/artist/ArtistScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { CreditsScreen } from '../features/settings/CreditsScreen';
+import { PrivacyScreen } from '../features/settings/PrivacyScreen';
+import { WorkScreen } from '../features/work/WorkScreen';
+import { WorkZoomScreen } from '../features/work/WorkZoomScreen';
 import { activityScreens } from './activityScreens';
 import { galleryScreenConfig } from './galleryScreenConfig';
 import { guideScreens } from './guideScreens';
@@ -8,18 +15,13 @@ import { libraryScreens } from './libraryScreens';
 import { plannerScreens } from './plannerScreens';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
-import { UnavailableState } from '../components/UnavailableState';
-import { ArtistScreen } from '../features/artist/ArtistScreen';
-import { BackupScreen } from '../features/backup/BackupScreen';
-import { CreditsScreen } from '../features/settings/CreditsScreen';
-import { PrivacyScreen } from '../features/settings/PrivacyScreen';
-import { WorkScreen } from '../features/work/WorkScreen';
-import { WorkZoomScreen } from '../features/work/WorkZoomScreen';
 
 export const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <ScreenLayout insetEdge="bottom">{children}</ScreenLayout>,
-  // Each screen sets its title flush left in its own content.
   screenOptions: ({ theme }) => ({
+    // From iOS 26, a swipe anywhere goes back by default, which competes with maps, zoom and paging.
+    fullScreenGestureEnabled: false,
+    // Each screen sets its title flush left in its own content.
     headerTitle: '',
     headerBackButtonDisplayMode: 'minimal',
     headerBackButtonMenuEnabled: false,
@@ -27,7 +29,8 @@ export const RootStack = createNativeStackNavigator({
     headerTintColor: theme.colors.text,
   }),
   screens: {
-    Tabs: { screen: Tabs, options: { headerShown: false } },
+    // The tab bar and the tab screens apply the safe area themselves.
+    Tabs: { screen: Tabs, layout: ({ children }) => children, options: { headerShown: false } },
     Work: { screen: WorkScreen, linking: 'work/:workId' },
     WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
     Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },

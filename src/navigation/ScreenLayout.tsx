@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../components/ErrorState';
 import { ContentColumn } from '../ui/ContentColumn';
@@ -18,24 +18,28 @@ function RenderErrorFallback({ error, resetErrorBoundary }: FallbackProps): Reac
 
 interface ScreenLayoutProps {
   /** The vertical edge that neither a header nor the tab bar keeps clear of the system bars. */
-  insetEdge: Extract<Edge, 'top' | 'bottom'>;
+  insetEdge: 'top' | 'bottom';
   children: ReactNode;
 }
 
 /** Gives every screen its background, its safe area and its own error boundary. */
 export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactNode {
   const palette = usePalette();
+  // `SafeAreaView` applies its insets only after the first frame, which makes the content jump.
+  const insets = useSafeAreaInsets();
+  const paddingStyle = {
+    paddingBottom: insetEdge === 'bottom' ? insets.bottom : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingTop: insetEdge === 'top' ? insets.top + spacing.md : 0,
+  };
   return (
-    <SafeAreaView
-      edges={[insetEdge, 'left', 'right']}
-      style={[styles[insetEdge], { backgroundColor: palette.background }]}
-    >
+    <View style={[styles.screen, paddingStyle, { backgroundColor: palette.background }]}>
       <ErrorBoundary FallbackComponent={RenderErrorFallback}>{children}</ErrorBoundary>
-    </SafeAreaView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { flex: 1, paddingTop: spacing.md },
-  bottom: { flex: 1 },
+  screen: { flex: 1 },
 });

@@ -8,7 +8,6 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ScreenLayout } from './ScreenLayout';
 import type { TabName } from '../components/useOpenTab';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
@@ -17,6 +16,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
 import { Icon } from '../ui/Icon';
 import { usePalette } from '../ui/usePalette';
+import { ScreenLayout } from './ScreenLayout';
 
 const TAB_ICONS: Record<TabName, LucideIcon> = {
   Today: Sun,
@@ -47,6 +47,8 @@ export const Tabs = createBottomTabNavigator({
           headerShown: false,
           title,
           tabBarAccessibilityLabel: title,
+          // The bar has a fixed height, which clips a scaled label.
+          tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: palette.textSecondary,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,
@@ -61,5 +63,5 @@ export const Tabs = createBottomTabNavigator({
 
 const styles = StyleSheet.create({
   // Wider than the padding of a tab allows, so that "Einstellungen" fits a 320 pt window.
-  label: { flexShrink: 0, fontSize: 10, letterSpacing: -0.2, lineHeight: 13, minWidth: 64 },
+  label: { flexShrink: 0, fontSize: 10, letterSpacing: -0.3, lineHeight: 13, minWidth: 64 },
 });

@@ -3,9 +3,9 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ScreenLayout } from './ScreenLayout';
 import { palettes } from '../ui/tokens';
 import { PaletteContext } from '../ui/usePalette';
+import { ScreenLayout } from './ScreenLayout';
 
 function GalleryLayout({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();

@@ -26,9 +26,7 @@ export const libraryScreens = {
   ExhibitionPreview: {
     screen: ExhibitionPreviewScreen,
     linking: 'library/exhibitions/:exhibitionId/preview',
-    layout: galleryScreenConfig.layout,
-    // From iOS 26, a swipe anywhere goes back by default, which competes with paging.
-    options: { ...galleryScreenConfig.options, fullScreenGestureEnabled: false },
+    ...galleryScreenConfig,
   },
   Journal: { screen: JournalScreen, linking: 'library/journal' },
   JournalEntry: {
