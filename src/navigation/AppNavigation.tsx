@@ -1,15 +1,15 @@
 import { createStaticNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 
-import { linking } from './linking';
+import { usePalette } from '../ui/usePalette';
+import { linking, navigationRef } from './linking';
 import { buildNavigationTheme } from './navigationTheme';
 import { RootStack } from './RootStack';
-import { usePalette } from '../ui/usePalette';
 
 const Navigation = createStaticNavigation(RootStack);
 
 export function AppNavigation({ onReady }: { onReady: () => void }): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
-  return <Navigation linking={linking} theme={theme} onReady={onReady} />;
+  return <Navigation ref={navigationRef} linking={linking} theme={theme} onReady={onReady} />;
 }

@@ -1,4 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { screen } from '@testing-library/react-native';
+import { Linking, Modal } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../test/renderApp';
@@ -12,7 +16,43 @@ function findWorkHeading() {
   return screen.findByRole('heading', { name: SAMPLE_DAILY_WORK.title });
 }
 
+function countStackScreens() {
+  return screen.UNSAFE_getAllByType(ScreenStackItem).length;
+}
+
 describe('a link to a work', () => {
+  it('opens the work when the initial URL arrives late', async () => {
+    jest
+      .mocked(Linking.getInitialURL)
+      .mockImplementationOnce(() => setTimeout(300, `swissart://${WORK_LINK}`));
+
+    await renderApp();
+
+    expect(await findWorkHeading()).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['opens above another work', 'work/nb-404', 3],
+    ['does not open the same work twice', WORK_LINK, 2],
+    ['replaces a modal screen', `${WORK_LINK}/add`, 2],
+  ])('%s', async (_behaviour, link, expectedScreenCount) => {
+    await renderApp({ link });
+
+    await openLink(WORK_LINK);
+
+    expect(await findWorkHeading()).toBeOnTheScreen();
+    expect(countStackScreens()).toBe(expectedScreenCount);
+  });
+
+  it('hides an open sheet', async () => {
+    await renderApp({ link: 'explore' });
+    await pressControl('Canton');
+
+    await openLink(WORK_LINK);
+
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(false);
+  });
+
   it('opens the work in the running app', async () => {
     await renderApp();
 

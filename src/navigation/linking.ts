@@ -1,6 +1,17 @@
-import { getStateFromPath } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  getActionFromState,
+  getStateFromPath,
+  StackActions,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Linking } from 'react-native';
 
 import appIdentity from '../domain/appIdentity.json';
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
 
 /** Resolves an unknown or malformed path to the NotFound screen. */
 const parsePath: typeof getStateFromPath = (path, config) => {
@@ -13,11 +24,37 @@ const parsePath: typeof getStateFromPath = (path, config) => {
   }
 };
 
-export const linking = {
+function isCurrentRoute(route: { name: string; params?: object }): boolean {
+  const currentRoute = navigationRef.getCurrentRoute();
+  return (
+    currentRoute?.name === route.name &&
+    JSON.stringify(currentRoute.params) === JSON.stringify(route.params)
+  );
+}
+
+function isModalOpen(): boolean {
+  const options: NativeStackNavigationOptions | undefined = navigationRef.getCurrentOptions();
+  return options?.presentation === 'modal';
+}
+
+export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [`${appIdentity.linkScheme}://`],
   // Keeps the tabs beneath a screen that a link opens on a cold start.
-  config: { initialRouteName: 'Tabs' as const },
+  config: { initialRouteName: 'Tabs', screens: {} },
   // A development build is launched with a link of its own.
-  filter: (url: string): boolean => !url.includes('://expo-development-client'),
+  filter: (url) => !url.includes('://expo-development-client'),
+  // The default has a timeout of 150 ms, after which a slow cold start loses the link.
+  getInitialURL: () => Linking.getInitialURL(),
   getStateFromPath: parsePath,
+  // @ts-expect-error The container dispatches stack actions too, which this type omits.
+  getActionFromState(state, config) {
+    const route = state.routes.at(-1);
+    if (!route || route.name === 'Tabs' || isCurrentRoute(route)) {
+      return getActionFromState(state, config);
+    }
+    // iOS would present a screen above a modal as another modal, without a back button.
+    return isModalOpen()
+      ? StackActions.replace(route.name, route.params)
+      : StackActions.push(route.name, route.params);
+  },
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,12 +25,17 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
   const { t } = useTranslation();
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isOpen}
+      // A link can open another screen, which the sheet would otherwise cover.
+      visible={isOpen && isScreenFocused}
       animationType={isMotionReduced ? 'none' : 'slide'}
       presentationStyle="pageSheet"
+      backdropColor={palette.background}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      // Called for Android's back button and for a downward swipe on iOS.
       onRequestClose={onClose}
     >
       {/* A modal is a separate native window with its own insets. */}
