@@ -1,10 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { buildWork } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { renderApp } from '../../test/renderApp';
+import { pressControl, renderApp } from '../../test/renderApp';
 import { SAMPLE_DAILY_WORK } from '../../test/sampleCatalogue';
+import { addFavourite } from '../storage/library/favouriteRepository';
+import { openLibrary } from '../storage/library/openLibrary';
 
 const REMOTE_WORK = buildWork({ id: 'nb-2' });
 
@@ -60,6 +62,38 @@ describe('WorkImage', () => {
     act(() => device.setOnline(true));
 
     expect(getWorkImage('nb-2').props.source.uri).toMatch(/\?width=1280$/);
+  });
+
+  it('loads a failed image again when its screen regains the focus', async () => {
+    await renderScreen('explore', REMOTE_WORK.title);
+    failImageLoad('nb-2');
+    await pressControl('Settings');
+
+    await pressControl('Explore');
+
+    expect(getWorkImage('nb-2').props.source.uri).toMatch(/\?width=500$/);
+  });
+
+  it('shows a saved image that is listed after the remote sources have failed', async () => {
+    const services = createFakeServices({ works: [SAMPLE_DAILY_WORK, REMOTE_WORK] });
+    let resolveUris;
+    const urisPromise = new Promise((resolve) => (resolveUris = resolve));
+    services.imageStore.listImages = () => urisPromise;
+    await addFavourite(await openLibrary(services.sqliteDriver), 'nb-2', new Date(0));
+    await renderApp({ services, link: 'work/nb-2' });
+    await screen.findByRole('button', { name: 'Share' });
+    failImageLoad('nb-2');
+    failImageLoad('nb-2');
+
+    resolveUris({ 'nb-2': 'file:///nb-2.jpg' });
+
+    await waitFor(() => expect(getWorkImage('nb-2').props.source.uri).toBe('file:///nb-2.jpg'));
+  });
+
+  it('shows the display image while the full sheet loads', async () => {
+    await renderScreen('work/nb-2/zoom', 'Zoom in');
+
+    expect(getWorkImage('nb-2').props.placeholder.uri).toMatch(/\?width=1280$/);
   });
 
   it('zooms into the full sheet from Commons', async () => {

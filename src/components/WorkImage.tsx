@@ -2,13 +2,12 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ImagePlaceholder } from './ImagePlaceholder';
-import { useWorkImageSource } from './useWorkImageSource';
 import type { WorkSummary } from '../domain/work';
-import { useServices } from '../services/services';
 import type { ImageRendition } from '../sources/commonsUrls';
 import { useDurationMs } from '../ui/useDurationMs';
 import { usePalette } from '../ui/usePalette';
+import { ImagePlaceholder } from './ImagePlaceholder';
+import { useWorkImageSource } from './useWorkImageSource';
 
 interface WorkImageProps {
   work: WorkSummary;
@@ -33,8 +32,10 @@ export function WorkImage({
 }: WorkImageProps): ReactNode {
   const palette = usePalette();
   const fadeDurationMs = useDurationMs('fade');
-  const bundledImage = useServices().snapshot.images[work.id];
-  const { source, sourceIndex, handleLoad, handleError } = useWorkImageSource(work, rendition);
+  const { imageKey, source, fallbackSource, handleLoad, handleError } = useWorkImageSource(
+    work,
+    rendition,
+  );
   const isZoom = rendition === 'zoom';
   const thumbHashSource = work.thumbHash ? { thumbhash: work.thumbHash } : null;
   const isLabelled = accessibilityLabel !== undefined;
@@ -51,13 +52,14 @@ export function WorkImage({
         <ImagePlaceholder thumbHash={work.thumbHash} hasCaption={!isCompact} />
       ) : (
         <Image
-          key={sourceIndex}
+          key={imageKey}
           testID={`image-${work.id}`}
           accessibilityLabel=""
           source={source}
           recyclingKey={work.id}
           contentFit="contain"
-          placeholder={isZoom && bundledImage ? bundledImage.display : thumbHashSource}
+          // The full sheet loads slowly, and the display image is normally bundled or cached.
+          placeholder={isZoom ? fallbackSource : thumbHashSource}
           placeholderContentFit="contain"
           transition={fadeDurationMs}
           // Downscaling to the frame would blur the image when it is magnified.

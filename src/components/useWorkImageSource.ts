@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { WorkSummary } from '../domain/work';
 import { useSavedImageUri } from '../queries/savedImages';
@@ -10,68 +11,94 @@ import { buildCommonsImageUrl, type ImageRendition } from '../sources/commonsUrl
 /** Android's image loader has no timeout of its own. */
 const LOAD_TIMEOUT_MS = 20_000;
 
-type Source = ImageSource | number;
+/** The id of a bundled asset, or a URI. */
+type ImageKey = number | string;
 
-export interface WorkImageSource {
-  /** Undefined when every source has failed. */
-  source: Source | undefined;
-  sourceIndex: number;
+interface LoadState {
+  workId: string;
+  failedKeys: ImageKey[];
+  loadedKey?: ImageKey;
+}
+
+interface WorkImageSource {
+  /** Undefined, like `source`, when every source has failed. */
+  imageKey: ImageKey | undefined;
+  source: ImageSource | number | undefined;
+  /** The source that follows when `source` fails. */
+  fallbackSource: ImageSource | number | undefined;
   handleLoad: () => void;
   handleError: () => void;
 }
 
-/** Returns the sources to try for `rendition`, best first. */
-function useCandidateSources(work: WorkSummary, rendition: ImageRendition): Source[] {
-  const { device, snapshot } = useServices();
-  const savedUri = useSavedImageUri(work.id);
-
-  return useMemo(() => {
-    const buildRemoteSource = (remoteRendition: ImageRendition): Source => ({
-      uri: buildCommonsImageUrl(work, remoteRendition),
-      headers: device.imageRequestHeaders,
-    });
-    const bundledImage = snapshot.images[work.id];
-    const savedSource = savedUri === undefined ? undefined : { uri: savedUri };
-    const remoteThumbnail = buildRemoteSource('thumbnail');
-    const display = [bundledImage?.display, savedSource, buildRemoteSource('display')];
-    const sourcesByRendition = {
-      thumbnail: [bundledImage?.thumbnail, savedSource, remoteThumbnail],
-      display: [...display, remoteThumbnail],
-      zoom: [buildRemoteSource('zoom'), ...display, remoteThumbnail],
-    };
-    return sourcesByRendition[rendition].filter((source) => source !== undefined);
-  }, [device, rendition, savedUri, snapshot, work]);
+function isRemote(key: ImageKey | undefined): boolean {
+  return typeof key === 'string' && key.startsWith('https:');
 }
 
-/** Falls back to the next source on an error or timeout, and starts again on reconnection. */
-export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition): WorkImageSource {
-  const sources = useCandidateSources(work, rendition);
-  const [attempt, setAttempt] = useState({ workId: work.id, sourceIndex: 0, isLoaded: false });
-  // A recycled list cell keeps its state when it receives another work.
-  if (attempt.workId !== work.id) setAttempt({ workId: work.id, sourceIndex: 0, isLoaded: false });
-  const { sourceIndex, isLoaded } = attempt;
-  const source = sources[sourceIndex];
+function addFailedKey(state: LoadState, key: ImageKey | undefined): LoadState {
+  return key === undefined ? state : { ...state, failedKeys: [...state.failedKeys, key] };
+}
 
-  // A source can report its error more than once, so this sets the index instead of incrementing.
-  const handleError = useCallback(() => {
-    setAttempt({ workId: work.id, sourceIndex: sourceIndex + 1, isLoaded: false });
-  }, [sourceIndex, work.id]);
+/** Returns the images to try for `rendition`, best first. */
+function useCandidateKeys(work: WorkSummary, rendition: ImageRendition): ImageKey[] {
+  const bundledImage = useServices().snapshot.images[work.id];
+  const savedUri = useSavedImageUri(work.id);
+  const thumbnailUrl = buildCommonsImageUrl(work, 'thumbnail');
+  const displayKeys = [bundledImage?.display, savedUri, buildCommonsImageUrl(work, 'display')];
+  const keysByRendition = {
+    thumbnail: [bundledImage?.thumbnail, savedUri, thumbnailUrl],
+    display: [...displayKeys, thumbnailUrl],
+    zoom: [buildCommonsImageUrl(work, 'zoom'), ...displayKeys, thumbnailUrl],
+  };
+  return keysByRendition[rendition].filter((key) => key !== undefined);
+}
+
+/**
+ * Falls back to the next source on an error or timeout. After the last one, it starts again on
+ * reconnection and when the screen regains the focus.
+ */
+export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition): WorkImageSource {
+  const { device } = useServices();
+  const navigation = useNavigation();
+  const [state, setState] = useState<LoadState>({ workId: work.id, failedKeys: [] });
+  // A recycled list cell keeps its state when it receives another work.
+  if (state.workId !== work.id) setState({ workId: work.id, failedKeys: [] });
+  const keys = useCandidateKeys(work, rendition).filter((key) => !state.failedKeys.includes(key));
+  // A loaded image stays on screen when its saved copy arrives.
+  const imageKey = keys.find((key) => key === state.loadedKey) ?? keys[0];
+
+  const isDownloading = isRemote(imageKey) && imageKey !== state.loadedKey;
+  useEffect(() => {
+    if (!isDownloading) return;
+    const timer = setTimeout(
+      () => setState((current) => addFailedKey(current, imageKey)),
+      LOAD_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [imageKey, isDownloading]);
 
   useEffect(() => {
-    if (source === undefined) {
-      return onlineManager.subscribe((isOnline) => {
-        if (isOnline) setAttempt((current) => ({ ...current, sourceIndex: 0 }));
-      });
-    }
-    if (isLoaded || typeof source === 'number') return;
-    const timer = setTimeout(handleError, LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isLoaded, handleError, source]);
+    if (imageKey !== undefined) return;
+    const resetState = (): void => setState({ workId: work.id, failedKeys: [] });
+    const removeFocusListener = navigation.addListener('focus', resetState);
+    const removeOnlineListener = onlineManager.subscribe((isOnline) => {
+      if (isOnline) resetState();
+    });
+    return () => {
+      removeFocusListener();
+      removeOnlineListener();
+    };
+  }, [imageKey, navigation, work.id]);
+
+  function buildSource(key: ImageKey | undefined): WorkImageSource['source'] {
+    if (typeof key !== 'string') return key;
+    return isRemote(key) ? { uri: key, headers: device.imageRequestHeaders } : { uri: key };
+  }
 
   return {
-    source,
-    sourceIndex,
-    handleLoad: () => setAttempt((current) => ({ ...current, isLoaded: true })),
-    handleError,
+    imageKey,
+    source: buildSource(imageKey),
+    fallbackSource: buildSource(keys.find((key) => key !== imageKey)),
+    handleLoad: () => setState((current) => ({ ...current, loadedKey: imageKey })),
+    handleError: () => setState((current) => addFailedKey(current, imageKey)),
   };
 }

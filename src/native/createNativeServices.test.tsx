@@ -23,7 +23,10 @@ const hideSplashScreen = jest.fn();
 // The native modules whose mocks in jest-expo are missing or incomplete.
 Object.assign(globalThis.expo.modules, {
   Burnt: {},
-  ExpoNetwork: { addListener: () => ({ remove: () => undefined }) },
+  ExpoNetwork: {
+    addListener: () => ({ remove: () => undefined }),
+    getNetworkStateAsync: async () => ({ isConnected: true }),
+  },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: () => hideSplashScreen() },
 });
 Object.assign(NativeModules, {
@@ -33,8 +36,7 @@ Object.assign(NativeModules, {
   RNCTimePicker: {},
 });
 
-// The Map tab requests one tile to detect a connection.
-globalThis.fetch = jest.fn(async () => ({ ok: true }));
+globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 
 /** Returns the sample catalogue in the form of generated/snapshot.ts. */
 async function buildBundledSnapshot() {
@@ -73,6 +75,10 @@ async function launchApp(initialUrl = null) {
   await screen.findAllByRole('heading');
 }
 
+function pressTab(tabName) {
+  return pressControl(tabName, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
 function getWidgetUrl() {
   return Platform.OS === 'ios'
     ? iosWidgetModule.updateTimeline.mock.lastCall[0][0].props.url
@@ -88,10 +94,24 @@ it.each([
 ])('opens the %s tab', async (tabName, expectedText) => {
   await launchApp();
 
-  await pressControl(tabName, Platform.OS === 'ios' ? 'button' : 'tab');
+  await pressTab(tabName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText('Something went wrong')).toBeNull();
+});
+
+it('fetches only one tile and the two place files during a visit of every tab', async () => {
+  await launchApp();
+
+  for (const tabName of ['Explore', 'Map', 'Library', 'Settings']) await pressTab(tabName);
+  await pressControl('Refresh data');
+
+  await screen.findByText(/The refresh could not be completed/);
+  expect(fetch.mock.calls.map(([url]) => url).sort()).toEqual([
+    expect.stringMatching(/^https:\/\/data\.geo\.admin\.ch\/ch\.babs\.[^?]+\.xtf\.zip$/),
+    expect.stringMatching(/^https:\/\/data\.geo\.admin\.ch\/ch\.bak\.[^?]+\.xtf\.zip$/),
+    expect.stringMatching(/^https:\/\/wmts\.geo\.admin\.ch\/[^?]+\/8\/133\/90\.jpeg$/),
+  ]);
 });
 
 it('opens the daily work from the link that it published to the widget', async () => {

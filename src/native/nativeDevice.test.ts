@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Linking, Share } from 'react-native';
 
 import { buildUserAgent } from '../sources/userAgent';
@@ -15,6 +15,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
 }));
 
 const device = createNativeDevice();
@@ -73,6 +74,14 @@ describe('subscribeToConnectivity', () => {
     emitNetworkState(networkState);
 
     expect(listener).toHaveBeenCalledWith(expectedIsOnline);
+  });
+
+  it('reports a launch without a network, for which Android emits no event', async () => {
+    jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
+
+    const isOnline = await new Promise((resolve) => device.subscribeToConnectivity(resolve));
+
+    expect(isOnline).toBe(false);
   });
 
   it('removes the native listener', () => {

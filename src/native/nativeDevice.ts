@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Linking, Share } from 'react-native';
 
 import type { Device } from '../services/device';
@@ -24,6 +24,12 @@ export function createNativeDevice(): Device {
       return () => void deactivateKeepAwake(tag).catch(() => undefined);
     },
     subscribeToConnectivity(listener) {
+      // Android emits no event when the app is launched without a network.
+      getNetworkStateAsync()
+        .then(({ isConnected }) => {
+          if (!isConnected) listener(false);
+        })
+        .catch(() => undefined);
       const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
       return () => subscription.remove();
     },

@@ -12,6 +12,6 @@ export interface Device {
   shareText(text: string): Promise<void>;
   /** Keeps the display on until the returned function is called. */
   acquireWakeLock(): () => void;
-  /** Calls `listener` on each change of connectivity, until the returned function is called. */
+  /** Calls `listener` if the device is offline, and then on each change. Returns the unsubscriber. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
 }
