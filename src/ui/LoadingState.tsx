@@ -10,6 +10,7 @@ export function LoadingState(): ReactNode {
   const palette = usePalette();
   return (
     <ActivityIndicator
+      accessible
       accessibilityLabel={t('common.loading')}
       color={palette.textSecondary}
       style={styles.indicator}

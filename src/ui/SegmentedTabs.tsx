@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { HorizontalScroll } from './HorizontalScroll';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { usePalette } from './usePalette';
+
+/** iOS ignores the roles `tablist` and `tab`. VoiceOver reads the children of a `tabbar` as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface SegmentedTabsProps<Segment> {
   segments: readonly Segment[];
@@ -22,7 +25,11 @@ export function SegmentedTabs<Segment extends string>({
 }: SegmentedTabsProps<Segment>): ReactNode {
   const palette = usePalette();
   return (
-    <View role="tablist" style={[styles.tabList, { borderColor: palette.separator }]}>
+    <View
+      accessibilityRole={TAB_LIST_ROLE}
+      collapsable={false}
+      style={[styles.tabList, { borderColor: palette.separator }]}
+    >
       <HorizontalScroll gap={spacing.lg}>
         {segments.map((segment) => {
           const isSelected = segment === selectedSegment;

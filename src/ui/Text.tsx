@@ -11,6 +11,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   date: 1,
   screenTitle: 1.15,
   title: 1.5,
+  transcript: 1.5,
 };
 
 interface TextProps extends NativeTextProps {
