@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResultListRef } from './useResultListRef';
 import { QueryContent } from '../../components/QueryContent';
 import type { ArtistSummary } from '../../domain/artist';
 import { formatLifeDates } from '../../i18n/workLabels';
 import { useArtistSearchQuery } from '../../queries/artists';
 import { loadNextPage } from '../../queries/catalogueQuery';
-import type { Action } from '../../ui/action';
-import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { ResultSummary } from '../../ui/ResultSummary';
+import { useResultListRef } from './useResultListRef';
 
 function ArtistRow({ artist }: { artist: ArtistSummary }): ReactNode {
   const { t } = useTranslation();
@@ -30,11 +27,10 @@ function ArtistRow({ artist }: { artist: ArtistSummary }): ReactNode {
 
 interface ArtistResultsProps {
   text: string;
-  /** Offered when nothing matches. */
-  resetAction?: Action;
+  emptyState: ReactElement;
 }
 
-export function ArtistResults({ text, resetAction }: ArtistResultsProps): ReactNode {
+export function ArtistResults({ text, emptyState }: ArtistResultsProps): ReactNode {
   const { t } = useTranslation();
   const searchQuery = useArtistSearchQuery(text);
   const listRef = useResultListRef<ArtistSummary>(text);
@@ -54,9 +50,7 @@ export function ArtistResults({ text, resetAction }: ArtistResultsProps): ReactN
               correctedText={correctedText}
             />
           }
-          ListEmptyComponent={
-            <EmptyState icon={SearchX} title={t('explore.noArtists')} action={resetAction} />
-          }
+          ListEmptyComponent={emptyState}
         />
       )}
     </QueryContent>

@@ -14,6 +14,7 @@ jest.mock('../../storage/catalogue/searchWorks', () => ({
 
 const SEARCH_LABEL = 'Title, artist or theme';
 const OTHER_ARTIST = buildArtist({ id: 'sik-2', name: 'Beat Beispiel' });
+const ARTISTS = [SAMPLE_ARTIST, OTHER_ARTIST, buildArtist({ id: 'sik-3', name: 'Carla Einsam' })];
 const WORKS = [
   SAMPLE_DAILY_WORK,
   buildWork({ id: 'nb-2', title: 'Grindelwald', artistIds: [OTHER_ARTIST.id] }),
@@ -21,7 +22,7 @@ const WORKS = [
 ];
 
 async function renderExplore(works = WORKS) {
-  const services = createFakeServices({ works, artists: [SAMPLE_ARTIST, OTHER_ARTIST] });
+  const services = createFakeServices({ works, artists: ARTISTS });
   await renderApp({ services, link: 'explore' });
   await screen.findByText(/^\d+ works$/);
 }
@@ -42,6 +43,18 @@ describe('search', () => {
     await waitFor(() =>
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 work'),
     );
+  });
+
+  it('announces nothing while another tab is selected', async () => {
+    await renderExplore();
+    const resolveSearch = deferNextSearch();
+    await enterText(SEARCH_LABEL, 'x');
+    await pressControl('Today');
+
+    await resolveSearch();
+
+    await screen.findByText('0 works', { includeHiddenElements: true });
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('0 works');
   });
 
   it('names the corrected text after a typing error', async () => {
@@ -103,6 +116,18 @@ describe('segments', () => {
 
     expect(await screen.findByText('Basar')).toBeOnTheScreen();
     expect(screen.queryByText('Grindelwald')).toBeNull();
+  });
+
+  it.each([
+    ['basar', 'Photographs, 1 work', 'Basar'],
+    ['einsam', 'Artists, 1 artist', 'Carla Einsam'],
+  ])('leads from "%s" to the segment that has matches', async (text, linkName, expectedText) => {
+    await renderExplore();
+    await enterText(SEARCH_LABEL, text);
+
+    await pressControl(linkName);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('lists artists with their work count', async () => {

@@ -1,40 +1,57 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ArtistResults } from './ArtistResults';
-import { FilterBar } from './FilterBar';
-import { buildWorkFilters, type FilterOption } from './filterOption';
-import { WorkResults } from './WorkResults';
+import type { Action } from '../../ui/action';
 import { ContentColumn } from '../../ui/ContentColumn';
+import { EmptyState } from '../../ui/EmptyState';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
 import { spacing } from '../../ui/tokens';
+import { ArtistResults } from './ArtistResults';
+import { FilterBar } from './FilterBar';
+import { buildWorkFilters, type FilterOption } from './filterOption';
+import { SegmentMatches } from './SegmentMatches';
+import { SEGMENTS, type Segment } from './segments';
+import { WorkResults } from './WorkResults';
 
-const SEGMENTS = ['artwork', 'photo', 'artists'] as const;
+/** In a lower window, such as a phone in landscape, the results need the title's space. */
+const MIN_WINDOW_HEIGHT_FOR_TITLE = 480;
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('artwork');
+  const hasTitle = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TITLE;
+  const [segment, setSegment] = useState<Segment>('artwork');
   const [text, setText] = useState('');
   const [selectedOptions, setSelectedOptions] = useState<FilterOption[]>([]);
+  const filters = buildWorkFilters(selectedOptions);
+  const workQuery = segment === 'artists' ? null : { kind: segment, text, filters };
 
-  const workQuery =
-    segment === 'artists'
-      ? null
-      : { kind: segment, text, filters: buildWorkFilters(selectedOptions) };
-  const clearTextAction =
-    text === '' ? undefined : { label: t('common.clearSearch'), onPress: () => setText('') };
-  const clearFiltersAction =
-    selectedOptions.length === 0
-      ? undefined
-      : { label: t('explore.clearFilters'), onPress: () => setSelectedOptions([]) };
+  function getResetAction(): Action | undefined {
+    if (workQuery && selectedOptions.length > 0) {
+      return { label: t('explore.clearFilters'), onPress: () => setSelectedOptions([]) };
+    }
+    return text === '' ? undefined : { label: t('common.clearSearch'), onPress: () => setText('') };
+  }
+
+  const emptyState = (
+    <>
+      <SegmentMatches text={text} filters={filters} onSelect={setSegment} />
+      <EmptyState
+        icon={SearchX}
+        title={t(workQuery ? 'explore.noWorks' : 'explore.noArtists')}
+        message={workQuery && text !== '' ? t('explore.placeHint') : undefined}
+        action={getResetAction()}
+      />
+    </>
+  );
 
   return (
     <>
       <ContentColumn>
-        <ScreenTitle title={t('common.tabs.Explore')} />
+        {hasTitle && <ScreenTitle title={t('common.tabs.Explore')} />}
         <View style={styles.controls}>
           <SearchField
             placeholder={t(workQuery ? 'explore.searchWorks' : 'explore.searchArtists')}
@@ -57,9 +74,9 @@ export function ExploreScreen(): ReactNode {
         </View>
       </ContentColumn>
       {workQuery ? (
-        <WorkResults query={workQuery} resetAction={clearFiltersAction ?? clearTextAction} />
+        <WorkResults query={workQuery} emptyState={emptyState} />
       ) : (
-        <ArtistResults text={text} resetAction={clearTextAction} />
+        <ArtistResults text={text} emptyState={emptyState} />
       )}
     </>
   );

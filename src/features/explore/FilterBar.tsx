@@ -1,6 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { Chip } from '../../ui/Chip';
+import { HorizontalScroll } from '../../ui/HorizontalScroll';
+import { Sheet } from '../../ui/Sheet';
 import {
   FILTER_NAMES,
   formatFilterOption,
@@ -8,10 +12,6 @@ import {
   type FilterOption,
 } from './filterOption';
 import { FilterOptionList } from './FilterOptionList';
-import type { WorkQuery } from '../../domain/search/workQuery';
-import { Chip } from '../../ui/Chip';
-import { HorizontalScroll } from '../../ui/HorizontalScroll';
-import { Sheet } from '../../ui/Sheet';
 
 interface FilterBarProps {
   query: WorkQuery;

@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColourCoverageNotice } from './ColourCoverageNotice';
-import { ColourSwatch } from './ColourSwatch';
-import { formatFilterOption, type FilterName, type FilterOption } from './filterOption';
-import { useFilterOptionsQuery, type CountedOption } from './useFilterOptionsQuery';
 import { QueryContent } from '../../components/QueryContent';
 import { normalizeText } from '../../domain/search/normalizeText';
 import type { WorkQuery } from '../../domain/search/workQuery';
@@ -15,6 +11,10 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { OptionRow } from '../../ui/OptionRow';
 import { SearchField } from '../../ui/SearchField';
+import { ColourCoverageNotice } from './ColourCoverageNotice';
+import { ColourSwatch } from './ColourSwatch';
+import { formatFilterOption, type FilterName, type FilterOption } from './filterOption';
+import { useFilterOptionsQuery, type CountedOption } from './useFilterOptionsQuery';
 
 interface LabelledOption extends CountedOption {
   label: string;

@@ -1,25 +1,21 @@
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResultListRef } from './useResultListRef';
 import { QueryContent } from '../../components/QueryContent';
 import { WorkGrid } from '../../components/WorkGrid';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import type { WorkSummary } from '../../domain/work';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
-import type { Action } from '../../ui/action';
-import { EmptyState } from '../../ui/EmptyState';
 import { ResultSummary } from '../../ui/ResultSummary';
+import { useResultListRef } from './useResultListRef';
 
 interface WorkResultsProps {
   query: WorkQuery;
-  /** Offered when nothing matches. */
-  resetAction?: Action;
+  emptyState: ReactElement;
 }
 
-export function WorkResults({ query, resetAction }: WorkResultsProps): ReactNode {
+export function WorkResults({ query, emptyState }: WorkResultsProps): ReactNode {
   const { t } = useTranslation();
   const searchQuery = useWorkSearchQuery(query);
   const gridRef = useResultListRef<WorkSummary>(JSON.stringify(query));
@@ -37,9 +33,7 @@ export function WorkResults({ query, resetAction }: WorkResultsProps): ReactNode
               correctedText={correctedText}
             />
           }
-          ListEmptyComponent={
-            <EmptyState icon={SearchX} title={t('explore.noWorks')} action={resetAction} />
-          }
+          ListEmptyComponent={emptyState}
         />
       )}
     </QueryContent>

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { FilterName, FilterOption } from './filterOption';
 import { CANTON_CODES } from '../../domain/canton';
 import { COLOUR_IDS } from '../../domain/colour';
 import type { WorkQuery } from '../../domain/search/workQuery';
@@ -13,6 +12,7 @@ import {
   type CountedFilterName,
 } from '../../storage/catalogue/filterCounts';
 import type { Database } from '../../storage/database';
+import type { FilterName, FilterOption } from './filterOption';
 
 export interface CountedOption {
   option: FilterOption;

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkQuery } from '../../domain/search/workQuery';
+import { useArtistSearchQuery } from '../../queries/artists';
+import { useWorkSearchQuery } from '../../queries/works';
+import { ListRow } from '../../ui/ListRow';
+import { SEGMENTS, type Segment } from './segments';
+
+interface SegmentMatchesProps extends Omit<WorkQuery, 'kind'> {
+  onSelect: (segment: Segment) => void;
+}
+
+/** Links to each segment that has matches. Shown when the selected segment has none. */
+export function SegmentMatches({ text, filters, onSelect }: SegmentMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  const artistPage = useArtistSearchQuery(text).data;
+  const pages = {
+    artwork: useWorkSearchQuery({ kind: 'artwork', text, filters }).data,
+    photo: useWorkSearchQuery({ kind: 'photo', text, filters }).data,
+    // The filters do not apply to artists, so without a text all of them would match.
+    artists: text.trim() === '' ? undefined : artistPage,
+  };
+
+  return SEGMENTS.map((segment) => {
+    const page = pages[segment];
+    // A corrected text is a guess: the name of a village can resemble that of an artist.
+    if (!page || page.totalCount === 0 || page.correctedText !== null) return null;
+    const countKey = segment === 'artists' ? 'explore.artistCount' : 'common.workCount';
+    return (
+      <ListRow
+        key={segment}
+        title={t(`explore.segments.${segment}`)}
+        detail={t(countKey, { count: page.totalCount })}
+        onPress={() => onSelect(segment)}
+      />
+    );
+  });
+}
