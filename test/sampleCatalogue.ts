@@ -2,7 +2,7 @@ import { buildArtist, buildPlace, buildWork } from './builders';
 
 export const SAMPLE_ARTIST = buildArtist({ birthYear: 1760, deathYear: 1830, sikartId: 1 });
 
-export const SAMPLE_PLACE = buildPlace();
+const SAMPLE_PLACE = buildPlace();
 
 export const SAMPLE_DAILY_WORK = buildWork({
   id: 'nb-1',

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { ErrorState } from './ErrorState';
-import { UnavailableState } from './UnavailableState';
 import { ContentColumn } from '../ui/ContentColumn';
 import { LoadingState } from '../ui/LoadingState';
+import { ErrorState } from './ErrorState';
+import { UnavailableState } from './UnavailableState';
 
 interface QueryContentProps<Data> {
   query: Pick<UseQueryResult<Data | null>, 'data' | 'error'> & { refetch: () => unknown };

@@ -2,9 +2,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenTab } from './useOpenTab';
 import { ContentColumn } from '../ui/ContentColumn';
 import { EmptyState } from '../ui/EmptyState';
+import { useOpenTab } from './useOpenTab';
 
 /** The screen for a missing record or an unknown link. */
 export function UnavailableState(): ReactNode {

@@ -2,14 +2,14 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DEFAULT_ASPECT_RATIO } from './useImageAspectRatio';
-import { useOpenWork } from './useOpenWork';
-import { WorkImage } from './WorkImage';
 import type { WorkSummary } from '../domain/work';
 import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
+import { DEFAULT_ASPECT_RATIO } from './useImageAspectRatio';
+import { useOpenWork } from './useOpenWork';
+import { WorkImage } from './WorkImage';
 
 interface WorkCardProps {
   work: WorkSummary;

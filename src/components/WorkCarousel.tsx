@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { WorkCard } from './WorkCard';
 import type { WorkSummary } from '../domain/work';
 import { HorizontalScroll } from '../ui/HorizontalScroll';
 import { layout } from '../ui/tokens';
+import { WorkCard } from './WorkCard';
 
 const CARD_WIDTH = 156;
 

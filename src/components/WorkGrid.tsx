@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { WorkCard } from './WorkCard';
 import type { WorkSummary } from '../domain/work';
 import { Grid, type GridProps } from '../ui/Grid';
+import { WorkCard } from './WorkCard';
 
 type WorkGridProps = Omit<GridProps<WorkSummary>, 'keyExtractor' | 'renderCell'>;
 

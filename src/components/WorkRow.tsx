@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { WorkImage } from './WorkImage';
 import type { WorkSummary } from '../domain/work';
 import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { WorkImage } from './WorkImage';
 
 interface WorkRowProps extends Omit<ListRowProps, 'leading' | 'title'> {
   work: WorkSummary;

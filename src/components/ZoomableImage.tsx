@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
-import { useImageAspectRatio } from './useImageAspectRatio';
-import { useImageLabel } from './useImageLabel';
-import { WorkImage } from './WorkImage';
 import type { WorkSummary } from '../domain/work';
 import { IconButton } from '../ui/IconButton';
 import { spacing } from '../ui/tokens';
+import { useImageAspectRatio } from './useImageAspectRatio';
+import { useImageLabel } from './useImageLabel';
+import { WorkImage } from './WorkImage';
 
 const BUTTON_ZOOM_FACTOR = 2;
 

@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import { getSwissLocale } from './format';
 import type { Language } from '../domain/language';
+import { getSwissLocale } from './format';
 import { de } from './locales/de';
 import { en } from './locales/en';
 import { fr } from './locales/fr';

@@ -1,5 +1,5 @@
-import { createI18n } from './createI18n';
 import { LANGUAGES } from '../domain/language';
+import { createI18n } from './createI18n';
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
 

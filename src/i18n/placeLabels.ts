@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import { formatNumber } from './format';
 import type { Language } from '../domain/language';
 import type { PlaceSummary } from '../domain/place';
+import { formatNumber } from './format';
 
 /** Returns, for example, `Castle · Thun BE`. */
 export function formatPlaceSubtitle(place: PlaceSummary, t: TFunction): string {

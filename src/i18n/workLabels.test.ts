@@ -1,6 +1,6 @@
+import { buildArtist, buildWorkDetail } from '../../test/builders';
 import { createI18n } from './createI18n';
 import { formatLifeDates, formatWorkTitle, formatWorkYears } from './workLabels';
-import { buildArtist, buildWorkDetail } from '../../test/builders';
 
 const { t } = createI18n('en');
 

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 import type { Artist, ArtistSummary } from '../domain/artist';
 import { getArtist } from '../storage/catalogue/artistRepository';
 import { searchArtists } from '../storage/catalogue/searchArtists';
+import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 
 export function useArtistQuery(artistId: string): UseQueryResult<Artist | null> {
   return useCatalogueQuery(['artist', artistId], (catalogue) => getArtist(catalogue, artistId));

@@ -3,8 +3,8 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
-import type { Databases } from './databases';
 import { deleteSetting, getSetting, setSetting } from '../storage/library/settingsRepository';
+import type { Databases } from './databases';
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 

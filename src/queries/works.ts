@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 import type { Connection } from '../domain/connection';
 import type { WorkQuery } from '../domain/search/workQuery';
 import type { WorkDetail, WorkSummary } from '../domain/work';
@@ -8,6 +7,7 @@ import { useServices } from '../services/services';
 import { listConnections } from '../storage/catalogue/connections';
 import { searchWorks } from '../storage/catalogue/searchWorks';
 import { getWork, listWorksByPlaces } from '../storage/catalogue/workRepository';
+import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 
 /** The data is null for an unknown id. A daily work is available before the import finishes. */
 export function useWorkQuery(workId: string): UseQueryResult<WorkDetail | null> {

@@ -4,7 +4,7 @@ export interface AlertOptions {
   confirmLabel: string;
 }
 
-export interface ConfirmationOptions extends AlertOptions {
+interface ConfirmationOptions extends AlertOptions {
   cancelLabel: string;
   isDestructive?: boolean;
 }

@@ -3,7 +3,6 @@ import Frame from 'lucide-react-native/icons/frame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ArtistProfile } from './ArtistProfile';
 import { QueryContent } from '../../components/QueryContent';
 import { WorkGrid } from '../../components/WorkGrid';
 import type { Artist } from '../../domain/artist';
@@ -12,6 +11,7 @@ import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
+import { ArtistProfile } from './ArtistProfile';
 
 function ArtistContent({ artist }: { artist: Artist }): ReactNode {
   const { t } = useTranslation();

@@ -3,11 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  useLastRefreshQuery,
-  usePlaceSourceStatesQuery,
-  useRefreshPlacesMutation,
-} from './placesRefreshQueries';
 import { QueryContent } from '../../components/QueryContent';
 import type { PlaceSourceState } from '../../domain/place';
 import { formatDate } from '../../i18n/format';
@@ -19,6 +14,11 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import {
+  useLastRefreshQuery,
+  usePlaceSourceStatesQuery,
+  useRefreshPlacesMutation,
+} from './placesRefreshQueries';
 
 interface SourceStatusRowProps {
   state: PlaceSourceState;

@@ -6,14 +6,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LanguageSection } from './LanguageSection';
-import { OfflineDataSection } from './OfflineDataSection';
-import { PlacesRefreshSection } from './PlacesRefreshSection';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
+import { LanguageSection } from './LanguageSection';
+import { OfflineDataSection } from './OfflineDataSection';
+import { PlacesRefreshSection } from './PlacesRefreshSection';
 
 const SUBSCREENS = [
   { screen: 'VoiceSettings', icon: Headphones },

@@ -5,8 +5,6 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DailyWorkCard } from './DailyWorkCard';
-import { DateHeading } from './DateHeading';
 import { WorkCard } from '../../components/WorkCard';
 import { getDailyWork } from '../../domain/dailyWork';
 import { addDays, type IsoDate } from '../../domain/zurichTime';
@@ -18,6 +16,8 @@ import { Banner } from '../../ui/Banner';
 import { Grid } from '../../ui/Grid';
 import { Section } from '../../ui/Section';
 import { spacing } from '../../ui/tokens';
+import { DailyWorkCard } from './DailyWorkCard';
+import { DateHeading } from './DateHeading';
 
 const PREVIOUS_DAY_COUNT = 30;
 

@@ -4,12 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { CatalogueEntry } from './CatalogueEntry';
-import { Classification } from './Classification';
-import { Connections } from './Connections';
-import { VisitPlaceBanner } from './VisitPlaceBanner';
-import { WorkActions } from './WorkActions';
-import { WorkHeading } from './WorkHeading';
 import { GuideButtons } from '../../components/GuideButtons';
 import { HeroImage } from '../../components/HeroImage';
 import { JournalSection } from '../../components/JournalSection';
@@ -21,6 +15,12 @@ import { useImageDescription } from '../../queries/snapshotFiles';
 import { useWorkQuery } from '../../queries/works';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { layout } from '../../ui/tokens';
+import { CatalogueEntry } from './CatalogueEntry';
+import { Classification } from './Classification';
+import { Connections } from './Connections';
+import { VisitPlaceBanner } from './VisitPlaceBanner';
+import { WorkActions } from './WorkActions';
+import { WorkHeading } from './WorkHeading';
 
 /** A tap or a pinch opens the zoom screen. */
 function ZoomEntryImage({ work }: { work: WorkDetail }): ReactNode {
@@ -40,6 +40,7 @@ function WorkContent({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const imageDescription = useImageDescription(work.id);
   const { mutate: recordView } = useRecordViewMutation();
+  // On mount, not on focus: going back through several works would reverse their order.
   useEffect(() => recordView(work.id), [recordView, work.id]);
 
   return (
