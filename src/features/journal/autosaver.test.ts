@@ -75,6 +75,20 @@ describe('createAutosaver', () => {
     expect(onStatusChange.mock.calls.flat()).toEqual(['pending', 'failed', 'saved']);
   });
 
+  it('ignores a failure that is reported after a later value was saved', async () => {
+    const { autosaver, saveValue, onStatusChange } = createTestAutosaver();
+    saveValue.mockReturnValueOnce(
+      new Promise((_resolve, reject) => setTimeout(reject, 3 * AUTOSAVE_DELAY_MS)),
+    );
+    autosaver.scheduleSave('a');
+    await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
+
+    autosaver.scheduleSave('ab');
+    await jest.runAllTimersAsync();
+
+    expect(onStatusChange).toHaveBeenLastCalledWith('saved');
+  });
+
   it('does not save a discarded change', async () => {
     const { autosaver, saveValue } = createTestAutosaver();
     autosaver.scheduleSave('a');

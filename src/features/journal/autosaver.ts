@@ -39,6 +39,8 @@ export function createAutosaver<Value>(
     try {
       await saveValue(change.value);
     } catch {
+      // An overlapping call can have saved a later value in the meantime.
+      if (!unsavedChange) return true;
       setStatus('failed');
       return false;
     }
