@@ -50,7 +50,7 @@ export function CoverCard({ title, workIds, onPress }: CoverCardProps): ReactNod
   const countLabel = t('common.workCount', { count: workIds.length });
   return (
     <Touchable aria-label={`${title}, ${countLabel}`} onPress={onPress} style={styles.card}>
-      <CoverImages workIds={workIds} />
+      {workIds.length > 0 && <CoverImages workIds={workIds} />}
       <View style={styles.caption}>
         <View style={styles.fill}>
           <Text variant="heading">{title}</Text>
