@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { WorkSummary } from '../domain/work';
 import { formatWorkByline, formatWorkTitle } from '../i18n/workLabels';
 import { OptionRow } from '../ui/OptionRow';
-import { WorkImage } from './WorkImage';
+import { WorkThumbnail } from './WorkThumbnail';
 
 interface WorkOptionRowProps {
   /** Null when the catalogue no longer has the work. */
@@ -24,12 +23,8 @@ export function WorkOptionRow({ work, ...rowProps }: WorkOptionRowProps): ReactN
       role="checkbox"
       title={formatWorkTitle(work, t)}
       subtitle={formatWorkByline(work, t)}
-      leading={<WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />}
+      leading={<WorkThumbnail work={work} />}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { height: 54, width: 72 },
-});

@@ -1,5 +1,3 @@
-import type { LibraryContent, LibrarySection } from './libraryContent';
-import { mergeLibraries } from './mergeLibraries';
 import {
   buildCollection,
   buildDayPlan,
@@ -12,6 +10,8 @@ import {
   EARLIER_TIME,
   LATER_TIME,
 } from '../../../test/libraryBuilders';
+import type { LibraryContent, LibrarySection } from './libraryContent';
+import { mergeLibraries } from './mergeLibraries';
 
 const NO_CHANGES = { added: [], updated: [], skippedCount: 0 };
 const NEWER = { updatedAt: LATER_TIME.toISOString() };

@@ -5,8 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatImportReport, getExportErrorMessage, getImportErrorMessage } from './backupMessages';
-import { useExportBackupMutation, useImportBackupMutation } from './backupMutations';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/library/limits';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -16,6 +14,8 @@ import { ScrollScreen } from '../../ui/ScrollScreen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { formatImportReport, getExportErrorMessage, getImportErrorMessage } from './backupMessages';
+import { useExportBackupMutation, useImportBackupMutation } from './backupMutations';
 
 function ExportSection(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { JournalEntryRow } from '../../components/JournalEntryRow';
 import { UnavailableRow } from '../../components/UnavailableRow';
-import { WorkImage } from '../../components/WorkImage';
+import { WorkThumbnail } from '../../components/WorkThumbnail';
 import type { JournalEntry } from '../../domain/library/records';
 import { formatWorkTitle } from '../../i18n/workLabels';
 import { useUnlinkJournalSubjectMutation } from '../../queries/journal';
@@ -19,9 +18,7 @@ function WorkEntryRow({ entry, workId }: { entry: JournalEntry; workId: string }
     <JournalEntryRow
       entry={entry}
       subjectName={work ? formatWorkTitle(work, t) : undefined}
-      trailing={
-        work && <WorkImage work={work} rendition="thumbnail" isCompact style={styles.thumbnail} />
-      }
+      trailing={work && <WorkThumbnail work={work} />}
       footer={work === null && <UnavailableRow onRemove={() => unlinkSubject('workId')} />}
     />
   );
@@ -45,7 +42,3 @@ export function JournalListRow({ entry }: { entry: JournalEntry }): ReactNode {
   if (entry.placeId !== null) return <PlaceEntryRow entry={entry} placeId={entry.placeId} />;
   return <JournalEntryRow entry={entry} />;
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { height: 54, width: 72 },
-});
