@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildCollection, buildExhibition, buildWorkIds } from '../../../test/libraryBuilders';
 import { doubleTapControl, renderWithLibrary } from '../../../test/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
+import { openLink } from '../../../test/systemEvents';
 
 const LINK = 'work/nb-51/add';
 
@@ -60,6 +61,17 @@ describe('Add to…', () => {
 
     await waitFor(() => expect(dialogs.showAlert).toHaveBeenCalledTimes(1));
     expect(screen.getByLabelText('Ice, Full: at most 30 works')).not.toBeChecked();
+  });
+
+  it('keeps a name after a tap on the widget when discarding is declined', async () => {
+    const { dialogs } = await renderWithLibrary(LINK);
+    dialogs.requestConfirmation.mockResolvedValue(false);
+    await pressControl('New collection');
+    await enterText('Collection name', 'Rivers');
+
+    await openLink('work/nb-1');
+
+    expect(screen.getByLabelText('Collection name')).toHaveDisplayValue('Rivers');
   });
 
   it.each(['Done', 'Cancel'])(
