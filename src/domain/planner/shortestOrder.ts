@@ -5,33 +5,33 @@ const MAX_SEARCH_STEP_COUNT = 20_000;
 /** A route must be shorter by a metre, so that rounding errors never reorder the points. */
 const MIN_SAVING_KM = 0.001;
 
-interface Vertex<Point> {
-  point: Point;
-  index: number;
-  /** To every vertex, by its index. */
-  distancesKm: number[];
-}
+/** Distances in kilometres, by the indexes of the origin and the destination. */
+type DistanceMatrix = number[][];
 
-function getEdgeKm<Point>(origin: Vertex<Point>, destination: Vertex<Point>): number {
-  return origin.distancesKm[destination.index] ?? Infinity;
-}
-
-/** Returns the length of the minimum spanning tree. No route through `vertices` is shorter. */
-function getSpanningTreeKm<Point>(vertices: Vertex<Point>[]): number {
-  const candidates = vertices.map((vertex, index) => ({
-    vertex,
-    edgeKm: index === 0 ? 0 : Infinity,
-  }));
+/** Returns the length of the minimum spanning tree. No route through `indexes` is shorter. */
+function getSpanningTreeKm(matrix: DistanceMatrix, indexes: number[]): number {
+  const candidates = indexes.map((index) => ({ index, edgeKm: Infinity }));
+  let added = candidates.pop();
   let lengthKm = 0;
-  while (candidates.length > 0) {
-    const nearest = candidates.reduce((best, next) => (next.edgeKm < best.edgeKm ? next : best));
+  while (added && candidates[0]) {
+    const distancesKm = matrix[added.index] ?? [];
+    let nearest = candidates[0];
+    for (const candidate of candidates) {
+      const distanceKm = distancesKm[candidate.index] ?? Infinity;
+      if (distanceKm < candidate.edgeKm) candidate.edgeKm = distanceKm;
+      if (candidate.edgeKm < nearest.edgeKm) nearest = candidate;
+    }
     candidates.splice(candidates.indexOf(nearest), 1);
     lengthKm += nearest.edgeKm;
-    for (const candidate of candidates) {
-      candidate.edgeKm = Math.min(candidate.edgeKm, getEdgeKm(nearest.vertex, candidate.vertex));
-    }
+    added = nearest;
   }
   return lengthKm;
+}
+
+function sortIndexesByDistance(distancesKm: number[]): number[] {
+  return [...distancesKm.entries()]
+    .sort(([, firstKm], [, secondKm]) => firstKm - secondKm)
+    .map(([index]) => index);
 }
 
 export function getRouteLengthKm(points: readonly Coordinates[]): number {
@@ -47,38 +47,41 @@ export function getRouteLengthKm(points: readonly Coordinates[]): number {
  * the given one.
  */
 export function findShortestOrder<Point extends Coordinates>(points: readonly Point[]): Point[] {
-  const vertices = points.map((point, index) => ({
-    point,
-    index,
-    distancesKm: points.map((destination) => getDistanceKm(point, destination)),
-  }));
-  const lengthsKmByState = new Map<string, number>();
-  let best = { route: vertices, lengthKm: getRouteLengthKm(points) };
+  const matrix = points.map((origin) => points.map((point) => getDistanceKm(origin, point)));
+  const neighboursByIndex = matrix.map(sortIndexesByDistance);
+  const treeLengthsKmByMask = new Map<number, number>();
+  const lengthsKmByState = new Map<number, number>();
+  let best = { route: [...points.keys()], lengthKm: getRouteLengthKm(points) };
   let stepCount = 0;
 
-  function extendRoute(previous: Vertex<Point>[], last: Vertex<Point>, lengthKm: number): void {
-    const route = [...previous, last];
-    const visitedMask = route.reduce((mask, vertex) => mask | (1 << vertex.index), 0);
-    // Of two routes through the same vertices to the same end, only the shorter can be optimal.
-    const state = `${visitedMask}:${last.index}`;
-    if (lengthKm >= (lengthsKmByState.get(state) ?? Infinity)) return;
-    lengthsKmByState.set(state, lengthKm);
+  /** `visitedMask` has one bit set for each index in `route`. */
+  function extendRoute(route: number[], visitedMask: number, lengthKm: number): void {
     stepCount += 1;
+    const lastIndex = route.at(-1) ?? 0;
+    const unvisited = neighboursByIndex[lastIndex]?.filter(
+      (index) => !(visitedMask & (1 << index)),
+    );
+    if (!unvisited?.length) {
+      best = { route, lengthKm };
+      return;
+    }
+    const minRemainingKm =
+      treeLengthsKmByMask.get(visitedMask) ?? getSpanningTreeKm(matrix, unvisited);
+    treeLengthsKmByMask.set(visitedMask, minRemainingKm);
 
-    const unvisited = vertices
-      .filter((vertex) => !route.includes(vertex))
-      .sort((first, second) => getEdgeKm(last, first) - getEdgeKm(last, second));
-    if (unvisited.length === 0) best = { route, lengthKm };
-
-    const minRemainingKm = getSpanningTreeKm(unvisited);
-    for (const next of unvisited) {
-      const nextLengthKm = lengthKm + getEdgeKm(last, next);
+    for (const nextIndex of unvisited) {
+      const nextLengthKm = lengthKm + (matrix[lastIndex]?.[nextIndex] ?? Infinity);
       const canImprove = nextLengthKm + minRemainingKm < best.lengthKm - MIN_SAVING_KM;
+      // The remaining neighbours are farther away, so they cannot improve either.
       if (!canImprove || stepCount >= MAX_SEARCH_STEP_COUNT) return;
-      extendRoute(route, next, nextLengthKm);
+      // Of two routes through the same points to the same end, only the shorter can be optimal.
+      const state = visitedMask * points.length + nextIndex;
+      if (nextLengthKm >= (lengthsKmByState.get(state) ?? Infinity)) continue;
+      lengthsKmByState.set(state, nextLengthKm);
+      extendRoute([...route, nextIndex], visitedMask | (1 << nextIndex), nextLengthKm);
     }
   }
 
-  if (vertices[0]) extendRoute([], vertices[0], 0);
-  return best.route.map((vertex) => vertex.point);
+  extendRoute([0], 1, 0);
+  return best.route.flatMap((index) => points[index] ?? []);
 }
