@@ -16,6 +16,7 @@ import {
   type ReactNode,
 } from 'react';
 
+import { getPannedCenter, type Bounds } from '../src/domain/map/bounds';
 import { findPressedCluster, getPressedPlaceIds } from '../src/domain/map/pressedFeatures';
 import { ZOOM_LIMITS, type MapViewProps } from '../src/services/mapView';
 import { markerImageSources } from '../src/ui/markerImageSources';
@@ -108,6 +109,11 @@ export function PreviewMapView({
 
   useImperativeHandle(ref, () => ({
     changeZoom: (zoomDelta) => loadedMap?.zoomTo(loadedMap.getZoom() + zoomDelta, { duration }),
+    panCamera(offset) {
+      if (!loadedMap) return;
+      const visibleBounds = loadedMap.getBounds().toArray().flat() as Bounds;
+      loadedMap.easeTo({ center: getPannedCenter(visibleBounds, offset), duration });
+    },
   }));
 
   return <div ref={containerRef} data-testid="map" aria-busy style={{ flex: 1 }} />;

@@ -5,10 +5,13 @@ export function getMapProps() {
   return screen.getByTestId('map').props;
 }
 
+export function getMapOverlay(sourceId: string) {
+  return getMapProps().overlays.find((overlay) => overlay.sourceId === sourceId);
+}
+
 /** Returns the ids of the places that the overlay `sourceId` draws. */
 export function getMapPlaceIds(sourceId: string) {
-  const overlay = getMapProps().overlays.find((candidate) => candidate.sourceId === sourceId);
-  return overlay.data.features.map((feature) => feature.properties.placeId);
+  return getMapOverlay(sourceId).data.features.map((feature) => feature.properties.placeId);
 }
 
 /** Waits for the map, and presses a point where the markers of `placeIds` lie. */

@@ -10,7 +10,10 @@ export const mapLibreModules = {
   MLRNImagesModule: {},
   MLRNLocationModule: {},
   MLRNLogModule: { onLog: () => ({ remove: () => undefined }) },
-  MLRNMapViewModule: { getZoom: jest.fn(async () => 8) },
+  MLRNMapViewModule: {
+    getBounds: jest.fn(async () => [7, 46, 9, 47]),
+    getZoom: jest.fn(async () => 8),
+  },
   MLRNNetworkModule: {},
   MLRNOfflineModule: {},
   MLRNStaticMapModule: {},

@@ -12,14 +12,12 @@ import { MapControls } from './MapControls';
 import { QueryContent } from './QueryContent';
 import { useMapTheme } from './useMapTheme';
 
-/** Keeps the markers at the edge of `bounds` clear of the zoom buttons. */
+/** Keeps the markers at the edge of `bounds` clear of the camera buttons. */
 const DEFAULT_PADDING = { top: 80, right: 32, bottom: 80, left: 32 };
 
 interface BaseMapProps extends Pick<MapViewProps, 'bounds' | 'overlays'> {
   padding?: MapViewProps['padding'];
   tileSetId?: TileSetId;
-  /** Shown beside the zoom buttons. */
-  control?: ReactNode;
   /** Covers the bottom of the map. Resizing the map instead would disturb a camera animation. */
   footer?: ReactNode;
   /** Without it the map ignores touches, so that a drag on it scrolls the screen. */
@@ -34,7 +32,6 @@ function LoadedMap({
   bounds,
   padding = DEFAULT_PADDING,
   tileSetId = 'current',
-  control,
   footer,
   onPressPlaces,
 }: Omit<BaseMapProps, 'style'> & { outlines: FeatureCollection }): ReactNode {
@@ -65,16 +62,18 @@ function LoadedMap({
         />
       </View>
       <View style={[StyleSheet.absoluteFill, styles.foreground]}>
-        <MapControls onChangeZoom={(zoomDelta) => mapRef.current?.changeZoom(zoomDelta)}>
-          {control}
-        </MapControls>
+        <MapControls
+          canPan={onPressPlaces !== undefined}
+          onPan={(offset) => mapRef.current?.panCamera(offset)}
+          onChangeZoom={(zoomDelta) => mapRef.current?.changeZoom(zoomDelta)}
+        />
         {footer}
       </View>
     </>
   );
 }
 
-/** The outlines and tiles beneath `overlays`, with their attribution and zoom buttons. */
+/** The outlines and tiles beneath `overlays`, with their attribution and camera buttons. */
 export function BaseMap({ style, ...mapProps }: BaseMapProps): ReactNode {
   const theme = useMapTheme();
   const outlinesQuery = useSnapshotFileQuery<FeatureCollection>(OUTLINES_FILE_NAME);

@@ -153,6 +153,23 @@ describe('NativeMapView', () => {
     expect(mapLibreModules.MLRNMapViewModule.getZoom).not.toHaveBeenCalled();
   });
 
+  it('pans by a fraction of the visible bounds', async () => {
+    const { ref } = renderMap();
+    loadStyle();
+
+    await ref.current.panCamera({ east: 0.5, north: -0.25 });
+
+    expect(setStop.mock.lastCall[1]).toMatchObject({ center: [9, 46.25] });
+  });
+
+  it('ignores a pan before the style has loaded', async () => {
+    const { ref } = renderMap();
+
+    await ref.current.panCamera({ east: 0.5, north: 0 });
+
+    expect(mapLibreModules.MLRNMapViewModule.getBounds).not.toHaveBeenCalled();
+  });
+
   it('sets the User-Agent of tile requests', () => {
     renderMap();
 

@@ -14,6 +14,7 @@ import {
 import { useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 
+import { getPannedCenter } from '../domain/map/bounds';
 import type { MapOverlay } from '../domain/map/overlays';
 import { findPressedCluster, getPressedPlaceIds } from '../domain/map/pressedFeatures';
 import { ZOOM_LIMITS, type MapViewProps } from '../services/mapView';
@@ -30,7 +31,7 @@ interface OverlaySourceProps extends Pick<MapViewProps, 'onPressPlaces'> {
 
 function OverlaySource({ overlay, onPressPlaces, onExpandCluster }: OverlaySourceProps): ReactNode {
   const sourceRef = useRef<GeoJSONSourceRef>(null);
-  // GeoJSONSource would serialise an object on every render.
+  // GeoJSONSource would serialize an object on every render.
   const dataJson = useMemo(() => JSON.stringify(overlay.data), [overlay.data]);
 
   function handlePress(event: NativeSyntheticEvent<PressEventWithFeatures>): void {
@@ -89,6 +90,11 @@ export function NativeMapView({
       if (!isStyleLoaded || !mapRef.current) return;
       const zoom = await mapRef.current.getZoom();
       cameraRef.current?.zoomTo(zoom + zoomDelta, { duration });
+    },
+    async panCamera(offset) {
+      if (!isStyleLoaded || !mapRef.current) return;
+      const center = getPannedCenter(await mapRef.current.getBounds(), offset);
+      cameraRef.current?.easeTo({ center, duration });
     },
   }));
 

@@ -1,13 +1,14 @@
 import type { RasterLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { Ref } from 'react';
 
-import type { Bounds } from '../domain/map/bounds';
+import type { Bounds, PanOffset } from '../domain/map/bounds';
 import type { MapOverlay } from '../domain/map/overlays';
 
 export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
 
 export interface MapViewHandle {
   changeZoom(zoomDelta: number): void;
+  panCamera(offset: PanOffset): void;
 }
 
 /** `baseStyle`, `tileLayer` and `overlays` are drawn in this order. */

@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { LOCATION_TIMEOUT_MS } from '../../src/features/map/locateDevice';
 import { buildPlace } from '../builders';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { setFontScale } from '../fontScale';
+import { getMapProps } from '../mapControls';
 import { pressControl, renderApp } from '../renderApp';
 
 /** 5.6 km, 1.1 km and 17 km north of the fake position. */
@@ -27,6 +29,7 @@ function expectCantonPicker(message) {
   expect(screen.getByLabelText('Zurich')).toBeOnTheScreen();
 }
 
+beforeEach(() => setFontScale(1));
 afterEach(() => jest.useRealTimers());
 
 describe('Near me without a usable position', () => {
@@ -118,6 +121,37 @@ describe('Near me', () => {
 
     expect(await findRowLabels()).toEqual(['Burg Nah, 1.1 km', 'Burg Mittel, 5.6 km']);
     expect(screen.getByText('2 places within 10 km')).toBeOnTheScreen();
+  });
+
+  it('shows the distance below the name with large text', async () => {
+    setFontScale(2);
+    await renderMapTab();
+
+    await pressControl('Near me');
+
+    expect(await screen.findByText(/^1.1 km · Castle/)).toBeOnTheScreen();
+  });
+
+  it('does not move the hidden map to the position', async () => {
+    await renderMapTab();
+    const map = await screen.findByTestId('map');
+    const { bounds } = map.props;
+
+    await pressControl('Near me');
+
+    await screen.findByText('2 places within 10 km');
+    expect(map.props.bounds).toBe(bounds);
+  });
+
+  it('fits the position and the nearby places when the map is shown', async () => {
+    await renderMapTab();
+    await pressControl('Near me');
+
+    await pressControl('Show map');
+
+    await screen.findByTestId('map');
+    const [, south, , north] = getMapProps().bounds;
+    expect([south, north]).toEqual([46.75, 46.8]);
   });
 
   it('widens to 25 km when nothing matches within 10 km', async () => {

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import type { MapViewProps } from '../../src/services/mapView';
 
-/** Draws nothing. It exposes its props and the sum of its zoom changes to `test/mapControls.ts`. */
+/** Draws nothing. It exposes its props and its camera changes to `test/mapControls.ts`. */
 export function FakeMapView({ ref, ...mapProps }: MapViewProps) {
   const [zoomOffset, setZoomOffset] = useState(0);
+  const [panOffset, setPanOffset] = useState(null);
   useImperativeHandle(ref, () => ({
     changeZoom: (zoomDelta) => setZoomOffset((offset) => offset + zoomDelta),
+    panCamera: setPanOffset,
   }));
 
-  return <View testID="map" {...{ ...mapProps, zoomOffset }} />;
+  return <View testID="map" {...{ ...mapProps, zoomOffset, panOffset }} />;
 }

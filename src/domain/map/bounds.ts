@@ -26,3 +26,19 @@ export function getBounds(points: readonly Coordinates[], minSpanKm: number): Bo
   const [south, north] = getRange(latitudes, minSpanKm / KM_PER_DEGREE.lat);
   return [west, south, east, north];
 }
+
+/** Fractions of the visible width and height. A negative value moves west or south. */
+export interface PanOffset {
+  east: number;
+  north: number;
+}
+
+export function getPannedCenter(
+  [west, south, east, north]: Bounds,
+  offset: PanOffset,
+): [lon: number, lat: number] {
+  return [
+    (west + east) / 2 + (east - west) * offset.east,
+    (south + north) / 2 + (north - south) * offset.north,
+  ];
+}

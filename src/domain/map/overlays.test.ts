@@ -1,6 +1,12 @@
 import { buildPlace } from '../../../test/builders';
 import { MAP_THEMES } from './mapTheme';
-import { buildPinOverlay, buildRouteLineOverlay, buildRouteStopOverlay } from './overlays';
+import { CATEGORY_COLOURS } from './markerImages';
+import {
+  buildDotOverlay,
+  buildPinOverlay,
+  buildRouteLineOverlay,
+  buildRouteStopOverlay,
+} from './overlays';
 
 const CASTLE = buildPlace({ id: 'kgs-1', category: 'castle', lat: 46, lon: 7 });
 const MUSEUM = buildPlace({ id: 'kgs-2', category: 'museum', lat: 47, lon: 8 });
@@ -13,6 +19,17 @@ describe('buildPinOverlay', () => {
         geometry: { type: 'Point', coordinates: [7, 46] },
         properties: { placeId: 'kgs-1', image: 'category-castle' },
       },
+    ]);
+  });
+});
+
+describe('buildDotOverlay', () => {
+  it('gives each dot the colour of its category', () => {
+    const { features } = buildDotOverlay([CASTLE, MUSEUM]).data;
+
+    expect(features.map((feature) => feature.properties.colour)).toEqual([
+      CATEGORY_COLOURS.castle,
+      CATEGORY_COLOURS.museum,
     ]);
   });
 });

@@ -1,4 +1,5 @@
 import type {
+  CircleLayerSpecification,
   GeoJSONSourceSpecification,
   LayerSpecification,
   SymbolLayerSpecification,
@@ -9,6 +10,7 @@ import type { Coordinates } from '../coordinates';
 import type { PlaceSummary } from '../place';
 import type { MapTheme } from './mapTheme';
 import {
+  CATEGORY_COLOURS,
   CLUSTER_THRESHOLDS,
   getCategoryImageName,
   getNumberImageName,
@@ -81,6 +83,26 @@ export function buildPinOverlay(places: readonly PlaceSummary[]): MapOverlay {
       },
     ],
     isPressable: true,
+  };
+}
+
+/** One dot for each place, at the zoom levels where nearly every pin is inside a cluster. */
+export function buildDotOverlay(places: readonly PlaceSummary[]): MapOverlay {
+  const source = 'dots';
+  const dots = places.map((place) =>
+    buildPoint(place, { colour: CATEGORY_COLOURS[place.category] }),
+  );
+  const paint: CircleLayerSpecification['paint'] = {
+    'circle-color': ['get', 'colour'],
+    'circle-radius': 2,
+    'circle-stroke-color': '#FFFFFF',
+    'circle-stroke-width': 0.5,
+  };
+  return {
+    sourceId: source,
+    data: buildCollection(dots),
+    layers: [{ id: 'dots', type: 'circle', source, maxzoom: 9, paint }],
+    isPressable: false,
   };
 }
 

@@ -12,14 +12,15 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
+/** With large text it shows only its icon, so that the header stays one row high. */
 function HeaderButton({ label, icon, onPress }: Action & { icon: LucideIcon }): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon icon={icon} size={22} />
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
+      {!isTextLarge && <Text variant="captionStrong">{label}</Text>}
     </Touchable>
   );
 }
@@ -40,7 +41,7 @@ export function MapHeader(): ReactNode {
           onPress={() => navigation.navigate('Tours')}
         />
         <HeaderButton
-          label={t('map.dayPlans')}
+          label={t('dayPlanner.title')}
           icon={CalendarDays}
           onPress={() => navigation.navigate('DayPlans')}
         />

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPlace } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
+import { setFontScale } from '../../../test/fontScale';
+import { getMapOverlay, getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 
 /** The first two share a point. */
@@ -27,11 +28,18 @@ async function renderMapTab({ areTilesAvailable = true } = {}) {
   return services;
 }
 
+beforeEach(() => setFontScale(1));
+
 describe('Map', () => {
-  it('shows every place with the attribution', async () => {
+  it('shows every place', async () => {
     await renderMapTab();
 
     expect(getMapPlaceIds('pins')).toEqual(['kgs-1', 'kgs-2', 'kgs-3']);
+  });
+
+  it('shows the attribution', async () => {
+    await renderMapTab();
+
     expect(screen.getByText(/© swisstopo/)).toBeOnTheScreen();
   });
 
@@ -93,12 +101,12 @@ describe('Map', () => {
 
   it('highlights a pressed pin without rebuilding the other pins', async () => {
     await renderMapTab();
-    const [pinOverlay] = getMapProps().overlays;
+    const pinOverlay = getMapOverlay('pins');
 
     await pressMap(['kgs-3']);
 
     expect(getMapPlaceIds('selection')).toEqual(['kgs-3']);
-    expect(getMapProps().overlays[0]).toBe(pinOverlay);
+    expect(getMapOverlay('pins')).toBe(pinOverlay);
   });
 
   it.each([
@@ -114,7 +122,8 @@ describe('Map', () => {
     expect(screen.queryByText('Kunsthalle')).not.toBeOnTheScreen();
   });
 
-  it('switches to the Dufour map', async () => {
+  it.each([1, 2])('switches to the Dufour map at font scale %d', async (fontScale) => {
+    setFontScale(fontScale);
     await renderMapTab();
 
     await pressControl('Dufour map, 1845–1865');
@@ -131,6 +140,41 @@ describe('Map', () => {
     await pressControl(label);
 
     expect(getMapProps().zoomOffset).toBe(expectedOffset);
+  });
+
+  it.each([
+    ['Move west', { east: -0.4, north: 0 }],
+    ['Move east', { east: 0.4, north: 0 }],
+    ['Move north', { east: 0, north: 0.4 }],
+    ['Move south', { east: 0, north: -0.4 }],
+  ])('has a "%s" button', async (label, expectedOffset) => {
+    await renderMapTab();
+    await pressControl('Move the map');
+
+    await pressControl(label);
+
+    expect(getMapProps().panOffset).toEqual(expectedOffset);
+  });
+
+  it.each([
+    ['camera', 'Zoom in', { zoomOffset: 1 }],
+    ['tile set', 'Dufour map, 1845–1865', { tileLayer: { source: 'dufour' } }],
+  ])('keeps its %s while the list is shown', async (_, label, expectedProps) => {
+    await renderMapTab();
+    await pressControl(label);
+
+    await pressControl('Show list');
+    await pressControl('Show map');
+
+    expect(getMapProps()).toMatchObject(expectedProps);
+  });
+
+  it('is hidden from screen readers while the list is shown', async () => {
+    await renderMapTab();
+
+    await pressControl('Show list');
+
+    expect(screen.queryByRole('button', { name: 'Zoom in' })).not.toBeOnTheScreen();
   });
 
   it('leads to the day plans', async () => {

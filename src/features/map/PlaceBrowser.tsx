@@ -104,8 +104,7 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  // The chips lie over the map.
-  controls: { gap: spacing.sm, zIndex: 1 },
+  controls: { gap: spacing.xxs, paddingBottom: spacing.xxs },
   searchRow: { flexDirection: 'row', gap: spacing.xs },
   searchField: { flex: 1 },
   viewToggle: { justifyContent: 'center' },

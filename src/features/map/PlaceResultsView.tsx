@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlaceSummary } from '../../domain/place';
 import type { DevicePosition } from '../../services/location';
@@ -43,25 +44,34 @@ export function PlaceResultsView({
   const summary = (
     <ResultSummary countLabel={countLabel} correctedText={searchResult.correctedText} />
   );
-
-  if (viewMode === 'map') {
-    return (
-      <PlacesMap
-        results={results}
-        position={position}
-        summary={summary}
-        resetAction={resetAction}
-      />
-    );
-  }
-
-  const header = (
+  const listHeader = (
     <>
       {!areTilesAvailable && <Notice message={t('map.tilesUnavailable')} />}
       {summary}
     </>
   );
+
   return (
-    <PlaceList places={places} position={position} header={header} resetAction={resetAction} />
+    <View style={styles.container}>
+      <PlacesMap
+        isVisible={viewMode === 'map'}
+        results={results}
+        position={position}
+        summary={summary}
+        resetAction={resetAction}
+      />
+      {viewMode === 'list' && (
+        <PlaceList
+          places={places}
+          position={position}
+          header={listHeader}
+          resetAction={resetAction}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,31 +1,26 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { BaseMap } from '../../components/BaseMap';
-import { useMapTheme } from '../../components/useMapTheme';
-import {
-  buildPinOverlay,
-  buildPositionOverlay,
-  buildSelectionOverlay,
-} from '../../domain/map/overlays';
 import type { DevicePosition } from '../../services/location';
 import type { Action } from '../../ui/action';
-import { Chip } from '../../ui/Chip';
+import { ContentColumn } from '../../ui/ContentColumn';
 import { Notice } from '../../ui/Notice';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { DufourSwitch } from './DufourSwitch';
 import { SelectionCard } from './SelectionCard';
+import { usePlaceOverlays } from './usePlaceOverlays';
 import type { PlaceResults } from './usePlaceResults';
 import { useSelectedPlaces } from './useSelectedPlaces';
 
-/** The map extends beneath the row of filter chips above it. */
-const CHIP_ROW_HEIGHT = layout.minTouchSize + spacing.xxs;
-
-/** Keeps the outermost pins clear of the chips, the result count and the buttons. */
-const CAMERA_PADDING = { top: 104, right: 28, bottom: 104, left: 28 };
+/** Keeps the outermost pins clear of the result count and the buttons. */
+const CAMERA_PADDING = { top: 76, right: 28, bottom: 76, left: 28 };
 
 interface PlacesMapProps {
+  /** A hidden map stays mounted, so that it keeps its camera, tile set and selection. */
+  isVisible: boolean;
   results: PlaceResults;
   position: DevicePosition | null;
   summary: ReactNode;
@@ -34,77 +29,77 @@ interface PlacesMapProps {
 }
 
 export function PlacesMap({
-  results: { places, bounds },
+  isVisible,
+  results,
   position,
   summary,
   resetAction,
 }: PlacesMapProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const theme = useMapTheme();
   const [isDufourVisible, setIsDufourVisible] = useState(false);
+  // A hidden map that followed "Near me" would request the tiles around the user's position.
+  const [drawnResults, setDrawnResults] = useState(results);
+  if (isVisible && drawnResults !== results) setDrawnResults(results);
+  const { places, bounds } = drawnResults;
   const [selectedPlaces, selectPlaces] = useSelectedPlaces(places);
-  // Memoised separately, so that a selection does not send all pins to the map again.
-  const pinOverlay = useMemo(() => buildPinOverlay(places), [places]);
-  const overlays = useMemo(
-    () => [
-      pinOverlay,
-      buildSelectionOverlay(selectedPlaces, theme),
-      buildPositionOverlay(position),
-    ],
-    [pinOverlay, position, selectedPlaces, theme],
-  );
+  const overlays = usePlaceOverlays(places, selectedPlaces, position);
 
   function handlePressPlaces(placeIds: string[]): void {
     Keyboard.dismiss();
     selectPlaces(placeIds);
   }
 
-  const dufourSwitch = (
-    <Chip
-      label={t('map.dufourMap')}
-      accessibilityLabel={t('map.dufourMapWithYears')}
-      isSelected={isDufourVisible}
-      onPress={() => setIsDufourVisible(!isDufourVisible)}
-    />
-  );
+  const header =
+    places.length === 0 ? (
+      <ContentColumn>
+        <Notice message={t('map.noPlaces')} action={resetAction} />
+      </ContentColumn>
+    ) : (
+      <View style={styles.headerRow}>
+        <View style={[styles.summary, { backgroundColor: palette.background }]}>{summary}</View>
+        <DufourSwitch
+          isSelected={isDufourVisible}
+          onPress={() => setIsDufourVisible(!isDufourVisible)}
+        />
+      </View>
+    );
   const selectionCard = selectedPlaces.length > 0 && (
     <SelectionCard places={selectedPlaces} position={position} onClose={() => selectPlaces([])} />
   );
 
   return (
-    <View style={styles.container}>
+    <View
+      aria-hidden={!isVisible}
+      // Without it, view flattening would reparent the native map on each change of visibility.
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
+    >
       <BaseMap
         overlays={overlays}
         bounds={bounds}
         padding={CAMERA_PADDING}
         tileSetId={isDufourVisible ? 'dufour' : 'current'}
-        control={dufourSwitch}
-        footer={selectionCard}
+        footer={isVisible && selectionCard}
         onPressPlaces={handlePressPlaces}
-        style={styles.map}
+        style={StyleSheet.absoluteFill}
       />
-      <View style={styles.status}>
-        {places.length === 0 ? (
-          <Notice message={t('map.noPlaces')} action={resetAction} />
-        ) : (
-          <View style={[styles.summary, { backgroundColor: palette.background }]}>{summary}</View>
-        )}
-      </View>
+      {isVisible && header}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, marginTop: -CHIP_ROW_HEIGHT },
-  map: { flex: 1 },
-  status: {
-    alignItems: 'flex-start',
-    left: layout.margin,
+  // `display: 'none'` would destroy the native map.
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  headerRow: {
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: layout.margin,
+    paddingTop: spacing.xxs,
     pointerEvents: 'box-none',
-    position: 'absolute',
-    right: layout.margin,
-    top: CHIP_ROW_HEIGHT,
   },
-  summary: { paddingHorizontal: spacing.xs, paddingTop: spacing.xxs },
+  summary: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.xxs },
 });

@@ -42,8 +42,8 @@ export function useNearMe(
     setIsLocating(false);
     if (result.status !== 'success') return openPicker(result.status);
     setPosition(result.position);
-    if (findNearbyPlaces(places, result.position).places.length === 0)
-      return openPicker('outOfRange');
+    const hasNearbyPlaces = findNearbyPlaces(places, result.position).places.length > 0;
+    if (!hasNearbyPlaces) return openPicker('outOfRange');
     onSuccess(result.position);
   }
 

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { useMapTheme } from '../../components/useMapTheme';
+import type { Coordinates } from '../../domain/coordinates';
+import {
+  buildDotOverlay,
+  buildPinOverlay,
+  buildPositionOverlay,
+  buildSelectionOverlay,
+  type MapOverlay,
+} from '../../domain/map/overlays';
+import type { PlaceSummary } from '../../domain/place';
+
+export function usePlaceOverlays(
+  places: readonly PlaceSummary[],
+  selectedPlaces: readonly PlaceSummary[],
+  position: Coordinates | null,
+): MapOverlay[] {
+  const theme = useMapTheme();
+  // Memoized separately, so that a selection does not send all places to the map again.
+  const placeOverlays = useMemo(() => [buildDotOverlay(places), buildPinOverlay(places)], [places]);
+  return useMemo(
+    () => [
+      ...placeOverlays,
+      buildSelectionOverlay(selectedPlaces, theme),
+      buildPositionOverlay(position),
+    ],
+    [placeOverlays, position, selectedPlaces, theme],
+  );
+}
