@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ContentColumn } from '../../ui/ContentColumn';
 import { spacing } from '../../ui/tokens';
+import { usePalette } from '../../ui/usePalette';
 import { CalendarStatus } from './CalendarStatus';
 import type { CalendarState } from './usePlanActions';
 
@@ -22,13 +23,14 @@ export function ExportBar({
   onExport,
 }: ExportBarProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const label =
     selectedCount === 0 && hasEvents
       ? t('dayPlanner.calendar.removeAll')
       : t('dayPlanner.calendar.export', { selectedCount });
 
   return (
-    <ContentColumn style={styles.bar}>
+    <ContentColumn style={[styles.bar, { borderColor: palette.separator }]}>
       <ScrollView alwaysBounceVertical={false}>
         <CalendarStatus {...calendarState} />
       </ScrollView>
@@ -45,5 +47,5 @@ export function ExportBar({
 
 const styles = StyleSheet.create({
   // At large text sizes the status scrolls, so that the button and the stops stay visible.
-  bar: { maxHeight: '60%', paddingBottom: spacing.sm, paddingTop: spacing.xs },
+  bar: { borderTopWidth: 1, maxHeight: '60%', paddingBottom: spacing.sm, paddingTop: spacing.xs },
 });

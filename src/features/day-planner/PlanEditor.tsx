@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
 import { PlacePickerSheet } from '../../components/PlacePickerSheet';
+import { TextFormSheet } from '../../components/TextFormSheet';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import type { PlaceSummary } from '../../domain/place';
 import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/planner/planEdits';
@@ -43,6 +44,7 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
   );
   // The id exists while the picker is open, so that a double tap on a place adds one stop.
   const [newStopId, setNewStopId] = useState<string | null>(null);
+  const [isRenaming, setIsRenaming] = useState(false);
   const schedule = useMemo(() => buildSchedule(plan, places), [plan, places]);
   const availableStops = getAvailableStops(schedule);
   const addAction = {
@@ -92,9 +94,8 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
               </>
             )}
             <PlanOptions
-              title={plan.title}
               isBusy={calendarState.isBusy}
-              onRename={(title) => saveEdit(() => ({ title }))}
+              onRename={() => setIsRenaming(true)}
               onDelete={deletePlan}
             />
           </>
@@ -105,6 +106,15 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
         selectedCount={getExportableStops(schedule).length}
         hasEvents={hasStoredEvents(plan)}
         onExport={exportPlan}
+      />
+      {/* Beside the list: Android dismisses a sheet when the footer that holds it is clipped. */}
+      <TextFormSheet
+        title={t('dayPlanner.rename')}
+        isOpen={isRenaming}
+        fields={[{ field: 'dayPlanTitle', label: t('dayPlanner.titleLabel') }]}
+        initialTexts={{ dayPlanTitle: plan.title }}
+        onSave={({ dayPlanTitle }) => saveEdit(() => ({ title: dayPlanTitle }))}
+        onClose={() => setIsRenaming(false)}
       />
       <PlacePickerSheet
         title={addAction.label}
