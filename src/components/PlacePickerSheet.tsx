@@ -1,4 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -43,6 +44,7 @@ function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps)
 function SearchSource(props: SourceProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const clearAction = { label: t('common.clearSearch'), onPress: () => setText('') };
   return (
     <>
       <ContentColumn style={styles.searchField}>
@@ -60,6 +62,9 @@ function SearchSource(props: SourceProps): ReactNode {
                 countLabel={t('map.placeCount', { count: placeIds.length })}
                 correctedText={correctedText}
               />
+            }
+            ListEmptyComponent={
+              <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
             }
           />
         )}

@@ -1,9 +1,9 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
-import { useCatalogueQuery } from './catalogueQuery';
 import type { Place, PlaceSummary } from '../domain/place';
 import { getPlace, getPlacesByIds, listPlaces } from '../storage/catalogue/placeRepository';
-import { searchPlaces } from '../storage/catalogue/searchPlaces';
+import { searchPlaces, type PlaceSearchResult } from '../storage/catalogue/searchPlaces';
+import { useCatalogueQuery } from './catalogueQuery';
 
 export function usePlaceQuery(placeId: string): UseQueryResult<Place | null> {
   return useCatalogueQuery(['place', placeId], (catalogue) => getPlace(catalogue, placeId));
@@ -21,8 +21,6 @@ export function usePlacesByIdsQuery(placeIds: string[]): UseQueryResult<Place[]>
     { placeholderData: keepPreviousData },
   );
 }
-
-type PlaceSearchResult = Awaited<ReturnType<typeof searchPlaces>>;
 
 export function usePlaceSearchQuery(text: string): UseQueryResult<PlaceSearchResult> {
   return useCatalogueQuery<PlaceSearchResult>(

@@ -31,7 +31,7 @@ function PlaceWorks({ place }: { place: Place }): ReactNode {
   );
 }
 
-/** Every work that depicts a place, in a virtualised grid: a town can have hundreds. */
+/** Every work that depicts a place, in a virtualized grid: a town can have hundreds. */
 export function PlaceWorksScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
   const placeQuery = usePlaceQuery(route.params.placeId);
   return <QueryContent query={placeQuery}>{(place) => <PlaceWorks place={place} />}</QueryContent>;

@@ -24,7 +24,7 @@ export function TourCard({ tour }: { tour: Tour }): ReactNode {
   const navigation = useNavigation();
   const coverWork = useCoverWork(tour);
   const title = tour.titleByLang[language];
-  const subtitle = `${t(`tours.themes.${tour.theme}`)} · ${t('tours.stopCount', { count: tour.stopIds.length })}`;
+  const subtitle = `${t(`tours.themes.${tour.theme}`)} · ${t('dayPlanner.stopCount', { count: tour.stopIds.length })}`;
 
   return (
     <Touchable

@@ -32,7 +32,7 @@ function TourRoute({ tour, places }: { tour: Tour; places: Place[] }): ReactNode
   const missingCount = tour.stopIds.length - places.length;
 
   return (
-    <Section title={t('tours.stopCount', { count: places.length })}>
+    <Section title={t('dayPlanner.stopCount', { count: places.length })}>
       {missingCount > 0 && <Notice message={t('tours.missingStops', { count: missingCount })} />}
       <RouteMap places={places} onPressPlace={openPlace} />
       {places.map((place, index) => (
