@@ -30,3 +30,12 @@ test('plays from a pressed sentence to the end', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Play again' })).toBeVisible({ timeout: 30_000 });
 });
+
+test('keeps the current sentence in view after a rotation', async ({ page }) => {
+  await page.getByRole('button', { name: 'The original is kept' }).click();
+  await page.getByRole('button', { name: 'Pause', exact: true }).click();
+
+  await page.setViewportSize({ width: 740, height: 360 });
+
+  await expect(page.getByText('The original is kept')).toBeInViewport({ ratio: 0.99 });
+});

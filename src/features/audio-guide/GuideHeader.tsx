@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { useState, type ReactNode } from 'react';
@@ -17,18 +15,18 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { VoiceSettingsButton } from './VoiceSettingsButton';
 
 const THUMBNAIL_HEIGHT = 92;
 const MAX_THUMBNAIL_WIDTH_FRACTION = 0.35;
 /** Leaves room for the current sentence. */
 const MAX_ENLARGED_HEIGHT_FRACTION = 0.38;
-/** The header does not scroll. The transcript repeats its texts at the full font scale. */
+/** The header does not scroll. The transcript repeats its texts at a larger size. */
 const MAX_FONT_SCALE = 1.3;
 
 /** The picture enlarges in place, because opening the zoom screen would pause the guide. */
 export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const aspectRatio = useImageAspectRatio(work);
   const imageLabel = useImageLabel(work);
@@ -49,11 +47,7 @@ export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
           icon={isEnlarged ? Minimize2 : Maximize2}
           onPress={toggleSize}
         />
-        <IconButton
-          label={t('settings.screens.VoiceSettings')}
-          icon={AudioLines}
-          onPress={() => navigation.navigate('VoiceSettings')}
-        />
+        <VoiceSettingsButton />
       </HeaderActions>
       <Touchable
         aria-label={imageLabel}
