@@ -28,6 +28,14 @@ describe('quoteTitle', () => {
     expect(getTexts(quoteTitle({ title, canton: null }, 'de'))).toEqual(['Testland, Alt: Markt.']);
   });
 
+  it('moves a postposed article before its place name', () => {
+    const title = 'Testville, La, von Osten';
+
+    expect(getTexts(quoteTitle({ title, canton: null }, 'de'))).toEqual([
+      'La Testville, von Osten.',
+    ]);
+  });
+
   it.each(['', '[ ]', 'Prov. 99'])('quotes nothing of the title "%s"', (title) => {
     expect(quoteTitle({ title, canton: null }, 'de')).toEqual([]);
   });

@@ -25,6 +25,8 @@ const PLACEHOLDER_TITLE = /^Prov\. \d+$/;
 const VIGNETTE_NOTE = /\[(Rand)?vignett[^\]]*\]/gi;
 /** Other spellings of a place, as in `Irak, Bagdhad (Bagdad): Tigris`. */
 const PLACE_NAME_VARIANTS = /\([^)?]*\)(?=.*:)/g;
+/** The catalogue's sort order of a place name, as in `Neuveville, La, von Osten`. */
+const POSTPOSED_ARTICLE = /^([^,]+), (La|Les?)(?=,|$)/;
 
 /** A slash separates the descriptions of two photographs on one index card. */
 const PARAGRAPH_SEPARATOR = /\n| \/ |\.- | (?=Rechtes Foto:)/;
@@ -49,6 +51,7 @@ export function quoteTitle(
   const variants = title
     .replace(VIGNETTE_NOTE, '')
     .replace(PLACE_NAME_VARIANTS, '')
+    .replace(POSTPOSED_ARTICLE, '$2 $1')
     .split(PARALLEL_TITLE_SEPARATOR)
     .map((text) => ({ text, language: detectLanguage(text, defaultLanguage) }));
   const variant = variants.find(({ language }) => language === guideLanguage) ?? variants[0];
