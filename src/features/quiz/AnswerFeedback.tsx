@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { QuizQuestion } from '../../domain/quiz/question';
-import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { formatWorkByline, formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatFeedback } from './optionLabels';
@@ -18,6 +18,8 @@ export function AnswerFeedback({ question, selectedIndex }: AnswerFeedbackProps)
   const { t } = useTranslation();
   const feedback = formatFeedback(question, selectedIndex, t);
   useAnnouncement(feedback);
+  // The feedback on an artist question already names the artist.
+  const formatDetails = question.type === 'artist' ? formatWorkYears : formatWorkByline;
 
   return (
     <View accessible>
@@ -26,7 +28,7 @@ export function AnswerFeedback({ question, selectedIndex }: AnswerFeedbackProps)
         <Text variant="caption">{formatWorkTitle(question.work, t)}</Text>
       )}
       <Text variant="caption" colour="textSecondary">
-        {formatWorkByline(question.work, t)}
+        {formatDetails(question.work, t)}
       </Text>
     </View>
   );

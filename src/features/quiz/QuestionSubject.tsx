@@ -40,17 +40,14 @@ export function QuestionSubject({
   }
 
   const columnWidth = Math.min(windowSize.width, layout.maxContentWidth) - 2 * layout.margin;
-  const height = Math.min(
-    columnWidth / aspectRatio,
-    windowSize.height * MAX_WINDOW_HEIGHT_FRACTION,
-  );
+  const width = Math.min(columnWidth, windowSize.height * MAX_WINDOW_HEIGHT_FRACTION * aspectRatio);
   return (
     <View style={styles.figure}>
       <WorkImage
         work={work}
         rendition="display"
         accessibilityLabel={firstSentence ?? t('quiz.image')}
-        style={{ height }}
+        style={{ aspectRatio, width }}
       />
       {type !== 'canton' && (
         <Text variant="caption" colour="textSecondary">
