@@ -15,9 +15,6 @@ import { listPrompts } from './prompts';
 import { TimerControls } from './TimerControls';
 import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
 
-/** At this scale, a prompt has the size of body text at 200%. */
-const MAX_PROMPT_FONT_SCALE = 1.5;
-
 /** Holds the timer's state, so that a tick renders this panel and not the image beside it. */
 export function PromptPanel({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
@@ -47,9 +44,7 @@ export function PromptPanel({ work }: { work: Work }): ReactNode {
         detail={timer.isPaused ? t('lookClosely.paused') : remainingTime}
       />
       <ScrollView key={timer.promptIndex} contentContainerStyle={styles.texts}>
-        <Text variant="transcript" maxFontSizeMultiplier={MAX_PROMPT_FONT_SCALE}>
-          {prompt}
-        </Text>
+        <Text variant="transcript">{prompt}</Text>
         <Text variant="caption" colour="textSecondary">
           {t('lookClosely.modelWritten')}
         </Text>
