@@ -38,19 +38,16 @@ async function listRelations(database: SqlExecutor, work: WorkDetail): Promise<R
 
 async function listRelatedIds(
   database: SqlExecutor,
-  workId: string,
+  { id, kind, canton, themes }: WorkDetail,
   { reason, parameter }: Relation,
 ): Promise<string[]> {
   // The distance in browse order breaks ties, so that similar works get different connections.
   const rows = await database.query<{ id: string }>(
-    `SELECT works.id FROM works AS origin CROSS JOIN works
-     WHERE origin.id = ? AND works.position != origin.position AND ${WORK_CONDITIONS[reason.type]}
-     ORDER BY works.browse_tier,
-       (works.kind = origin.kind) + (works.canton IS origin.canton)
-         + (works.theme_mask & origin.theme_mask != 0) DESC,
-       abs(works.position - origin.position), works.position
+    `SELECT id FROM works WHERE id != ? AND ${WORK_CONDITIONS[reason.type]}
+     ORDER BY browse_tier, (kind = ?) + (canton IS ?) + (theme_mask & ? != 0) DESC,
+       abs(position - (SELECT position FROM works WHERE id = ?)), position
      LIMIT ?`,
-    [workId, parameter, CONNECTION_COUNT],
+    [id, parameter, kind, canton, buildThemeMask(themes), id, CONNECTION_COUNT],
   );
   return rows.map((row) => row.id);
 }
@@ -79,7 +76,7 @@ export async function listConnections(
   const groups = await Promise.all(
     relations.map(async (relation) => ({
       reason: relation.reason,
-      workIds: await listRelatedIds(database, work.id, relation),
+      workIds: await listRelatedIds(database, work, relation),
     })),
   );
   const reasons = interleaveGroups(groups);

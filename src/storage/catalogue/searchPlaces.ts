@@ -14,7 +14,7 @@ function selectPlaces(
   terms: readonly SearchTerm[],
 ): Promise<{ id: string }[]> {
   if (terms.length === 0) {
-    return database.query('SELECT place_id AS id FROM place_search ORDER BY name, place_id');
+    return database.query('SELECT id FROM places ORDER BY sort_key, id');
   }
   const tier = buildMatchTier('place_search', terms);
   return database.query(
