@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { writeFileAtomically } from './atomicFile';
-import { getErrorMessage } from './errorMessage';
+import { createInvalidInputError } from './errorMessage';
 
 interface Schema<Value> {
   assert(data: unknown): Value;
@@ -12,7 +12,7 @@ export function parseJson<Value>(bytes: Uint8Array, schema: Schema<Value>, origi
   try {
     return schema.assert(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {
-    throw new Error(`${origin} is invalid: ${getErrorMessage(error)}`, { cause: error });
+    throw createInvalidInputError(origin, error);
   }
 }
 

@@ -2,6 +2,8 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { type CantonCode, isCantonCode } from '../../src/domain/canton';
 import type { Coordinates } from '../../src/domain/coordinates';
+import { createInvalidInputError } from '../errorMessage';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const MEMBER_NAME = 'CH.txt';
 
@@ -39,12 +41,13 @@ export const EMPTY_GAZETTEER: Gazetteer = { entries: [] };
 
 /** Parses the GeoNames country file for Switzerland. */
 export function parseGazetteer(archive: Uint8Array): Gazetteer {
-  const member = unzipSync(archive)[MEMBER_NAME];
-  if (member === undefined) {
-    throw new Error(`The gazetteer archive has no member named ${MEMBER_NAME}`);
+  try {
+    const member = unzipSync(archive)[MEMBER_NAME];
+    if (member === undefined) throw new Error(`Archive has no member named ${MEMBER_NAME}`);
+    return { entries: strFromU8(member).trimEnd().split('\n').map(parseEntry) };
+  } catch (error) {
+    throw createInvalidInputError(SOURCE_FILE_NAMES.gazetteer, error);
   }
-  const lines = strFromU8(member).trimEnd().split('\n');
-  return { entries: lines.map(parseEntry) };
 }
 
 function parseEntry(line: string): GazetteerEntry {

@@ -1,21 +1,28 @@
+import path from 'node:path';
+
 import { type } from 'arktype';
 
-import placeCategories from '../../content/place-categories.json';
 import { PLACE_CATEGORIES } from '../../src/domain/place';
 import type { PlaceLabel } from '../../src/domain/placeInventory';
+import { CONTENT_DIRECTORY } from '../directories';
+import { readJsonFile } from '../json';
 
-const categorySchema = type.enumerated(...PLACE_CATEGORIES);
+const tableSchema = type
+  .Record(type.enumerated(...PLACE_CATEGORIES), { '[string]': 'string > 0' })
+  .partial()
+  .onUndeclaredKey('reject');
 
 /**
  * Reads the model-labelled table of KGS objects whose type codes give no category or the wrong
  * one, or whose wording gives a poor name. It maps a category to names by KGS number.
  */
 export function readPlaceLabels(): PlaceLabel[] {
-  return Object.entries(placeCategories).flatMap(([category, namesByNumber]) =>
-    Object.entries(namesByNumber).map(([kgsNumber, name]) => ({
+  const table = readJsonFile(path.join(CONTENT_DIRECTORY, 'place-categories.json'), tableSchema);
+  return PLACE_CATEGORIES.flatMap((category) =>
+    Object.entries(table[category] ?? {}).map(([kgsNumber, name]) => ({
       id: `kgs-${kgsNumber}`,
       name,
-      category: categorySchema.assert(category),
+      category,
       curation: 'label',
     })),
   );

@@ -1,15 +1,17 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { type } from 'arktype';
 
 import { CANTON_CODES } from '../../src/domain/canton';
 import { type Place, PLACE_CATEGORIES } from '../../src/domain/place';
+import { CONTENT_DIRECTORY } from '../directories';
+import { readJsonFile } from '../json';
 
 /** The date of the KGS file that the stops' facts were checked against. */
 export const TOUR_STOPS_DATE = '2026-09-26';
 
-const TOURS_DIRECTORY = path.join(__dirname, '../../content/tours');
+const TOURS_DIRECTORY = path.join(CONTENT_DIRECTORY, 'tours');
 
 const localizedTextSchema = type({
   de: 'string > 0',
@@ -45,11 +47,10 @@ type TourContent = typeof tourSchema.infer & { id: string };
 /** Reads and validates `content/tours/`. A file is named `<list position>-<tour id>.json`. */
 export function readTourContents(): TourContent[] {
   const fileNames = readdirSync(TOURS_DIRECTORY).filter((fileName) => fileName.endsWith('.json'));
-  return fileNames.sort().map((fileName) => {
-    const tour = tourSchema(JSON.parse(readFileSync(path.join(TOURS_DIRECTORY, fileName), 'utf8')));
-    if (tour instanceof type.errors) throw new Error(`Invalid tour ${fileName}: ${tour.summary}`);
-    return { id: path.basename(fileName, '.json').replace(/^\d+-/, ''), ...tour };
-  });
+  return fileNames.sort().map((fileName) => ({
+    id: path.basename(fileName, '.json').replace(/^\d+-/, ''),
+    ...readJsonFile(path.join(TOURS_DIRECTORY, fileName), tourSchema),
+  }));
 }
 
 /** Returns each place that a tour visits, once. */
