@@ -2,6 +2,7 @@ import { Archive, Castle, Church, House, Landmark, Shovel } from 'lucide-static'
 import sharp from 'sharp';
 
 import {
+  CATEGORY_COLOURS,
   CLUSTER_THRESHOLDS,
   getCategoryImageName,
   getNumberImageName,
@@ -11,14 +12,14 @@ import {
 } from '../../src/domain/map/markerImages';
 import { PLACE_CATEGORIES, type PlaceCategory } from '../../src/domain/place';
 
-/** The pictograms of `PLACE_CATEGORY_ICONS`. White has a contrast above 5:1 on each colour. */
-const CATEGORY_MARKERS: Record<PlaceCategory, { iconSvg: string; colour: string }> = {
-  townscape: { iconSvg: House, colour: '#2F6B4F' },
-  museum: { iconSvg: Landmark, colour: '#24558F' },
-  castle: { iconSvg: Castle, colour: '#A04A1C' },
-  monastery: { iconSvg: Church, colour: '#6B3F8C' },
-  archive: { iconSvg: Archive, colour: '#0F6A78' },
-  archaeology: { iconSvg: Shovel, colour: '#75601A' },
+/** The pictograms of `PLACE_CATEGORY_ICONS`. */
+const CATEGORY_ICON_SVGS: Record<PlaceCategory, string> = {
+  townscape: House,
+  museum: Landmark,
+  castle: Castle,
+  monastery: Church,
+  archive: Archive,
+  archaeology: Shovel,
 };
 
 const NUMBER_DISC_COLOUR = '#141414';
@@ -37,12 +38,12 @@ function renderDisc(diameter: number, colour: string, content: Buffer): Promise<
 }
 
 async function renderCategoryMarker(category: PlaceCategory): Promise<Buffer> {
-  const { iconSvg, colour } = CATEGORY_MARKERS[category];
-  const pictogram = await sharp(Buffer.from(iconSvg.replace('currentColor', 'white')))
+  const iconSvg = CATEGORY_ICON_SVGS[category].replace('currentColor', 'white');
+  const pictogram = await sharp(Buffer.from(iconSvg))
     .resize(19 * MARKER_PIXEL_RATIO)
     .png()
     .toBuffer();
-  return renderDisc(37, colour, pictogram);
+  return renderDisc(37, CATEGORY_COLOURS[category], pictogram);
 }
 
 async function renderLabelMarker(label: string, diameter: number): Promise<Buffer> {
