@@ -67,6 +67,18 @@ describe('a Commons record', () => {
   });
 });
 
+describe('a provisional inventory number in the title field', () => {
+  it.each([
+    [{}, ''],
+    [{ 'nb-1': { ...COMMONS_RECORD, title: 'Prov. 99' } }, ''],
+    [{ 'nb-1': COMMONS_RECORD }, COMMONS_RECORD.title],
+  ])('counts as no title (case %#)', (commonsRecords, expectedTitle) => {
+    const [work] = buildTestWorks([buildRecord({ title: 'Prov. 99' })], { commonsRecords });
+
+    expect(work.title).toBe(expectedTitle);
+  });
+});
+
 describe('a daily work', () => {
   it('exists without a library record', () => {
     const works = buildTestWorks([], { dailyWorks: [buildCuratedDailyWork()] });

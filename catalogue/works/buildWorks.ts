@@ -11,6 +11,9 @@ interface WorkInputs {
   placeIds: ReadonlySet<string>;
 }
 
+/** A provisional inventory number, which the shelf mark repeats. */
+const PLACEHOLDER_TITLE_PATTERN = /^Prov\. \d+$/;
+
 /** A field comes from the curated daily work, else the library's record, else Commons. */
 export function buildWorks(inputs: WorkInputs): Work[] {
   const { dailyWorks, commonsRecords } = inputs.content;
@@ -23,15 +26,19 @@ export function buildWorks(inputs: WorkInputs): Work[] {
   return [...inputs.records, ...curatedOnlyRecords].map((libraryRecord) => {
     const commonsRecord = commonsRecords[libraryRecord.id];
     const record = commonsRecord ? completeRecord(libraryRecord, commonsRecord) : libraryRecord;
-    return buildWork(record, dailyWorksById.get(record.id), inputs);
+    const title = [libraryRecord.title, commonsRecord?.title ?? ''].find(isRealTitle) ?? '';
+    return buildWork({ ...record, title }, dailyWorksById.get(record.id), inputs);
   });
+}
+
+function isRealTitle(title: string): boolean {
+  return title !== '' && !PLACEHOLDER_TITLE_PATTERN.test(title);
 }
 
 function completeRecord(record: LibraryRecord, commonsRecord: CommonsRecord): LibraryRecord {
   const { dateText, yearFrom, yearTo } = record.dateText ? record : commonsRecord;
   return {
     ...record,
-    title: record.title || commonsRecord.title,
     artistNames: record.artistNames.length > 0 ? record.artistNames : commonsRecord.artistNames,
     dateText,
     yearFrom,
