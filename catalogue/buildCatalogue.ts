@@ -8,6 +8,7 @@ import type { CuratedContent } from './curated/curatedContent';
 import { buildGuideTexts } from './guide/buildGuideTexts';
 import { buildOutlines } from './map/buildOutlines';
 import { buildPlaces } from './places/buildPlaces';
+import type { Reporter } from './reporter';
 import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapshotRecords';
 import type { LoadedSources } from './sources/loadSources';
 import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
@@ -33,6 +34,7 @@ export interface Catalogue extends SnapshotRecords {
 export async function buildCatalogue(
   content: CuratedContent,
   { files, isMirror }: LoadedSources,
+  reporter: Reporter,
 ): Promise<Catalogue> {
   const gazetteerArchive = files.get(SOURCE_FILE_NAMES.gazetteer);
   const gazetteer = gazetteerArchive ? parseGazetteer(gazetteerArchive) : EMPTY_GAZETTEER;
@@ -45,7 +47,7 @@ export async function buildCatalogue(
   );
 
   const sikartResponse = files.get(SOURCE_FILE_NAMES.sikart);
-  const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse) : [];
+  const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse, reporter) : [];
   const artistRegistry = createArtistRegistry(content.artists, sikartArtists);
   const works = buildWorks({
     records: readLibraryRecords(files),

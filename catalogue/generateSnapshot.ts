@@ -40,8 +40,9 @@ export async function generateSnapshot(
     return;
   }
 
-  reporter.log(`Building records from ${sources.files.size} source files`);
-  const catalogue = await buildCatalogue(content, sources);
+  const originLabel = sources.isMirror ? 'mirrored' : 'downloaded';
+  reporter.log(`Building records from ${sources.files.size} ${originLabel} source files`);
+  const catalogue = await buildCatalogue(content, sources, reporter);
   validateCatalogue(catalogue, { hasAllSources });
   const imageCacheDirectory = path.join(cacheDirectory, 'images');
   const images = await renderImages(

@@ -17,10 +17,12 @@ export function createArtistRegistry(
   curatedArtists: CuratedArtist[],
   sikartArtists: Artist[],
 ): ArtistRegistry {
-  const libraryArtists = curatedArtists.map((curatedArtist) =>
-    createArtist(curatedArtist, findSikartArtist(curatedArtist, sikartArtists)),
-  );
-  const mergedSikartIds = new Set(libraryArtists.map((artist) => artist.sikartId));
+  const unmergedSikartArtists = new Set(sikartArtists);
+  const libraryArtists = curatedArtists.map((curatedArtist) => {
+    const sikartArtist = findSikartArtist(curatedArtist, sikartArtists);
+    if (sikartArtist) unmergedSikartArtists.delete(sikartArtist);
+    return createArtist(curatedArtist, sikartArtist);
+  });
   const idsByNameKey = indexNames(curatedArtists);
 
   return {
@@ -35,10 +37,7 @@ export function createArtistRegistry(
       idsByNameKey.set(nameKey, id);
       return id;
     },
-    listArtists: () => [
-      ...libraryArtists,
-      ...sikartArtists.filter((artist) => !mergedSikartIds.has(artist.sikartId)),
-    ],
+    listArtists: () => [...libraryArtists, ...unmergedSikartArtists],
   };
 }
 

@@ -1,8 +1,10 @@
 import { parseSikartArtists } from './sikartArtists';
+import { createFakeReporter } from '../../test/catalogueFixtures';
 
-function parseRecord(overrides = {}) {
-  const record = {
+function buildRecord(overrides = {}) {
+  return {
     ID: 7,
+    PERMALINK: 'https://recherche.sik-isea.ch/sik:person-7',
     NACHNAME_VORNAME: 'Muster, Anna',
     PERSONENART: 'Person',
     VITAZEILE: 'Malerin',
@@ -14,7 +16,14 @@ function parseRecord(overrides = {}) {
     ENDORT: 'Testwil',
     ...overrides,
   };
-  return parseSikartArtists(Buffer.from(JSON.stringify({ result: { records: [record] } })))[0];
+}
+
+function parseRecords(records, reporter = createFakeReporter()) {
+  return parseSikartArtists(Buffer.from(JSON.stringify({ result: { records } })), reporter);
+}
+
+function parseRecord(overrides = {}) {
+  return parseRecords([buildRecord(overrides)])[0];
 }
 
 it('converts a record', () => {
@@ -55,6 +64,27 @@ it("keeps the word order of a group's name", () => {
   expect(name).toBe('Rot, Gelb & Blau');
 });
 
-it('names the field of an invalid record', () => {
-  expect(() => parseRecord({ ID: null })).toThrow(/sikart-artists.json is invalid: .*ID/);
+it("has no sikartId when the permalink is not a person's URL", () => {
+  expect(parseRecord({ PERMALINK: 'https://example.org/group-7' }).sikartId).toBeNull();
+});
+
+describe.each([
+  ['is invalid', null, 'ID must be'],
+  ['repeats an id', 7, 'duplicate ID 7'],
+])('a record that %s', (_description, id, expectedReason) => {
+  const records = [buildRecord(), buildRecord({ ID: id, NACHNAME_VORNAME: 'Beispiel, Hans' })];
+
+  it('is skipped', () => {
+    expect(parseRecords(records)).toMatchObject([{ name: 'Anna Muster' }]);
+  });
+
+  it('is reported', () => {
+    const reporter = createFakeReporter();
+
+    parseRecords(records, reporter);
+
+    expect(reporter.messages).toEqual([
+      expect.stringContaining(`record 1 of sikart-artists.json: ${expectedReason}`),
+    ]);
+  });
 });

@@ -1,12 +1,15 @@
 import { type } from 'arktype';
 
 import type { Artist } from '../../src/domain/artist';
+import { buildSikartUrl } from '../../src/sources/recordUrls';
 import { parseJson } from '../json';
 import { formatPersonName, isKnownPerson } from './personName';
+import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 
 const recordSchema = type({
   ID: 'number.integer',
+  PERMALINK: 'string | null',
   NACHNAME_VORNAME: 'string | null',
   PERSONENART: 'string | null',
   VITAZEILE: 'string | null',
@@ -20,15 +23,27 @@ const recordSchema = type({
 
 type SikartRecord = typeof recordSchema.infer;
 
-const responseSchema = type({ result: { records: recordSchema.array() } });
+const responseSchema = type({ result: { records: 'unknown[]' } });
 
 /** `vor 1528` and `nach 1600` do not give the year. `vor 13.10.1528` does. */
 const OPEN_BOUND_PATTERN = /^(nach|après|dopo)\s|^(vor|avant|prima del) \d{4}$/;
 
-export function parseSikartArtists(bytes: Uint8Array): Artist[] {
-  return parseJson(bytes, responseSchema, SOURCE_FILE_NAMES.sikart)
-    .result.records.map(convertRecord)
-    .filter((artist) => isKnownPerson(artist.name));
+/** Reports and skips a record that is invalid or repeats an id. */
+export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): Artist[] {
+  const fileName = SOURCE_FILE_NAMES.sikart;
+  const { records } = parseJson(bytes, responseSchema, fileName).result;
+  const artistsById = new Map<number, Artist>();
+  for (const [index, value] of records.entries()) {
+    const record = recordSchema(value);
+    if (record instanceof type.errors) {
+      reporter.log(`Skipped record ${index} of ${fileName}: ${record.summary}`);
+    } else if (artistsById.has(record.ID)) {
+      reporter.log(`Skipped record ${index} of ${fileName}: duplicate ID ${record.ID}`);
+    } else {
+      artistsById.set(record.ID, convertRecord(record));
+    }
+  }
+  return [...artistsById.values()].filter((artist) => isKnownPerson(artist.name));
 }
 
 function convertRecord(record: SikartRecord): Artist {
@@ -36,7 +51,8 @@ function convertRecord(record: SikartRecord): Artist {
   const places = [record.STARTORT, record.ENDORT].map((place) => place?.trim() ?? '');
   return {
     id: `sik-${record.ID}`,
-    sikartId: record.ID,
+    // The app builds a person's URL from `sikartId`, and a group's URL may have another form.
+    sikartId: record.PERMALINK === buildSikartUrl(record.ID) ? record.ID : null,
     // A comma in the name of a group does not precede a given name.
     name: record.PERSONENART === 'Person' ? formatPersonName(sourceName) : sourceName,
     ...parseLifeYears(record),
