@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ModelWrittenSection } from '../../components/ModelWrittenSection';
 import type { Artist } from '../../domain/artist';
@@ -10,6 +11,7 @@ import { buildSikartUrl } from '../../sources/recordUrls';
 import { FieldRow } from '../../ui/FieldRow';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { Text } from '../../ui/Text';
+import { layout } from '../../ui/tokens';
 
 export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
   const { sikartId } = artist;
 
   return (
-    <>
+    <View style={styles.profile}>
       <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
       {artist.bio === '' && !guideSentences && (
         <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
@@ -37,6 +39,10 @@ export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
         />
       )}
       <ModelWrittenSection title={t('artist.inBrief')} text={guideSentences?.join(' ')} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  profile: { maxWidth: layout.maxContentWidth },
+});

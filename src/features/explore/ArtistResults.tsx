@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryContent } from '../../components/QueryContent';
 import type { ArtistSummary } from '../../domain/artist';
@@ -40,6 +41,7 @@ export function ArtistResults({ text, emptyState }: ArtistResultsProps): ReactNo
       {({ items, totalCount, correctedText }) => (
         <List
           ref={listRef}
+          style={styles.list}
           data={items}
           keyExtractor={(artist) => artist.id}
           renderItem={({ item }) => <ArtistRow artist={item} />}
@@ -56,3 +58,8 @@ export function ArtistResults({ text, emptyState }: ArtistResultsProps): ReactNo
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the grid of the other segments.
+  list: { width: '100%' },
+});

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Action } from '../../ui/action';
-import { ContentColumn } from '../../ui/ContentColumn';
 import { EmptyState } from '../../ui/EmptyState';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
-import { spacing } from '../../ui/tokens';
+import { layout, spacing } from '../../ui/tokens';
 import { ArtistResults } from './ArtistResults';
 import { FilterBar } from './FilterBar';
 import { buildWorkFilters, type FilterOption } from './filterOption';
@@ -50,7 +49,7 @@ export function ExploreScreen(): ReactNode {
 
   return (
     <>
-      <ContentColumn>
+      <View style={styles.header}>
         {hasTitle && <ScreenTitle title={t('common.tabs.Explore')} />}
         <View style={styles.controls}>
           <SearchField
@@ -72,7 +71,7 @@ export function ExploreScreen(): ReactNode {
             />
           )}
         </View>
-      </ContentColumn>
+      </View>
       {workQuery ? (
         <WorkResults query={workQuery} emptyState={emptyState} />
       ) : (
@@ -83,5 +82,6 @@ export function ExploreScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingHorizontal: layout.margin },
   controls: { gap: spacing.xxs, paddingBottom: spacing.xxs },
 });
