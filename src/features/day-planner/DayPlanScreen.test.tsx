@@ -141,9 +141,14 @@ describe('editing', () => {
 });
 
 describe('"Shortest order"', () => {
-  it('reorders the stops only on request', async () => {
+  it('is not applied without a request', async () => {
     await renderDayPlan({ stops: buildStops(1, 3, 2) });
+
     expect(getStopNames()).toEqual(['Burg Eins', 'Burg Drei', 'Burg Zwei']);
+  });
+
+  it('reorders the stops', async () => {
+    await renderDayPlan({ stops: buildStops(1, 3, 2) });
 
     await pressControl('Shortest order');
 
@@ -169,6 +174,15 @@ describe('adding a stop', () => {
     await doubleTapControl(/^Burg Drei/);
 
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Drei']));
+  });
+
+  it('says when no place matches the search', async () => {
+    await renderDayPlan();
+    await pressControl('Add a stop');
+
+    await enterText('Name or municipality', 'qqqzz');
+
+    expect(await screen.findByRole('heading', { name: 'No places match' })).toBeOnTheScreen();
   });
 
   it('adds a place from the wishlist', async () => {

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { EMPTY_FILTERS, type PlaceFilters } from './placeFilters';
 
 function ChipIcon({ icon, isSelected }: { icon: LucideIcon; isSelected: boolean }): ReactNode {
-  return <Icon icon={icon} size={18} colour={isSelected ? 'background' : 'textPrimary'} />;
+  return <Icon icon={icon} size={16} colour={isSelected ? 'background' : 'textPrimary'} />;
 }
 
 interface FilterChipsProps {

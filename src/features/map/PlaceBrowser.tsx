@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
@@ -25,7 +24,6 @@ import { useViewMode } from './useViewMode';
 export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isFocused = useIsFocused();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const { viewMode, setViewMode, areTilesAvailable } = useViewMode();
@@ -87,8 +85,7 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
       </QueryContent>
       <Sheet
         title={t('map.chooseCanton')}
-        // A request can time out after the user has left for another screen.
-        isOpen={nearMe.isPickerOpen && isFocused}
+        isOpen={nearMe.isPickerOpen}
         onClose={nearMe.closePicker}
       >
         <CantonPicker
