@@ -33,7 +33,8 @@ function AppContent({ onFirstScreen }: Pick<AppProps, 'onFirstScreen'>): ReactNo
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading opens a hidden keyboard on iOS during the launch, and Today has no input. */}
+      <KeyboardProvider preload={false}>
         <PaletteContext value={palette}>
           <StatusBar style="auto" />
           <AppNavigation onReady={handleFirstScreen} />
