@@ -130,6 +130,14 @@ describe('segments', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('explains a segment that is empty without a filter', async () => {
+    await renderExplore(WORKS.filter((work) => work.kind === 'artwork'));
+
+    await pressControl('Photographs', 'tab');
+
+    expect(await screen.findByText(/only part of the catalogue/)).toBeOnTheScreen();
+  });
+
   it('lists artists with their work count', async () => {
     await renderExplore();
 

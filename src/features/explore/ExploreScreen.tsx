@@ -35,14 +35,17 @@ export function ExploreScreen(): ReactNode {
     return text === '' ? undefined : { label: t('common.clearSearch'), onPress: () => setText('') };
   }
 
+  const resetAction = getResetAction();
+  const noMatchesKey = workQuery ? 'explore.noWorks' : 'explore.noArtists';
   const emptyState = (
     <>
       <SegmentMatches text={text} filters={filters} onSelect={setSegment} />
       <EmptyState
         icon={SearchX}
-        title={t(workQuery ? 'explore.noWorks' : 'explore.noArtists')}
+        // Without a text or a filter, a segment is empty only when the catalogue lacks its source.
+        title={t(resetAction ? noMatchesKey : 'settings.incompleteCatalogue')}
         message={workQuery && text !== '' ? t('explore.placeHint') : undefined}
-        action={getResetAction()}
+        action={resetAction}
       />
     </>
   );
