@@ -44,6 +44,7 @@ export async function buildCatalogue(
       isos: files.get(SOURCE_FILE_NAMES.isos) ?? null,
     },
     { isMirror },
+    reporter,
   );
 
   const sikartResponse = files.get(SOURCE_FILE_NAMES.sikart);

@@ -1,6 +1,7 @@
 import { buildPlaces } from './buildPlaces';
 import { readPlaceLabels } from './placeLabels';
 import { PLACE_CATEGORIES } from '../../src/domain/place';
+import { createFakeReporter } from '../../test/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/inventoryArchives';
 import { readTourStops } from '../tours/tourContent';
 
@@ -16,13 +17,13 @@ const ARCHIVES = {
 };
 
 async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
-  const { places } = await buildPlaces(ARCHIVES, { isMirror });
+  const { places } = await buildPlaces(ARCHIVES, { isMirror }, createFakeReporter());
   return places.find((place) => place.id === placeId);
 }
 
 describe('buildPlaces', () => {
   it('returns the date of each inventory', async () => {
-    const { sourceDates } = await buildPlaces(ARCHIVES, { isMirror: false });
+    const { sourceDates } = await buildPlaces(ARCHIVES, { isMirror: false }, createFakeReporter());
 
     expect(sourceDates).toEqual({ kgs: '2026-12-01', isos: '2026-11-15' });
   });
@@ -47,8 +48,30 @@ describe('buildPlaces', () => {
     expect(await buildPlaceById(placeId, { isMirror })).toMatchObject({ isApproximate: expected });
   });
 
+  it('reports a skipped record', async () => {
+    const sites = Array.from({ length: 100 }, (_, siteNumber) => ({ siteNumber }));
+    const isos = buildIsosArchive([...sites, { siteNumber: 100, name: '' }]);
+    const reporter = createFakeReporter();
+
+    await buildPlaces({ kgs: null, isos }, { isMirror: false }, reporter);
+
+    expect(reporter.messages).toEqual([expect.stringContaining('Skipped record isos-100')]);
+  });
+
+  it('names a damaged archive', async () => {
+    const archives = { ...ARCHIVES, kgs: ARCHIVES.kgs.subarray(0, -30) };
+
+    await expect(buildPlaces(archives, { isMirror: false }, createFakeReporter())).rejects.toThrow(
+      'kgs-inventory.xtf.zip is invalid',
+    );
+  });
+
   it('has places in all six categories without any archive', async () => {
-    const { places } = await buildPlaces({ kgs: null, isos: null }, { isMirror: false });
+    const { places } = await buildPlaces(
+      { kgs: null, isos: null },
+      { isMirror: false },
+      createFakeReporter(),
+    );
 
     expect(new Set(places.map((place) => place.category))).toEqual(new Set(PLACE_CATEGORIES));
   });

@@ -1,8 +1,16 @@
 import { convertInventoryToPlaces, type PlaceLabel, type PlaceRecord } from './placeInventory';
 import { buildPlace } from '../../test/builders';
 
-function convertRecords(records: PlaceRecord[], labels: PlaceLabel[] = []) {
-  return convertInventoryToPlaces('kgs', { records, date: '2026-12-01' }, labels);
+async function convertRecords(records: PlaceRecord[], labels: PlaceLabel[] = []) {
+  const { places } = await convertInventoryToPlaces('kgs', { records, date: '2026-12-01' }, labels);
+  return places;
+}
+
+function buildHundredRecords({ invalidCount }: { invalidCount: number }) {
+  return Array.from({ length: 100 }, (_, index) => ({
+    ...buildPlace({ id: `kgs-${index}` }),
+    canton: index < invalidCount ? 'XX' : 'BE',
+  }));
 }
 
 describe('convertInventoryToPlaces', () => {
@@ -55,6 +63,16 @@ describe('convertInventoryToPlaces', () => {
     const record = { ...buildPlace(), [field]: value };
 
     await expect(convertRecords([record])).rejects.toThrow(`${field} must`);
+  });
+
+  it('omits one invalid record in a hundred', async () => {
+    expect(await convertRecords(buildHundredRecords({ invalidCount: 1 }))).toHaveLength(99);
+  });
+
+  it('rejects two invalid records in a hundred', async () => {
+    const records = buildHundredRecords({ invalidCount: 2 });
+
+    await expect(convertRecords(records)).rejects.toThrow('2 of 100 are invalid');
   });
 
   it('rejects an impossible inventory date', async () => {

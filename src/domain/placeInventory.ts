@@ -28,10 +28,18 @@ export interface PlaceInventory {
 /** The project's own name and category of a place, which replace the inventory's. */
 export type PlaceLabel = Pick<Place, 'id' | 'name' | 'category' | 'curation'>;
 
+interface InvalidRecord {
+  id: string;
+  reason: string;
+}
+
+/** A publisher's typing error must not block a whole inventory. More errors mean a faulty export. */
+const MAX_INVALID_RECORD_RATIO = 0.01;
+
 /** The schema is built on demand, so that its compilation does not delay the app's launch. */
 function createRecordValidator(
   sourceId: PlaceSourceId,
-): (record: PlaceRecord & { updatedAt: IsoDate }) => Place {
+): (record: PlaceRecord & { updatedAt: IsoDate }) => Place | InvalidRecord {
   const placeSchema = type({
     id: new RegExp(`^${sourceId}-\\d{1,12}$`),
     category: type.enumerated(...PLACE_CATEGORIES),
@@ -54,36 +62,43 @@ function createRecordValidator(
       description: '',
       ...record,
     });
-    if (result instanceof type.errors) {
-      throw new Error(`Invalid place record ${record.id}: ${result.summary}`);
-    }
-    return result;
+    return result instanceof type.errors ? { id: record.id, reason: result.summary } : result;
   };
 }
 
 /**
  * Applies `labels`, drops the records that still have no category and validates the others.
- * Rejects when one of them is invalid or an id is repeated.
+ * Rejects when more than 1% of them are invalid or an id is repeated.
  */
 export async function convertInventoryToPlaces(
   sourceId: PlaceSourceId,
   { records, date }: PlaceInventory,
   labels: readonly PlaceLabel[],
-): Promise<Place[]> {
+): Promise<{ places: Place[]; invalidRecords: InvalidRecord[] }> {
   const validateRecord = createRecordValidator(sourceId);
   const labelsById = new Map(
     labels.map(({ id, name, category, curation }) => [id, { name, category, curation }]),
   );
-  const places = await mapInTimeSlices(
+  const results = await mapInTimeSlices(
     records.filter((record) => record.category !== null || labelsById.has(record.id)),
     (record) => validateRecord({ ...record, ...labelsById.get(record.id), updatedAt: date }),
   );
+  const places = results.filter((result) => 'name' in result);
+  const invalidRecords = results.filter((result) => 'reason' in result);
+
+  const [firstInvalidRecord] = invalidRecords;
+  if (firstInvalidRecord && invalidRecords.length > results.length * MAX_INVALID_RECORD_RATIO) {
+    const { id, reason } = firstInvalidRecord;
+    throw new Error(
+      `Invalid place record ${id}: ${reason} (${invalidRecords.length} of ${results.length} are invalid)`,
+    );
+  }
 
   const duplicateCount = places.length - new Set(places.map((place) => place.id)).size;
   if (duplicateCount > 0) {
     throw new Error(`Inventory ${sourceId} has ${duplicateCount} duplicate place ids`);
   }
-  return places;
+  return { places, invalidRecords };
 }
 
 /** Returns `places` followed by those of `tourStops` that the inventory does not list. */

@@ -95,10 +95,12 @@ export function findElements(root: XmlElement | undefined, name: string): XmlEle
   return [];
 }
 
-/** Returns the text of the nearest descendant named `name`, with white space collapsed, or ''. */
+/**
+ * Returns the text of the nearest descendant named `name`, with white space collapsed. Returns ''
+ * when it is absent or exceeds `MAX_FIELD_LENGTH`, so that only its own record is affected.
+ */
 export function findText(root: XmlElement | undefined, name: string): string {
   const [element] = findElements(root, name);
   const text = element?.text.replace(/\s+/g, ' ').trim() ?? '';
-  assertWithinLimit(`text length of ${name}`, text.length, MAX_FIELD_LENGTH);
-  return text;
+  return text.length <= MAX_FIELD_LENGTH ? text : '';
 }

@@ -66,6 +66,20 @@ describe('a successful refresh', () => {
     expect(await getPlace(database, label.id)).toMatchObject({ ...label, updatedAt: '2026-12-01' });
   });
 
+  it('keeps the saved place of the one invalid record in a hundred', async () => {
+    const objects = Array.from({ length: 100 }, (_, objectNumber) =>
+      objectNumber === 1 ? { objectNumber, easting: '' } : { objectNumber },
+    );
+    const database = await openPlaceDatabase(SAVED_PLACES);
+
+    await refreshPlaces(database, await startSources(respondWith(200, buildKgsArchive(objects))));
+
+    expect(await getPlacesByIds(database, ['kgs-1', 'kgs-2'])).toMatchObject([
+      SAVED_PLACES[0],
+      { updatedAt: '2026-12-01' },
+    ]);
+  });
+
   it('keeps only the tour stops among the places that the inventory no longer lists', async () => {
     const tourStop = buildPlace({ id: 'kgs-7', curation: 'tour-stop' });
     const otherPlaces = [

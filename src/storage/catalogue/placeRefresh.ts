@@ -1,10 +1,15 @@
 import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
 import type { PlaceSourceId } from '../../domain/place';
 import { addMissingTourStops, convertInventoryToPlaces } from '../../domain/placeInventory';
-import { buildPlaceSearchText } from '../../domain/search/searchText';
+import { buildPlaceSearchText } from '../../domain/search/placeSearchText';
 import type { FetchPlacesResult, PlacesSource } from '../../services/placesSource';
 import type { Database } from '../database';
-import { getPlaceSourceStates, listCuratedPlaces, replacePlaces } from './placeRepository';
+import {
+  getPlacesByIds,
+  getPlaceSourceStates,
+  listCuratedPlaces,
+  replacePlaces,
+} from './placeRepository';
 
 const REFRESH_TIMEOUT_MS = 15_000;
 
@@ -49,8 +54,16 @@ async function refreshSource(
   if (result.status === 'not-modified') return 'not-modified';
 
   const curatedPlaces = await listCuratedPlaces(database, source.id);
-  const places = await convertInventoryToPlaces(source.id, result, curatedPlaces);
+  const { places, invalidRecords } = await convertInventoryToPlaces(
+    source.id,
+    result,
+    curatedPlaces,
+  );
   assertPlausibleCount(places.length, savedState?.placeCount ?? 0);
+
+  // An invalid record keeps its saved place, to which the user's library can refer.
+  const invalidIds = invalidRecords.map((record) => record.id);
+  places.push(...(await getPlacesByIds(database, invalidIds)));
 
   const tourStops = curatedPlaces.filter((place) => place.curation === 'tour-stop');
   const indexedPlaces = await mapInTimeSlices(addMissingTourStops(places, tourStops), (place) => ({

@@ -1,0 +1,36 @@
+import type { CantonCode } from '../canton';
+import type { Place, PlaceCategory } from '../place';
+import { buildSearchText, type SearchText } from './searchText';
+
+// The vocabulary translates the values of both tables into the other languages.
+
+/** Omits the cantons that share their name with a town, so that `Bern` finds only the town's places. */
+const CANTON_NAMES: Partial<Record<CantonCode, string>> = {
+  AG: 'Aargau',
+  GR: 'Graubünden',
+  JU: 'Jura',
+  NW: 'Nidwalden',
+  OW: 'Obwalden',
+  TG: 'Thurgau',
+  TI: 'Ticino',
+  UR: 'Uri',
+  VD: 'Vaud',
+  VS: 'Valais',
+};
+
+/** A name need not state its category: the Zentrum Paul Klee is a museum. */
+const CATEGORY_NAMES: Partial<Record<PlaceCategory, string>> = {
+  museum: 'Museum',
+  castle: 'Schloss',
+  monastery: 'Kloster',
+  archive: 'Archiv',
+  archaeology: 'Archäologie',
+};
+
+/** The build and the refresh on the phone both call it, so both kinds of place search alike. */
+export function buildPlaceSearchText({ name, municipality, canton, category }: Place): SearchText {
+  return buildSearchText({
+    names: [name],
+    context: [municipality, CANTON_NAMES[canton] ?? '', CATEGORY_NAMES[category] ?? ''],
+  });
+}
