@@ -1,6 +1,6 @@
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
 import type { Place } from '../src/domain/place';
-import { buildPlaceSearchText } from '../src/domain/search/searchText';
+import { buildPlaceSearchText } from '../src/domain/search/placeSearchText';
 import { importSnapshotPlaces } from '../src/storage/catalogue/placeImport';
 import { PLACE_SCHEMA_STATEMENTS } from '../src/storage/catalogue/placeSchema';
 import { SEARCH_INDEX_STATEMENTS } from '../src/storage/catalogue/searchIndexSchema';

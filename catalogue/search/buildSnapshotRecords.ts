@@ -3,7 +3,8 @@ import { createWorkSearchTextBuilder } from './workSearchText';
 import type { Artist } from '../../src/domain/artist';
 import type { Place } from '../../src/domain/place';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
-import { buildPlaceSearchText, buildSearchText } from '../../src/domain/search/searchText';
+import { buildPlaceSearchText } from '../../src/domain/search/placeSearchText';
+import { buildSearchText } from '../../src/domain/search/searchText';
 import type {
   SnapshotArtist,
   SnapshotPlace,

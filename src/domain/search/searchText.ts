@@ -1,4 +1,3 @@
-import type { Place } from '../place';
 import { joinCompounds, splitCompound } from './compounds';
 import { listPhraseSynonyms } from './synonyms';
 import { listSpellings, splitKeywords, splitWords } from './words';
@@ -53,9 +52,4 @@ export function buildSearchText(
       context.flatMap((text) => [...listSpellings(text), ...listDerivedWords(text, knownWords)]),
     ),
   };
-}
-
-/** The build and the refresh on the phone both call it, so both kinds of place search alike. */
-export function buildPlaceSearchText(place: Place): SearchText {
-  return buildSearchText({ names: [place.name], context: [place.municipality] });
 }

@@ -12,7 +12,9 @@ function openCatalogueWithNames(names: string[]) {
   return openTestCatalogue({
     works: names.map((title, index) => buildWork({ id: `nb-${index}`, title })),
     artists: names.map((name, index) => buildArtist({ id: `sik-${index}`, name })),
-    places: names.map((name, index) => buildPlace({ id: `kgs-${index}`, name })),
+    places: names.map((name, index) =>
+      buildPlace({ id: `kgs-${index}`, category: 'townscape', name }),
+    ),
   });
 }
 

@@ -24,4 +24,26 @@ describe('searchPlaces', () => {
 
     expect(placeIds).toEqual(['kgs-2']);
   });
+
+  it.each([
+    ['Wallis', { canton: 'VS' }],
+    ['monastero', { category: 'monastery' }],
+    ['tessin museum', { canton: 'TI', category: 'museum' }],
+  ] as const)('matches "%s" to a place with %j', async (text, fields) => {
+    const place = buildPlace({ id: 'kgs-3', name: 'Testau', ...fields });
+    const database = await openTestCatalogue({ places: [...PLACES, place] });
+
+    const { placeIds } = await searchPlaces(database, text);
+
+    expect(placeIds).toEqual(['kgs-3']);
+  });
+
+  it("does not match a town's name to the rest of its canton", async () => {
+    const place = buildPlace({ id: 'kgs-3', municipality: 'Testwil', canton: 'BE' });
+    const database = await openTestCatalogue({ places: [...PLACES, place] });
+
+    const { placeIds } = await searchPlaces(database, 'Bern');
+
+    expect(placeIds).toEqual(['kgs-2']);
+  });
 });

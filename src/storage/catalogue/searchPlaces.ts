@@ -24,7 +24,7 @@ function selectPlaces(
   );
 }
 
-/** Returns all matches by name or municipality, the best first. Blank text matches every place. */
+/** Returns all matches, the best first. Blank text matches every place. */
 export async function searchPlaces(
   database: SqlExecutor,
   text: string,
