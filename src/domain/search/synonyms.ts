@@ -1,3 +1,4 @@
+import { normalizeText } from './normalizeText';
 import foreignNames from './vocabulary/foreignNames.json';
 import nouns from './vocabulary/nouns.json';
 import swissNames from './vocabulary/swissNames.json';
@@ -6,6 +7,7 @@ import { listSpellings, splitKeywords } from './words';
 const MAX_PHRASE_WORD_COUNT = 3;
 
 let synonymsByPhrase: Map<string, string[]> | undefined;
+let normalizedSwissNames: Set<string> | undefined;
 
 /** Each model-written vocabulary entry lists equivalent phrases, separated by commas. */
 function indexVocabulary(): Map<string, string[]> {
@@ -37,4 +39,12 @@ export function listPhraseSynonyms(keywords: readonly string[]): string[] {
     }
   }
   return synonyms;
+}
+
+/** True when the normalized `word` is the whole name of a Swiss place in the vocabulary. */
+export function isSwissName(word: string): boolean {
+  normalizedSwissNames ??= new Set(
+    swissNames.flatMap((entry) => entry.split(',').map(normalizeText)),
+  );
+  return normalizedSwissNames.has(word);
 }

@@ -1,14 +1,28 @@
 import type { SearchTerm } from '../../domain/search/searchTerms';
+import { isSwissName } from '../../domain/search/synonyms';
 import type { SearchIndexName } from './searchIndexSchema';
 import type { SqlFragment } from './sqlFragment';
 
-/** A normalised word has only letters and digits, so quoting it needs no escape. */
-function joinTerms(terms: readonly SearchTerm[], suffix: '' | '*'): string {
+/** A normalized word has only letters and digits, so it needs no escape. */
+function formatWholeWord(word: string): string {
+  return `"${word}"`;
+}
+
+function formatPrefix(word: string): string {
+  return `"${word}"*`;
+}
+
+/** A whole place name is a prefix only in names: `Chur` must not match the synonym `church`. */
+function formatQueryWord(word: string): string {
+  return isSwissName(word) ? `("${word}" OR name: "${word}"*)` : formatPrefix(word);
+}
+
+function joinTerms(terms: readonly SearchTerm[], formatWord: (word: string) => string): string {
   return terms
     .map(({ word, transliteration }) =>
       word === transliteration
-        ? `"${word}"${suffix}`
-        : `("${word}"${suffix} OR "${transliteration}"${suffix})`,
+        ? formatWord(word)
+        : `(${formatWord(word)} OR ${formatWord(transliteration)})`,
     )
     .join(' AND ');
 }
@@ -18,10 +32,11 @@ function isSingleCharacter(terms: readonly SearchTerm[]): boolean {
   return terms.length === 1 && terms[0]?.word.length === 1;
 }
 
-/** Returns the FTS5 query for records in which each of `terms` begins a word of any column. */
+/** Returns the FTS5 query for records in which each of `terms` begins a word. */
 export function buildMatchExpression(terms: readonly SearchTerm[]): string {
-  const prefixes = joinTerms(terms, '*');
-  return isSingleCharacter(terms) ? `name: (${prefixes})` : prefixes;
+  return isSingleCharacter(terms)
+    ? `name: (${joinTerms(terms, formatPrefix)})`
+    : joinTerms(terms, formatQueryWord);
 }
 
 /** Returns an expression over a row of `indexName` whose value is lower for a better match. */
@@ -31,11 +46,11 @@ export function buildMatchTier(
 ): SqlFragment {
   if (isSingleCharacter(terms)) return { sql: 'NULL', parameters: [] };
 
-  const wholeWords = joinTerms(terms, '');
+  const wholeWords = joinTerms(terms, formatWholeWord);
   const tierExpressions = [
     `name: (${wholeWords})`,
     `{name aliases}: (${wholeWords})`,
-    `name: (${buildMatchExpression(terms)})`,
+    `name: (${joinTerms(terms, formatPrefix)})`,
     wholeWords,
   ];
   const cases = tierExpressions.map(

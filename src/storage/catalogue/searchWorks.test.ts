@@ -21,6 +21,12 @@ async function searchIds(database: Database, query: Partial<WorkQuery>, pageInde
 }
 
 describe('searchWorks text', () => {
+  it('matches a whole place name to the start of a title word, but not of a synonym', async () => {
+    const database = await openWorks([{ title: 'Kirche' }, { title: 'Churer Tor' }]);
+
+    expect(await searchIds(database, { text: 'Chur' })).toEqual(['nb-1']);
+  });
+
   it.each(['Wasserfall', 'waterfalls', 'cascade', 'cascata'])(
     'finds a theme by %j',
     async (text) => {
@@ -83,6 +89,15 @@ describe('searchWorks order', () => {
     const database = await openWorks([{ title: 'Thun' }, { title: 'Thun' }, { title: 'Spiez' }]);
 
     expect(await searchIds(database, {})).toEqual(['nb-0', 'nb-2', 'nb-1']);
+  });
+
+  it('ranks a bundled work first among the title matches', async () => {
+    const database = await openWorks([
+      { title: 'Testwil' },
+      { title: 'Testwil, Schloss', bundled: true },
+    ]);
+
+    expect(await searchIds(database, { text: 'testwil' })).toEqual(['nb-1', 'nb-0']);
   });
 
   it('ranks the exact title, a title word, a theme and the catalogue text in that order', async () => {

@@ -16,10 +16,11 @@ function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFr
       parameters: source.parameters,
     };
   }
-  // Within a tier, titles with as many words as the query are first.
+  // Within a tier, bundled works are first, then titles with as many words as the query.
   const tier = buildMatchTier('work_search', terms);
   return {
-    sql: `SELECT position ${source.sql} ORDER BY ${tier.sql}, title_word_count != ?, position`,
+    sql: `SELECT position ${source.sql}
+          ORDER BY ${tier.sql}, browse_tier, title_word_count != ?, position`,
     parameters: [...source.parameters, ...tier.parameters, terms.length],
   };
 }
