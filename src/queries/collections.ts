@@ -12,7 +12,7 @@ import {
   deleteCollection,
   getCollection,
   listCollections,
-  removeWorkFromCollection,
+  removeWorksFromCollection,
   renameCollection,
 } from '../storage/library/collectionRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
@@ -49,16 +49,16 @@ export function useSetCollectionMembershipMutation(): UseMutationResult<
   return useLibraryMutation('collections', (library, change: MembershipChange, now) =>
     change.isMember
       ? addWorkToCollection(library, change.groupId, change.workId, now)
-      : removeWorkFromCollection(library, change.groupId, change.workId, now),
+      : removeWorksFromCollection(library, change.groupId, [change.workId], now),
   );
 }
 
 export function useRemoveCollectionWorksMutation(
   id: string,
 ): UseMutationResult<void, Error, string[]> {
-  return useLibraryMutation('collections', async (library, workIds: string[], now) => {
-    for (const workId of workIds) await removeWorkFromCollection(library, id, workId, now);
-  });
+  return useLibraryMutation('collections', (library, workIds: string[], now) =>
+    removeWorksFromCollection(library, id, workIds, now),
+  );
 }
 
 export function useDeleteCollectionMutation(): UseMutationResult<void, Error, string> {

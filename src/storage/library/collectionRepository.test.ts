@@ -13,7 +13,7 @@ import {
   deleteCollection,
   getCollection,
   listCollections,
-  removeWorkFromCollection,
+  removeWorksFromCollection,
   renameCollection,
 } from './collectionRepository';
 
@@ -75,12 +75,12 @@ it('rejects the 501st work', async () => {
   await expect(result).rejects.toThrow(CapacityError);
 });
 
-it('removes a work', async () => {
+it('removes several works', async () => {
   await createCollection(database, buildCollection({ workIds: buildWorkIds(3) }), EARLIER_TIME);
 
-  await removeWorkFromCollection(database, id, 'nb-2', LATER_TIME);
+  await removeWorksFromCollection(database, id, ['nb-1', 'nb-3'], LATER_TIME);
 
-  expect(await getCollection(database, id)).toMatchObject({ workIds: ['nb-1', 'nb-3'] });
+  expect(await getCollection(database, id)).toMatchObject({ workIds: ['nb-2'] });
 });
 
 it('rejects a change to a deleted collection', async () => {

@@ -98,14 +98,14 @@ export function addWorkToCollection(
   return updateCollection(database, id, now, ({ workIds }) => ({ workIds: [...workIds, workId] }));
 }
 
-export function removeWorkFromCollection(
+export function removeWorksFromCollection(
   database: Database,
   id: string,
-  workId: string,
+  removedIds: readonly string[],
   now: Date,
 ): Promise<void> {
   return updateCollection(database, id, now, ({ workIds }) => ({
-    workIds: workIds.filter((storedId) => storedId !== workId),
+    workIds: workIds.filter((workId) => !removedIds.includes(workId)),
   }));
 }
 
