@@ -58,7 +58,7 @@ describe('assignThemes', () => {
 });
 
 describe('content/themes.json', () => {
-  it('has only terms that normalised text can match', () => {
+  it('has only terms that normalized text can match', () => {
     const termLists = Object.values(themeRules).flatMap((rule) => Object.values(rule).flat());
 
     const invalidTerms = termLists

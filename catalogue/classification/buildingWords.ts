@@ -15,7 +15,7 @@ const BUILDING_OUT_OF_VIEW_PATTERN =
 /** Captures `Glérolles` in "Saint-Saphorin, Château de Glérolles". */
 const CASTLE_NAME_PATTERN = /,.* (?:Schloss|Ruine|Château) (?:des? |du |d')?(\p{Lu}\p{L}+)/u;
 
-/** Returns the normalised title without the buildings that only locate the view. */
+/** Returns the normalized title without the buildings that only locate the view. */
 export function getTitleSubject(title: string): string {
   return normalizeText(title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
 }

@@ -1,5 +1,5 @@
 /**
- * Returns a pattern that finds any of the terms in normalised text. Each string lists terms
+ * Returns a pattern that finds any of the terms in normalized text. Each string lists terms
  * separated by spaces. A term matches whole words; `*` stands for any letters and `-` joins the
  * words of a phrase: `'*gletscher mer-de-glace'`.
  */

@@ -14,7 +14,7 @@ const DISTINCTIVE_WORD_COUNT = 3;
 const CLAUSE_SEPARATOR_PATTERN = /[,;:=()[\]|]/;
 const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 
-/** Ends in a capitalised word and starts with no particle, so `de Brunnen` is not `Debrunnen`. */
+/** Ends in a capitalized word and starts with no particle, so `de Brunnen` is not `Debrunnen`. */
 const NAME_PATTERN = /^(?!\p{Ll}{1,2} ).*\p{Lu}\S*$/u;
 
 /** The ending of a German compound that is named after a place, as a toponym key spells it. */
@@ -27,7 +27,7 @@ const NAME_INTRODUCTIONS = [
   'commanderie', 'couvent', 'castello', 'castle',
 ];
 
-/** Matches normalised text whose next word is a name. */
+/** Matches normalized text whose next word is a name. */
 const NAME_INTRODUCTION_PATTERN = new RegExp(
   `\\b(${NAME_INTRODUCTIONS.join('|')})( (d[eiu]?|des|of|la?))*$`,
 );

@@ -22,7 +22,7 @@ const SURROUNDINGS_PATTERN = new RegExp(
   `\\b(${SURROUNDINGS_WORDS.join('|')})( (von|d[eiu]?|of|la?|the))*$`,
 );
 
-/** `precedingText` is the normalised text between the start of a clause and a name in it. */
+/** `precedingText` is the normalized text between the start of a clause and a name in it. */
 export function getMentionRole(precedingText: string): MentionRole {
   if (VIEWPOINT_PATTERN.test(precedingText)) return 'viewpoint';
   if (CANTON_PATTERN.test(precedingText)) return 'canton';

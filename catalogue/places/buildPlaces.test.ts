@@ -28,7 +28,7 @@ describe('buildPlaces', () => {
     expect(sourceDates).toEqual({ kgs: '2026-12-01', isos: '2026-11-15' });
   });
 
-  it('categorises an object by the table when its types give no category', async () => {
+  it('categorizes an object by the table when its types give no category', async () => {
     const place = await buildPlaceById(`kgs-${EINSIEDELN_NUMBER}`);
 
     expect(place).toMatchObject({ name: 'Kloster Einsiedeln', category: 'monastery' });

@@ -5,7 +5,7 @@ import type { Gazetteer } from '../classification/gazetteer';
 
 /** Settlements, waters and terrain. */
 const FEATURE_CLASSES = new Set(['P', 'H', 'T']);
-/** One capitalised word. This excludes codes, and most transcriptions from other scripts. */
+/** One capitalized word. This excludes codes, and most transcriptions from other scripts. */
 const ALIAS_PATTERN = /^[A-ZÄÖÜÉ][a-zàâäçèéêëìîïòôöùûü]{3,}$/;
 
 /**

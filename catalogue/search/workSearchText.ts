@@ -45,12 +45,12 @@ const CANTON_NAMES: Record<CantonCode, string> = {
   VD: 'Vaud', VS: 'Valais', ZG: 'Zug', ZH: 'Zürich',
 };
 
-/** German capitalises its nouns, and a noun that occurs by itself can also end a compound. */
+/** German capitalizes its nouns, and a noun that occurs by itself can also end a compound. */
 function collectNouns(works: readonly Work[]): Set<string> {
-  const capitalisedWords = works.flatMap(
+  const capitalizedWords = works.flatMap(
     (work) => `${work.title} ${work.catalogueText}`.match(/\p{Lu}\p{Ll}+/gu) ?? [],
   );
-  return new Set([...new Set(capitalisedWords)].flatMap(splitKeywords));
+  return new Set([...new Set(capitalizedWords)].flatMap(splitKeywords));
 }
 
 export function getWorkSearchFields(

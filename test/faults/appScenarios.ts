@@ -1,4 +1,4 @@
-import { serialiseBackup } from '../../src/domain/library/backupFormat';
+import { serializeBackup } from '../../src/domain/library/backupFormat';
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/place';
 import type { Databases } from '../../src/queries/databases';
 import { openCatalogue } from '../../src/storage/catalogue/openCatalogue';
@@ -86,7 +86,7 @@ async function importLargeBackup({ getLibrary }: Databases) {
     journalEntries: buildRecords((index) => buildJournalEntry({ id: `entry-${index}` })),
     dayPlans: buildRecords((index) => buildDayPlan({ id: `plan-${index}` })),
   });
-  await importBackup(await getLibrary(), buildPickedFile(serialiseBackup(content, LATER_TIME)));
+  await importBackup(await getLibrary(), buildPickedFile(serializeBackup(content, LATER_TIME)));
 }
 
 export const APP_SCENARIOS: Record<string, Scenario> = {

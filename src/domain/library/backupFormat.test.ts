@@ -1,4 +1,4 @@
-import { parseBackup, serialiseBackup } from './backupFormat';
+import { parseBackup, serializeBackup } from './backupFormat';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import {
   buildCollection,
@@ -68,17 +68,17 @@ describe('parseBackup', () => {
   });
 });
 
-describe('serialiseBackup', () => {
+describe('serializeBackup', () => {
   it('rejects content that an import would reject', () => {
     const content = buildLibraryContent({ collections: [buildCollection({ name: '' })] });
 
-    expect(() => serialiseBackup(content, LATER_TIME)).toThrow(matchBackupError('damaged'));
+    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('damaged'));
   });
 
   it('measures the size limit in UTF-8 bytes', () => {
     const draftText = '€'.repeat(17_000_000);
     const content = buildLibraryContent({ journalEntries: [buildJournalEntry({ draftText })] });
 
-    expect(() => serialiseBackup(content, LATER_TIME)).toThrow(matchBackupError('tooLarge'));
+    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('tooLarge'));
   });
 });

@@ -66,7 +66,7 @@ export function parseBackup(text: string): LibraryContent {
 }
 
 /** Throws `BackupError` instead of returning a text that an import would reject. */
-export function serialiseBackup(library: LibraryContent, exportedAt: Date): string {
+export function serializeBackup(library: LibraryContent, exportedAt: Date): string {
   assertValidContent(library);
   const text = JSON.stringify({
     format: FORMAT_NAME,

@@ -11,7 +11,7 @@ import {
   LATER_TIME,
 } from '../../../test/libraryBuilders';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { parseBackup, serialiseBackup } from '../../domain/library/backupFormat';
+import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -28,7 +28,7 @@ async function importFile(file = buildPickedFile(VERSION_1_BACKUP_TEXT)) {
 
 function buildCollectionBackup(workIds: string[]) {
   const content = buildLibraryContent({ collections: [buildCollection({ workIds })] });
-  return buildPickedFile(serialiseBackup(content, LATER_TIME));
+  return buildPickedFile(serializeBackup(content, LATER_TIME));
 }
 
 describe('export', () => {

@@ -31,13 +31,13 @@ function getTextBefore(text: string, separator: RegExp): string {
 }
 
 /** The inventory writes Roman names in capitals: "AUGUSTA RAURICA". */
-function capitaliseLatinName(toponym: string): string {
+function capitalizeLatinName(toponym: string): string {
   if (!/^[A-Z ]+$/.test(toponym)) return toponym;
   return toponym.replace(/\B[A-Z]/g, (letter) => letter.toLowerCase());
 }
 
 function buildSiteName(toponyms: string, finds: string): string {
-  const toponym = capitaliseLatinName(getTextBefore(toponyms, ALTERNATIVE_SEPARATOR));
+  const toponym = capitalizeLatinName(getTextBefore(toponyms, ALTERNATIVE_SEPARATOR));
   for (const [pattern, formatName] of SITE_NAME_RULES) {
     if (pattern.test(finds)) return formatName(toponym);
   }

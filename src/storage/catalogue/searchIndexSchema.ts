@@ -2,7 +2,7 @@ const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search'] as c
 
 export type SearchIndexName = (typeof SEARCH_INDEX_NAMES)[number];
 
-// The indexed text is already normalised, so the tokenizer only splits it. No query uses phrases
+// The indexed text is already normalized, so the tokenizer only splits it. No query uses phrases
 // or BM25, so the index stores neither word offsets nor column sizes.
 const INDEX_DEFINITION =
   'name, aliases, context, tokenize = ascii, detail = column, columnsize = 0';

@@ -4,13 +4,13 @@ import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { libraryContentArbitrary } from '../../../test/libraryArbitraries';
 import { LATER_TIME } from '../../../test/libraryBuilders';
 import { openTestLibrary } from '../../../test/openTestLibrary';
-import { parseBackup, serialiseBackup } from '../../domain/library/backupFormat';
+import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
 import { exportBackup, importBackup } from './backup';
 
 function importContent(database: Database, content: LibraryContent) {
-  return importBackup(database, buildPickedFile(serialiseBackup(content, LATER_TIME)));
+  return importBackup(database, buildPickedFile(serializeBackup(content, LATER_TIME)));
 }
 
 /** Also checks every limit, because `parseBackup` validates the content. */

@@ -8,7 +8,7 @@ import {
   LATER_TIME,
 } from '../../../test/libraryBuilders';
 import { openTestLibrary } from '../../../test/openTestLibrary';
-import { serialiseBackup } from '../../domain/library/backupFormat';
+import { serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
 import { exportBackup, importBackup, readLibraryContent } from './backup';
@@ -24,7 +24,7 @@ beforeEach(async () => {
 const version1File = buildPickedFile(VERSION_1_BACKUP_TEXT);
 
 function importContent(sections: Partial<LibraryContent>) {
-  const text = serialiseBackup(buildLibraryContent(sections), LATER_TIME);
+  const text = serializeBackup(buildLibraryContent(sections), LATER_TIME);
   return importBackup(database, buildPickedFile(text));
 }
 

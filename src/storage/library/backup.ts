@@ -1,4 +1,4 @@
-import { assertBackupSize, parseBackup, serialiseBackup } from '../../domain/library/backupFormat';
+import { assertBackupSize, parseBackup, serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import {
   type LibraryChanges,
@@ -62,7 +62,7 @@ export async function exportBackup(database: Database, now: Date): Promise<Backu
   const content = await database.runTransaction(readLibraryContent);
   // The name includes the seconds, because iOS cannot create a file whose name is in use.
   const utcTime = now.toISOString().replace(/:|\.\d+/g, '');
-  return { name: `swiss-art-backup-${utcTime}.json`, text: serialiseBackup(content, now) };
+  return { name: `swiss-art-backup-${utcTime}.json`, text: serializeBackup(content, now) };
 }
 
 /** Merges `file` into the library, all or nothing. An invalid file rejects with `BackupError`. */
