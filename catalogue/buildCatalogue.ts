@@ -1,5 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 
+import type { Artist } from '../src/domain/artist';
+import type { GuideTexts } from '../src/domain/guideTexts';
+import type { Language } from '../src/domain/language';
+import type { SnapshotManifest } from '../src/domain/snapshot';
+import type { Tour } from '../src/domain/tour';
+import type { Work, WorkDetail } from '../src/domain/work';
 import { createArtistRegistry } from './artists/artistRegistry';
 import { parseSikartArtists } from './artists/sikartArtists';
 import { createWorkClassifier } from './classification/classifyWork';
@@ -15,12 +21,6 @@ import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
 import { buildTours } from './tours/buildTours';
 import { buildWorks } from './works/buildWorks';
 import { readLibraryRecords } from './works/readLibraryRecords';
-import type { Artist } from '../src/domain/artist';
-import type { GuideTexts } from '../src/domain/guideTexts';
-import type { Language } from '../src/domain/language';
-import type { SnapshotManifest } from '../src/domain/snapshot';
-import type { Tour } from '../src/domain/tour';
-import type { Work, WorkDetail } from '../src/domain/work';
 
 export interface Catalogue extends SnapshotRecords {
   dailyWorks: WorkDetail[];

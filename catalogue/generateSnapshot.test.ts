@@ -1,12 +1,12 @@
 import { appendFileSync, cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createFakeReporter } from '../test/catalogueFixtures';
+import { createTemporaryDirectory } from '../test/temporaryDirectory';
 import { readCuratedContent } from './curated/curatedContent';
 import { CONTENT_DIRECTORY } from './directories';
 import { generateSnapshot } from './generateSnapshot';
 import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
-import { createFakeReporter } from '../test/catalogueFixtures';
-import { createTemporaryDirectory } from '../test/temporaryDirectory';
 
 const content = readCuratedContent(CONTENT_DIRECTORY);
 

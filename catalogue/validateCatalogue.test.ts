@@ -1,5 +1,5 @@
-import { validateCatalogue } from './validateCatalogue';
 import { buildArtist, buildPlace, buildWork } from '../test/builders';
+import { validateCatalogue } from './validateCatalogue';
 
 function validateWorks(works, hasAllSources = false) {
   validateCatalogue({ works, artists: [buildArtist()], places: [buildPlace()] }, { hasAllSources });

@@ -1,10 +1,10 @@
-import { createNodeSqliteDriver } from './nodeSqliteDriver';
 import type { Place } from '../src/domain/place';
 import { buildPlaceSearchText } from '../src/domain/search/placeSearchText';
 import { importSnapshotPlaces } from '../src/storage/catalogue/placeImport';
 import { PLACE_SCHEMA_STATEMENTS } from '../src/storage/catalogue/placeSchema';
 import { SEARCH_INDEX_STATEMENTS } from '../src/storage/catalogue/searchIndexSchema';
 import { type Database, openDatabase } from '../src/storage/database';
+import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
 export function addSearchText(place: Place) {
   return { ...place, ...buildPlaceSearchText(place) };

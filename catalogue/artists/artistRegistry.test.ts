@@ -1,5 +1,5 @@
-import { createArtistRegistry } from './artistRegistry';
 import { buildArtist } from '../../test/builders';
+import { createArtistRegistry } from './artistRegistry';
 
 const FATHER = {
   id: 'nb-artist-hans-muster-vater',

@@ -1,7 +1,7 @@
-import { formatPersonName } from './personName';
 import type { Artist, ArtistReference } from '../../src/domain/artist';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/curatedContent';
+import { formatPersonName } from './personName';
 
 export interface ArtistRegistry {
   /** Returns the id for a name in a work's record, and registers an artist for a new name. */

@@ -1,5 +1,5 @@
-import { parseSikartArtists } from './sikartArtists';
 import { createFakeReporter } from '../../test/catalogueFixtures';
+import { parseSikartArtists } from './sikartArtists';
 
 function buildRecord(overrides = {}) {
   return {

@@ -3,9 +3,9 @@ import { type } from 'arktype';
 import type { Artist } from '../../src/domain/artist';
 import { buildSikartUrl } from '../../src/sources/recordUrls';
 import { parseJson } from '../json';
-import { formatPersonName, isKnownPerson } from './personName';
 import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
+import { formatPersonName, isKnownPerson } from './personName';
 
 const recordSchema = type({
   ID: 'number.integer',

@@ -9,8 +9,8 @@ import {
 } from '../directories';
 import { generateSnapshot } from '../generateSnapshot';
 import { consoleReporter } from '../reporter';
-import { runCommand } from './runCommand';
 import { selectSourceOrigin } from '../sources/loadSources';
+import { runCommand } from './runCommand';
 
 /** Lists the project's modules that this process loaded. The lock file stands for the packages. */
 function listToolFilePaths(): string[] {

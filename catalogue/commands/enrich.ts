@@ -3,12 +3,12 @@ import { parseArgs } from 'node:util';
 import appIdentity from '../../src/domain/appIdentity.json';
 import { readCuratedContent } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { runCommand } from './runCommand';
 import { createCommonsClient } from '../enrichment/commonsClient';
 import { enrichCatalogue } from '../enrichment/enrichCatalogue';
 import { consoleReporter } from '../reporter';
 import { loadRequiredFiles } from '../sources/loadSources';
 import { readLibraryRecords, RECORD_FILE_NAMES } from '../works/readLibraryRecords';
+import { runCommand } from './runCommand';
 
 /** Wikimedia allows 200 requests a minute, and with its redirects a thumbnail takes up to three. */
 const REQUEST_INTERVAL_MS = 900;

@@ -1,9 +1,9 @@
 import { readCuratedContent, writeImageMetrics } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { runCommand } from './runCommand';
 import { measureImage } from '../images/measureImage';
 import { consoleReporter } from '../reporter';
 import { loadRequiredFiles } from '../sources/loadSources';
+import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const { sources, dailyWorks, imageMetrics } = readCuratedContent(CONTENT_DIRECTORY);

@@ -1,7 +1,7 @@
-import { readCuratedContent } from './curatedContent';
 import { COLOUR_IDS } from '../../src/domain/colour';
 import { buildCuratedDailyWork, createContentDirectory } from '../../test/catalogueFixtures';
 import { CONTENT_DIRECTORY } from '../directories';
+import { readCuratedContent } from './curatedContent';
 
 it('names the file and the field of an invalid entry', () => {
   const contentDirectory = createContentDirectory([buildCuratedDailyWork({ canton: 'XX' })]);

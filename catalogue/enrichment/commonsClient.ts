@@ -2,7 +2,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type } from 'arktype';
 
-import { METADATA_KEYS, parseCommonsRecord } from './commonsRecord';
 import { buildUserAgent } from '../../src/sources/userAgent';
 import type { CommonsRecord } from '../curated/curatedContent';
 import {
@@ -13,6 +12,7 @@ import {
   sendRequest,
 } from '../http/request';
 import { parseJson } from '../json';
+import { METADATA_KEYS, parseCommonsRecord } from './commonsRecord';
 
 export const MAX_FILES_PER_QUERY = 50;
 

@@ -1,7 +1,7 @@
+import type { CommonsRecord } from '../curated/curatedContent';
 import { parseCommonsArtists } from './commonsArtists';
 import { parseCommonsDate } from './commonsDate';
 import { extractText } from './commonsText';
-import type { CommonsRecord } from '../curated/curatedContent';
 
 export const METADATA_KEYS = [
   'ObjectName',

@@ -1,8 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createCommonsClient } from './commonsClient';
-import { enrichCatalogue } from './enrichCatalogue';
 import {
   buildCuratedDailyWork,
   createContentDirectory,
@@ -12,6 +10,8 @@ import {
 } from '../../test/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { readCuratedContent } from '../curated/curatedContent';
+import { createCommonsClient } from './commonsClient';
+import { enrichCatalogue } from './enrichCatalogue';
 
 jest.mock('node:timers/promises', () => ({ setTimeout: jest.fn() }));
 

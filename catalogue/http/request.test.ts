@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { readRetryAfterMs, retryRequest, sendRequest } from './request';
 import { FAST_REQUEST_POLICY } from '../../test/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
+import { readRetryAfterMs, retryRequest, sendRequest } from './request';
 
 jest.mock('node:timers/promises', () => ({ setTimeout: jest.fn() }));
 

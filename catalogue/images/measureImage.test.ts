@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 
-import { measureImage } from './measureImage';
 import { createSolidImage } from '../../test/catalogueFixtures';
+import { measureImage } from './measureImage';
 
 const BLUE = '#5b86b8';
 const BROWN = '#7a5535';

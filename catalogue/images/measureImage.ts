@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
-import { selectColour } from './selectColour';
 import type { ImageMetrics } from '../curated/curatedContent';
+import { selectColour } from './selectColour';
 
 /** The largest image that ThumbHash accepts. */
 const SAMPLE_SIDE = 100;

@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 
-import { renderImages } from './renderImages';
 import {
   buildCuratedDailyWork,
   createFakeReporter,
   createSolidImage,
 } from '../../test/catalogueFixtures';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { renderImages } from './renderImages';
 
 async function renderImage(width: number, height: number) {
   const work = buildCuratedDailyWork();

@@ -1,7 +1,7 @@
 import { oklab, type Oklab, oklch } from 'culori';
 
-import { classifyPixel, type PixelColour } from './classifyPixel';
 import type { ColourId } from '../../src/domain/colour';
+import { classifyPixel, type PixelColour } from './classifyPixel';
 
 /** Below this standard deviation of a and b, an image has one ink on one paper. */
 const MAX_MONOCHROME_SPREAD = 0.009;

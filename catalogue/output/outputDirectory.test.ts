@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { isOutputCurrent, replaceOutput } from './outputDirectory';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { isOutputCurrent, replaceOutput } from './outputDirectory';
 
 function createPreviousOutput() {
   const cacheDirectory = createTemporaryDirectory();

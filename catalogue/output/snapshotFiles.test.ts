@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { buildSnapshotFiles } from './snapshotFiles';
 import { buildWork } from '../../test/builders';
+import { buildSnapshotFiles } from './snapshotFiles';
 
 const IMAGES = ['nb-1', 'nb-11'].map((workId) => ({
   workId,

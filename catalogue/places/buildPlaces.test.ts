@@ -1,9 +1,9 @@
-import { buildPlaces } from './buildPlaces';
-import { readPlaceLabels } from './placeLabels';
 import { PLACE_CATEGORIES } from '../../src/domain/place';
 import { createFakeReporter } from '../../test/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/inventoryArchives';
 import { readTourStops } from '../tours/tourContent';
+import { buildPlaces } from './buildPlaces';
+import { readPlaceLabels } from './placeLabels';
 
 const EINSIEDELN_NUMBER = 4774;
 const CHILLON_NUMBER = 6544;

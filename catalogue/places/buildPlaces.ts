@@ -1,4 +1,3 @@
-import { readPlaceLabels } from './placeLabels';
 import { isPlaceFromSource, type Place, type PlaceSourceId } from '../../src/domain/place';
 import { addMissingTourStops, convertInventoryToPlaces } from '../../src/domain/placeInventory';
 import type { IsoDate } from '../../src/domain/zurichTime';
@@ -7,6 +6,7 @@ import { createInvalidInputError } from '../errorMessage';
 import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { readTourStops, TOUR_STOPS_DATE } from '../tours/tourContent';
+import { readPlaceLabels } from './placeLabels';
 
 async function buildSourcePlaces(
   sourceId: PlaceSourceId,

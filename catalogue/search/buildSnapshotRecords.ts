@@ -1,5 +1,3 @@
-import { listWorkCenturies } from './workCenturies';
-import { createWorkSearchTextBuilder } from './workSearchText';
 import type { Artist } from '../../src/domain/artist';
 import type { Place } from '../../src/domain/place';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
@@ -13,6 +11,8 @@ import type {
 import { splitKeywords } from '../../src/domain/search/words';
 import type { Work } from '../../src/domain/work';
 import type { Gazetteer } from '../classification/gazetteer';
+import { listWorkCenturies } from './workCenturies';
+import { createWorkSearchTextBuilder } from './workSearchText';
 
 interface CatalogueRecords {
   works: Work[];

@@ -1,4 +1,3 @@
-import { createGazetteerAliasFinder } from './gazetteerAliases';
 import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/artist';
 import type { CantonCode } from '../../src/domain/canton';
@@ -16,6 +15,7 @@ import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
 import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
 import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
 import type { Gazetteer } from '../classification/gazetteer';
+import { createGazetteerAliasFinder } from './gazetteerAliases';
 
 const THEME_TERMS: Record<ThemeId, Record<Language, string[]>> = themeSearchTerms;
 

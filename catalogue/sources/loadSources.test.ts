@@ -1,12 +1,12 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { loadSources, selectSourceOrigin } from './loadSources';
-import { SOURCE_FILE_NAMES } from './sourceFiles';
 import { createFakeReporter, FAST_REQUEST_POLICY } from '../../test/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { computeSha256 } from '../sha256';
+import { loadSources, selectSourceOrigin } from './loadSources';
+import { SOURCE_FILE_NAMES } from './sourceFiles';
 
 function buildSource(overrides = {}) {
   return {

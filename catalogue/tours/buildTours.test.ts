@@ -1,6 +1,6 @@
+import { getDistanceKm } from '../../src/domain/coordinates';
 import { buildTours } from './buildTours';
 import { readTourContents, readTourStops } from './tourContent';
-import { getDistanceKm } from '../../src/domain/coordinates';
 
 describe('buildTours', () => {
   it('builds at least 12 tours with distinct ids', () => {

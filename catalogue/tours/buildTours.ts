@@ -1,6 +1,6 @@
-import { readTourContents } from './tourContent';
 import type { Place } from '../../src/domain/place';
 import type { Tour } from '../../src/domain/tour';
+import { readTourContents } from './tourContent';
 
 /** Throws when a stop is not in `places`. A cover that is not in `dailyWorkIds` becomes null. */
 export function buildTours(places: Place[], dailyWorkIds: string[]): Tour[] {

@@ -1,5 +1,5 @@
-import { convertInventoryToPlaces, type PlaceLabel, type PlaceRecord } from './placeInventory';
 import { buildPlace } from '../../test/builders';
+import { convertInventoryToPlaces, type PlaceLabel, type PlaceRecord } from './placeInventory';
 
 async function convertRecords(records: PlaceRecord[], labels: PlaceLabel[] = []) {
   const { places } = await convertInventoryToPlaces('kgs', { records, date: '2026-12-01' }, labels);

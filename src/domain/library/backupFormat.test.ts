@@ -1,4 +1,3 @@
-import { parseBackup, serializeBackup } from './backupFormat';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import {
   buildCollection,
@@ -10,6 +9,7 @@ import {
   buildWorkIds,
   LATER_TIME,
 } from '../../../test/libraryBuilders';
+import { parseBackup, serializeBackup } from './backupFormat';
 
 const backup = JSON.parse(VERSION_1_BACKUP_TEXT);
 
