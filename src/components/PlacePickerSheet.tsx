@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { PlaceSummary } from '../domain/place';
+import { loadNextPage } from '../queries/catalogueQuery';
 import { useAllPlacesQuery, usePlaceSearchQuery } from '../queries/places';
 import { useWishlistQuery } from '../queries/wishlist';
 import { ContentColumn } from '../ui/ContentColumn';
@@ -27,7 +28,7 @@ interface SourceProps {
 
 type PlaceListProps = SourceProps & {
   placeIds: string[];
-} & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent'>;
+} & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'onEndReached'>;
 
 function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps): ReactNode {
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
@@ -75,12 +76,14 @@ function SearchSource(props: SourceProps): ReactNode {
 
 function WishlistSource(props: SourceProps): ReactNode {
   const { t } = useTranslation();
+  const wishlistQuery = useWishlistQuery();
   return (
-    <QueryContent query={useWishlistQuery()}>
+    <QueryContent query={wishlistQuery}>
       {(items) => (
         <PlaceList
           {...props}
           placeIds={items.map((item) => item.placeId)}
+          onEndReached={() => loadNextPage(wishlistQuery)}
           ListEmptyComponent={
             <EmptyState
               icon={Bookmark}

@@ -1,4 +1,8 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { WishlistItem } from '../domain/library/records';
@@ -10,17 +14,17 @@ import {
   removeWishlistItem,
   setWishlistNote,
 } from '../storage/library/wishlistRepository';
-import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
+import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 
 type NoteChange = Pick<WishlistItem, 'placeId' | 'note'>;
 
-export function useWishlistQuery(): UseQueryResult<WishlistItem[]> {
-  return useLibraryQuery(['wishlist'], listWishlistItems);
+export function useWishlistQuery(): UseInfiniteQueryResult<WishlistItem[]> {
+  return usePagedLibraryQuery(['wishlist'], listWishlistItems);
 }
 
 export function useIsOnWishlistQuery(placeId: string): UseQueryResult<boolean> {
   return useLibraryQuery(
-    ['wishlist', placeId],
+    ['wishlist', 'place', placeId],
     async (library) => (await getWishlistItem(library, placeId)) !== null,
   );
 }

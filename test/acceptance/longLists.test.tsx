@@ -13,10 +13,17 @@ import { renderWithLibrary } from '../libraryControls';
 import { pressControl } from '../renderApp';
 
 const IDS = buildWorkIds(LIBRARY_PAGE_SIZE + 2);
+const TIMESTAMP = EARLIER_TIME.toISOString();
 const RECORDS = {
-  favourites: IDS.map((workId) => ({ workId, createdAt: EARLIER_TIME.toISOString() })),
+  favourites: IDS.map((workId) => ({ workId, createdAt: TIMESTAMP })),
   collections: IDS.map((id) => buildCollection({ id, name: id })),
   exhibitions: IDS.map((id) => buildExhibition({ id })),
+  wishlistItems: IDS.map((placeId) => ({
+    placeId,
+    note: '',
+    addedAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+  })),
   dayPlans: IDS.map((id) => buildDayPlan({ id })),
 };
 
@@ -31,16 +38,19 @@ async function scrollToEnd() {
   await act(async () => fireEvent(getList(), 'endReached'));
 }
 
-it.each(['library/favourites', 'library/collections', 'library/exhibitions', 'day-plans'])(
-  'loads the next page at the end of %s',
-  async (link) => {
-    await renderWithLibrary(link, RECORDS);
+it.each([
+  'library/favourites',
+  'library/collections',
+  'library/exhibitions',
+  'library/wishlist',
+  'day-plans',
+])('loads the next page at the end of %s', async (link) => {
+  await renderWithLibrary(link, RECORDS);
 
-    await scrollToEnd();
+  await scrollToEnd();
 
-    await waitFor(() => expect(getList().props.data).toHaveLength(IDS.length));
-  },
-);
+  await waitFor(() => expect(getList().props.data).toHaveLength(IDS.length));
+});
 
 it('keeps the loaded pages when a favourite is removed', async () => {
   await renderWithLibrary('library/favourites', RECORDS);

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
+import { useLibraryCountsQuery } from '../../queries/libraryCounts';
 import { ScreenTitle } from '../../ui/ScreenTitle';
 import { ScrollScreen } from '../../ui/ScrollScreen';
 import { RecentWorks } from './RecentWorks';
 import { SectionTiles } from './SectionTiles';
-import { useLibraryCountsQuery } from './useLibraryCountsQuery';
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();

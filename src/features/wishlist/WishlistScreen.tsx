@@ -7,6 +7,8 @@ import { TextFormSheet } from '../../components/TextFormSheet';
 import { useOpenTab } from '../../components/useOpenTab';
 import type { WishlistItem } from '../../domain/library/records';
 import type { PlaceSummary } from '../../domain/place';
+import { loadNextPage } from '../../queries/catalogueQuery';
+import { useLibraryCountsQuery } from '../../queries/libraryCounts';
 import { useAllPlacesQuery } from '../../queries/places';
 import {
   useRemoveFromWishlistMutation,
@@ -21,16 +23,18 @@ import { WishlistRow } from './WishlistRow';
 interface WishlistContentProps {
   items: WishlistItem[];
   places: PlaceSummary[];
+  onEndReached: () => void;
 }
 
-function WishlistContent({ items, places }: WishlistContentProps): ReactNode {
+function WishlistContent({ items, places, onEndReached }: WishlistContentProps): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { mutate: removeItem } = useRemoveFromWishlistMutation({ alwaysConfirms: true });
   const { mutateAsync: setNote } = useSetWishlistNoteMutation();
   const [editor, setEditor] = useState({ isOpen: false, placeId: '', note: '' });
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
-  const countLabel = items.length > 0 ? t('wishlist.placeCount', { count: items.length }) : '';
+  const itemCount = useLibraryCountsQuery().data?.wishlistItems;
+  const countLabel = itemCount ? t('wishlist.placeCount', { count: itemCount }) : '';
 
   return (
     <>
@@ -45,6 +49,7 @@ function WishlistContent({ items, places }: WishlistContentProps): ReactNode {
             onRemove={() => removeItem(placeId)}
           />
         )}
+        onEndReached={onEndReached}
         ListHeaderComponent={<ScreenTitle title={t('wishlist.title')} subtitle={countLabel} />}
         ListEmptyComponent={
           <EmptyState
@@ -74,7 +79,13 @@ export function WishlistScreen(): ReactNode {
     <QueryContent query={wishlistQuery}>
       {(items) => (
         <QueryContent query={placesQuery}>
-          {(places) => <WishlistContent items={items} places={places} />}
+          {(places) => (
+            <WishlistContent
+              items={items}
+              places={places}
+              onEndReached={() => loadNextPage(wishlistQuery)}
+            />
+          )}
         </QueryContent>
       )}
     </QueryContent>

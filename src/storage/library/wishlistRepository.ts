@@ -2,6 +2,7 @@ import { RecordNotFoundError } from '../../domain/library/errors';
 import { parseText } from '../../domain/library/limits';
 import type { WishlistItem } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
+import { ALL_ROWS } from './rowRange';
 
 const SELECT_ITEMS = `SELECT place_id AS placeId, note, added_at AS addedAt,
   updated_at AS updatedAt FROM wishlist_items`;
@@ -11,8 +12,14 @@ function validateItem(item: WishlistItem): WishlistItem {
 }
 
 /** Returns the newest item first. */
-export function listWishlistItems(database: SqlExecutor): Promise<WishlistItem[]> {
-  return database.query(`${SELECT_ITEMS} ORDER BY added_at DESC, rowid DESC`);
+export function listWishlistItems(
+  database: SqlExecutor,
+  { limit, offset } = ALL_ROWS,
+): Promise<WishlistItem[]> {
+  return database.query(`${SELECT_ITEMS} ORDER BY added_at DESC, rowid DESC LIMIT ? OFFSET ?`, [
+    limit,
+    offset,
+  ]);
 }
 
 export async function getWishlistItem(

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useLibraryQuery } from '../../queries/libraryQuery';
-import { getLibraryCounts, type LibraryCounts } from '../../storage/library/librarySummary';
+import { getLibraryCounts, type LibraryCounts } from '../storage/library/librarySummary';
+import { useLibraryQuery } from './libraryQuery';
 
 export function useLibraryCountsQuery(): UseQueryResult<LibraryCounts> {
   return useLibraryQuery(['summary', 'counts'], getLibraryCounts);
