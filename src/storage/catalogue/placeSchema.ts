@@ -15,6 +15,9 @@ export const PLACE_SCHEMA_STATEMENTS = [
     curation TEXT,
     sort_key TEXT NOT NULL
   ) STRICT`,
+  // Covers the list of all places, which the map reads in this order.
+  `CREATE INDEX places_by_name
+   ON places (sort_key, id, category, name, municipality, canton, lat, lon, is_approximate)`,
   `CREATE TABLE place_sources (
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,
