@@ -16,7 +16,10 @@ runCommand(async () => {
     const bundle = readPhoneBundle(EXPORT_DIRECTORY, platform);
     const bytecodeSize = formatMegabytes(bundle.bytecodeByteCount);
     const assetSize = formatMegabytes(bundle.assetByteCount);
-    console.log(`${platform}: ${bytecodeSize} of bytecode, ${assetSize} of assets`);
+    const deflatedSize = formatMegabytes(bundle.deflatedAssetByteCount);
+    console.log(
+      `${platform}: bytecode ${bytecodeSize}, assets ${assetSize} (${deflatedSize} deflated)`,
+    );
     violations.push(...listViolations(bundle).map((message) => `${platform}: ${message}`));
   }
   if (violations.length > 0) throw new Error(violations.join('\n'));

@@ -7,7 +7,7 @@ import { listViolations, readPhoneBundle } from './phoneBundle';
 const BUNDLE = {
   modulePaths: ['/src/App.tsx'],
   bytecodeByteCount: 7_000_000,
-  assetByteCount: 30_000_000,
+  deflatedAssetByteCount: 30_000_000,
 };
 
 function addModule(modulePath: string) {
@@ -31,13 +31,16 @@ it.each([
   expect(listViolations(addModule(modulePath))).toEqual([`Bundle contains ${modulePath}`]);
 });
 
-it.each(['bytecodeByteCount', 'assetByteCount'])('reports %s one byte over its limit', (field) => {
-  const byteCount = BUNDLE[field] + 1;
+it.each(['bytecodeByteCount', 'deflatedAssetByteCount'])(
+  'reports %s one byte over its limit',
+  (field) => {
+    const byteCount = BUNDLE[field] + 1;
 
-  const violations = listViolations({ ...BUNDLE, [field]: byteCount });
+    const violations = listViolations({ ...BUNDLE, [field]: byteCount });
 
-  expect(violations).toEqual([expect.stringContaining(`${byteCount} bytes`)]);
-});
+    expect(violations).toEqual([expect.stringContaining(`${byteCount} bytes`)]);
+  },
+);
 
 it('reports a source map with absolute paths', () => {
   const violations = listViolations({ ...BUNDLE, modulePaths: ['/home/project/src/App.tsx'] });
@@ -59,5 +62,10 @@ it('counts an asset once when the export lists it twice', () => {
 
   const bundle = readPhoneBundle(exportDirectory, 'ios');
 
-  expect(bundle).toEqual({ modulePaths: ['/index.ts'], bytecodeByteCount: 5, assetByteCount: 3 });
+  expect(bundle).toEqual({
+    modulePaths: ['/index.ts'],
+    bytecodeByteCount: 5,
+    assetByteCount: 3,
+    deflatedAssetByteCount: 5,
+  });
 });

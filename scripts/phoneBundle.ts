@@ -1,7 +1,9 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { deflateRawSync } from 'node:zlib';
 
 const MAX_BYTECODE_BYTE_COUNT = 7_000_000;
+/** Applies to the deflated size, because IPA and Android packages are ZIP archives. */
 const MAX_ASSET_BYTE_COUNT = 30_000_000;
 
 /** The project's tooling, and the packages that only the browser preview and the tests use. */
@@ -13,6 +15,7 @@ export interface PhoneBundle {
   modulePaths: string[];
   bytecodeByteCount: number;
   assetByteCount: number;
+  deflatedAssetByteCount: number;
 }
 
 interface ExportMetadata {
@@ -21,18 +24,17 @@ interface ExportMetadata {
 
 /** Reads the output of `expo export --source-maps`. */
 export function readPhoneBundle(exportDirectory: string, platform: string): PhoneBundle {
-  const readJson = (filePath: string): unknown =>
-    JSON.parse(readFileSync(path.join(exportDirectory, filePath), 'utf8'));
-  const getByteCount = (filePath: string): number =>
-    statSync(path.join(exportDirectory, filePath)).size;
+  const readFile = (filePath: string): Buffer => readFileSync(path.join(exportDirectory, filePath));
+  const readJson = (filePath: string): unknown => JSON.parse(readFile(filePath).toString());
 
   const files = (readJson('metadata.json') as ExportMetadata).fileMetadata[platform];
   if (!files) throw new Error(`${exportDirectory} has no bundle for platform ${platform}`);
-  const assetPaths = [...new Set(files.assets.map((asset) => asset.path))];
+  const assets = [...new Set(files.assets.map((asset) => asset.path))].map(readFile);
   return {
     modulePaths: (readJson(`${files.bundle}.map`) as { sources: string[] }).sources,
-    bytecodeByteCount: getByteCount(files.bundle),
-    assetByteCount: assetPaths.reduce((sum, assetPath) => sum + getByteCount(assetPath), 0),
+    bytecodeByteCount: readFile(files.bundle).length,
+    assetByteCount: assets.reduce((sum, asset) => sum + asset.length, 0),
+    deflatedAssetByteCount: assets.reduce((sum, asset) => sum + deflateRawSync(asset).length, 0),
   };
 }
 
@@ -40,7 +42,7 @@ export function readPhoneBundle(exportDirectory: string, platform: string): Phon
 export function listViolations({
   modulePaths,
   bytecodeByteCount,
-  assetByteCount,
+  deflatedAssetByteCount,
 }: PhoneBundle): string[] {
   const violations = modulePaths
     .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath))
@@ -53,8 +55,10 @@ export function listViolations({
       `Bytecode has ${bytecodeByteCount} bytes; the limit is ${MAX_BYTECODE_BYTE_COUNT}`,
     );
   }
-  if (assetByteCount > MAX_ASSET_BYTE_COUNT) {
-    violations.push(`Assets have ${assetByteCount} bytes; the limit is ${MAX_ASSET_BYTE_COUNT}`);
+  if (deflatedAssetByteCount > MAX_ASSET_BYTE_COUNT) {
+    violations.push(
+      `Deflated assets have ${deflatedAssetByteCount} bytes; the limit is ${MAX_ASSET_BYTE_COUNT}`,
+    );
   }
   return violations;
 }
