@@ -36,7 +36,7 @@ describe('quoteTitle', () => {
     ]);
   });
 
-  it.each(['', '[ ]', 'Prov. 99'])('quotes nothing of the title "%s"', (title) => {
+  it.each(['', '[ ]'])('quotes nothing of the title "%s"', (title) => {
     expect(quoteTitle({ title, canton: null }, 'de')).toEqual([]);
   });
 });

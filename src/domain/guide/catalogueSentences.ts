@@ -19,8 +19,6 @@ const CANTON_LANGUAGES: Partial<Record<CantonCode, Language>> = {
 };
 
 const PARALLEL_TITLE_SEPARATOR = ' = ';
-/** A provisional inventory number in the title field. */
-const PLACEHOLDER_TITLE = /^Prov\. \d+$/;
 /** The position of a border vignette on its sheet. */
 const VIGNETTE_NOTE = /\[(Rand)?vignett[^\]]*\]/gi;
 /** Other spellings of a place, as in `Irak, Bagdhad (Bagdad): Tigris`. */
@@ -46,7 +44,6 @@ export function quoteTitle(
   { title, canton }: Pick<Work, 'title' | 'canton'>,
   guideLanguage: Language,
 ): GuideSentence[] {
-  if (PLACEHOLDER_TITLE.test(title)) return [];
   const defaultLanguage = (canton && CANTON_LANGUAGES[canton]) ?? CATALOGUE_LANGUAGE;
   const variants = title
     .replace(VIGNETTE_NOTE, '')

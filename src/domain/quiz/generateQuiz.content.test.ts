@@ -1,6 +1,7 @@
 import { buildCatalogue } from '../../../catalogue/buildCatalogue';
 import { readCuratedContent } from '../../../catalogue/curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../../../catalogue/directories';
+import { createFakeReporter } from '../../../test/catalogueFixtures';
 import { buildImages, createRandomFunctions } from '../../../test/quizArbitraries';
 import { generateQuiz } from './generateQuiz';
 
@@ -9,7 +10,7 @@ let dailyWorks;
 
 beforeAll(async () => {
   const sources = { files: new Map(), missingSources: [], isMirror: false };
-  ({ dailyWorks } = await buildCatalogue(content, sources));
+  ({ dailyWorks } = await buildCatalogue(content, sources, createFakeReporter()));
 });
 
 describe('generateQuiz on the curated daily works', () => {
