@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
-import { createPreviewServices } from './createPreviewServices';
 import { snapshot } from '../generated/snapshot';
 import { App } from '../src/App';
+import { createPreviewServices } from './createPreviewServices';
 
 const services = createPreviewServices(snapshot);
 

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { createTemporaryDirectory } from './temporaryDirectory';
 import type { CuratedDailyWork } from '../catalogue/curated/curatedContent';
 import type { RequestPolicy } from '../catalogue/http/request';
 import type { Reporter } from '../catalogue/reporter';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 export const FAST_REQUEST_POLICY: RequestPolicy = {
   timeoutMs: 30_000,

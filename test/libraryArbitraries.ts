@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { buildWorkIds } from './libraryBuilders';
 import type { LibraryContent } from '../src/domain/library/libraryContent';
 import {
   COUNT_LIMITS,
@@ -8,6 +7,7 @@ import {
   TEXT_LIMITS,
   type TextField,
 } from '../src/domain/library/limits';
+import { buildWorkIds } from './libraryBuilders';
 
 // Ids and timestamps come from small sets, so that two libraries often conflict and tie.
 const id = fc.constantFrom('a', 'b', 'c', '__proto__');

@@ -2,8 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
 
-import { createNativeImageStore } from './nativeImageStore';
 import { buildUserAgent } from '../sources/userAgent';
+import { createNativeImageStore } from './nativeImageStore';
 
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(async () => true), clearDiskCache: jest.fn(async () => true) },

@@ -1,7 +1,7 @@
-import { galleryScreenConfig } from './galleryScreenConfig';
 import { CompareScreen } from '../features/compare/CompareScreen';
 import { LookCloselyScreen } from '../features/look-closely/LookCloselyScreen';
 import { QuizScreen } from '../features/quiz/QuizScreen';
+import { galleryScreenConfig } from './galleryScreenConfig';
 
 export const activityScreens = {
   LookClosely: {

@@ -1,4 +1,4 @@
-export interface CalendarSummary {
+interface CalendarSummary {
   id: string;
   title: string;
 }

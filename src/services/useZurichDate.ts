@@ -1,9 +1,9 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { addDays, getZurichDate, getZurichInstant, type IsoDate } from '../domain/zurichTime';
 import type { Clock } from './clock';
 import { useServices } from './services';
-import { addDays, getZurichDate, getZurichInstant, type IsoDate } from '../domain/zurichTime';
 
 function subscribeToDateChange(clock: Clock, listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
