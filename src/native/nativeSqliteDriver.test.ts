@@ -16,6 +16,7 @@ import { createNativeSqliteDriver } from './nativeSqliteDriver';
 jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../../test/opSqliteNodeBuild'));
 
 const NOW = new Date('2027-01-07T10:00Z');
+const TEMP_STORE_MEMORY = 2;
 
 const driver = createNativeSqliteDriver();
 const snapshot = createFakeSnapshot({
@@ -34,6 +35,14 @@ it('binds and returns text, integers, reals and null', async () => {
   ]);
 
   expect(rows).toEqual([{ name: 'Zürich', size: 2 ** 40, lat: 47.4, note: null }]);
+});
+
+it('keeps temporary data in memory', async () => {
+  const connection = await driver.openConnection('test.db');
+
+  const rows = await connection.execute('SELECT temp_store FROM pragma_temp_store', []);
+
+  expect(rows).toEqual([{ temp_store: TEMP_STORE_MEMORY }]);
 });
 
 describe('the catalogue', () => {
