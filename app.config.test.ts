@@ -62,6 +62,10 @@ describe('iOS', () => {
     });
   });
 
+  it('adopts the scene life cycle', () => {
+    expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
   it.each(['NSSupportsLiveActivities', 'UIBackgroundModes'])('does not declare %s', (key) => {
     expect(ios.infoPlist).not.toHaveProperty(key);
   });

@@ -93,6 +93,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-calendar', { remindersPermission: false }],
     ['expo-dev-client', { addGeneratedScheme: !isProduction }],
     ['expo-localization', { supportedLocales: LANGUAGES }],

@@ -19,6 +19,7 @@ const ANDROID_RESOURCES = 'android/app/src/main/res';
 /** Generated files that config introspection does not include, and a text that each contains. */
 const EXPECTED_OUTPUTS: (readonly [filePath: string, text: string])[] = [
   ['ios/Podfile', '$MLRN.post_install'],
+  [`${IOS_APP}/AppDelegate.swift`, 'ExpoReactNativeFactoryProvider'],
   [`${IOS_WIDGET}/index.swift`, `${WIDGET_NAME}()`],
   [`${IOS_WIDGET}/ExpoWidgetsTarget.entitlements`, `group.${appIdentity.bundleIdentifier}`],
   [`${ANDROID_RESOURCES}/xml/widgetprovider_dailywork.xml`, 'updatePeriodMillis="1800000"'],
