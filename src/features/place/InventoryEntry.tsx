@@ -23,7 +23,10 @@ export function InventoryEntry({ place }: { place: Place }): ReactNode {
   const sourceId = isPlaceFromSource(place, 'isos') ? 'isos' : 'kgs';
 
   return (
-    <Section title={t('place.inventoryEntry')}>
+    <Section
+      title={t('place.inventoryEntry')}
+      footnote={t(place.curation ? 'place.modelLabelledNote' : 'place.derivedNote')}
+    >
       {place.description !== '' && (
         <Text variant="prose" selectable>
           {place.description}
