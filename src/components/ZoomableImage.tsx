@@ -1,3 +1,7 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
@@ -13,17 +17,40 @@ import { useImageLabel } from './useImageLabel';
 import { WorkImage } from './WorkImage';
 
 const BUTTON_ZOOM_FACTOR = 2;
+const BUTTON_PAN_DISTANCE = 120;
 
-/** Fills its parent. Zooms by pinch, by double tap and with two buttons. */
+/** The image moves opposite to the direction in which the view pans. */
+const PAN_BUTTONS = [
+  { direction: 'left', icon: ArrowLeft, offset: { x: BUTTON_PAN_DISTANCE, y: 0 } },
+  { direction: 'up', icon: ArrowUp, offset: { x: 0, y: BUTTON_PAN_DISTANCE } },
+  { direction: 'down', icon: ArrowDown, offset: { x: 0, y: -BUTTON_PAN_DISTANCE } },
+  { direction: 'right', icon: ArrowRight, offset: { x: -BUTTON_PAN_DISTANCE, y: 0 } },
+] as const;
+
+/** Fills its parent. Zooms and pans by gesture, and with buttons. */
 export function ZoomableImage({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
   // The full sheet and the cropped bundled image differ in shape, and either one can load.
   const [aspectRatio, setAspectRatio] = useState(useImageAspectRatio(work));
+  const [hasPanButtons, setHasPanButtons] = useState(false);
 
   function multiplyScale(factor: number): void {
-    zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
+    if (!zoomRef.current) return;
+    const scale = zoomRef.current.getState().scale * factor;
+    zoomRef.current.zoom(scale);
+    setHasPanButtons(scale > 1);
+  }
+
+  function translateImage({ x, y }: { x: number; y: number }): void {
+    if (!zoomRef.current) return;
+    const { scale, translateX, translateY } = zoomRef.current.getState();
+    zoomRef.current.setTransformState({
+      scale,
+      translateX: translateX + x,
+      translateY: translateY + y,
+    });
   }
 
   return (
@@ -40,6 +67,15 @@ export function ZoomableImage({ work }: { work: WorkSummary }): ReactNode {
         </ResumableZoom>
       </View>
       <View style={styles.buttons}>
+        {hasPanButtons &&
+          PAN_BUTTONS.map(({ direction, icon, offset }) => (
+            <IconButton
+              key={direction}
+              label={t(`common.pan.${direction}`)}
+              icon={icon}
+              onPress={() => translateImage(offset)}
+            />
+          ))}
         <IconButton
           label={t('common.zoomOut')}
           icon={ZoomOut}
