@@ -34,6 +34,16 @@ export async function countRecordsByWord(
   return new Map(rows.map((row) => [row.word, row.recordCount]));
 }
 
+/** Returns true when `word` occurs in the record of a place or an artist. */
+export async function isKnownName(database: SqlExecutor, word: string): Promise<boolean> {
+  const rows = await database.query(
+    `SELECT 1 FROM place_search_words WHERE word = ?
+     UNION SELECT 1 FROM artist_search_words WHERE word = ?`,
+    [word, word],
+  );
+  return rows.length > 0;
+}
+
 /** Returns indexed words that `word` could be a typing error of, the most probable first. */
 export async function listSimilarWords(
   database: SqlExecutor,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildArtist, buildWork } from '../../../test/builders';
+import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
 import { openTestCatalogue } from '../../../test/openTestCatalogue';
 import { PAGE_SIZE, type WorkQuery } from '../../domain/search/workQuery';
 import type { Work } from '../../domain/work';
@@ -21,6 +21,31 @@ async function searchIds(database: Database, query: Partial<WorkQuery>, pageInde
 }
 
 describe('searchWorks text', () => {
+  it.each([
+    ['a municipality', 'Davos'],
+    ['an artist', 'Muster'],
+  ])('does not correct the name of %s without works', async (_owner, text) => {
+    const database = await openTestCatalogue({
+      works: [buildWork({ title: 'Münster, davor ein Brunnen' })],
+      artists: [ARTIST],
+      places: [buildPlace({ municipality: 'Davos' })],
+    });
+
+    expect(await searchIds(database, { text })).toEqual([]);
+  });
+
+  it('reports no correction when the filters exclude all of its matches', async () => {
+    const database = await openWorks([{ title: 'Grindelwald', kind: 'photo' }]);
+
+    const page = await searchWorks(
+      database,
+      { kind: 'artwork', text: 'grindelwlad', filters: {} },
+      0,
+    );
+
+    expect(page).toMatchObject({ totalCount: 0, correctedText: null });
+  });
+
   it('matches a whole place name to the start of a title word, but not of a synonym', async () => {
     const database = await openWorks([{ title: 'Kirche' }, { title: 'Churer Tor' }]);
 

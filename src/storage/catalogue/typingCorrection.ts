@@ -1,13 +1,13 @@
 import { parseSearchTerms, type SearchTerm } from '../../domain/search/searchTerms';
 import { isCorrectable } from '../../domain/search/typingErrors';
 import type { SqlExecutor } from '../database';
-import { countRecordsByWord, listSimilarWords } from './indexedWords';
+import { countRecordsByWord, isKnownName, listSimilarWords } from './indexedWords';
 import { buildMatchExpression } from './matchExpression';
 import type { SearchIndexName } from './searchIndexSchema';
 
 /** Bounds the number of corrections to try. Longer text is pasted, not typed. */
 const MAX_CORRECTED_TERM_COUNT = 5;
-/** A short word, such as `old`, can be rare in the catalogue and still say little. */
+/** A short word, such as `old`, can be rare in the catalogue and still be unspecific. */
 const MAX_SHORT_WORD_LENGTH = 3;
 
 interface CountedTerm extends SearchTerm {
@@ -35,6 +35,8 @@ async function replaceMistypedWord(
 ): Promise<SearchTerm[] | null> {
   const suspectTerms = terms.filter((term) => term.recordCount === 0 && isCorrectable(term.word));
   for (const suspectTerm of suspectTerms) {
+    // `Davos` is spelled correctly even when no work shows it, and must not become `davor`.
+    if (await isKnownName(database, suspectTerm.word)) continue;
     for (const word of await listSimilarWords(database, indexName, suspectTerm.word)) {
       const correctedTerms = terms.map((term) =>
         term === suspectTerm ? { word, transliteration: word } : term,
@@ -45,7 +47,7 @@ async function replaceMistypedWord(
   return null;
 }
 
-/** Keeps the rarest indexed word, which says most, and each further word that still matches. */
+/** Keeps the rarest indexed word, which is the most specific, and each further word that still matches. */
 async function omitUnmatchedWords(
   database: SqlExecutor,
   indexName: SearchIndexName,
@@ -102,8 +104,7 @@ export async function selectWithCorrection<Row>(
   const correctedTerms = needsCorrection ? await correctTerms(database, indexName, terms) : null;
   if (!correctedTerms) return { rows, correctedText: null };
 
-  return {
-    rows: await selectRows(correctedTerms),
-    correctedText: correctedTerms.map((term) => term.word).join(' '),
-  };
+  const correctedRows = await selectRows(correctedTerms);
+  const correctedText = correctedTerms.map((term) => term.word).join(' ');
+  return { rows: correctedRows, correctedText: correctedRows.length > 0 ? correctedText : null };
 }
