@@ -47,6 +47,18 @@ describe('Compare', () => {
     await expectComparedTitles(['Schloss', 'Hafen']);
   });
 
+  it('prefers a connection with a bundled image', async () => {
+    const works = [
+      buildWork({ id: 'nb-1', title: 'Schloss', artistIds: [SAMPLE_ARTIST.id], canton: 'BE' }),
+      buildWork({ id: 'nb-2', title: 'Hafen', artistIds: [SAMPLE_ARTIST.id] }),
+      buildWork({ id: 'nb-3', title: 'Kirche', canton: 'BE', bundled: true }),
+    ];
+
+    await renderApp({ services: createFakeServices({ works }), link: 'work/nb-1/compare' });
+
+    await expectComparedTitles(['Schloss', 'Kirche']);
+  });
+
   it.each([
     ['a shared value', 'Artist. Left: Anna Muster (in common). Right: Anna Muster (in common)'],
     ['an unrecorded value', 'Canton. Left: Bern. Right: Not recorded'],

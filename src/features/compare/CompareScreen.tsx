@@ -2,16 +2,26 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { QueryContent } from '../../components/QueryContent';
+import type { Connection } from '../../domain/connection';
 import type { WorkDetail } from '../../domain/work';
 import { useConnectionsQuery, useWorkQuery } from '../../queries/works';
+import { useServices } from '../../services/services';
 import { Comparison } from './Comparison';
 
-function ComparisonWithFirstConnection({ work }: { work: WorkDetail }): ReactNode {
+function ComparisonWithConnection({ work }: { work: WorkDetail }): ReactNode {
+  const { snapshot } = useServices();
   const connectionsQuery = useConnectionsQuery(work);
+
+  /** Prefers a work whose image is available offline. */
+  function selectWorkId(connections: Connection[]): string | null {
+    const workIds = connections.map((connection) => connection.work.id);
+    return workIds.find((workId) => workId in snapshot.images) ?? workIds[0] ?? null;
+  }
+
   return (
     <QueryContent query={connectionsQuery}>
-      {([connection]) => (
-        <Comparison initialWorkIds={{ left: work.id, right: connection?.work.id ?? null }} />
+      {(connections) => (
+        <Comparison initialWorkIds={{ left: work.id, right: selectWorkId(connections) }} />
       )}
     </QueryContent>
   );
@@ -21,7 +31,7 @@ export function CompareScreen({ route }: StaticScreenProps<{ workId: string }>):
   const workQuery = useWorkQuery(route.params.workId);
   return (
     <QueryContent query={workQuery}>
-      {(work) => <ComparisonWithFirstConnection key={work.id} work={work} />}
+      {(work) => <ComparisonWithConnection key={work.id} work={work} />}
     </QueryContent>
   );
 }
