@@ -8,6 +8,7 @@ describe('normalizeForSpeech', () => {
     ['de', 'Testsee (?), von Norden', 'Testsee, nicht gesichert, von Norden.'],
     ['de', 'Ein Tier (Ziege?)', 'Ein Tier, Ziege, nicht gesichert.'],
     ['de', 'Thor u. Brücke b. St. Test', 'Thor und Brücke bei Sankt Test.'],
+    ['de', 'Haus an der Test St. E', 'Haus an der Test St. E.'],
     ['de', 'Bad-u. Gasthaus', 'Bad- und Gasthaus.'],
     ['de', 'Erbaut 50 v. Chr.', 'Erbaut 50 v. Chr.'],
     ['de', 'Ein 2,5 Meter hoher Stein, 1798/1799', 'Ein 2,5 Meter hoher Stein, 1798/1799.'],

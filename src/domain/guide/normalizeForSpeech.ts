@@ -25,7 +25,7 @@ const ABBREVIATION_REPLACEMENTS: Record<Language, Replacement[]> = {
     [/ gen\. /g, ' genannt '],
     [/\b([Ee])v\./g, '$1ventuell'],
     [/\b(Cant|Kt)\./g, 'Kanton'],
-    [/\bSc?t\. ?/g, 'Sankt '],
+    [/\bSc?t\. ?(?=[A-ZÄÖÜ][a-zäöüé])/g, 'Sankt '],
   ],
   en: [],
   fr: [
