@@ -54,6 +54,8 @@ const NATIVE_TEST_PATTERN = '**/native/**/*.test.{ts,tsx}';
 module.exports = {
   // The first render in a run with an empty cache includes the Babel transform of React Native.
   testTimeout: 120_000,
+  // A worker's memory grows with each test file. The limit also enforces a worker on two cores.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,

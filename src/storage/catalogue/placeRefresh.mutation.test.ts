@@ -17,6 +17,7 @@ import { refreshPlaces } from './placeRefresh';
 import { listPlaces } from './placeRepository';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
+const RUN_TIMEOUT_MS = 10_000;
 const OBJECT_NUMBERS = [11, 12, 13, 14, 15, 16];
 const SAVED_PLACES = OBJECT_NUMBERS.map((objectNumber) =>
   buildPlace({ id: `kgs-${objectNumber}` }),
@@ -93,7 +94,7 @@ it('saves valid places or keeps the saved ones for any mutation of a place file'
     }
   });
 
-  await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT });
+  await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT, timeout: RUN_TIMEOUT_MS });
   expect(statuses).toEqual(new Set(['failed', 'updated']));
 });
 
@@ -114,5 +115,5 @@ it('saves the original places or none for any corruption of an archive', async (
   });
 
   expect(originalPlaces).toHaveLength(OBJECT_NUMBERS.length);
-  await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT });
+  await fc.assert(property, { seed: 1291, numRuns: MUTATION_COUNT, timeout: RUN_TIMEOUT_MS });
 });

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content';
-import { buildLibraryContent } from '../../../test/libraryBuilders';
 import { openTestLibrary } from '../../../test/openTestLibrary';
 import { BackupError } from '../../domain/library/errors';
 import { getLibraryContentSchema } from '../../domain/library/libraryContentSchema';
 import { importBackup, readLibraryContent } from './backup';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
+const RUN_TIMEOUT_MS = 10_000;
 
 const libraryContentSchema = getLibraryContentSchema();
 const originalText = JSON.stringify(JSON.parse(VERSION_1_BACKUP_TEXT));
@@ -49,6 +49,8 @@ it('imports a mutated file as a valid library, or rejects it and changes nothing
   await fc.assert(
     fc.asyncProperty(mutatedText, async (text) => {
       const database = await openTestLibrary();
+      await importBackup(database, buildPickedFile(originalText));
+      const initialContent = await readLibraryContent(database);
 
       const [result] = await Promise.allSettled([importBackup(database, buildPickedFile(text))]);
 
@@ -56,11 +58,11 @@ it('imports a mutated file as a valid library, or rejects it and changes nothing
       await database.close();
       if (result.status === 'rejected') {
         expect(result.reason).toBeInstanceOf(BackupError);
-        expect(content).toEqual(buildLibraryContent());
+        expect(content).toEqual(initialContent);
       } else {
         expect(libraryContentSchema.allows(content)).toBe(true);
       }
     }),
-    { seed: 1, numRuns: MUTATION_COUNT, unbiased: true },
+    { seed: 1, numRuns: MUTATION_COUNT, timeout: RUN_TIMEOUT_MS, unbiased: true },
   );
 });
