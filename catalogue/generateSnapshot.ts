@@ -31,17 +31,17 @@ export async function generateSnapshot(
   if (!hasAllSources) {
     const message = formatMissingSources(sources.missingSources);
     if (!options.allowMissingSources) throw new Error(message);
-    reporter.log(`${message}\nContinuing with an incomplete catalogue.`);
+    reporter.logMessage(`${message}\nContinuing with an incomplete catalogue.`);
   }
 
   const fingerprint = computeFingerprint(sources, contentDirectory, options.toolFilePaths);
   if (options.onlyIfStale && isOutputCurrent(outputDirectory, fingerprint)) {
-    reporter.log(`${outputDirectory} is up to date.`);
+    reporter.logMessage(`${outputDirectory} is up to date.`);
     return;
   }
 
   const originLabel = sources.isMirror ? 'mirrored' : 'downloaded';
-  reporter.log(`Building records from ${sources.files.size} ${originLabel} source files`);
+  reporter.logMessage(`Building records from ${sources.files.size} ${originLabel} source files`);
   const catalogue = await buildCatalogue(content, sources, reporter);
   validateCatalogue(catalogue, { hasAllSources });
   const imageCacheDirectory = path.join(cacheDirectory, 'images');
@@ -54,5 +54,5 @@ export async function generateSnapshot(
 
   const missingFileNames = sources.missingSources.map((source) => source.fileName);
   replaceOutput(buildSnapshotFiles(catalogue, images, missingFileNames), fingerprint, options);
-  reporter.log(`Wrote ${outputDirectory}\n\n${formatCoverageTable(catalogue, images)}`);
+  reporter.logMessage(`Wrote ${outputDirectory}\n\n${formatCoverageTable(catalogue, images)}`);
 }

@@ -2,7 +2,7 @@ import { SingleBar } from 'cli-progress';
 
 /** The output of a command. */
 export interface Reporter {
-  log(message: string): void;
+  logMessage(message: string): void;
   /** Runs `task` under a progress bar that the task advances to `totalCount`. */
   trackProgress<Result>(
     label: string,
@@ -12,7 +12,7 @@ export interface Reporter {
 }
 
 export const consoleReporter: Reporter = {
-  log: (message) => console.log(message),
+  logMessage: (message) => console.log(message),
   async trackProgress(label, totalCount, task) {
     if (totalCount === 0) return task(() => undefined);
 

@@ -36,7 +36,7 @@ function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
   return problems;
 }
 
-/** A count below what the app promises means that a source was truncated or changed its format. */
+/** A count below the minimum means that a source was truncated or changed its format. */
 function findCountProblems(works: Work[], artists: Artist[]): string[] {
   const artworkCount = works.filter((work) => work.kind === 'artwork').length;
   return [

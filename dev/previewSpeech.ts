@@ -43,7 +43,7 @@ export function createPreviewSpeech(): Speech {
 
   return {
     listVoices,
-    speak({ text, voiceId, speed }, { onStart, onDone, onError }) {
+    enqueueUtterance({ text, voiceId, speed }, { onStart, onDone, onError }) {
       const voice = getLocalVoices().find(({ voiceURI }) => voiceURI === voiceId);
       if (!voice) {
         silentTimer = setTimeout(onDone, estimateDurationMs(text, speed));
@@ -59,7 +59,7 @@ export function createPreviewSpeech(): Speech {
       utterance.onerror = onError;
       speechSynthesis.speak(utterance);
     },
-    async stop() {
+    async cancelUtterances() {
       clearTimeout(silentTimer);
       speechSynthesis.cancel();
     },

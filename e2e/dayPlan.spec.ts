@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { dragVertically } from './dragVertically';
+import { dragRow } from './dragRow';
 
 const CHILLON_PRINT_PATH = '/work/nb-480240';
 const CHILLON_NAME = 'Château de Chillon';
@@ -71,7 +71,7 @@ test('a stop dragged to the top gets the first time slot', async ({ page }) => {
   const handles = getButton(page, /^Reorder: /);
   await expect(handles).toHaveCount(2);
 
-  await dragVertically(page, handles.last(), handles.first());
+  await dragRow(page, handles.last(), handles.first());
   await expect(handles.first()).toHaveAccessibleName('Reorder: Schloss Spiez');
   await exportPlan(page);
 

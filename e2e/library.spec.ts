@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { dragVertically } from './dragVertically';
+import { dragRow } from './dragRow';
 
 const EXHIBITION_TITLE = 'Alpine views';
 const WORK_COUNT = 3;
@@ -40,7 +40,7 @@ test('a dragged exhibition order persists after a reload', async ({ page }) => {
   const [first, second, third] = await readHandleLabels(page);
   const handles = getButton(page, /^Reorder: /);
 
-  await dragVertically(page, handles.last(), handles.first());
+  await dragRow(page, handles.last(), handles.first());
   await expect(handles.first()).toHaveAccessibleName(third);
   // The list is optimistic. The preview shows the stored order, so it confirms the write.
   await getButton(page, 'Preview').click();

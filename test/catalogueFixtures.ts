@@ -19,7 +19,7 @@ export function createFakeReporter(): Reporter & { messages: string[] } {
   const messages: string[] = [];
   return {
     messages,
-    log: (message) => messages.push(message),
+    logMessage: (message) => messages.push(message),
     trackProgress: (_label, _totalCount, task) => task(() => undefined),
   };
 }

@@ -37,7 +37,7 @@ export const speechEngine = {
     emitEvent(this.queue.shift()?.onDone);
     emitEvent(this.queue[0]?.onStart);
   },
-  reset() {
+  resetState() {
     this.queue = [];
     this.unresponsiveVoiceIds = [];
   },

@@ -21,7 +21,7 @@ describe('resolveArtistId', () => {
   it.each([
     ['Muster, Hans (Sohn)', 'nb-artist-hans-muster-sohn'],
     ['Muster, Hans', 'nb-artist-hans-muster'],
-  ])('keeps "%s" apart from his namesakes', (name, expectedId) => {
+  ])('does not merge "%s" with an artist of the same name', (name, expectedId) => {
     const registry = createArtistRegistry([FATHER], [buildSikartArtist('Hans Muster', 1780, 1850)]);
 
     expect(registry.resolveArtistId(name)).toBe(expectedId);

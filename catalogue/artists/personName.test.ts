@@ -18,7 +18,7 @@ it.each([
 });
 
 it.each(['', '?', 'Unknown author', 'Unbekannt', 'Autor/-in unbekannt', 'Anonyme'])(
-  'does not take "%s" for a person',
+  'does not parse "%s" as a person',
   (name) => {
     expect(isKnownPerson(name)).toBe(false);
   },

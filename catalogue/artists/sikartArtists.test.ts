@@ -50,7 +50,7 @@ it.each([
   expect(parseRecord({ ENDDATUM: dateText }).deathYear).toBe(expectedYear);
 });
 
-it('does not take another type of date for the birth', () => {
+it('does not parse another date type as the birth date', () => {
   expect(parseRecord({ STARTDATUM_TYP: 'Ersterwähnung' }).birthYear).toBeNull();
 });
 

@@ -36,9 +36,9 @@ export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): Artis
   for (const [index, value] of records.entries()) {
     const record = recordSchema(value);
     if (record instanceof type.errors) {
-      reporter.log(`Skipped record ${index} of ${fileName}: ${record.summary}`);
+      reporter.logMessage(`Skipped record ${index} of ${fileName}: ${record.summary}`);
     } else if (artistsById.has(record.ID)) {
-      reporter.log(`Skipped record ${index} of ${fileName}: duplicate ID ${record.ID}`);
+      reporter.logMessage(`Skipped record ${index} of ${fileName}: duplicate ID ${record.ID}`);
     } else {
       artistsById.set(record.ID, convertRecord(record));
     }

@@ -43,7 +43,7 @@ function resolveMentions(mentions: Mention[], defaultCanton: CantonCode | null):
 
   const otherCantons = mentions
     .filter(({ key }) => key !== principal.key)
-    .filter(({ role, isObscure }) => !isObscure || role === 'surroundings')
+    .filter(({ role, hasLowProminence }) => !hasLowProminence || role === 'surroundings')
     .map(({ referents }) => findDominantCanton(referents, []));
   return findDominantCanton(principal.referents, [defaultCanton, ...new Set(otherCantons)]);
 }
@@ -52,14 +52,14 @@ function findPrincipalMention(mentions: Mention[]): Mention | undefined {
   const depicted = mentions.filter(({ role }) => role !== 'viewpoint');
   const [first] = depicted;
   // In "Brandis bei Lützelflüh", the village is better evidence than a name that may recur anywhere.
-  const neighbour = first?.isObscure
-    ? depicted.find(({ role, isObscure }) => role === 'surroundings' && !isObscure)
+  const neighbour = first?.hasLowProminence
+    ? depicted.find(({ role, hasLowProminence }) => role === 'surroundings' && !hasLowProminence)
     : undefined;
   return (
     depicted.find(({ role }) => role === 'canton') ??
     neighbour ??
     first ??
-    mentions.find(({ isObscure }) => !isObscure)
+    mentions.find(({ hasLowProminence }) => !hasLowProminence)
   );
 }
 
@@ -74,9 +74,11 @@ function findDominantCanton(
     return (BASE_WEIGHT + referent.prominence) * CORROBORATION_FACTOR ** evidenceCount;
   };
   const maxWeight = Math.max(...referents.map(getWeight));
-  const contenders = referents.filter(
+  const leadingCandidates = referents.filter(
     (referent) => getWeight(referent) * DOMINANCE_FACTOR > maxWeight,
   );
-  const [canton = null, ...rivalCantons] = new Set(contenders.map((referent) => referent.canton));
-  return rivalCantons.length === 0 ? canton : null;
+  const [canton = null, ...otherCantons] = new Set(
+    leadingCandidates.map((referent) => referent.canton),
+  );
+  return otherCantons.length === 0 ? canton : null;
 }

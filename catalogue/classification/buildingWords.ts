@@ -20,12 +20,12 @@ export function getTitleSubject(title: string): string {
   return normalizeText(title).replace(BUILDING_OUT_OF_VIEW_PATTERN, '');
 }
 
-export function namesBuildingType(title: string, category: PlaceCategory): boolean {
+export function containsBuildingType(title: string, category: PlaceCategory): boolean {
   return BUILDING_WORD_PATTERNS[category]?.test(getTitleSubject(title)) ?? false;
 }
 
 /** A castle with a name of its own often stands outside the settlement that it is filed under. */
-export function namesOtherCastle(title: string, place: Place): boolean {
+export function containsOtherCastle(title: string, place: Place): boolean {
   const castleName = CASTLE_NAME_PATTERN.exec(title)?.[1];
   return castleName !== undefined && !normalizeText(place.name).includes(normalizeText(castleName));
 }

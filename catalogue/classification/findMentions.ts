@@ -8,7 +8,7 @@ import { TOPONYM_RULES } from './toponymRules';
 const MAX_NAME_WORD_COUNT = 5;
 const MIN_WELL_KNOWN_PROMINENCE = 200;
 
-/** A match of this many words, or of a whole clause, is no coincidence. */
+/** A match of this many words, or of a whole clause, is not a false positive. */
 const DISTINCTIVE_WORD_COUNT = 3;
 
 const CLAUSE_SEPARATOR_PATTERN = /[,;:=()[\]|]/;
@@ -43,7 +43,7 @@ export interface Mention {
   /** Empty for a foreign place. */
   referents: Referent[];
   /** True for a hamlet or a minor peak, whose name may as well be a common noun or a surname. */
-  isObscure: boolean;
+  hasLowProminence: boolean;
 }
 
 /** Returns the place names in `text` in reading order, preferring the longest at each word. */
@@ -62,7 +62,11 @@ function findClauseMentions(words: string[], index: ToponymIndex): Mention[] {
       if (mention === null) continue;
 
       const isDistinctive = end - start >= Math.min(words.length, DISTINCTIVE_WORD_COUNT);
-      if (!mention.isObscure || isDistinctive || NAME_INTRODUCTION_PATTERN.test(precedingText)) {
+      if (
+        !mention.hasLowProminence ||
+        isDistinctive ||
+        NAME_INTRODUCTION_PATTERN.test(precedingText)
+      ) {
         mentions.push(mention);
         start = end - 1;
         break;
@@ -87,15 +91,15 @@ function lookUpName(name: string, precedingText: string, index: ToponymIndex): M
   if (referents !== undefined) return createMention(key, role, referents);
 
   const stemReferents = index.get(key.replace(COMPOUND_SUFFIX_PATTERN, ''));
-  if (stemReferents === undefined || areAllObscure(stemReferents)) return null;
+  if (stemReferents === undefined || haveLowProminence(stemReferents)) return null;
   return createMention(key, role === 'viewpoint' ? role : 'surroundings', stemReferents);
 }
 
 function createMention(key: string, role: MentionRole, referents: Referent[]): Mention {
-  return { key, role, referents, isObscure: areAllObscure(referents) };
+  return { key, role, referents, hasLowProminence: haveLowProminence(referents) };
 }
 
-function areAllObscure(referents: Referent[]): boolean {
+function haveLowProminence(referents: Referent[]): boolean {
   return referents.length > 0 && !referents.some(isWellKnown);
 }
 

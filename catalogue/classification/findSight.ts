@@ -1,6 +1,6 @@
 import type { CantonCode } from '../../src/domain/canton';
 import type { Place } from '../../src/domain/place';
-import { getTitleSubject, namesOtherCastle } from './buildingWords';
+import { getTitleSubject, containsOtherCastle } from './buildingWords';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
@@ -32,12 +32,12 @@ export function findSight(
     ({ place, settlement, pattern }) =>
       place.canton === canton &&
       pattern.test(subject) &&
-      !namesOtherCastle(title, place) &&
-      (settlement === undefined || namesSettlement(titleMentions, settlement)),
+      !containsOtherCastle(title, place) &&
+      (settlement === undefined || containsSettlement(titleMentions, settlement)),
   )?.place;
 }
 
-function namesSettlement(mentions: Mention[], settlement: string): boolean {
+function containsSettlement(mentions: Mention[], settlement: string): boolean {
   return mentions
     .filter(({ role }) => role === 'subject')
     .flatMap(({ referents }) => referents)

@@ -1,7 +1,7 @@
 import type { CantonCode } from '../../src/domain/canton';
 import { type Coordinates, getDistanceKm } from '../../src/domain/coordinates';
 import type { Place } from '../../src/domain/place';
-import { namesBuildingType, namesOtherCastle } from './buildingWords';
+import { containsBuildingType, containsOtherCastle } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
 import type { Mention } from './findMentions';
 import { isTopographicView } from './isTopographicView';
@@ -55,8 +55,8 @@ export function linkPlace(
 
   const settlementBuilding = mentions
     .flatMap(findCandidates)
-    .filter((place) => !namesOtherCastle(record.title, place))
-    .find(({ category }) => namesBuildingType(record.title, category));
+    .filter((place) => !containsOtherCastle(record.title, place))
+    .find(({ category }) => containsBuildingType(record.title, category));
   if (settlementBuilding !== undefined) return settlementBuilding;
 
   const [firstMention, ...laterMentions] = mentions;
@@ -64,13 +64,13 @@ export function linkPlace(
   return findCandidates(firstMention).find(
     (place) =>
       place.category === 'townscape' &&
-      !namesOtherCastle(record.title, place) &&
-      !laterMentions.some((mention) => namesOtherSettlement(mention, place)),
+      !containsOtherCastle(record.title, place) &&
+      !laterMentions.some((mention) => containsOtherSettlement(mention, place)),
   );
 }
 
 /** "Genève, Arare" shows the hamlet and not the city. */
-function namesOtherSettlement({ role, referents }: Mention, townscape: Place): boolean {
+function containsOtherSettlement({ role, referents }: Mention, townscape: Place): boolean {
   return (
     role === 'subject' &&
     referents.every(
@@ -87,8 +87,8 @@ function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
 }
 
 /** Returns undefined unless the mention's most prominent referent is a well-known settlement. */
-function findSettlementCentre({ referents, isObscure }: Mention): Coordinates | undefined {
-  if (isObscure) return undefined;
+function findSettlementCentre({ referents, hasLowProminence }: Mention): Coordinates | undefined {
+  if (hasLowProminence) return undefined;
   return referents.toSorted((a, b) => b.prominence - a.prominence)[0]?.settlementCentre;
 }
 

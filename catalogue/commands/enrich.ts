@@ -34,5 +34,5 @@ runCommand(async () => {
     client,
     reporter: consoleReporter,
   });
-  consoleReporter.log('Run `npm run catalogue` to merge the results.');
+  consoleReporter.logMessage('Run `npm run catalogue` to merge the results.');
 });

@@ -74,7 +74,7 @@ export function createCommonsClient(options: CommonsClientOptions): CommonsClien
   const headers = { 'User-Agent': buildUserAgent(contact) };
   let nextRequestTime = 0;
 
-  async function sendThrottled(
+  async function sendThrottledRequest(
     urlPath: string,
     init?: RequestInit,
   ): ReturnType<typeof sendRequest> {
@@ -96,7 +96,7 @@ export function createCommonsClient(options: CommonsClientOptions): CommonsClien
       maxlag: '5',
       ...parameters,
     });
-    const httpResponse = await sendThrottled('/w/api.php', { method: 'POST', body });
+    const httpResponse = await sendThrottledRequest('/w/api.php', { method: 'POST', body });
     const response = parseJson(httpResponse.body, responseSchema, 'Commons API response');
     if (response.error) {
       const { code, info } = response.error;
@@ -122,7 +122,7 @@ export function createCommonsClient(options: CommonsClientOptions): CommonsClien
     },
     async fetchThumbnail(fileName) {
       const urlPath = `/wiki/Special:FilePath/${encodeURIComponent(fileName)}?width=${THUMBNAIL_WIDTH}`;
-      return (await retryRequest(() => sendThrottled(urlPath), policy)).body;
+      return (await retryRequest(() => sendThrottledRequest(urlPath), policy)).body;
     },
   };
 }

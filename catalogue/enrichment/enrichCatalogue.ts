@@ -37,7 +37,7 @@ export async function enrichCatalogue(scans: Scan[], context: EnrichmentContext)
     await fetchRecords(scans, context, reportProblem);
     await measureThumbnails(scans, context, reportProblem);
   } finally {
-    context.reporter.log([`Reported files: ${problems.length}`, ...problems].join('\n- '));
+    context.reporter.logMessage([`Reported files: ${problems.length}`, ...problems].join('\n- '));
   }
 }
 

@@ -23,7 +23,7 @@ async function buildSourcePlaces(
     const inventory = await ARCHIVE_PARSERS[sourceId](archive);
     const { places, invalidRecords } = await convertInventoryToPlaces(sourceId, inventory, labels);
     for (const { id, reason } of invalidRecords) {
-      reporter.log(`Skipped record ${id} of ${fileName}: ${reason}`);
+      reporter.logMessage(`Skipped record ${id} of ${fileName}: ${reason}`);
     }
     const locatedPlaces = places.map((place) => ({ ...place, isApproximate }));
     return { places: addMissingTourStops(locatedPlaces, tourStops), date: inventory.date };

@@ -72,7 +72,7 @@ function readCachedFile({ fileName, sha256 }: Source, options: DownloadOptions):
   return isCurrent ? bytes : null;
 }
 
-/** One short probe per host spares an offline build the timeouts and retries of every file. */
+/** One short probe per host lets an offline build skip the timeouts and retries of every file. */
 async function findUnreachableOrigins(sources: Source[], timeoutMs: number): Promise<Set<string>> {
   const origins = new Set(sources.map((source) => new URL(source.url).origin));
   const signal = AbortSignal.timeout(timeoutMs);

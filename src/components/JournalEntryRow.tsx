@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable';
 import { usePalette } from '../ui/usePalette';
 import { useOpenJournalEntry } from './useOpenJournalEntry';
 
-/** Fills three lines on a tablet, and spares the layout and a screen reader the whole text. */
+/** Fills three lines on a tablet, and limits the text that is laid out and announced. */
 const EXCERPT_PATTERN = /^[\s\S]{0,320}/u;
 
 function getExcerpt(text: string): string {

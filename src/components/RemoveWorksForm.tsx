@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { ContentColumn } from '../ui/ContentColumn';
 import { List } from '../ui/List';
 import { spacing } from '../ui/tokens';
-import { useSubmit } from './useSubmit';
+import { useFormSubmission } from './useFormSubmission';
 import { WorkOptionRow } from './WorkOptionRow';
 
 interface RemoveWorksFormProps {
@@ -26,7 +26,7 @@ export function RemoveWorksForm({
 }: RemoveWorksFormProps): ReactNode {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const { submitForm } = useSubmit({
+  const { submitForm } = useFormSubmission({
     canSave: selectedIds.length > 0,
     saveInput: () => onRemove(selectedIds),
     onSaved: onRemoved,

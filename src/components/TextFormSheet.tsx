@@ -10,7 +10,7 @@ import { spacing } from '../ui/tokens';
 import { LimitedTextField } from './LimitedTextField';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useDiscardGuard } from './useDiscardGuard';
-import { useSubmit } from './useSubmit';
+import { useFormSubmission } from './useFormSubmission';
 
 interface TextFormSheetProps<Field extends TextField> {
   title: string;
@@ -38,7 +38,7 @@ export function TextFormSheet<Field extends TextField>({
   const texts = editedTexts ?? initialTexts;
   const hasChanges = fields.some(({ field }) => texts[field].trim() !== initialTexts[field]);
   const areTextsValid = fields.every(({ field }) => !validateText(field, texts[field]).violation);
-  const { isSubmitted, submitForm, resetSubmission } = useSubmit({
+  const { isSubmitted, submitForm, resetSubmission } = useFormSubmission({
     canSave: isOpen && areTextsValid,
     saveInput: () => onSave(texts),
     onSaved: onClose,

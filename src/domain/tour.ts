@@ -1,7 +1,7 @@
 import type { LocalizedText } from './language';
 import type { PlaceCategory } from './place';
 
-/** A curated day out. Its texts are model-written. */
+/** A curated one-day route. Its texts are model-written. */
 export interface Tour {
   id: string;
   /** The main category of the stops, or `prints` for a tour that follows the prints. */

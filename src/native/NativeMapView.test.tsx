@@ -73,7 +73,7 @@ describe('NativeMapView', () => {
     expect(setStop.mock.lastCall[1]).toMatchObject({ bounds: THUN_BOUNDS, duration: 300 });
   });
 
-  it('leaves the camera alone when only an overlay changes', () => {
+  it('does not move the camera when only an overlay changes', () => {
     const props = renderMap();
     loadStyle();
     setStop.mockClear();

@@ -19,7 +19,7 @@ export function createNativeDevice(): Device {
     },
     acquireWakeLock() {
       const tag = randomUUID();
-      // On Android both calls reject when the activity is gone, and then no display is left to hold.
+      // On Android both calls reject after the Activity is destroyed, which also releases the lock.
       activateKeepAwakeAsync(tag).catch(() => undefined);
       return () => void deactivateKeepAwake(tag).catch(() => undefined);
     },

@@ -37,7 +37,7 @@ async function startGuide(services = createFakeServices()) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  speechEngine.reset();
+  speechEngine.resetState();
 });
 
 afterEach(() => jest.useRealTimers());

@@ -6,7 +6,7 @@ import { createNativeSpeech } from './nativeSpeech';
 jest.mock('expo-speech', () => jest.requireActual('../../test/mockExpoSpeech').expoSpeechMock);
 
 function getSpeechOptions({ speed = 1, listener = {} }) {
-  createNativeSpeech().speak(
+  createNativeSpeech().enqueueUtterance(
     { text: 'Hallo.', language: 'de', voiceId: 'voice-1', speed },
     listener,
   );

@@ -23,7 +23,7 @@ export function createNativeSpeech(): Speech {
         isEnhanced: quality === VoiceQuality.Enhanced || identifier.includes('.premium.'),
       }));
     },
-    speak({ text, language, voiceId, speed }, { onStart, onDone, onStopped, onError }) {
+    enqueueUtterance({ text, language, voiceId, speed }, { onStart, onDone, onStopped, onError }) {
       speak(text, {
         // Android misreads a tag that has a region, so only the primary subtag is passed.
         language,
@@ -38,7 +38,7 @@ export function createNativeSpeech(): Speech {
         onError,
       });
     },
-    stop,
+    cancelUtterances: stop,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };
 }

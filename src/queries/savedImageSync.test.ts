@@ -18,7 +18,7 @@ function createTestSync(requiredWorkIds: string[], savedUris = {}) {
 it('downloads the display rendition of each missing image', async () => {
   const { sync, imageStore } = createTestSync(['nb-1', 'nb-2'], { 'nb-1': 'file:///1.jpg' });
 
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
 
   expect(imageStore.saveImage.mock.calls).toEqual([
     ['nb-2', expect.stringContaining('width=1280')],
@@ -28,7 +28,7 @@ it('downloads the display rendition of each missing image', async () => {
 it('publishes the URIs after each download', async () => {
   const { sync, onChange } = createTestSync(['nb-1', 'nb-2']);
 
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
 
   const publishedIds = onChange.mock.calls.map(([uris]) => Object.keys(uris));
   expect(publishedIds).toEqual([[], ['nb-1'], ['nb-1', 'nb-2']]);
@@ -37,10 +37,10 @@ it('publishes the URIs after each download', async () => {
 it('starts no download while another is pending', async () => {
   const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
   imageStore.saveImage.mockReturnValueOnce(new Promise(() => undefined));
-  void sync.synchroniseImages();
+  void sync.synchronizeImages();
   await new Promise(setImmediate);
 
-  void sync.synchroniseImages();
+  void sync.synchronizeImages();
   await new Promise(setImmediate);
 
   expect(listRequestedIds()).toEqual(['nb-1']);
@@ -49,11 +49,11 @@ it('starts no download while another is pending', async () => {
 it('starts no download after cancellation', async () => {
   const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
   imageStore.saveImage.mockImplementationOnce(async () => {
-    sync.cancelSynchronisation();
+    sync.cancelSynchronization();
     return 'file:///1.jpg';
   });
 
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
 
   expect(listRequestedIds()).toEqual(['nb-1']);
 });
@@ -62,8 +62,8 @@ it('continues past an unavailable image and does not request it again', async ()
   const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
   imageStore.saveImage.mockResolvedValueOnce(null);
 
-  await sync.synchroniseImages();
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
+  await sync.synchronizeImages();
 
   expect(listRequestedIds()).toEqual(['nb-1', 'nb-2']);
 });
@@ -72,8 +72,8 @@ it('sends no further request after a failed download', async () => {
   const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
   imageStore.saveImage.mockRejectedValueOnce(RATE_LIMIT_ERROR);
 
-  await sync.synchroniseImages();
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
+  await sync.synchronizeImages();
 
   expect(listRequestedIds()).toEqual(['nb-1']);
 });
@@ -81,7 +81,7 @@ it('sends no further request after a failed download', async () => {
 it('retries a failed download when downloads resume', async () => {
   const { sync, imageStore, listRequestedIds } = createTestSync(['nb-1', 'nb-2']);
   imageStore.saveImage.mockRejectedValueOnce(RATE_LIMIT_ERROR);
-  await sync.synchroniseImages();
+  await sync.synchronizeImages();
 
   await sync.resumeDownloads();
 
@@ -94,7 +94,7 @@ describe('deletion', () => {
   it('deletes an image that nothing references', async () => {
     const { sync, imageStore } = createTestSync(['nb-1'], savedUris);
 
-    await sync.synchroniseImages();
+    await sync.synchronizeImages();
 
     expect(await imageStore.listImages()).toEqual({ 'nb-1': 'file:///1.jpg' });
   });
@@ -103,7 +103,7 @@ describe('deletion', () => {
     const { sync, imageStore, listRequiredWorkIds } = createTestSync([], savedUris);
     listRequiredWorkIds.mockRejectedValue(new Error('database disk image is malformed'));
 
-    await sync.synchroniseImages();
+    await sync.synchronizeImages();
 
     expect(await imageStore.listImages()).toEqual(savedUris);
   });
@@ -112,7 +112,7 @@ describe('deletion', () => {
     const { sync, imageStore, getWork } = createTestSync(['nb-1', 'nb-2', 'nb-3'], savedUris);
     getWork.mockResolvedValue(null);
 
-    await sync.synchroniseImages();
+    await sync.synchronizeImages();
 
     expect(await imageStore.listImages()).toEqual(savedUris);
   });

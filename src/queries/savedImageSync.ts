@@ -15,11 +15,11 @@ interface SavedImageSyncOptions {
 
 export interface SavedImageSync {
   /** Deletes unreferenced images, then downloads the missing ones one at a time. Never rejects. */
-  synchroniseImages(): Promise<void>;
-  /** Ends the pause that follows a failed download, then synchronises. */
+  synchronizeImages(): Promise<void>;
+  /** Ends the pause that follows a failed download, then synchronizes. */
   resumeDownloads(): Promise<void>;
-  /** Ends the running synchronisation after its current download. */
-  cancelSynchronisation(): void;
+  /** Ends the running synchronization after its current download. */
+  cancelSynchronization(): void;
 }
 
 export function createSavedImageSync(options: SavedImageSyncOptions): SavedImageSync {
@@ -63,7 +63,7 @@ export function createSavedImageSync(options: SavedImageSyncOptions): SavedImage
     }
   }
 
-  async function synchroniseImages(): Promise<void> {
+  async function synchronizeImages(): Promise<void> {
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
@@ -72,14 +72,14 @@ export function createSavedImageSync(options: SavedImageSyncOptions): SavedImage
   }
 
   return {
-    synchroniseImages,
+    synchronizeImages,
     async resumeDownloads() {
       // Queued, so that the failure of a download from before the reconnection cannot undo it.
       void mutex.runExclusive(() => {
         areDownloadsPaused = false;
       });
-      await synchroniseImages();
+      await synchronizeImages();
     },
-    cancelSynchronisation: () => abortController.abort(),
+    cancelSynchronization: () => abortController.abort(),
   };
 }

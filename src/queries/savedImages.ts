@@ -75,8 +75,8 @@ export function useSavedImageSync(): void {
   });
 
   useEffect(() => {
-    if (workIdsBySection.every(Boolean)) void sync.synchroniseImages();
-    return sync.cancelSynchronisation;
+    if (workIdsBySection.every(Boolean)) void sync.synchronizeImages();
+    return sync.cancelSynchronization;
   }, [workIdsBySection, sync]);
 
   useEffect(

@@ -23,8 +23,8 @@ export interface Speech {
   /** Waits for the engine to initialize. It can reject or stay pending. */
   listVoices(): Promise<Voice[]>;
   /** Appends `utterance` to the engine's queue. */
-  speak(utterance: Utterance, listener: UtteranceListener): void;
+  enqueueUtterance(utterance: Utterance, listener: UtteranceListener): void;
   /** Ends the current utterance and clears the queue. */
-  stop(): Promise<void>;
+  cancelUtterances(): Promise<void>;
   isScreenReaderEnabled(): Promise<boolean>;
 }

@@ -8,17 +8,17 @@ import { useServices } from './services';
 function subscribeToDateChange(clock: Clock, listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function notifyAndReschedule(): void {
+  function handleDateChange(): void {
     listener();
     const now = clock.getCurrentTime();
     const nextMidnight = getZurichInstant(addDays(getZurichDate(now), 1), 0);
     clearTimeout(timer);
-    timer = setTimeout(notifyAndReschedule, nextMidnight.getTime() - now.getTime());
+    timer = setTimeout(handleDateChange, nextMidnight.getTime() - now.getTime());
   }
 
-  notifyAndReschedule();
+  handleDateChange();
   // Timers are suspended in the background, so the date is also read on each state change.
-  const subscription = AppState.addEventListener('change', notifyAndReschedule);
+  const subscription = AppState.addEventListener('change', handleDateChange);
   return () => {
     clearTimeout(timer);
     subscription.remove();

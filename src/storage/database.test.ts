@@ -7,7 +7,7 @@ async function openNotesDatabase() {
   return database;
 }
 
-async function insertAndFail(transaction) {
+async function insertRowAndThrow(transaction) {
   await transaction.execute("INSERT INTO notes VALUES ('uncommitted')");
   throw new Error('operation failed');
 }
@@ -22,7 +22,7 @@ describe('runTransaction', () => {
   it('rolls back when the operation rejects', async () => {
     const database = await openNotesDatabase();
 
-    await expect(database.runTransaction(insertAndFail)).rejects.toThrow('operation failed');
+    await expect(database.runTransaction(insertRowAndThrow)).rejects.toThrow('operation failed');
 
     expect(await database.query('SELECT text FROM notes')).toEqual([]);
   });
@@ -31,7 +31,7 @@ describe('runTransaction', () => {
     const database = await openNotesDatabase();
 
     await Promise.allSettled([
-      database.runTransaction(insertAndFail),
+      database.runTransaction(insertRowAndThrow),
       database.execute("INSERT INTO notes VALUES ('concurrent')"),
     ]);
 

@@ -17,7 +17,7 @@ export interface GridProps<Item> extends Omit<
   renderCell: (item: Item) => ReactNode;
 }
 
-/** A virtualised grid across the whole window, with more columns on tablets. */
+/** A virtualized grid across the whole window, with more columns on tablets. */
 export function Grid<Item>({
   renderCell,
   ListEmptyComponent,

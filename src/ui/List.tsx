@@ -11,7 +11,7 @@ export interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A virtualised list that fills its parent, with the margins and width of `ContentColumn`. */
+/** A virtualized list that fills its parent, with the margins and width of `ContentColumn`. */
 export function List<Item>(listProps: ListProps<Item>): ReactNode {
   return (
     // FlashList 2.0 adds its offset within its parent to the scroll position, and then recycles

@@ -6,7 +6,7 @@ async function startGuideOffline() {
   const { device, speech } = await renderApp({ link: 'work/nb-1' });
   await act(async () => device.setOnline(false));
   await pressControl('Listen');
-  await waitFor(() => expect(speech.speak).toHaveBeenCalled());
+  await waitFor(() => expect(speech.enqueueUtterance).toHaveBeenCalled());
   return speech;
 }
 
@@ -33,7 +33,7 @@ describe('the audio guide in airplane mode', () => {
       await act(async () => speech.finishUtterance());
     }
 
-    expect(speech.speak).toHaveBeenCalledTimes(13);
+    expect(speech.enqueueUtterance).toHaveBeenCalledTimes(13);
     expect(screen.getByText('End of the guide')).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,7 @@ import { openLink } from '../systemEvents';
 const TIMESTAMP = EARLIER_TIME.toISOString();
 
 describe('Library', () => {
-  it('lists a work under Favourites after its heart is tapped', async () => {
+  it('lists a work under Favourites after its favourite button is pressed', async () => {
     await renderWithLibrary('work/nb-2');
 
     await pressControl('Add to favourites');

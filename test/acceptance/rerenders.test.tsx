@@ -6,7 +6,7 @@ import { buildWorkIds, EARLIER_TIME } from '../libraryBuilders';
 import { renderWithLibrary } from '../libraryControls';
 import { pressControl, renderApp } from '../renderApp';
 
-/** Returns a function that counts the instances of a memoised component that rendered since. */
+/** Returns a function that counts the instances of a memoized component that rendered since. */
 function createRenderCounter({ type }) {
   // Each render passes a new props object to the component's child.
   const listChildProps = () =>
@@ -18,7 +18,7 @@ function createRenderCounter({ type }) {
 it('renders only two sentences when the guide advances', async () => {
   const { speech } = await renderApp({ link: 'work/nb-1' });
   await pressControl('Listen');
-  await waitFor(() => expect(speech.speak).toHaveBeenCalled());
+  await waitFor(() => expect(speech.enqueueUtterance).toHaveBeenCalled());
   const countRenders = createRenderCounter(TranscriptSentence);
 
   await act(async () => speech.finishUtterance());

@@ -1,4 +1,4 @@
-/** Stands still until a test sets another time. */
+/** Returns a constant time until a test sets another time. */
 export function createFakeClock(initialTime = '2027-01-07T10:00:00Z') {
   let currentTime = new Date(initialTime);
   return {

@@ -18,11 +18,11 @@ export function createFakeSpeech() {
 
   return {
     listVoices: jest.fn(async () => Object.values(SAMPLE_VOICES)),
-    speak: jest.fn((utterance: Utterance, listener: UtteranceListener) => {
+    enqueueUtterance: jest.fn((utterance: Utterance, listener: UtteranceListener) => {
       queue.push({ utterance, listener });
       listener.onStart();
     }),
-    stop: jest.fn(async () => void queue.splice(0)),
+    cancelUtterances: jest.fn(async () => void queue.splice(0)),
     isScreenReaderEnabled: jest.fn(async () => false),
     getQueuedUtterances: () => queue.map(({ utterance }) => utterance),
     finishUtterance: () => queue.shift()?.listener.onDone(),

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { damageTable } from '../damageTable';
+import { corruptTable } from '../corruptTable';
 import { readStateAfterRestart, recordReferenceStates, selectValidStates } from './databaseState';
 import { runChildProcess } from './runChildProcess';
 
@@ -45,7 +45,7 @@ it.each([
 ])('detects a damaged index in %s', async (fileName, indexName, expectedMessage) => {
   const { directory } = runChildProcess('library writes', { statementIndex: 1, delayMs: 0 });
 
-  damageTable(path.join(directory, fileName), indexName);
+  corruptTable(path.join(directory, fileName), indexName);
 
   await expect(readStateAfterRestart('library writes', directory)).rejects.toThrow(expectedMessage);
 });

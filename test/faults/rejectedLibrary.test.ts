@@ -46,9 +46,9 @@ it.each([
       overwriteBytes(`${filePath}-wal`, 0, 16);
     },
   ],
-])('changes neither a library with %s nor its write-ahead log', async (_, damageFile) => {
+])('changes neither a library with %s nor its write-ahead log', async (_, corruptFile) => {
   const { driver, filePath } = await createLibraryWithLog();
-  damageFile(filePath);
+  corruptFile(filePath);
   const expectedContent = readFileAndLog(filePath);
 
   await expect(openLibrary(driver)).rejects.toMatchObject({ reason: 'unreadable' });

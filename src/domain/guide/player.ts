@@ -63,7 +63,11 @@ function findSentenceVoice(
 }
 
 /** Starts the first sentence from `startIndex` on that has a voice. */
-function playFrom(context: PlayerContext, state: PlayerState, startIndex: number): PlayerState {
+function playFromSentence(
+  context: PlayerContext,
+  state: PlayerState,
+  startIndex: number,
+): PlayerState {
   const { script, voices } = context;
   const guideVoices = voices[script.language];
   if (guideVoices.length === 0) return { ...state, status: 'paused' };
@@ -82,7 +86,7 @@ function playFrom(context: PlayerContext, state: PlayerState, startIndex: number
 /** After a failure, the user's next request tries every voice again. */
 function requestPlayback(context: PlayerContext, state: PlayerState, index: number): PlayerState {
   const failedVoiceIds = state.status === 'failed' ? [] : state.failedVoiceIds;
-  return playFrom(context, { ...state, failedVoiceIds }, index);
+  return playFromSentence(context, { ...state, failedVoiceIds }, index);
 }
 
 function skipSentences(
@@ -99,14 +103,16 @@ function skipSentences(
     return { ...state, status: 'finished' };
   }
   return state.status === 'playing'
-    ? playFrom(context, state, targetIndex)
+    ? playFromSentence(context, state, targetIndex)
     : { ...state, status: 'paused', sentenceIndex: targetIndex };
 }
 
 function cycleSpeed(context: PlayerContext, state: PlayerState): PlayerState {
   const nextState = { ...state, speed: SPEEDS[SPEEDS.indexOf(state.speed) + 1] ?? SPEEDS[0] };
   // An utterance keeps its speed, so the sentence starts again.
-  return state.status === 'playing' ? playFrom(context, nextState, state.sentenceIndex) : nextState;
+  return state.status === 'playing'
+    ? playFromSentence(context, nextState, state.sentenceIndex)
+    : nextState;
 }
 
 function endUtterance(
@@ -116,12 +122,12 @@ function endUtterance(
 ): PlayerState {
   switch (outcome) {
     case 'done':
-      return playFrom(context, state, state.sentenceIndex + 1);
+      return playFromSentence(context, state, state.sentenceIndex + 1);
     case 'interrupted':
       return { ...state, status: 'paused' };
     case 'failed': {
       const failedVoiceIds = state.failedVoiceIds.concat(state.voiceId ?? []);
-      return playFrom(context, { ...state, failedVoiceIds }, state.sentenceIndex);
+      return playFromSentence(context, { ...state, failedVoiceIds }, state.sentenceIndex);
     }
   }
 }

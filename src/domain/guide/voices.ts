@@ -84,7 +84,7 @@ export function selectVoices(
   };
 }
 
-/** Returns the voice to try next among the `candidates` of one language, or null to give up. */
+/** Returns the voice to try next among the `candidates` of one language, or null when none remains. */
 export function findWorkingVoice(
   candidates: readonly Voice[],
   failedVoiceIds: readonly string[],

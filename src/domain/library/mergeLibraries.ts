@@ -58,11 +58,11 @@ function mergeIds(
   };
 }
 
-function keepLocal(): Resolution<never> {
+function keepLocalRecord(): Resolution<never> {
   return {};
 }
 
-function keepNewer<Item extends { updatedAt: IsoTimestamp }>(
+function keepNewerRecord<Item extends { updatedAt: IsoTimestamp }>(
   local: Item,
   imported: Item,
 ): Resolution<Item> {
@@ -72,7 +72,7 @@ function keepNewer<Item extends { updatedAt: IsoTimestamp }>(
 /** Adding the same place on a second phone creates a newer item, which must not erase a note. */
 function mergeWishlistItem(local: WishlistItem, imported: WishlistItem): Resolution<WishlistItem> {
   if (imported.note === '') return {};
-  return local.note === '' ? { replacement: imported } : keepNewer(local, imported);
+  return local.note === '' ? { replacement: imported } : keepNewerRecord(local, imported);
 }
 
 /** A collection is a set, like the favourites, so an older version also contributes its works. */
@@ -130,10 +130,15 @@ function mergeHistory(
 /** Returns the records to write so that `local` includes `imported`. Nothing is deleted. */
 export function mergeLibraries(local: LibraryContent, imported: LibraryContent): LibraryChanges {
   return {
-    favourites: mergeSection(local.favourites, imported.favourites, 'workId', keepLocal),
+    favourites: mergeSection(local.favourites, imported.favourites, 'workId', keepLocalRecord),
     collections: mergeSection(local.collections, imported.collections, 'id', mergeCollection),
     exhibitions: mergeSection(local.exhibitions, imported.exhibitions, 'id', mergeExhibition),
-    journalEntries: mergeSection(local.journalEntries, imported.journalEntries, 'id', keepNewer),
+    journalEntries: mergeSection(
+      local.journalEntries,
+      imported.journalEntries,
+      'id',
+      keepNewerRecord,
+    ),
     wishlistItems: mergeSection(
       local.wishlistItems,
       imported.wishlistItems,
@@ -141,7 +146,7 @@ export function mergeLibraries(local: LibraryContent, imported: LibraryContent):
       mergeWishlistItem,
     ),
     dayPlans: mergeSection(local.dayPlans, imported.dayPlans, 'id', mergeDayPlan),
-    quizResults: mergeSection(local.quizResults, imported.quizResults, 'id', keepLocal),
+    quizResults: mergeSection(local.quizResults, imported.quizResults, 'id', keepLocalRecord),
     historyEntries: mergeHistory(local.historyEntries, imported.historyEntries),
   };
 }

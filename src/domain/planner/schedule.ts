@@ -20,7 +20,7 @@ export interface TravelLeg {
 }
 
 export interface ScheduledStop extends DayPlanStopInput {
-  /** Null when the place has left the catalogue. */
+  /** Null when the place is missing from the catalogue. */
   place: PlaceSummary | null;
   /** The travel from the previous stop that has a place. */
   arrivalLeg: TravelLeg | null;

@@ -16,7 +16,7 @@ function openGuide(services = createFakeServices()) {
 
 async function startGuide(services = createFakeServices()) {
   await openGuide(services);
-  await waitFor(() => expect(services.speech.speak).toHaveBeenCalled());
+  await waitFor(() => expect(services.speech.enqueueUtterance).toHaveBeenCalled());
   return services;
 }
 
@@ -35,7 +35,7 @@ describe('AudioGuideScreen', () => {
     await waitFor(() => expect(services.speech.isScreenReaderEnabled).toHaveBeenCalled());
     await pressControl('Speed: 1×');
 
-    expect(services.speech.speak).not.toHaveBeenCalled();
+    expect(services.speech.enqueueUtterance).not.toHaveBeenCalled();
   });
 
   it('reads a pressed catalogue sentence with a voice of its language', async () => {
@@ -116,12 +116,12 @@ describe('AudioGuideScreen', () => {
 
   it('keeps speaking when the picture is enlarged', async () => {
     const { speech } = await startGuide();
-    speech.stop.mockClear();
+    speech.cancelUtterances.mockClear();
 
     await pressControl('Enlarge the picture');
 
     expect(screen.getByRole('button', { name: 'Reduce the picture' })).toBeOnTheScreen();
-    expect(speech.stop).not.toHaveBeenCalled();
+    expect(speech.cancelUtterances).not.toHaveBeenCalled();
   });
 
   it('marks the model-written sentences', async () => {

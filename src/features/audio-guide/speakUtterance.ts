@@ -30,7 +30,7 @@ export function speakUtterance(
     // This comes first, because iOS can answer `stop()` with `onDone`.
     deactivateUtterance();
     // If `stop()` rejects, the next utterance reports the failure.
-    speech.stop().catch(() => undefined);
+    speech.cancelUtterances().catch(() => undefined);
   }
 
   function endUtterance(outcome: UtteranceOutcome): void {
@@ -49,9 +49,9 @@ export function speakUtterance(
   }
 
   async function submitUtterance(): Promise<void> {
-    await speech.stop();
+    await speech.cancelUtterances();
     if (!isActive) return;
-    speech.speak(utterance, {
+    speech.enqueueUtterance(utterance, {
       onStart: handleStart,
       onDone: () => endUtterance('done'),
       onStopped: () => endUtterance('interrupted'),

@@ -35,7 +35,7 @@ export function usePlayer(
 
   useEffect(() => {
     if (!isReady) return;
-    // The guide would talk over a screen reader. If its state is unknown, the user presses Play.
+    // The guide would overlap the speech of a screen reader. If its state is unknown, the user presses Play.
     speech.isScreenReaderEnabled().then(
       (isEnabled) => {
         if (!isEnabled) dispatch({ type: 'play' });

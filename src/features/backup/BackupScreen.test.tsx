@@ -48,7 +48,7 @@ describe('export', () => {
     expect(await screen.findByText(/^Saved as swiss-art-backup-.+\.json$/)).toBeOnTheScreen();
   });
 
-  it('claims no success after a cancelled directory picker', async () => {
+  it('shows no success message after a cancelled directory picker', async () => {
     services.backupFiles.saveFile.mockResolvedValue('cancelled');
 
     await pressControl('Save to a folder');

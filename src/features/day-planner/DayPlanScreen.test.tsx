@@ -120,7 +120,7 @@ describe('editing', () => {
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Drei']));
   });
 
-  it('offers to remove a stop whose place has left the catalogue', async () => {
+  it('offers to remove a stop whose place is missing from the catalogue', async () => {
     await renderDayPlan({ stops: buildStops(1, 404) });
     await screen.findByText('No longer available');
 

@@ -67,7 +67,7 @@ describe('the first export', () => {
     expect(context.calendar.getEventTitles()).toEqual(['Burg Eins', 'Burg Eins']);
   });
 
-  it('skips a stop whose place has left the catalogue', async () => {
+  it('skips a stop whose place is missing from the catalogue', async () => {
     const context = await createExportContext({ stops: buildStops(404, 2) });
 
     await exportSelectedStops(context, 'plan-1');
@@ -75,7 +75,7 @@ describe('the first export', () => {
     expect(context.calendar.getEventTitles()).toEqual(['Burg Zwei']);
   });
 
-  it('does not adopt the events of another plan with the same stop ids', async () => {
+  it('does not reuse the events of another plan with the same stop ids', async () => {
     const context = await createExportContext();
     await upsertDayPlans(context.library, [buildThreeStopPlan({ id: 'plan-10' })]);
     await exportSelectedStops(context, 'plan-10');

@@ -87,7 +87,7 @@ describe('Favourites', () => {
     expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
   });
 
-  it('does not reload beneath Work detail when a heart is toggled', async () => {
+  it('does not reload beneath Work detail when a favourite is toggled', async () => {
     await renderWithLibrary('library/favourites', buildFavourites(buildWorkIds(2)));
     await pressControl('Blatt 2');
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LimitedTextField } from '../../components/LimitedTextField';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
-import { useSubmit } from '../../components/useSubmit';
+import { useFormSubmission } from '../../components/useFormSubmission';
 import { validateText } from '../../domain/library/limits';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
@@ -30,7 +30,7 @@ function ExpandedForm({
   const confirmDiscard = useDiscardConfirmation();
   const { nameField } = GROUP_KINDS[kind];
   const collapseForm = (): void => onChangeDraftName(null);
-  const { isSubmitted, submitForm } = useSubmit({
+  const { isSubmitted, submitForm } = useFormSubmission({
     canSave: validateText(nameField, draftName).violation === null,
     saveInput: () => onCreate(draftName),
     onSaved: collapseForm,

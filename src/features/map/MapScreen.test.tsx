@@ -196,7 +196,7 @@ describe('Map', () => {
 });
 
 describe('Map without tiles', () => {
-  it('opens the list by itself', async () => {
+  it('opens the list automatically', async () => {
     await renderMapTab({ areTilesAvailable: false });
 
     expect(await screen.findByRole('button', { name: 'Kunsthalle' })).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { createFakeLocation } from '../../../test/fakes/fakeLocation';
 import { LOCATION_TIMEOUT_MS, locateDevice } from './locateDevice';
 
-function resolveAfter(delayMs, value) {
+function resolveAfterDelay(delayMs, value) {
   return new Promise((resolve) => setTimeout(() => resolve(value), delayMs));
 }
 
@@ -39,7 +39,9 @@ describe('locateDevice', () => {
 
   it('ignores a position that arrives after the timeout', async () => {
     const location = createFakeLocation();
-    location.getPosition.mockImplementation(() => resolveAfter(LOCATION_TIMEOUT_MS + 1, POSITION));
+    location.getPosition.mockImplementation(() =>
+      resolveAfterDelay(LOCATION_TIMEOUT_MS + 1, POSITION),
+    );
 
     const result = locateDevice(location);
     await jest.runAllTimersAsync();
@@ -49,8 +51,10 @@ describe('locateDevice', () => {
 
   it('starts the timeout after the permission dialog', async () => {
     const location = createFakeLocation();
-    location.requestPermission.mockImplementation(() => resolveAfter(60_000, true));
-    location.getPosition.mockImplementation(() => resolveAfter(LOCATION_TIMEOUT_MS - 1, POSITION));
+    location.requestPermission.mockImplementation(() => resolveAfterDelay(60_000, true));
+    location.getPosition.mockImplementation(() =>
+      resolveAfterDelay(LOCATION_TIMEOUT_MS - 1, POSITION),
+    );
 
     const result = locateDevice(location);
     await jest.runAllTimersAsync();

@@ -119,7 +119,7 @@ describe('Place detail', () => {
     expect(await screen.findByLabelText('Add to wishlist')).toBeOnTheScreen();
   });
 
-  it('shows "No longer available" for a place that has left the catalogue', async () => {
+  it('shows "No longer available" for a place that is missing from the catalogue', async () => {
     await renderApp({ link: 'place/kgs-404' });
 
     expect(await screen.findByRole('heading', { name: 'No longer available' })).toBeOnTheScreen();

@@ -97,7 +97,7 @@ describe('Tours', () => {
     expect([west, east]).toEqual([7.1, 7.2]);
   });
 
-  it('omits and reports a stop that has left the catalogue', async () => {
+  it('omits and reports a stop that is missing from the catalogue', async () => {
     await renderTour(PLACES.slice(1));
 
     expect(screen.getByText('1 stop of this tour is no longer available.')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { buildWidgetCaption } from './widgetCaption';
 
 const { t } = createI18n('de');
 
-it('has the title, the artist and the localised years of the work', () => {
+it('has the title, the artist and the localized years of the work', () => {
   const work = {
     ...buildWorkDetail(),
     title: 'Testberg',

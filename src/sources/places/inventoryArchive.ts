@@ -69,9 +69,9 @@ export async function readInventoryArchive(
       inflatedByteCount += bytes.length;
       assertInflatedSize(inflatedByteCount);
       verifyChunk(bytes, isFinal);
-      parser.write(decoder.decode(bytes, { stream: !isFinal }));
+      parser.writeChunk(decoder.decode(bytes, { stream: !isFinal }));
       if (!isFinal) return;
-      parser.end();
+      parser.endDocument();
       unreadMembers.delete(member.name);
     };
     file.start();

@@ -3,8 +3,8 @@ import { createXmlRecordParser, findText } from './xmlRecordParser';
 function parseNames(chunks: string[]) {
   const names: string[] = [];
   const parser = createXmlRecordParser({ Site: (site) => names.push(findText(site, 'name')) });
-  for (const chunk of chunks) parser.write(chunk);
-  parser.end();
+  for (const chunk of chunks) parser.writeChunk(chunk);
+  parser.endDocument();
   return names;
 }
 

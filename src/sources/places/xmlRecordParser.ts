@@ -12,8 +12,8 @@ export interface XmlElement {
 export type RecordHandlers = Record<string, (record: XmlElement) => void>;
 
 interface XmlRecordParser {
-  write(xml: string): void;
-  end(): void;
+  writeChunk(xml: string): void;
+  endDocument(): void;
 }
 
 const MAX_DEPTH = 100;
@@ -75,12 +75,12 @@ export function createXmlRecordParser(handlers: RecordHandlers): XmlRecordParser
   });
 
   return {
-    write(xml) {
+    writeChunk(xml) {
       pendingLength += xml.length;
       parser.write(xml);
       assertWithinLimit('character count between tags', pendingLength, MAX_CHARACTERS_BETWEEN_TAGS);
     },
-    end: () => parser.end(),
+    endDocument: () => parser.end(),
   };
 }
 

@@ -2,7 +2,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
-import { damageTable } from '../../../test/damageTable';
+import { corruptTable } from '../../../test/corruptTable';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
 import { createNodeSqliteDriver } from '../../../test/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
@@ -45,7 +45,7 @@ async function installCatalogue(snapshot = FIRST_SNAPSHOT) {
 
 async function installCatalogueWithDamagedTable(tableName: string) {
   const { driver, filePath } = await installCatalogue();
-  damageTable(filePath, tableName);
+  corruptTable(filePath, tableName);
   return driver;
 }
 
@@ -117,9 +117,9 @@ describe('openCatalogue recovery', () => {
     ['is not a database', (filePath: string) => writeFileSync(filePath, 'x'.repeat(5000))],
     ['is truncated', (filePath: string) => truncateSync(filePath, 6000)],
     ['is empty', (filePath: string) => truncateSync(filePath, 0)],
-  ])('rebuilds a file that %s', async (_description, damageFile) => {
+  ])('rebuilds a file that %s', async (_description, corruptFile) => {
     const { driver, filePath } = await installCatalogue();
-    damageFile(filePath);
+    corruptFile(filePath);
 
     const database = await openCatalogue(driver, FIRST_SNAPSHOT);
 

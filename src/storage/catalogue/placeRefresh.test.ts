@@ -28,7 +28,7 @@ async function startSources(handleKgsRequest: RequestListener) {
   return createPlacesSources(origin);
 }
 
-function respondWith(status: number, body: string | Uint8Array = ''): RequestListener {
+function createResponseHandler(status: number, body: string | Uint8Array = ''): RequestListener {
   return (_request, response) => response.writeHead(status, { ETag: '"v2"' }).end(body);
 }
 
@@ -36,7 +36,7 @@ describe('a successful refresh', () => {
   it('saves the fetched places with their date and ETag', async () => {
     const database = await openPlaceDatabase(SAVED_PLACES);
 
-    await refreshPlaces(database, await startSources(respondWith(200, KGS_ARCHIVE)));
+    await refreshPlaces(database, await startSources(createResponseHandler(200, KGS_ARCHIVE)));
 
     expect(await getPlaceSourceStates(database)).toEqual([
       { sourceId: 'isos', date: '2026-11-15', etag: null, placeCount: 1 },
@@ -47,7 +47,7 @@ describe('a successful refresh', () => {
   it('indexes the fetched places for search', async () => {
     const database = await openPlaceDatabase(SAVED_PLACES);
 
-    await refreshPlaces(database, await startSources(respondWith(200, KGS_ARCHIVE)));
+    await refreshPlaces(database, await startSources(createResponseHandler(200, KGS_ARCHIVE)));
 
     expect(await findIndexedPlaceIds(database, 'wolkenstein')).toEqual(['kgs-1']);
   });
@@ -61,7 +61,7 @@ describe('a successful refresh', () => {
     } as const;
     const database = await openPlaceDatabase([buildPlace(label)]);
 
-    await refreshPlaces(database, await startSources(respondWith(200, KGS_ARCHIVE)));
+    await refreshPlaces(database, await startSources(createResponseHandler(200, KGS_ARCHIVE)));
 
     expect(await getPlace(database, label.id)).toMatchObject({ ...label, updatedAt: '2026-12-01' });
   });
@@ -72,7 +72,10 @@ describe('a successful refresh', () => {
     );
     const database = await openPlaceDatabase(SAVED_PLACES);
 
-    await refreshPlaces(database, await startSources(respondWith(200, buildKgsArchive(objects))));
+    await refreshPlaces(
+      database,
+      await startSources(createResponseHandler(200, buildKgsArchive(objects))),
+    );
 
     expect(await getPlacesByIds(database, ['kgs-1', 'kgs-2'])).toMatchObject([
       SAVED_PLACES[0],
@@ -88,7 +91,7 @@ describe('a successful refresh', () => {
     ];
     const database = await openPlaceDatabase([tourStop, ...otherPlaces]);
 
-    await refreshPlaces(database, await startSources(respondWith(200, KGS_ARCHIVE)));
+    await refreshPlaces(database, await startSources(createResponseHandler(200, KGS_ARCHIVE)));
 
     expect(await getPlacesByIds(database, ['kgs-7', 'kgs-8', 'kgs-9'])).toEqual([tourStop]);
   });
@@ -100,7 +103,7 @@ describe('the request', () => {
     const sources = await startSources((request, response) => {
       requestHeaders.push(request.headers);
       if (request.headers['if-none-match'] === '"v2"') response.writeHead(304).end();
-      else respondWith(200, KGS_ARCHIVE)(request, response);
+      else createResponseHandler(200, KGS_ARCHIVE)(request, response);
     });
     return { sources, requestHeaders };
   }
@@ -137,13 +140,21 @@ describe('a failed refresh', () => {
   afterEach(() => jest.useRealTimers());
 
   it.each<[string, RequestListener, string]>([
-    ['status 403', respondWith(403), 'HTTP status 403'],
-    ['status 429', respondWith(429), 'HTTP status 429'],
-    ['status 500', respondWith(500), 'HTTP status 500'],
-    ['status 304 for an unconditional request', respondWith(304), 'HTTP status 304'],
+    ['status 403', createResponseHandler(403), 'HTTP status 403'],
+    ['status 429', createResponseHandler(429), 'HTTP status 429'],
+    ['status 500', createResponseHandler(500), 'HTTP status 500'],
+    ['status 304 for an unconditional request', createResponseHandler(304), 'HTTP status 304'],
     ['a closed connection', (request) => request.socket.destroy(), 'fetch failed'],
-    ['an HTML page with status 200', respondWith(200, '<html>Sign in</html>'), 'invalid zip data'],
-    ['a truncated ZIP', respondWith(200, KGS_ARCHIVE.subarray(0, -30)), 'invalid zip data'],
+    [
+      'an HTML page with status 200',
+      createResponseHandler(200, '<html>Sign in</html>'),
+      'invalid zip data',
+    ],
+    [
+      'a truncated ZIP',
+      createResponseHandler(200, KGS_ARCHIVE.subarray(0, -30)),
+      'invalid zip data',
+    ],
     [
       'a declared length past the size limit',
       (_request, response) =>
@@ -157,12 +168,15 @@ describe('a failed refresh', () => {
     ],
     [
       'an invalid record',
-      respondWith(200, buildKgsArchive([{ objectNumber: 1 }, { objectNumber: 2, canton: 'XX' }])),
+      createResponseHandler(
+        200,
+        buildKgsArchive([{ objectNumber: 1 }, { objectNumber: 2, canton: 'XX' }]),
+      ),
       'Invalid place record kgs-2',
     ],
     [
       'a set less than half the saved size',
-      respondWith(200, buildKgsArchive([{ objectNumber: 1 }])),
+      createResponseHandler(200, buildKgsArchive([{ objectNumber: 1 }])),
       'expected at least 2',
     ],
   ])('keeps the saved places after %s', async (_description, handleRequest, expectedMessage) => {
@@ -221,7 +235,7 @@ describe('a failed refresh', () => {
   it('does not affect the other source', async () => {
     const database = await openPlaceDatabase(SAVED_PLACES);
 
-    const outcomes = await refreshPlaces(database, await startSources(respondWith(500)));
+    const outcomes = await refreshPlaces(database, await startSources(createResponseHandler(500)));
 
     expect(outcomes).toMatchObject([{ status: 'failed' }, { status: 'updated' }]);
     expect(await getPlace(database, 'isos-1')).toMatchObject({ name: 'Neudorf' });

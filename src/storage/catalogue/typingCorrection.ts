@@ -33,13 +33,13 @@ async function replaceMistypedWord(
   indexName: SearchIndexName,
   terms: readonly CountedTerm[],
 ): Promise<SearchTerm[] | null> {
-  const suspectTerms = terms.filter((term) => term.recordCount === 0 && isCorrectable(term.word));
-  for (const suspectTerm of suspectTerms) {
+  const unknownTerms = terms.filter((term) => term.recordCount === 0 && isCorrectable(term.word));
+  for (const unknownTerm of unknownTerms) {
     // `Davos` is spelled correctly even when no work shows it, and must not become `davor`.
-    if (await isKnownName(database, suspectTerm.word)) continue;
-    for (const word of await listSimilarWords(database, indexName, suspectTerm.word)) {
+    if (await isKnownName(database, unknownTerm.word)) continue;
+    for (const word of await listSimilarWords(database, indexName, unknownTerm.word)) {
       const correctedTerms = terms.map((term) =>
-        term === suspectTerm ? { word, transliteration: word } : term,
+        term === unknownTerm ? { word, transliteration: word } : term,
       );
       if (await hasMatch(database, indexName, correctedTerms)) return correctedTerms;
     }

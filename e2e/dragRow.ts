@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 const DRAG_STEP_COUNT = 20;
 
 /** Drags `source` to the height of `target`. The list reacts to the mouse, not to emulated touch. */
-export async function dragVertically(page: Page, source: Locator, target: Locator) {
+export async function dragRow(page: Page, source: Locator, target: Locator) {
   await source.hover();
   const { x, y, width, height } = await source.boundingBox();
   const distance = (await target.boundingBox()).y - y;

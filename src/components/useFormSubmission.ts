@@ -15,7 +15,7 @@ interface Submission {
 }
 
 /** Saves a valid form once, even after a double tap. A failure leaves the form as it is. */
-export function useSubmit({ canSave, saveInput, onSaved }: SubmitOptions): Submission {
+export function useFormSubmission({ canSave, saveInput, onSaved }: SubmitOptions): Submission {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavingRef = useRef(false);
 
