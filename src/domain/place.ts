@@ -39,7 +39,7 @@ export interface Place extends Coordinates {
 }
 
 /** What a map pin or a list row needs. */
-export type PlaceSummary = Omit<Place, 'description' | 'updatedAt' | 'curation'>;
+export type PlaceSummary = Omit<Place, 'description' | 'isApproximate' | 'updatedAt' | 'curation'>;
 
 /** Describes the inventory file that a source's saved places come from. */
 export interface PlaceSourceState {

@@ -4,26 +4,22 @@ import type { Database, SqlExecutor } from '../database';
 import { updateIndexedWords } from './indexedWords';
 import { type PlaceSourceVersion, writeSourcePlaces } from './placeWrites';
 
-type PlaceSummaryRow = Omit<PlaceSummary, 'isApproximate'> & { isApproximate: number };
-
-interface PlaceRow extends PlaceSummaryRow, Pick<Place, 'description' | 'updatedAt'> {
+interface PlaceRow extends Omit<Place, 'curation' | 'isApproximate'> {
   curation: Place['curation'] | null;
+  isApproximate: number;
 }
 
-const SUMMARY_COLUMNS = `places.id, category, name, municipality, canton, lat, lon,
-  is_approximate AS isApproximate`;
-const PLACE_COLUMNS = `${SUMMARY_COLUMNS}, description, updated_at AS updatedAt, curation`;
+const SUMMARY_COLUMNS = 'places.id, category, name, municipality, canton, lat, lon';
+const PLACE_COLUMNS = `${SUMMARY_COLUMNS}, is_approximate AS isApproximate, description,
+  updated_at AS updatedAt, curation`;
 
 function convertPlaceRow({ curation, ...row }: PlaceRow): Place {
   return { ...row, isApproximate: row.isApproximate === 1, ...(curation && { curation }) };
 }
 
 /** Returns all places, ordered by name without regard to case or accents. */
-export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  const rows = await database.query<PlaceSummaryRow>(
-    `SELECT ${SUMMARY_COLUMNS} FROM places ORDER BY sort_key, id`,
-  );
-  return rows.map((row) => ({ ...row, isApproximate: row.isApproximate === 1 }));
+export function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
+  return database.query(`SELECT ${SUMMARY_COLUMNS} FROM places ORDER BY sort_key, id`);
 }
 
 /** Returns the places in the order of `placeIds`, omitting unknown ids. */

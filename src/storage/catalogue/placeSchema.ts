@@ -17,7 +17,7 @@ export const PLACE_SCHEMA_STATEMENTS = [
   ) STRICT`,
   // Covers the list of all places, which the map reads in this order.
   `CREATE INDEX places_by_name
-   ON places (sort_key, id, category, name, municipality, canton, lat, lon, is_approximate)`,
+   ON places (sort_key, id, category, name, municipality, canton, lat, lon)`,
   `CREATE TABLE place_sources (
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,
