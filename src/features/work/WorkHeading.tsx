@@ -34,7 +34,7 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingBottom: spacing.xxs, paddingTop: spacing.md },
-  byline: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  years: { paddingVertical: spacing.sm },
+  heading: { paddingBottom: spacing.xs, paddingTop: spacing.md },
+  byline: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  years: { paddingVertical: spacing.xxs },
 });
