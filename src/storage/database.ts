@@ -53,11 +53,20 @@ function createDatabase(connection: SqliteConnection): Database {
   };
 }
 
-/** Opens `fileName`. Rejects, with the connection closed, when it is not a SQLite database. */
-export async function openDatabase(driver: SqliteDriver, fileName: string): Promise<Database> {
+/**
+ * Opens `fileName`. Rejects, with the connection closed, when it is not a SQLite database.
+ * `initialPragmas` run before the switch to WAL, as `page_size` requires.
+ */
+export async function openDatabase(
+  driver: SqliteDriver,
+  fileName: string,
+  initialPragmas: readonly string[] = [],
+): Promise<Database> {
   const database = createDatabase(await driver.openConnection(fileName));
   try {
-    for (const pragma of CONNECTION_PRAGMAS) await database.execute(`PRAGMA ${pragma}`);
+    for (const pragma of [...initialPragmas, ...CONNECTION_PRAGMAS]) {
+      await database.execute(`PRAGMA ${pragma}`);
+    }
     return database;
   } catch (error) {
     await database.close();

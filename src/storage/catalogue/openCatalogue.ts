@@ -1,5 +1,5 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
-import type { SqliteConnection, SqliteDriver } from '../../services/sqlite';
+import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './catalogueSchema';
 import { updateIndexedWords } from './indexedWords';
@@ -16,18 +16,7 @@ const SCHEMA_VERSION = CATALOGUE_SCHEMA_STATEMENTS.join(';');
 const CATALOGUE_PRAGMAS = ['page_size = 32768', 'cache_size = -8000'];
 
 function openFile(driver: SqliteDriver): Promise<Database> {
-  // The page size must be set before `openDatabase` switches the file to WAL.
-  async function openConnection(fileName: string): Promise<SqliteConnection> {
-    const connection = await driver.openConnection(fileName);
-    try {
-      for (const pragma of CATALOGUE_PRAGMAS) await connection.execute(`PRAGMA ${pragma}`, []);
-      return connection;
-    } catch (error) {
-      await connection.close();
-      throw error;
-    }
-  }
-  return openDatabase({ ...driver, openConnection }, CATALOGUE_FILE_NAME);
+  return openDatabase(driver, CATALOGUE_FILE_NAME, CATALOGUE_PRAGMAS);
 }
 
 /** Returns the schema version of the file, after creating the schema when the file is new. */
