@@ -24,7 +24,7 @@ interface ReorderableListProps<Item> extends Pick<FlatListProps<Item>, SlotProp>
   /** Names the item in the accessibility label of its handle. */
   getLabel: (item: Item) => string;
   /** The row must contain `handle`. */
-  renderRow: (item: Item, handle: ReactNode, index: number) => ReactNode;
+  renderRow: (item: Item, handle: ReactNode) => ReactNode;
   /** A further button beside "Move up" and "Move down". */
   renderRowButton?: (item: Item) => ReactNode;
   /** Saves the order. When it rejects, the list returns to the order of `items`. */
@@ -87,7 +87,7 @@ export function ReorderableList<Item>({
 
     return (
       <View style={{ backgroundColor: palette.background }}>
-        {renderRow(item, handle, index)}
+        {renderRow(item, handle)}
         {isExpanded && (
           <View style={styles.buttons}>
             <ButtonRow>

@@ -9,21 +9,18 @@ import { usePalette } from './usePalette';
 /** `maxLength` is excluded because it truncates pasted text. */
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
-  hint?: string;
-  /** Replaces `hint`, and is announced. */
+  /** Announced to screen readers. */
   errorMessage?: string;
 }
 
 export function TextField({
   label,
-  hint,
   errorMessage,
   style,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
   useAnnouncement(errorMessage);
-  const remark = errorMessage ?? hint;
   const colourStyle = {
     borderColor: errorMessage ? palette.accent : palette.controlBorder,
     color: palette.textPrimary,
@@ -34,14 +31,14 @@ export function TextField({
       <Text variant="captionStrong">{label}</Text>
       <TextInput
         accessibilityLabel={label}
-        accessibilityHint={remark}
+        accessibilityHint={errorMessage}
         placeholderTextColor={palette.textSecondary}
         style={[styles.input, inputProps.multiline && styles.multiline, colourStyle, style]}
         {...inputProps}
       />
-      {remark ? (
-        <Text variant="caption" colour={errorMessage ? 'accent' : 'textSecondary'}>
-          {remark}
+      {errorMessage ? (
+        <Text variant="caption" colour="accent">
+          {errorMessage}
         </Text>
       ) : null}
     </View>
