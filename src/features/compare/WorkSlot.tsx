@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_ASPECT_RATIO } from '../../components/useImageAspectRatio';
 import { useImageLabel } from '../../components/useImageLabel';
@@ -14,11 +14,9 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { usePalette } from '../../ui/usePalette';
 import type { Slot } from './slots';
-
-/** At a larger scale, the caption of a missing image does not fit its frame. */
-const MAX_CAPTION_FONT_SCALE = 1.3;
 
 interface WorkSlotProps {
   slot: Slot;
@@ -31,7 +29,7 @@ export function WorkSlot({ slot, work, onReplace }: WorkSlotProps): ReactNode {
   const palette = usePalette();
   const navigation = useNavigation();
   const openWork = useOpenWork();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.slot}>
@@ -43,7 +41,8 @@ export function WorkSlot({ slot, work, onReplace }: WorkSlotProps): ReactNode {
         <WorkImage
           work={work}
           rendition="display"
-          isCompact={fontScale > MAX_CAPTION_FONT_SCALE}
+          // In large text, the caption of a missing image does not fit its frame.
+          isCompact={isTextLarge}
           style={styles.image}
         />
       </Touchable>

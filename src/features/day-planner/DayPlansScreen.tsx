@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
 import { QueryContent } from '../../components/QueryContent';
+import { useStartDayPlan } from '../../components/useStartDayPlan';
 import { loadNextPage } from '../../queries/catalogueQuery';
-import { useCreateDayPlanMutation, useDayPlansQuery } from '../../queries/dayPlans';
-import { useServices } from '../../services/services';
+import { useDayPlansQuery } from '../../queries/dayPlans';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
@@ -19,21 +19,11 @@ import { PlanRow } from './PlanRow';
 export function DayPlansScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device } = useServices();
   const plansQuery = useDayPlansQuery();
-  const { mutate: createPlan } = useCreateDayPlanMutation();
-  // The id precedes the press, so that a double tap creates one plan.
-  const [newPlanId, setNewPlanId] = useState(() => device.createUuid());
-
-  function openNewPlan(): void {
-    navigation.navigate('DayPlan', { planId: newPlanId });
-    setNewPlanId(device.createUuid());
-  }
-
+  const { startDayPlan } = useStartDayPlan();
   const createAction = {
     label: t('dayPlanner.create'),
-    onPress: () =>
-      createPlan({ planId: newPlanId, title: '', placeIds: [] }, { onSuccess: openNewPlan }),
+    onPress: () => startDayPlan({ title: '', placeIds: [] }),
   };
 
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryContent } from '../../components/QueryContent';
+import { useResultListRef } from '../../components/useResultListRef';
 import type { ArtistSummary } from '../../domain/artist';
 import { formatLifeDates } from '../../i18n/workLabels';
 import { useArtistSearchQuery } from '../../queries/artists';
@@ -11,7 +12,6 @@ import { loadNextPage } from '../../queries/catalogueQuery';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { ResultSummary } from '../../ui/ResultSummary';
-import { useResultListRef } from './useResultListRef';
 
 function ArtistRow({ artist }: { artist: ArtistSummary }): ReactNode {
   const { t } = useTranslation();

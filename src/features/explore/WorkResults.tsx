@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/QueryContent';
+import { useResultListRef } from '../../components/useResultListRef';
 import { WorkGrid } from '../../components/WorkGrid';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import type { WorkSummary } from '../../domain/work';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
 import { ResultSummary } from '../../ui/ResultSummary';
-import { useResultListRef } from './useResultListRef';
 
 interface WorkResultsProps {
   query: WorkQuery;

@@ -1,9 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useResultListRef } from '../../components/useResultListRef';
 import type { PlaceSummary } from '../../domain/place';
 import type { DevicePosition } from '../../services/location';
 import type { Action } from '../../ui/action';
@@ -21,12 +20,7 @@ interface PlaceListProps {
 
 export function PlaceList({ places, position, header, resetAction }: PlaceListProps): ReactNode {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<PlaceSummary>>(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [places]);
+  const listRef = useResultListRef<PlaceSummary>(places);
 
   return (
     <List

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateDayPlanMutation } from '../../queries/dayPlans';
-import { useServices } from '../../services/services';
+import { useStartDayPlan } from '../../components/useStartDayPlan';
 import { Button } from '../../ui/Button';
 
 interface StartTourButtonProps {
@@ -13,16 +11,7 @@ interface StartTourButtonProps {
 
 export function StartTourButton({ title, placeIds }: StartTourButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { device } = useServices();
-  const { mutate: createDayPlan, isPending } = useCreateDayPlanMutation();
-  // Both taps of a double tap use this id, so they create one plan.
-  const [planId, setPlanId] = useState(() => device.createUuid());
-
-  function openDayPlan(): void {
-    setPlanId(device.createUuid());
-    navigation.navigate('DayPlan', { planId });
-  }
+  const { startDayPlan, isPending } = useStartDayPlan();
 
   return (
     <Button
@@ -30,7 +19,7 @@ export function StartTourButton({ title, placeIds }: StartTourButtonProps): Reac
       label={t('tours.startAsDayPlan')}
       isBusy={isPending}
       isDisabled={placeIds.length === 0}
-      onPress={() => createDayPlan({ planId, title, placeIds }, { onSuccess: openDayPlan })}
+      onPress={() => startDayPlan({ title, placeIds })}
     />
   );
 }

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PLACE_CATEGORY_ICONS } from '../../components/placeCategoryIcons';
+import { useOpenPlace } from '../../components/useOpenPlace';
 import { usePlaceQuery } from '../../queries/places';
 import { Banner } from '../../ui/Banner';
 
 /** Renders nothing when a refresh has removed the place. */
 export function VisitPlaceBanner({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
   const { data: place } = usePlaceQuery(placeId);
   if (!place) return null;
 
@@ -18,7 +18,7 @@ export function VisitPlaceBanner({ placeId }: { placeId: string }): ReactNode {
       icon={PLACE_CATEGORY_ICONS[place.category]}
       caption={t('work.visitPlace')}
       title={place.name}
-      onPress={() => navigation.navigate('Place', { placeId })}
+      onPress={() => openPlace(placeId)}
     />
   );
 }
