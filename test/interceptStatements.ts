@@ -3,7 +3,11 @@ import type { SqliteDriver } from '../src/services/sqlite';
 /** Returns a driver that passes each statement to `intercept`, which runs it through `execute`. */
 export function interceptStatements(
   driver: SqliteDriver,
-  intercept: (execute: () => Promise<unknown[]>, sql: string) => Promise<unknown[]>,
+  intercept: (
+    execute: () => Promise<unknown[]>,
+    sql: string,
+    fileName: string,
+  ) => Promise<unknown[]>,
 ): SqliteDriver {
   return {
     ...driver,
@@ -11,7 +15,8 @@ export function interceptStatements(
       const connection = await driver.openConnection(fileName);
       return {
         ...connection,
-        execute: (sql, parameters) => intercept(() => connection.execute(sql, parameters), sql),
+        execute: (sql, parameters) =>
+          intercept(() => connection.execute(sql, parameters), sql, fileName),
       };
     },
   };

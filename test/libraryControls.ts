@@ -11,6 +11,7 @@ import { LIBRARY_FILE_NAME, openLibrary } from '../src/storage/library/openLibra
 import { upsertWishlistItems } from '../src/storage/library/wishlistRepository';
 import { buildWork } from './builders';
 import { createFakeServices } from './fakes/createFakeServices';
+import { interceptStatements } from './interceptStatements';
 import { buildLibraryContent, buildWorkIds } from './libraryBuilders';
 import { renderApp } from './renderApp';
 
@@ -21,20 +22,11 @@ const NUMBERED_WORKS = buildWorkIds(51).map((id, index) =>
 
 /** While `disk.isFull` is true, each write to the library fails as it does on a full disk. */
 function createFailableDriver(driver, disk) {
-  return {
-    ...driver,
-    async openConnection(fileName) {
-      const connection = await driver.openConnection(fileName);
-      if (fileName !== LIBRARY_FILE_NAME) return connection;
-      return {
-        ...connection,
-        async execute(sql, parameters) {
-          if (disk.isFull && /^(INSERT|DELETE)/.test(sql)) throw new Error('SQLITE_FULL');
-          return connection.execute(sql, parameters);
-        },
-      };
-    },
-  };
+  return interceptStatements(driver, async (execute, sql, fileName) => {
+    const isLibraryWrite = fileName === LIBRARY_FILE_NAME && /^(INSERT|DELETE)/.test(sql);
+    if (disk.isFull && isLibraryWrite) throw new Error('SQLITE_FULL');
+    return execute();
+  });
 }
 
 /** Launches the app at `link`, with `records` in its library and the numbered works. */
