@@ -1,10 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
-const JOURNAL_TEXT = 'Nebel über dem See. 🗻';
+import { getButton } from './getButton';
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).filter({ visible: true });
-}
+const JOURNAL_TEXT = 'Nebel über dem See. 🗻';
 
 async function writeJournalEntry(page: Page) {
   await page.goto('/library/journal');

@@ -1,13 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { dragRow } from './dragRow';
+import { getButton } from './getButton';
 
 const CHILLON_PRINT_PATH = '/work/nb-480240';
 const CHILLON_NAME = 'Château de Chillon';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).filter({ visible: true });
-}
 
 function readCalendarEvents(page: Page) {
   return page.evaluate(() => JSON.parse(localStorage.getItem('previewCalendarEvents') ?? '[]'));
@@ -68,6 +65,7 @@ test('a stop dragged to the top gets the first time slot', async ({ page }) => {
   await getButton(page, 'Add a stop').click();
   await page.getByRole('searchbox').fill('Schloss Spiez');
   await getButton(page, /^Schloss Spiez,/).click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
   const handles = getButton(page, /^Reorder: /);
   await expect(handles).toHaveCount(2);
 

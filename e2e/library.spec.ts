@@ -1,13 +1,10 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { dragRow } from './dragRow';
+import { getButton } from './getButton';
 
 const EXHIBITION_TITLE = 'Alpine views';
 const WORK_COUNT = 3;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).filter({ visible: true });
-}
 
 async function openLibrarySection(page: Page, name: string) {
   await page.goto('/library');
