@@ -7,8 +7,8 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { getNativeStrings, getUsageDescriptions } from './plugins/nativeStrings';
 import appIdentity from './src/domain/appIdentity.json';
 import { LANGUAGES } from './src/domain/language';
-import { WIDGET_NAME } from './src/domain/widget/widgetName';
 import { en } from './src/i18n/locales/en';
+import { WIDGET_NAME } from './src/native/widgets/widgetName';
 import { palettes } from './src/ui/tokens';
 
 const { bundleIdentifier, linkScheme, userAgentContact, version } = appIdentity;

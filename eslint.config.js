@@ -11,6 +11,7 @@ const LAYERS = [
   ['navigation'],
   ['features'],
   ['components'],
+  ['hooks'],
   ['queries'],
   ['storage', 'sources'],
   ['services'],

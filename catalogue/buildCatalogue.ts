@@ -1,26 +1,26 @@
 import type { FeatureCollection } from 'geojson';
 
-import type { Artist } from '../src/domain/artist';
-import type { GuideTexts } from '../src/domain/guideTexts';
+import type { Artist } from '../src/domain/catalogue/artist';
+import type { GuideTexts } from '../src/domain/catalogue/guideTexts';
+import type { SnapshotManifest } from '../src/domain/catalogue/snapshot';
+import type { Tour } from '../src/domain/catalogue/tour';
+import type { Work, WorkDetail } from '../src/domain/catalogue/work';
 import type { Language } from '../src/domain/language';
-import type { SnapshotManifest } from '../src/domain/snapshot';
-import type { Tour } from '../src/domain/tour';
-import type { Work, WorkDetail } from '../src/domain/work';
 import { createArtistRegistry } from './artists/artistRegistry';
-import { parseSikartArtists } from './artists/sikartArtists';
 import { createWorkClassifier } from './classification/classifyWork';
-import { EMPTY_GAZETTEER, parseGazetteer } from './classification/gazetteer';
 import type { CuratedContent } from './curated/curatedContent';
+import { EMPTY_GAZETTEER, parseGazetteer } from './geonames/gazetteer';
 import { buildGuideTexts } from './guide/buildGuideTexts';
 import { buildOutlines } from './map/buildOutlines';
+import { readLibraryRecords } from './national-library/readLibraryRecords';
 import { buildPlaces } from './places/buildPlaces';
 import type { Reporter } from './reporter';
 import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapshotRecords';
+import { parseSikartArtists } from './sikart/sikartArtists';
 import type { LoadedSources } from './sources/loadSources';
 import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
 import { buildTours } from './tours/buildTours';
 import { buildWorks } from './works/buildWorks';
-import { readLibraryRecords } from './works/readLibraryRecords';
 
 export interface Catalogue extends SnapshotRecords {
   dailyWorks: WorkDetail[];

@@ -1,7 +1,7 @@
 import { appendFileSync, cpSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createFakeReporter } from '../test/catalogueFixtures';
+import { createFakeReporter } from '../test/builders/catalogueFixtures';
 import { createTemporaryDirectory } from '../test/temporaryDirectory';
 import { readCuratedContent } from './curated/curatedContent';
 import { CONTENT_DIRECTORY } from './directories';

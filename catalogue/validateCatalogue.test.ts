@@ -1,4 +1,4 @@
-import { buildArtist, buildPlace, buildWork } from '../test/builders';
+import { buildArtist, buildPlace, buildWork } from '../test/builders/catalogueBuilders';
 import { validateCatalogue } from './validateCatalogue';
 
 function validateWorks(works, hasAllSources = false) {

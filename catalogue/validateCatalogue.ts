@@ -1,6 +1,6 @@
-import type { Artist } from '../src/domain/artist';
-import type { Place } from '../src/domain/place';
-import type { Work } from '../src/domain/work';
+import type { Artist } from '../src/domain/catalogue/artist';
+import type { Place } from '../src/domain/catalogue/place';
+import type { Work } from '../src/domain/catalogue/work';
 
 interface CatalogueRecords {
   works: Work[];

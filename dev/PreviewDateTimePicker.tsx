@@ -1,8 +1,8 @@
 import { useRef, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DateTimeButton } from '../src/components/DateTimeButton';
-import { formatMinuteOfDay, parseMinuteOfDay } from '../src/domain/minuteOfDay';
+import { DateTimeButton } from '../src/components/forms/DateTimeButton';
+import { formatMinuteOfDay, parseMinuteOfDay } from '../src/domain/time/minuteOfDay';
 import type { DateTimePickerProps } from '../src/services/dateTimePicker';
 
 /** The invisible input anchors the browser's picker to the button. */

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import type { BundledSnapshot } from '../src/domain/snapshot';
+import type { BundledSnapshot } from '../src/domain/catalogue/snapshot';
 import { createCatalogueSnapshot } from '../src/services/catalogueSnapshot';
 import { systemClock } from '../src/services/clock';
 import type { Services } from '../src/services/services';

@@ -1,4 +1,4 @@
-import { isPlaceFromSource, type Place, PLACE_SOURCE_IDS } from '../src/domain/place';
+import { isPlaceFromSource, type Place, PLACE_SOURCE_IDS } from '../src/domain/catalogue/place';
 import type { CatalogueSnapshot } from '../src/services/catalogueSnapshot';
 import type { PlacesSource } from '../src/services/placesSource';
 

@@ -1,6 +1,6 @@
-import { estimateDurationMs } from '../src/domain/guide/seek';
-import type { Voice } from '../src/domain/guide/voices';
 import { LANGUAGES, parseLanguageTag } from '../src/domain/language';
+import type { Voice } from '../src/domain/voices';
+import { estimateDurationMs } from '../src/features/audio-guide/model/seek';
 import type { Speech } from '../src/services/speech';
 
 const VOICE_LIST_TIMEOUT_MS = 500;

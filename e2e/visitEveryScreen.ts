@@ -10,7 +10,7 @@ import {
   buildStop,
   buildWishlistItem,
   EARLIER_TIME,
-} from '../test/libraryBuilders';
+} from '../test/builders/libraryBuilders';
 
 const WORK_ID = 'nb-480240';
 const WORK_IDS = [WORK_ID, 'nb-476900', 'nb-missing'];

@@ -7,7 +7,7 @@ import { runCommand } from '../catalogue/commands/runCommand';
 import { ROOT_DIRECTORY } from '../catalogue/directories';
 import appIdentity from '../src/domain/appIdentity.json';
 import { LANGUAGES } from '../src/domain/language';
-import { WIDGET_NAME } from '../src/domain/widget/widgetName';
+import { WIDGET_NAME } from '../src/native/widgets/widgetName';
 
 /** As on EAS, prebuild runs without `generated/`. */
 const INPUT_PATHS = ['app.config.ts', 'assets', 'index.ts', 'package.json', 'plugins', 'src'];

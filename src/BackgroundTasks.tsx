@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { useWidgetUpdates } from './hooks/useWidgetUpdates';
 import { useDatabases } from './queries/databases';
 import { useSavedImageSync } from './queries/savedImages';
-import { useWidgetUpdates } from './services/useWidgetUpdates';
 
 /** Work that starts after the first screen has rendered. */
 export function BackgroundTasks(): null {

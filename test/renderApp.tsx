@@ -1,4 +1,4 @@
-import './systemEvents';
+import './controls/systemEvents';
 
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';

@@ -1,4 +1,4 @@
-import { buildArtist } from '../../test/builders';
+import { buildArtist } from '../../test/builders/catalogueBuilders';
 import { createArtistRegistry } from './artistRegistry';
 
 const FATHER = {

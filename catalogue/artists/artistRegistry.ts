@@ -1,4 +1,4 @@
-import type { Artist, ArtistReference } from '../../src/domain/artist';
+import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/curatedContent';
 import { formatPersonName } from './personName';

@@ -1,4 +1,4 @@
-import { type CantonCode, isCantonCode } from '../../src/domain/canton';
+import { type CantonCode, isCantonCode } from '../../src/domain/catalogue/canton';
 import type { Mention } from './findMentions';
 import type { Referent } from './toponymIndex';
 import { TOPONYM_RULES } from './toponymRules';

@@ -1,5 +1,5 @@
 import themeRules from '../../content/themes.json';
-import { buildPlace, buildWork } from '../../test/builders';
+import { buildPlace, buildWork } from '../../test/builders/catalogueBuilders';
 import { assignThemes } from './assignThemes';
 
 function buildRecord(overrides) {

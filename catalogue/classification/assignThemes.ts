@@ -1,7 +1,7 @@
 import themesJson from '../../content/themes.json';
-import type { Place } from '../../src/domain/place';
+import type { Place } from '../../src/domain/catalogue/place';
+import { THEME_IDS, type ThemeId } from '../../src/domain/catalogue/theme';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { THEME_IDS, type ThemeId } from '../../src/domain/theme';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
 

@@ -1,4 +1,4 @@
-import type { Place, PlaceCategory } from '../../src/domain/place';
+import type { Place, PlaceCategory } from '../../src/domain/catalogue/place';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 
 /** "Thun" is the town, and "Thun, Schloss" is the castle. */

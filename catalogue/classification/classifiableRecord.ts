@@ -1,4 +1,4 @@
-import type { Work } from '../../src/domain/work';
+import type { Work } from '../../src/domain/catalogue/work';
 
 export interface ClassifiableRecord extends Pick<
   Work,

@@ -1,6 +1,6 @@
-import { buildPlace, buildWork } from '../../test/builders';
+import { buildPlace, buildWork } from '../../test/builders/catalogueBuilders';
+import { EMPTY_GAZETTEER } from '../geonames/gazetteer';
 import { createWorkClassifier } from './classifyWork';
-import { EMPTY_GAZETTEER } from './gazetteer';
 
 const THUN = { canton: 'BE', lat: 46.76, lon: 7.63 };
 const BERN = { canton: 'BE', lat: 46.95, lon: 7.45 };

@@ -1,11 +1,11 @@
-import type { Place, PlaceCategory } from '../../src/domain/place';
-import type { Work } from '../../src/domain/work';
+import type { Place, PlaceCategory } from '../../src/domain/catalogue/place';
+import type { Work } from '../../src/domain/catalogue/work';
+import type { Gazetteer } from '../geonames/gazetteer';
 import { assignCanton } from './assignCanton';
 import { assignThemes } from './assignThemes';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { findMentions } from './findMentions';
 import { buildSights, findSight } from './findSight';
-import type { Gazetteer } from './gazetteer';
 import { buildPlaceIndex, linkPlace } from './linkPlace';
 import { buildToponymIndex } from './toponymIndex';
 

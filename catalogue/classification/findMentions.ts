@@ -1,4 +1,4 @@
-import { isCantonCode } from '../../src/domain/canton';
+import { isCantonCode } from '../../src/domain/catalogue/canton';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import { getMentionRole, type MentionRole } from './mentionRole';
 import { CURATED_PROMINENCE, type Referent, type ToponymIndex } from './toponymIndex';

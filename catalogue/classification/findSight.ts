@@ -1,5 +1,5 @@
-import type { CantonCode } from '../../src/domain/canton';
-import type { Place } from '../../src/domain/place';
+import type { CantonCode } from '../../src/domain/catalogue/canton';
+import type { Place } from '../../src/domain/catalogue/place';
 import { getTitleSubject, containsOtherCastle } from './buildingWords';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';

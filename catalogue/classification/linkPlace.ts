@@ -1,6 +1,6 @@
-import type { CantonCode } from '../../src/domain/canton';
-import { type Coordinates, getDistanceKm } from '../../src/domain/coordinates';
-import type { Place } from '../../src/domain/place';
+import type { CantonCode } from '../../src/domain/catalogue/canton';
+import type { Place } from '../../src/domain/catalogue/place';
+import { type Coordinates, getDistanceKm } from '../../src/domain/map/coordinates';
 import { containsBuildingType, containsOtherCastle } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
 import type { Mention } from './findMentions';

@@ -1,4 +1,4 @@
-import { buildPlace } from '../../test/builders';
+import { buildPlace } from '../../test/builders/catalogueBuilders';
 import { getProperName } from './properName';
 
 describe('getProperName', () => {

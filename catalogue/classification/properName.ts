@@ -1,4 +1,4 @@
-import type { Place } from '../../src/domain/place';
+import type { Place } from '../../src/domain/catalogue/place';
 
 const LEADING_ADJECTIVE_PATTERN = /^(Ehemalige[sr]?|Altes|Neues|Ancien(ne)?) /;
 

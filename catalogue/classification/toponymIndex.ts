@@ -1,7 +1,7 @@
-import type { CantonCode } from '../../src/domain/canton';
-import type { Coordinates } from '../../src/domain/coordinates';
-import type { Place } from '../../src/domain/place';
-import type { Gazetteer, GazetteerEntry } from './gazetteer';
+import type { CantonCode } from '../../src/domain/catalogue/canton';
+import type { Place } from '../../src/domain/catalogue/place';
+import type { Coordinates } from '../../src/domain/map/coordinates';
+import type { Gazetteer, GazetteerEntry } from '../geonames/gazetteer';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 import { TOPONYM_RULES } from './toponymRules';

@@ -6,7 +6,7 @@ import exclusions from '../../content/toponyms/exclusions.json';
 import landmarks from '../../content/toponyms/landmarks.json';
 import series from '../../content/toponyms/series.json';
 import sights from '../../content/toponyms/sights.json';
-import { CANTON_CODES } from '../../src/domain/canton';
+import { CANTON_CODES } from '../../src/domain/catalogue/canton';
 
 const cantonSchema = type.enumerated(...CANTON_CODES);
 

@@ -1,13 +1,13 @@
 import { parseArgs } from 'node:util';
 
 import appIdentity from '../../src/domain/appIdentity.json';
+import { createCommonsClient } from '../commons/commonsClient';
+import { enrichCatalogue } from '../commons/enrichCatalogue';
 import { readCuratedContent } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { createCommonsClient } from '../enrichment/commonsClient';
-import { enrichCatalogue } from '../enrichment/enrichCatalogue';
+import { readLibraryRecords, RECORD_FILE_NAMES } from '../national-library/readLibraryRecords';
 import { consoleReporter } from '../reporter';
 import { loadRequiredFiles } from '../sources/loadSources';
-import { readLibraryRecords, RECORD_FILE_NAMES } from '../works/readLibraryRecords';
 import { runCommand } from './runCommand';
 
 /** Wikimedia allows 200 requests a minute, and with its redirects a thumbnail takes up to three. */

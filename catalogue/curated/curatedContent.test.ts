@@ -1,5 +1,8 @@
-import { COLOUR_IDS } from '../../src/domain/colour';
-import { buildCuratedDailyWork, createContentDirectory } from '../../test/catalogueFixtures';
+import { COLOUR_IDS } from '../../src/domain/catalogue/colour';
+import {
+  buildCuratedDailyWork,
+  createContentDirectory,
+} from '../../test/builders/catalogueFixtures';
 import { CONTENT_DIRECTORY } from '../directories';
 import { readCuratedContent } from './curatedContent';
 

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { type } from 'arktype';
 
-import { CANTON_CODES } from '../../src/domain/canton';
-import { COLOUR_IDS } from '../../src/domain/colour';
-import { THEME_IDS } from '../../src/domain/theme';
+import { CANTON_CODES } from '../../src/domain/catalogue/canton';
+import { COLOUR_IDS } from '../../src/domain/catalogue/colour';
+import { THEME_IDS } from '../../src/domain/catalogue/theme';
 import { readJsonFile, writeJsonFile } from '../json';
 
 const IMAGE_METRICS_FILE_NAME = 'image-metrics.json';

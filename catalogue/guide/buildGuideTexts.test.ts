@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import dailyWorks from '../../content/daily-works.json';
 import { LANGUAGES } from '../../src/domain/language';
-import { buildWorkDetail } from '../../test/builders';
+import { buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { CONTENT_DIRECTORY } from '../directories';
 import { buildGuideTexts } from './buildGuideTexts';
 

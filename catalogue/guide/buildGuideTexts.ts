@@ -1,10 +1,10 @@
 import path from 'node:path';
 
-import type { GuideTexts } from '../../src/domain/guideTexts';
+import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
+import type { WorkDetail } from '../../src/domain/catalogue/work';
 import type { Language } from '../../src/domain/language';
-import type { WorkDetail } from '../../src/domain/work';
+import { type GuideContent, readGuideContent } from '../curated/guideContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { type GuideContent, readGuideContent } from './guideContent';
 
 /** Validates `content/guide` and splits the texts for `dailyWorks` by language. */
 export function buildGuideTexts(dailyWorks: WorkDetail[]): Record<Language, GuideTexts> {

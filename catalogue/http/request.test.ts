@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { FAST_REQUEST_POLICY } from '../../test/catalogueFixtures';
+import { FAST_REQUEST_POLICY } from '../../test/builders/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { readRetryAfterMs, retryRequest, sendRequest } from './request';
 

@@ -1,6 +1,6 @@
 import { type Oklab, oklch } from 'culori';
 
-import type { ColourId } from '../../src/domain/colour';
+import type { ColourId } from '../../src/domain/catalogue/colour';
 
 export type PixelColour = Exclude<ColourId, 'blackAndWhite'>;
 

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 
-import { createSolidImage } from '../../test/catalogueFixtures';
+import { createSolidImage } from '../../test/builders/catalogueFixtures';
 import { measureImage } from './measureImage';
 
 const BLUE = '#5b86b8';

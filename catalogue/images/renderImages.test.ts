@@ -4,7 +4,7 @@ import {
   buildCuratedDailyWork,
   createFakeReporter,
   createSolidImage,
-} from '../../test/catalogueFixtures';
+} from '../../test/builders/catalogueFixtures';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { renderImages } from './renderImages';
 

@@ -1,6 +1,6 @@
 import { oklab, type Oklab, oklch } from 'culori';
 
-import type { ColourId } from '../../src/domain/colour';
+import type { ColourId } from '../../src/domain/catalogue/colour';
 import { classifyPixel, type PixelColour } from './classifyPixel';
 
 /** Below this standard deviation of a and b, an image has one ink on one paper. */

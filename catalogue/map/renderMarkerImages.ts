@@ -1,6 +1,7 @@
 import { Archive, Castle, Church, House, Landmark, Shovel } from 'lucide-static';
 import sharp from 'sharp';
 
+import { PLACE_CATEGORIES, type PlaceCategory } from '../../src/domain/catalogue/place';
 import {
   CATEGORY_COLOURS,
   CLUSTER_THRESHOLDS,
@@ -10,7 +11,6 @@ import {
   MARKER_NUMBERS,
   MARKER_PIXEL_RATIO,
 } from '../../src/domain/map/markerImages';
-import { PLACE_CATEGORIES, type PlaceCategory } from '../../src/domain/place';
 
 /** The pictograms of `PLACE_CATEGORY_ICONS`. */
 const CATEGORY_ICON_SVGS: Record<PlaceCategory, string> = {

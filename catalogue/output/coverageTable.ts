@@ -1,4 +1,4 @@
-import type { Work } from '../../src/domain/work';
+import type { Work } from '../../src/domain/catalogue/work';
 import type { Catalogue } from '../buildCatalogue';
 import { countImageBytes, type RenderedImage } from '../images/renderImages';
 

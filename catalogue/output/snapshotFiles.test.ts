@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { buildWork } from '../../test/builders';
+import { buildWork } from '../../test/builders/catalogueBuilders';
 import { buildSnapshotFiles } from './snapshotFiles';
 
 const IMAGES = ['nb-1', 'nb-11'].map((workId) => ({

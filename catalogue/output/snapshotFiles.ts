@@ -1,12 +1,12 @@
-import { LANGUAGES } from '../../src/domain/language';
 import {
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   SNAPSHOT_FILE_EXTENSION,
   type SnapshotManifest,
   TOURS_FILE_NAME,
-} from '../../src/domain/snapshot';
-import type { WorkDetail } from '../../src/domain/work';
+} from '../../src/domain/catalogue/snapshot';
+import type { WorkDetail } from '../../src/domain/catalogue/work';
+import { LANGUAGES } from '../../src/domain/language';
 import type { Catalogue } from '../buildCatalogue';
 import { splitIntoChunks } from '../chunks';
 import type { RenderedImage } from '../images/renderImages';

@@ -1,9 +1,9 @@
-import { PLACE_CATEGORIES } from '../../src/domain/place';
-import { createFakeReporter } from '../../test/catalogueFixtures';
-import { buildIsosArchive, buildKgsArchive } from '../../test/inventoryArchives';
-import { readTourStops } from '../tours/tourContent';
+import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
+import { createFakeReporter } from '../../test/builders/catalogueFixtures';
+import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventoryArchives';
+import { readPlaceLabels } from '../curated/placeLabels';
+import { readTourStops } from '../curated/tourContent';
 import { buildPlaces } from './buildPlaces';
-import { readPlaceLabels } from './placeLabels';
 
 const EINSIEDELN_NUMBER = 4774;
 const CHILLON_NUMBER = 6544;

@@ -1,12 +1,19 @@
-import { isPlaceFromSource, type Place, type PlaceSourceId } from '../../src/domain/place';
-import { addMissingTourStops, convertInventoryToPlaces } from '../../src/domain/placeInventory';
-import type { IsoDate } from '../../src/domain/zurichTime';
+import {
+  isPlaceFromSource,
+  type Place,
+  type PlaceSourceId,
+} from '../../src/domain/catalogue/place';
+import {
+  addMissingTourStops,
+  convertInventoryToPlaces,
+} from '../../src/domain/catalogue/placeInventory';
+import type { IsoDate } from '../../src/domain/time/zurichTime';
 import { ARCHIVE_PARSERS } from '../../src/sources/places/createPlacesSources';
+import { readPlaceLabels } from '../curated/placeLabels';
+import { readTourStops, TOUR_STOPS_DATE } from '../curated/tourContent';
 import { createInvalidInputError } from '../errorMessage';
 import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { readTourStops, TOUR_STOPS_DATE } from '../tours/tourContent';
-import { readPlaceLabels } from './placeLabels';
 
 async function buildSourcePlaces(
   sourceId: PlaceSourceId,

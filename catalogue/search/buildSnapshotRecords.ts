@@ -1,5 +1,6 @@
-import type { Artist } from '../../src/domain/artist';
-import type { Place } from '../../src/domain/place';
+import type { Artist } from '../../src/domain/catalogue/artist';
+import type { Place } from '../../src/domain/catalogue/place';
+import type { Work } from '../../src/domain/catalogue/work';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
 import { buildPlaceSearchText } from '../../src/domain/search/placeSearchText';
 import { buildSearchText } from '../../src/domain/search/searchText';
@@ -9,8 +10,7 @@ import type {
   SnapshotWork,
 } from '../../src/domain/search/snapshotRecords';
 import { splitKeywords } from '../../src/domain/search/words';
-import type { Work } from '../../src/domain/work';
-import type { Gazetteer } from '../classification/gazetteer';
+import type { Gazetteer } from '../geonames/gazetteer';
 import { listWorkCenturies } from './workCenturies';
 import { createWorkSearchTextBuilder } from './workSearchText';
 

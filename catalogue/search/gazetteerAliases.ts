@@ -1,7 +1,7 @@
+import type { Work } from '../../src/domain/catalogue/work';
 import { getSynonyms } from '../../src/domain/search/synonyms';
 import { splitKeywords } from '../../src/domain/search/words';
-import type { Work } from '../../src/domain/work';
-import type { Gazetteer } from '../classification/gazetteer';
+import type { Gazetteer } from '../geonames/gazetteer';
 
 /** Settlements, waters and terrain. */
 const FEATURE_CLASSES = new Set(['P', 'H', 'T']);

@@ -1,6 +1,6 @@
-import type { Artist } from '../../src/domain/artist';
+import type { Artist } from '../../src/domain/catalogue/artist';
+import type { Work } from '../../src/domain/catalogue/work';
 import { CENTURIES } from '../../src/domain/search/filterMasks';
-import type { Work } from '../../src/domain/work';
 
 const ADULT_AGE = 18;
 

@@ -1,6 +1,8 @@
 import themeSearchTerms from '../../content/theme-search-terms.json';
-import type { Artist } from '../../src/domain/artist';
-import type { CantonCode } from '../../src/domain/canton';
+import type { Artist } from '../../src/domain/catalogue/artist';
+import type { CantonCode } from '../../src/domain/catalogue/canton';
+import type { ThemeId } from '../../src/domain/catalogue/theme';
+import type { Work, WorkSourceId } from '../../src/domain/catalogue/work';
 import type { Language } from '../../src/domain/language';
 import {
   buildSearchText,
@@ -8,13 +10,11 @@ import {
   type SearchText,
 } from '../../src/domain/search/searchText';
 import { splitKeywords } from '../../src/domain/search/words';
-import type { ThemeId } from '../../src/domain/theme';
-import type { Work, WorkSourceId } from '../../src/domain/work';
 import deVocabulary from '../../src/i18n/locales/de/vocabulary.json';
 import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
 import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
 import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
-import type { Gazetteer } from '../classification/gazetteer';
+import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
 
 const THEME_TERMS: Record<ThemeId, Record<Language, string[]>> = themeSearchTerms;

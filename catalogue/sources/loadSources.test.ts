@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createFakeReporter, FAST_REQUEST_POLICY } from '../../test/catalogueFixtures';
+import { createFakeReporter, FAST_REQUEST_POLICY } from '../../test/builders/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { computeSha256 } from '../sha256';

@@ -1,6 +1,6 @@
-import { getDistanceKm } from '../../src/domain/coordinates';
+import { getDistanceKm } from '../../src/domain/map/coordinates';
+import { readTourContents, readTourStops } from '../curated/tourContent';
 import { buildTours } from './buildTours';
-import { readTourContents, readTourStops } from './tourContent';
 
 describe('buildTours', () => {
   it('builds at least 12 tours with distinct ids', () => {

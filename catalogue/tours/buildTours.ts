@@ -1,6 +1,6 @@
-import type { Place } from '../../src/domain/place';
-import type { Tour } from '../../src/domain/tour';
-import { readTourContents } from './tourContent';
+import type { Place } from '../../src/domain/catalogue/place';
+import type { Tour } from '../../src/domain/catalogue/tour';
+import { readTourContents } from '../curated/tourContent';
 
 /** Throws when a stop is not in `places`. A cover that is not in `dailyWorkIds` becomes null. */
 export function buildTours(places: Place[], dailyWorkIds: string[]): Tour[] {

@@ -1,4 +1,4 @@
-import { buildCuratedDailyWork } from '../../test/catalogueFixtures';
+import { buildCuratedDailyWork } from '../../test/builders/catalogueFixtures';
 import { buildWorks } from './buildWorks';
 import { createLibraryRecord } from './libraryRecord';
 

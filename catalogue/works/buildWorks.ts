@@ -1,4 +1,4 @@
-import type { Work } from '../../src/domain/work';
+import type { Work } from '../../src/domain/catalogue/work';
 import type { ArtistRegistry } from '../artists/artistRegistry';
 import type { CommonsRecord, CuratedContent, CuratedDailyWork } from '../curated/curatedContent';
 import { createLibraryRecord, type LibraryRecord } from './libraryRecord';

@@ -1,5 +1,5 @@
-import type { Work } from '../../src/domain/work';
-import { parseScanFileName } from './scanFileName';
+import type { Work } from '../../src/domain/catalogue/work';
+import { parseScanFileName } from '../national-library/scanFileName';
 import { UNDATED } from './workDate';
 
 /** What the library's files say about a work, before artists are resolved and fields derived. */

@@ -1,4 +1,4 @@
-import type { Work } from '../../src/domain/work';
+import type { Work } from '../../src/domain/catalogue/work';
 
 export type WorkDate = Pick<Work, 'dateText' | 'yearFrom' | 'yearTo'>;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '../ui/Section';
+import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/Text';
 
 interface ModelWrittenSectionProps {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { ConnectionReason } from '../domain/connection';
+import type { ConnectionReason } from '../domain/catalogue/connection';
 
 function getSharedValueName(reason: ConnectionReason, t: TFunction): string {
   switch (reason.type) {

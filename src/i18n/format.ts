@@ -1,5 +1,5 @@
 import type { Language } from '../domain/language';
-import type { IsoDate } from '../domain/zurichTime';
+import type { IsoDate } from '../domain/time/zurichTime';
 
 const DATE_STYLES = {
   /** 7 January 2027 */

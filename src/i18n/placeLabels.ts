@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import type { PlaceSummary } from '../domain/catalogue/place';
 import type { Language } from '../domain/language';
-import type { PlaceSummary } from '../domain/place';
 import { formatNumber } from './format';
 
 /** Returns, for example, `Castle · Thun BE`. */

@@ -1,4 +1,4 @@
-import { buildArtist, buildWorkDetail } from '../../test/builders';
+import { buildArtist, buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { createI18n } from './createI18n';
 import { formatLifeDates, formatWorkTitle, formatWorkYears } from './workLabels';
 

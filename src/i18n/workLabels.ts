@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { ArtistReference } from '../domain/artist';
-import type { WorkSummary } from '../domain/work';
+import type { ArtistReference } from '../domain/catalogue/artist';
+import type { WorkSummary } from '../domain/catalogue/work';
 
 /** Returns the title, or the collection, canton and shelf mark of an untitled work. */
 export function formatWorkTitle(work: WorkSummary, t: TFunction): string {

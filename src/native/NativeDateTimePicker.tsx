@@ -4,8 +4,8 @@ import SystemDateTimePicker, {
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { DateTimeButton } from '../components/DateTimeButton';
-import { formatMinuteOfDay, parseMinuteOfDay } from '../domain/minuteOfDay';
+import { DateTimeButton } from '../components/forms/DateTimeButton';
+import { formatMinuteOfDay, parseMinuteOfDay } from '../domain/time/minuteOfDay';
 import { getSwissLocale } from '../i18n/format';
 import { useLanguage } from '../i18n/useLanguage';
 import type { DateTimePickerProps } from '../services/dateTimePicker';

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
-import { buildPlace } from '../../test/builders';
+import { buildPlace } from '../../test/builders/catalogueBuilders';
 import { createFakeTileSource } from '../../test/fakes/fakeTileSource';
-import { mapLibreModules } from '../../test/mockMapLibreModules';
+import { mapLibreModules } from '../../test/mocks/mockMapLibreModules';
 import { buildBaseStyle, buildTileLayer } from '../domain/map/baseStyle';
 import { SWITZERLAND_BOUNDS } from '../domain/map/bounds';
 import { MAP_THEMES } from '../domain/map/mapTheme';

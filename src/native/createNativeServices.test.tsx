@@ -1,5 +1,5 @@
-import '../../test/mockMapLibreModules';
-import '../../test/mockWidgetModules';
+import '../../test/mocks/mockMapLibreModules';
+import '../../test/mocks/mockWidgetModules';
 
 import { readdirSync } from 'node:fs';
 
@@ -7,16 +7,26 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { Directory } from 'expo-file-system';
 import { AppRegistry, Linking, NativeModules, Platform } from 'react-native';
 
+import { SAMPLE_CATALOGUE, SAMPLE_DAILY_WORK } from '../../test/builders/sampleCatalogue';
 import { createFakeSnapshot } from '../../test/fakes/fakeSnapshot';
-import { registerMockAsset } from '../../test/mockAssets';
-import { getDatabaseDirectory } from '../../test/opSqliteNodeBuild';
+import { registerMockAsset } from '../../test/mocks/mockAssets';
+import { getDatabaseDirectory } from '../../test/mocks/opSqliteNodeBuild';
+import {
+  androidWidgetModule,
+  iosWidgetModule,
+  runWidgetTask,
+} from '../../test/mocks/widgetModules';
 import { pressControl } from '../../test/renderApp';
-import { SAMPLE_CATALOGUE, SAMPLE_DAILY_WORK } from '../../test/sampleCatalogue';
-import { androidWidgetModule, iosWidgetModule, runWidgetTask } from '../../test/widgetModules';
+import {
+  getGuideTextsFileName,
+  OUTLINES_FILE_NAME,
+  TOURS_FILE_NAME,
+} from '../domain/catalogue/snapshot';
 import { LANGUAGES } from '../domain/language';
-import { getGuideTextsFileName, OUTLINES_FILE_NAME, TOURS_FILE_NAME } from '../domain/snapshot';
 
-jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../../test/opSqliteNodeBuild'));
+jest.mock('@op-engineering/op-sqlite', () =>
+  jest.requireActual('../../test/mocks/opSqliteNodeBuild'),
+);
 
 const hideSplashScreen = jest.fn();
 

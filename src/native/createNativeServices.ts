@@ -1,4 +1,4 @@
-import type { BundledSnapshot } from '../domain/snapshot';
+import type { BundledSnapshot } from '../domain/catalogue/snapshot';
 import { createCatalogueSnapshot } from '../services/catalogueSnapshot';
 import { systemClock } from '../services/clock';
 import type { Services } from '../services/services';

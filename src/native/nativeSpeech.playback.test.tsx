@@ -1,20 +1,23 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openLink, setAppState } from '../../test/controls/systemEvents';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import {
   EVENT_DELAY_MS,
   expoSpeechMock,
   NATIVE_VOICES,
   speechEngine,
-} from '../../test/mockExpoSpeech';
+} from '../../test/mocks/mockExpoSpeech';
 import { pressControl, renderApp } from '../../test/renderApp';
-import { openLink, setAppState } from '../../test/systemEvents';
 import { ENGINE_TIMEOUT_MS } from '../features/audio-guide/speakUtterance';
 import { openLibrary } from '../storage/library/openLibrary';
 import { setSetting } from '../storage/library/settingsRepository';
 import { createNativeSpeech } from './nativeSpeech';
 
-jest.mock('expo-speech', () => jest.requireActual('../../test/mockExpoSpeech').expoSpeechMock);
+jest.mock(
+  'expo-speech',
+  () => jest.requireActual('../../test/mocks/mockExpoSpeech').expoSpeechMock,
+);
 
 const { american, british, french } = NATIVE_VOICES;
 

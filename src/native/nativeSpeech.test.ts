@@ -1,9 +1,12 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { expoSpeechMock, NATIVE_VOICES } from '../../test/mockExpoSpeech';
+import { expoSpeechMock, NATIVE_VOICES } from '../../test/mocks/mockExpoSpeech';
 import { createNativeSpeech } from './nativeSpeech';
 
-jest.mock('expo-speech', () => jest.requireActual('../../test/mockExpoSpeech').expoSpeechMock);
+jest.mock(
+  'expo-speech',
+  () => jest.requireActual('../../test/mocks/mockExpoSpeech').expoSpeechMock,
+);
 
 function getSpeechOptions({ speed = 1, listener = {} }) {
   createNativeSpeech().enqueueUtterance(

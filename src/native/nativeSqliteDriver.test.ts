@@ -1,19 +1,21 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildWork } from '../../test/builders';
+import { buildWork } from '../../test/builders/catalogueBuilders';
+import { SAMPLE_CATALOGUE, SAMPLE_DAILY_WORK } from '../../test/builders/sampleCatalogue';
 import { createFakeSnapshot } from '../../test/fakes/fakeSnapshot';
-import { getDatabaseDirectory } from '../../test/opSqliteNodeBuild';
-import { SAMPLE_CATALOGUE, SAMPLE_DAILY_WORK } from '../../test/sampleCatalogue';
+import { getDatabaseDirectory } from '../../test/mocks/opSqliteNodeBuild';
 import { CATALOGUE_FILE_NAME, openCatalogue } from '../storage/catalogue/openCatalogue';
-import { searchWorks } from '../storage/catalogue/searchWorks';
+import { searchWorks } from '../storage/catalogue/search/searchWorks';
 import { getWork } from '../storage/catalogue/workRepository';
 import { createCollection, listCollections } from '../storage/library/collectionRepository';
 import { addFavourite, listFavourites } from '../storage/library/favouriteRepository';
 import { openLibrary } from '../storage/library/openLibrary';
 import { createNativeSqliteDriver } from './nativeSqliteDriver';
 
-jest.mock('@op-engineering/op-sqlite', () => jest.requireActual('../../test/opSqliteNodeBuild'));
+jest.mock('@op-engineering/op-sqlite', () =>
+  jest.requireActual('../../test/mocks/opSqliteNodeBuild'),
+);
 
 const NOW = new Date('2027-01-07T10:00Z');
 const TEMP_STORE_MEMORY = 2;

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import { registerMockAsset } from '../../test/mockAssets';
+import { registerMockAsset } from '../../test/mocks/mockAssets';
 import { readAssetText } from './readAssetText';
 
 it('reads an asset that has no URL', async () => {

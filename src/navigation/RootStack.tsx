@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { UnavailableState } from '../components/UnavailableState';
+import { UnavailableState } from '../components/states/UnavailableState';
 import { ArtistScreen } from '../features/artist/ArtistScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { CreditsScreen } from '../features/settings/CreditsScreen';

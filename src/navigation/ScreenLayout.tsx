@@ -3,8 +3,8 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorState } from '../components/ErrorState';
-import { ContentColumn } from '../ui/ContentColumn';
+import { ErrorState } from '../components/states/ErrorState';
+import { ContentColumn } from '../ui/layout/ContentColumn';
 import { spacing } from '../ui/tokens';
 import { usePalette } from '../ui/usePalette';
 

@@ -8,12 +8,12 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { TabName } from '../components/useOpenTab';
 import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { MapScreen } from '../features/map/MapScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
+import type { TabName } from '../hooks/useOpenTab';
 import { Icon } from '../ui/Icon';
 import { usePalette } from '../ui/usePalette';
 import { ScreenLayout } from './ScreenLayout';

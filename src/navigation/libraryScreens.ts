@@ -1,13 +1,13 @@
-import { CollectionScreen } from '../features/collections/CollectionScreen';
-import { CollectionsScreen } from '../features/collections/CollectionsScreen';
-import { ExhibitionPreviewScreen } from '../features/exhibitions/ExhibitionPreviewScreen';
-import { ExhibitionScreen } from '../features/exhibitions/ExhibitionScreen';
-import { ExhibitionsScreen } from '../features/exhibitions/ExhibitionsScreen';
 import { JournalEntryScreen } from '../features/journal/JournalEntryScreen';
 import { JournalScreen } from '../features/journal/JournalScreen';
-import { AddWorkScreen } from '../features/library/AddWorkScreen';
-import { FavouritesScreen } from '../features/library/FavouritesScreen';
-import { RecentlyViewedScreen } from '../features/library/RecentlyViewedScreen';
+import { AddWorkScreen } from '../features/library/add-work/AddWorkScreen';
+import { CollectionScreen } from '../features/library/collections/CollectionScreen';
+import { CollectionsScreen } from '../features/library/collections/CollectionsScreen';
+import { ExhibitionPreviewScreen } from '../features/library/exhibitions/ExhibitionPreviewScreen';
+import { ExhibitionScreen } from '../features/library/exhibitions/ExhibitionScreen';
+import { ExhibitionsScreen } from '../features/library/exhibitions/ExhibitionsScreen';
+import { FavouritesScreen } from '../features/library/favourites/FavouritesScreen';
+import { RecentlyViewedScreen } from '../features/library/history/RecentlyViewedScreen';
 import { WishlistScreen } from '../features/wishlist/WishlistScreen';
 import { galleryScreenConfig } from './galleryScreenConfig';
 

@@ -4,10 +4,10 @@ import { screen } from '@testing-library/react-native';
 import { Linking, Modal } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 
+import { SAMPLE_DAILY_WORK } from '../../test/builders/sampleCatalogue';
+import { openLink } from '../../test/controls/systemEvents';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../test/renderApp';
-import { SAMPLE_DAILY_WORK } from '../../test/sampleCatalogue';
-import { openLink } from '../../test/systemEvents';
 
 const WORK_LINK = `work/${SAMPLE_DAILY_WORK.id}`;
 const INVALID_LINKS = ['work/nb-404', 'work/', 'work/%E0%A4%A', 'work/constructor', 'unknown/path'];

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Artist, ArtistSummary } from '../domain/artist';
+import type { Artist, ArtistSummary } from '../domain/catalogue/artist';
 import { getArtist } from '../storage/catalogue/artistRepository';
-import { searchArtists } from '../storage/catalogue/searchArtists';
+import { searchArtists } from '../storage/catalogue/search/searchArtists';
 import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 
 export function useArtistQuery(artistId: string): UseQueryResult<Artist | null> {

@@ -5,7 +5,7 @@ import type {
 } from '@tanstack/react-query';
 
 import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
-import { createStop, getDefaultStart, type PlanEdit } from '../domain/planner/planEdits';
+import { createStop, getDefaultStart, type PlanEdit } from '../domain/library/planEdits';
 import { useServices } from '../services/services';
 import { useZurichDate } from '../services/useZurichDate';
 import {

@@ -1,8 +1,8 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Place, PlaceSummary } from '../domain/place';
-import { getPlace, getPlacesByIds, listPlaces } from '../storage/catalogue/placeRepository';
-import { searchPlaces, type PlaceSearchResult } from '../storage/catalogue/searchPlaces';
+import type { Place, PlaceSummary } from '../domain/catalogue/place';
+import { getPlace, getPlacesByIds, listPlaces } from '../storage/catalogue/places/placeRepository';
+import { searchPlaces, type PlaceSearchResult } from '../storage/catalogue/search/searchPlaces';
 import { useCatalogueQuery } from './catalogueQuery';
 
 export function usePlaceQuery(placeId: string): UseQueryResult<Place | null> {

@@ -1,4 +1,4 @@
-import { buildWorkDetail } from '../../test/builders';
+import { buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { createFakeImageStore } from '../../test/fakes/fakeImageStore';
 import { createSavedImageSync } from './savedImageSync';
 

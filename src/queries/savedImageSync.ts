@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { WorkSummary } from '../domain/work';
+import type { WorkSummary } from '../domain/catalogue/work';
 import type { ImageStore, SavedImageUris } from '../services/imageStore';
 import { buildCommonsImageUrl } from '../sources/commonsUrls';
 

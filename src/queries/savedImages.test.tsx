@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildWork } from '../../test/builders';
+import { buildWork } from '../../test/builders/catalogueBuilders';
+import { EARLIER_TIME } from '../../test/builders/libraryBuilders';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { EARLIER_TIME } from '../../test/libraryBuilders';
 import { pressControl, renderApp } from '../../test/renderApp';
 import { addFavourite } from '../storage/library/favouriteRepository';
 import { openLibrary } from '../storage/library/openLibrary';

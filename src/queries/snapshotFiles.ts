@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { GuideTexts } from '../domain/guideTexts';
-import { getGuideTextsFileName } from '../domain/snapshot';
+import type { GuideTexts } from '../domain/catalogue/guideTexts';
+import { getGuideTextsFileName } from '../domain/catalogue/snapshot';
 import { useLanguage } from '../i18n/useLanguage';
 import { useServices } from '../services/services';
 

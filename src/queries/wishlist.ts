@@ -6,7 +6,7 @@ import type {
 import { useTranslation } from 'react-i18next';
 
 import type { WishlistItem } from '../domain/library/records';
-import { useDestructiveConfirmation } from '../services/useDestructiveConfirmation';
+import { useDestructiveConfirmation } from '../hooks/useDestructiveConfirmation';
 import {
   addWishlistItem,
   getWishlistItem,

@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { WorkSummary } from '../domain/work';
+import type { WorkSummary } from '../domain/catalogue/work';
 import { getWorkSummaries } from '../storage/catalogue/workRepository';
 import { LIBRARY_PAGE_SIZE } from '../storage/library/rowRange';
 import { useCatalogueQuery } from './catalogueQuery';

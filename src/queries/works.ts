@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Connection } from '../domain/connection';
+import type { Connection } from '../domain/catalogue/connection';
+import type { WorkDetail, WorkSummary } from '../domain/catalogue/work';
 import type { WorkQuery } from '../domain/search/workQuery';
-import type { WorkDetail, WorkSummary } from '../domain/work';
 import { useServices } from '../services/services';
 import { listConnections } from '../storage/catalogue/connections';
-import { searchWorks } from '../storage/catalogue/searchWorks';
+import { searchWorks } from '../storage/catalogue/search/searchWorks';
 import { getWork, listWorksByPlaces } from '../storage/catalogue/workRepository';
 import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 

@@ -1,4 +1,4 @@
-import type { BundledSnapshot } from '../domain/snapshot';
+import type { BundledSnapshot } from '../domain/catalogue/snapshot';
 
 export interface CatalogueSnapshot extends Omit<BundledSnapshot, 'fileAssets'> {
   /** Returns the JSON text of a snapshot file. */

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { IsoDate } from '../domain/zurichTime';
+import type { IsoDate } from '../domain/time/zurichTime';
 
 interface DateModeProps {
   mode: 'date';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../domain/coordinates';
+import type { Coordinates } from '../domain/map/coordinates';
 
 export interface DevicePosition extends Coordinates {
   /** The radius of uncertainty, or null when the system reports none. */

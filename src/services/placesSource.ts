@@ -1,5 +1,5 @@
-import type { PlaceSourceId } from '../domain/place';
-import type { PlaceInventory } from '../domain/placeInventory';
+import type { PlaceSourceId } from '../domain/catalogue/place';
+import type { PlaceInventory } from '../domain/catalogue/placeInventory';
 
 export interface FetchPlacesOptions {
   /** The ETag of the saved places, or null to fetch unconditionally. */

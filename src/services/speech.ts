@@ -1,5 +1,5 @@
-import type { Voice } from '../domain/guide/voices';
 import type { Language } from '../domain/language';
+import type { Voice } from '../domain/voices';
 
 export interface Utterance {
   text: string;

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { addDays, getZurichDate, getZurichInstant, type IsoDate } from '../domain/zurichTime';
+import { addDays, getZurichDate, getZurichInstant, type IsoDate } from '../domain/time/zurichTime';
 import type { Clock } from './clock';
 import { useServices } from './services';
 

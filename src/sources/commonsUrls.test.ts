@@ -1,4 +1,4 @@
-import { buildWork } from '../../test/builders';
+import { buildWork } from '../../test/builders/catalogueBuilders';
 import { buildCommonsImageUrl } from './commonsUrls';
 
 describe('buildCommonsImageUrl', () => {

@@ -1,4 +1,4 @@
-import type { WorkSummary } from '../domain/work';
+import type { WorkSummary } from '../domain/catalogue/work';
 
 const COMMONS_WIKI_URL = 'https://commons.wikimedia.org/wiki';
 

@@ -1,4 +1,4 @@
-import { createNodeSqliteDriver } from '../../test/nodeSqliteDriver';
+import { createNodeSqliteDriver } from '../../test/database/nodeSqliteDriver';
 import { openDatabase } from './database';
 
 async function openNotesDatabase() {

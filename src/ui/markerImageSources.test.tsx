@@ -1,7 +1,7 @@
-import { buildPlace } from '../../test/builders';
+import { buildPlace } from '../../test/builders/catalogueBuilders';
+import { PLACE_CATEGORIES } from '../domain/catalogue/place';
 import { COUNT_LIMITS } from '../domain/library/limits';
 import { buildPinOverlay, buildRouteStopOverlay } from '../domain/map/overlays';
-import { PLACE_CATEGORIES } from '../domain/place';
 import { markerImageSources } from './markerImageSources';
 
 describe('markerImageSources', () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderDayPlan } from '../dayPlanControls';
+import { renderDayPlan } from '../controls/dayPlanControls';
 import { pressControl } from '../renderApp';
 
 it('exports exactly the 2 checked stops of 3, at their planned times', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWork } from '../builders';
+import { buildWork } from '../builders/catalogueBuilders';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { pressControl, renderApp } from '../renderApp';
 

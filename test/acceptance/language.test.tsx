@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { SAMPLE_DAILY_WORK } from '../builders/sampleCatalogue';
+import { openLink } from '../controls/systemEvents';
 import { pressControl, renderApp } from '../renderApp';
-import { SAMPLE_DAILY_WORK } from '../sampleCatalogue';
-import { openLink } from '../systemEvents';
 
 async function switchToFrench() {
   await renderApp({ link: 'settings' });

@@ -4,10 +4,10 @@ import BaseReorderableList from 'react-native-reorderable-list';
 import { listCollections } from '../../src/storage/library/collectionRepository';
 import { getExhibition } from '../../src/storage/library/exhibitionRepository';
 import { listHistoryEntries } from '../../src/storage/library/historyRepository';
-import { buildExhibition, buildWorkIds, EARLIER_TIME } from '../libraryBuilders';
-import { getListedTitles, renderWithLibrary } from '../libraryControls';
+import { buildExhibition, buildWorkIds, EARLIER_TIME } from '../builders/libraryBuilders';
+import { getListedTitles, renderWithLibrary } from '../controls/libraryControls';
+import { openLink } from '../controls/systemEvents';
 import { enterText, pressControl, renderApp } from '../renderApp';
-import { openLink } from '../systemEvents';
 
 const TIMESTAMP = EARLIER_TIME.toISOString();
 

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LIBRARY_PAGE_SIZE } from '../../src/storage/library/rowRange';
-import { List } from '../../src/ui/List';
+import { List } from '../../src/ui/lists/List';
 import {
   buildCollection,
   buildDayPlan,
   buildExhibition,
   buildWorkIds,
   EARLIER_TIME,
-} from '../libraryBuilders';
-import { renderWithLibrary } from '../libraryControls';
+} from '../builders/libraryBuilders';
+import { renderWithLibrary } from '../controls/libraryControls';
 import { pressControl } from '../renderApp';
 
 const IDS = buildWorkIds(LIBRARY_PAGE_SIZE + 2);

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { LOCATION_TIMEOUT_MS } from '../../src/features/map/locateDevice';
-import { buildPlace } from '../builders';
+import { buildPlace } from '../builders/catalogueBuilders';
+import { setFontScale } from '../controls/fontScale';
+import { getMapProps } from '../controls/mapControls';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { setFontScale } from '../fontScale';
-import { getMapProps } from '../mapControls';
 import { pressControl, renderApp } from '../renderApp';
 
 /** 5.6 km, 1.1 km and 17 km north of the fake position. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestions, createQuizServices } from '../quizControls';
+import { answerQuestions, createQuizServices } from '../controls/quizControls';
 import { pressControl, renderApp } from '../renderApp';
 
 it('shows the score after all ten questions are answered', async () => {

@@ -2,11 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { openLibrary } from '../../src/storage/library/openLibrary';
 import { getSetting } from '../../src/storage/library/settingsRepository';
-import { buildPlace } from '../builders';
+import { buildPlace } from '../builders/catalogueBuilders';
+import { openLink } from '../controls/systemEvents';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakePlacesSource } from '../fakes/fakePlacesSource';
 import { pressControl, renderApp } from '../renderApp';
-import { openLink } from '../systemEvents';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Schloss Testberg', updatedAt: '2026-09-01' });
 const VILLAGE = buildPlace({ id: 'isos-1', category: 'townscape', updatedAt: '2026-08-01' });

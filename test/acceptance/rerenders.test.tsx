@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { WorkCard } from '../../src/components/WorkCard';
+import { WorkCard } from '../../src/components/work/WorkCard';
 import { TranscriptSentence } from '../../src/features/audio-guide/TranscriptSentence';
-import { buildWorkIds, EARLIER_TIME } from '../libraryBuilders';
-import { renderWithLibrary } from '../libraryControls';
+import { buildWorkIds, EARLIER_TIME } from '../builders/libraryBuilders';
+import { renderWithLibrary } from '../controls/libraryControls';
 import { pressControl, renderApp } from '../renderApp';
 
 /** Returns a function that counts the instances of a memoized component that rendered since. */

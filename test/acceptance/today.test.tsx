@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { SAMPLE_DAILY_WORK } from '../builders/sampleCatalogue';
 import { renderApp } from '../renderApp';
-import { SAMPLE_DAILY_WORK } from '../sampleCatalogue';
 
 it('shows a daily work from bundled data on a fresh install without a network', async () => {
   onlineManager.setOnline(false);

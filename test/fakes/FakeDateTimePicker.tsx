@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-import { formatMinuteOfDay, parseMinuteOfDay } from '../../src/domain/minuteOfDay';
+import { formatMinuteOfDay, parseMinuteOfDay } from '../../src/domain/time/minuteOfDay';
 import type { DateTimePickerProps } from '../../src/services/dateTimePicker';
 
 /** A test selects a value with `enterText(label, '2027-05-15')` or `enterText(label, '09:30')`. */

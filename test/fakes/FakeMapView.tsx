@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { MapViewProps } from '../../src/services/mapView';
 
-/** Draws nothing. It exposes its props and its camera changes to `test/mapControls.ts`. */
+/** Draws nothing. It exposes its props and its camera changes to `test/controls/mapControls.ts`. */
 export function FakeMapView({ ref, ...mapProps }: MapViewProps) {
   const [zoomOffset, setZoomOffset] = useState(0);
   const [panOffset, setPanOffset] = useState(null);

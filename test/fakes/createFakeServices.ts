@@ -1,6 +1,6 @@
-import { PLACE_SOURCE_IDS } from '../../src/domain/place';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
-import { SAMPLE_CATALOGUE } from '../sampleCatalogue';
+import { PLACE_SOURCE_IDS } from '../../src/domain/catalogue/place';
+import { SAMPLE_CATALOGUE } from '../builders/sampleCatalogue';
+import { createNodeSqliteDriver } from '../database/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { createFakeBackupFiles } from './fakeBackupFiles';
 import { createFakeCalendar } from './fakeCalendar';

@@ -1,5 +1,5 @@
-import type { PlaceSourceId } from '../../src/domain/place';
-import type { PlaceRecord } from '../../src/domain/placeInventory';
+import type { PlaceSourceId } from '../../src/domain/catalogue/place';
+import type { PlaceRecord } from '../../src/domain/catalogue/placeInventory';
 import type { FetchPlacesOptions, PlacesSource } from '../../src/services/placesSource';
 
 /** Answers "not modified" until a test sets another response. */

@@ -1,18 +1,18 @@
-import { EMPTY_GAZETTEER } from '../../catalogue/classification/gazetteer';
+import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
-import type { Artist } from '../../src/domain/artist';
-import type { GuideTexts } from '../../src/domain/guideTexts';
-import { type Language, LANGUAGES } from '../../src/domain/language';
-import type { Place, PlaceSourceId } from '../../src/domain/place';
+import type { Artist } from '../../src/domain/catalogue/artist';
+import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
+import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
-} from '../../src/domain/snapshot';
-import type { Tour } from '../../src/domain/tour';
-import type { Work } from '../../src/domain/work';
+} from '../../src/domain/catalogue/snapshot';
+import type { Tour } from '../../src/domain/catalogue/tour';
+import type { Work } from '../../src/domain/catalogue/work';
+import { type Language, LANGUAGES } from '../../src/domain/language';
 import type { CatalogueSnapshot } from '../../src/services/catalogueSnapshot';
-import { buildPlace, buildWorkDetail } from '../builders';
+import { buildPlace, buildWorkDetail } from '../builders/catalogueBuilders';
 
 const EMPTY_GUIDE_TEXTS: GuideTexts = { works: {}, artists: {}, techniques: {} };
 

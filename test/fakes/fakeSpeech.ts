@@ -1,4 +1,4 @@
-import type { Voice } from '../../src/domain/guide/voices';
+import type { Voice } from '../../src/domain/voices';
 import type { Utterance, UtteranceListener } from '../../src/services/speech';
 
 export function buildVoice(overrides: Partial<Voice> = {}): Voice {

@@ -1,8 +1,8 @@
+import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/catalogue/place';
 import { serializeBackup } from '../../src/domain/library/backupFormat';
-import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/place';
 import type { Databases } from '../../src/queries/databases';
 import { openCatalogue } from '../../src/storage/catalogue/openCatalogue';
-import { refreshPlaces } from '../../src/storage/catalogue/placeRefresh';
+import { refreshPlaces } from '../../src/storage/catalogue/places/placeRefresh';
 import type { Database } from '../../src/storage/database';
 import { importBackup } from '../../src/storage/library/backup';
 import {
@@ -22,9 +22,7 @@ import { openLibrary } from '../../src/storage/library/openLibrary';
 import { saveQuizResult } from '../../src/storage/library/quizRepository';
 import { setSetting } from '../../src/storage/library/settingsRepository';
 import { addWishlistItem } from '../../src/storage/library/wishlistRepository';
-import { buildPlace } from '../builders';
-import { buildPickedFile } from '../fakes/fakeBackupFiles';
-import { createFakePlacesSource } from '../fakes/fakePlacesSource';
+import { buildPlace } from '../builders/catalogueBuilders';
 import {
   buildCollection,
   buildDayPlan,
@@ -32,7 +30,9 @@ import {
   buildJournalEntry,
   buildLibraryContent,
   LATER_TIME,
-} from '../libraryBuilders';
+} from '../builders/libraryBuilders';
+import { buildPickedFile } from '../fakes/fakeBackupFiles';
+import { createFakePlacesSource } from '../fakes/fakePlacesSource';
 import { buildRecords, createVersionedSnapshot, type Scenario } from './scenario';
 
 const LIBRARY_WRITES: ((library: Database) => Promise<unknown>)[] = [

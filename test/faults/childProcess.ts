@@ -3,8 +3,8 @@ import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 
-import { interceptStatements } from '../interceptStatements';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
+import { interceptStatements } from '../database/interceptStatements';
+import { createNodeSqliteDriver } from '../database/nodeSqliteDriver';
 import {
   type ChildEvent,
   type ChildOptions,

@@ -5,10 +5,10 @@ import { CATALOGUE_FILE_NAME, openCatalogue } from '../../src/storage/catalogue/
 import { getWork } from '../../src/storage/catalogue/workRepository';
 import { importBackup, readLibraryContent } from '../../src/storage/library/backup';
 import { openLibrary } from '../../src/storage/library/openLibrary';
-import { corruptTable } from '../corruptTable';
+import { corruptTable } from '../database/corruptTable';
+import { createNodeSqliteDriver } from '../database/nodeSqliteDriver';
 import { buildPickedFile } from '../fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../fixtures/version-1/content';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { CURRENT_SNAPSHOT } from './scenario';
 

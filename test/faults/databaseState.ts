@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Databases } from '../../src/queries/databases';
 import type { Database } from '../../src/storage/database';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
+import { createNodeSqliteDriver } from '../database/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { getScenario } from './childProtocol';
 import { createScenarioDatabases } from './scenario';

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { corruptTable } from '../corruptTable';
+import { corruptTable } from '../database/corruptTable';
 import { readStateAfterRestart, recordReferenceStates, selectValidStates } from './databaseState';
 import { runChildProcess } from './runChildProcess';
 

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { addFavourite, isFavourite } from '../../src/storage/library/favouriteRepository';
 import { LIBRARY_MIGRATIONS } from '../../src/storage/library/migrations';
 import { LIBRARY_FILE_NAME, openLibrary } from '../../src/storage/library/openLibrary';
-import { LATER_TIME } from '../libraryBuilders';
-import { createNodeSqliteDriver } from '../nodeSqliteDriver';
+import { LATER_TIME } from '../builders/libraryBuilders';
+import { createNodeSqliteDriver } from '../database/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 
 const PAGE_SIZE = 4096;

@@ -5,7 +5,7 @@ import { openCatalogue } from '../../src/storage/catalogue/openCatalogue';
 import type { Database } from '../../src/storage/database';
 import type { Migration } from '../../src/storage/library/migrations';
 import { openLibrary } from '../../src/storage/library/openLibrary';
-import { buildArtist, buildPlace, buildWork } from '../builders';
+import { buildArtist, buildPlace, buildWork } from '../builders/catalogueBuilders';
 import { createFakeSnapshot } from '../fakes/fakeSnapshot';
 
 export interface Scenario {

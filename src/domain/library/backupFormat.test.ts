@@ -1,4 +1,3 @@
-import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import {
   buildCollection,
   buildDayPlan,
@@ -8,7 +7,8 @@ import {
   buildStop,
   buildWorkIds,
   LATER_TIME,
-} from '../../../test/libraryBuilders';
+} from '../../../test/builders/libraryBuilders';
+import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { parseBackup, serializeBackup } from './backupFormat';
 
 const backup = JSON.parse(VERSION_1_BACKUP_TEXT);

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../zurichTime';
+import type { IsoDate } from '../time/zurichTime';
 import type { IsoTimestamp } from './records';
 
 export interface DayPlanStopInput {

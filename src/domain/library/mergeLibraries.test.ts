@@ -9,7 +9,7 @@ import {
   buildWorkIds,
   EARLIER_TIME,
   LATER_TIME,
-} from '../../../test/libraryBuilders';
+} from '../../../test/builders/libraryBuilders';
 import type { LibraryContent, LibrarySection } from './libraryContent';
 import { mergeLibraries } from './mergeLibraries';
 

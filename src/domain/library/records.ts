@@ -1,4 +1,4 @@
-import type { IsoDate } from '../zurichTime';
+import type { IsoDate } from '../time/zurichTime';
 
 /** An instant as `Date.prototype.toISOString` formats it. These strings sort chronologically. */
 export type IsoTimestamp = string;

@@ -1,5 +1,5 @@
-import { getDistanceKm } from '../coordinates';
 import { getBounds, SWITZERLAND_BOUNDS } from './bounds';
+import { getDistanceKm } from './coordinates';
 
 describe('getBounds', () => {
   it('returns the whole country for no points', () => {

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../coordinates';
+import type { Coordinates } from './coordinates';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 

@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '../place';
+import type { PlaceCategory } from '../catalogue/place';
 
 // Numbers are bundled images, because a text layer whose glyphs cannot be fetched also hides the
 // other layers of its source.

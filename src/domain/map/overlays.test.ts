@@ -1,4 +1,4 @@
-import { buildPlace } from '../../../test/builders';
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
 import { MAP_THEMES } from './mapTheme';
 import { CATEGORY_COLOURS } from './markerImages';
 import {

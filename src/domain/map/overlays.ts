@@ -6,8 +6,8 @@ import type {
 } from '@maplibre/maplibre-react-native';
 import type { Feature, FeatureCollection } from 'geojson';
 
-import type { Coordinates } from '../coordinates';
-import type { PlaceSummary } from '../place';
+import type { PlaceSummary } from '../catalogue/place';
+import type { Coordinates } from './coordinates';
 import type { MapTheme } from './mapTheme';
 import {
   CATEGORY_COLOURS,

@@ -1,4 +1,4 @@
-import { THEME_IDS, type ThemeId } from '../theme';
+import { THEME_IDS, type ThemeId } from '../catalogue/theme';
 
 /** Every century that a mask can hold. */
 export const CENTURIES = Array.from({ length: 21 }, (_, index) => index + 1);

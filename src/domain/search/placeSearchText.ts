@@ -1,5 +1,5 @@
-import type { CantonCode } from '../canton';
-import type { Place, PlaceCategory } from '../place';
+import type { CantonCode } from '../catalogue/canton';
+import type { Place, PlaceCategory } from '../catalogue/place';
 import { buildSearchText, type SearchText } from './searchText';
 
 // The vocabulary translates the values of both tables into the other languages.

@@ -1,6 +1,6 @@
-import type { Artist } from '../artist';
-import type { Place } from '../place';
-import type { Work, WorkSummary } from '../work';
+import type { Artist } from '../catalogue/artist';
+import type { Place } from '../catalogue/place';
+import type { Work, WorkSummary } from '../catalogue/work';
 import type { SearchText } from './searchText';
 
 export interface SnapshotWork extends Work, WorkSummary, SearchText {

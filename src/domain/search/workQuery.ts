@@ -1,7 +1,7 @@
-import type { CantonCode } from '../canton';
-import type { ColourId } from '../colour';
-import type { ThemeId } from '../theme';
-import type { WorkKind } from '../work';
+import type { CantonCode } from '../catalogue/canton';
+import type { ColourId } from '../catalogue/colour';
+import type { ThemeId } from '../catalogue/theme';
+import type { WorkKind } from '../catalogue/work';
 
 export const PAGE_SIZE = 40;
 

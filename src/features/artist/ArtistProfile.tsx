@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ModelWrittenSection } from '../../components/ModelWrittenSection';
-import type { Artist } from '../../domain/artist';
+import type { Artist } from '../../domain/catalogue/artist';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { formatLifeDates } from '../../i18n/workLabels';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
-import { useOpenUrl } from '../../services/useOpenUrl';
 import { buildSikartUrl } from '../../sources/recordUrls';
-import { FieldRow } from '../../ui/FieldRow';
-import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/tokens';
 

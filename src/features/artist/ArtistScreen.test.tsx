@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildArtist } from '../../../test/builders';
+import { buildArtist } from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/sampleCatalogue';
 
 function renderArtist(overrides) {
   const artists = [SAMPLE_ARTIST, buildArtist({ id: 'sik-2', ...overrides })];

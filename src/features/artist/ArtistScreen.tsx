@@ -3,14 +3,14 @@ import Frame from 'lucide-react-native/icons/frame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkGrid } from '../../components/WorkGrid';
-import type { Artist } from '../../domain/artist';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkGrid } from '../../components/work/WorkGrid';
+import type { Artist } from '../../domain/catalogue/artist';
 import { useArtistQuery } from '../../queries/artists';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
-import { EmptyState } from '../../ui/EmptyState';
-import { Section } from '../../ui/Section';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { Section } from '../../ui/layout/Section';
 import { ArtistProfile } from './ArtistProfile';
 
 function ArtistContent({ artist }: { artist: Artist }): ReactNode {

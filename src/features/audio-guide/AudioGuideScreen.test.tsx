@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
+import { setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { SAMPLE_VOICES } from '../../../test/fakes/fakeSpeech';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { setAppState } from '../../../test/systemEvents';
 import { Text } from '../../ui/Text';
 
 // The spy records which texts render.

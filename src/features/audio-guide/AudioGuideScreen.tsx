@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { QueryContent } from '../../components/QueryContent';
-import { ZoomableImage } from '../../components/ZoomableImage';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ZoomableImage } from '../../components/work/ZoomableImage';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { useWorkQuery } from '../../queries/works';
 import { GuideHeader } from './GuideHeader';
 import { GuidePlayer } from './GuidePlayer';
-import { VoiceSettingsButton } from './VoiceSettingsButton';
+import { VoiceSettingsButton } from './voices/VoiceSettingsButton';
 
 export function AudioGuideScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
   const language = useLanguage();

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { useImageAspectRatio } from '../../components/useImageAspectRatio';
-import { useImageLabel } from '../../components/useImageLabel';
-import { WorkImage } from '../../components/WorkImage';
-import type { WorkSummary } from '../../domain/work';
+import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
+import { useImageLabel } from '../../components/work/useImageLabel';
+import { WorkImage } from '../../components/work/WorkImage';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { formatWorkTitle } from '../../i18n/workLabels';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Touchable } from '../../ui/controls/Touchable';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { VoiceSettingsButton } from './VoiceSettingsButton';
+import { VoiceSettingsButton } from './voices/VoiceSettingsButton';
 
 const THUMBNAIL_HEIGHT = 92;
 const MAX_THUMBNAIL_WIDTH_FRACTION = 0.35;

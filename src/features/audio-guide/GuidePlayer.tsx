@@ -1,18 +1,18 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findWorkingVoice } from '../../domain/guide/voices';
-import type { GuideTexts } from '../../domain/guideTexts';
+import type { GuideTexts } from '../../domain/catalogue/guideTexts';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { LANGUAGES, type Language } from '../../domain/language';
-import type { WorkDetail } from '../../domain/work';
-import { ContentColumn } from '../../ui/ContentColumn';
+import { findWorkingVoice } from '../../domain/voices';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
+import { buildGuideScript } from './model/script/buildGuideScript';
 import { PlayerControls } from './PlayerControls';
 import { PlayerProgress } from './PlayerProgress';
-import { buildGuideScript } from './script/buildGuideScript';
 import { Transcript } from './Transcript';
 import { usePlayer } from './usePlayer';
-import { VoiceNotice } from './VoiceNotice';
-import { useVoices } from './voiceQueries';
+import { VoiceNotice } from './voices/VoiceNotice';
+import { useVoices } from './voices/voiceQueries';
 
 interface GuidePlayerProps {
   work: WorkDetail;

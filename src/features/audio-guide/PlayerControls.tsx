@@ -4,15 +4,15 @@ import type { Dispatch, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlayerEvent, PlayerState } from '../../domain/guide/player';
-import { SKIP_SECONDS, type SkipDirection } from '../../domain/guide/seek';
 import { formatNumber } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
+import { PlayPauseButton } from '../../ui/controls/PlayPauseButton';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
-import { PlayPauseButton } from '../../ui/PlayPauseButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import type { PlayerEvent, PlayerState } from './model/player';
+import { SKIP_SECONDS, type SkipDirection } from './model/seek';
 
 const PLAY_BUTTON_LABEL_KEYS = {
   paused: 'audioGuide.play',

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlayerState } from '../../domain/guide/player';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import type { PlayerState } from './model/player';
 
 interface PlayerProgressProps {
   state: PlayerState;

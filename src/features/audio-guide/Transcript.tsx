@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { GuideSentence } from '../../domain/guide/guideScript';
 import type { Language } from '../../domain/language';
-import { ContentColumn } from '../../ui/ContentColumn';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { getScrollOffset, type VerticalExtent } from './scrollOffset';
+import type { GuideSentence } from './model/guideScript';
+import { getScrollOffset, type VerticalExtent } from './model/scrollOffset';
 import { MODEL_WRITTEN_MARK, TranscriptSentence } from './TranscriptSentence';
 
 interface TranscriptProps {

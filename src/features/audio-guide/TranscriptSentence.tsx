@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { GuideSentence } from '../../domain/guide/guideScript';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
-import type { VerticalExtent } from './scrollOffset';
+import type { GuideSentence } from './model/guideScript';
+import type { VerticalExtent } from './model/scrollOffset';
 
 export const MODEL_WRITTEN_MARK = '*';
 

@@ -1,6 +1,6 @@
-import type { UtteranceOutcome } from '../../domain/guide/player';
-import { estimateDurationMs } from '../../domain/guide/seek';
 import type { Speech, Utterance } from '../../services/speech';
+import type { UtteranceOutcome } from './model/player';
+import { estimateDurationMs } from './model/seek';
 
 /** Some failures of the engine produce neither a callback nor a rejection. */
 export const ENGINE_TIMEOUT_MS = 8000;

@@ -1,15 +1,15 @@
 import { useEffect, useReducer, type Dispatch } from 'react';
 
-import { useIsScreenActive } from '../../components/useIsScreenActive';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { useServices } from '../../services/services';
 import {
   INITIAL_PLAYER_STATE,
   reducePlayerState,
   type PlayerContext,
   type PlayerEvent,
   type PlayerState,
-} from '../../domain/guide/player';
-import { useServices } from '../../services/services';
-import { useWakeLock } from '../../services/useWakeLock';
+} from './model/player';
 import { speakUtterance } from './speakUtterance';
 
 /** Connects the state machine to the speech engine, and starts playback once `isReady` is true. */

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
 import {
   buildCollection,
   buildLibraryContent,
   buildWorkIds,
   LATER_TIME,
-} from '../../../test/libraryBuilders';
+} from '../../../test/builders/libraryBuilders';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
+import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
 

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_BACKUP_MEGABYTES } from '../../domain/library/limits';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { Notice } from '../../ui/Notice';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { Section } from '../../ui/Section';
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { Notice } from '../../ui/feedback/Notice';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { formatImportReport, getExportErrorMessage, getImportErrorMessage } from './backupMessages';

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkRow } from '../../components/WorkRow';
-import type { WorkSummary } from '../../domain/work';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkRow } from '../../components/work/WorkRow';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { usePagedWorkReferences } from '../../queries/workReferences';
-import { List } from '../../ui/List';
+import { List } from '../../ui/lists/List';
 
 interface Candidate {
   work: WorkSummary;

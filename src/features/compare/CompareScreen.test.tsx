@@ -1,9 +1,9 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_ARTIST } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
-import { SAMPLE_ARTIST } from '../../../test/sampleCatalogue';
 import { addFavourite } from '../../storage/library/favouriteRepository';
 import { recordView } from '../../storage/library/historyRepository';
 import { openLibrary } from '../../storage/library/openLibrary';

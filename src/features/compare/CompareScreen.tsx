@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
-import type { Connection } from '../../domain/connection';
-import type { WorkDetail } from '../../domain/work';
+import { QueryContent } from '../../components/states/QueryContent';
+import type { Connection } from '../../domain/catalogue/connection';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { useConnectionsQuery, useWorkQuery } from '../../queries/works';
 import { useServices } from '../../services/services';
 import { Comparison } from './Comparison';

@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WorkDetail } from '../../domain/work';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { Icon } from '../../ui/Icon';
-import { Section } from '../../ui/Section';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { ComparisonTableRow } from './ComparisonTableRow';
 import {
   buildComparisonRows,
   countSharedValues,
   DERIVED_FIELDS,
   RECORD_FIELDS,
-} from './comparisonRows';
-import { ComparisonTableRow } from './ComparisonTableRow';
+} from './model/comparisonRows';
 
 /** Also the legend of the icon that marks a shared value. */
 function SharedValueSummary({ count }: { count: number }): ReactNode {

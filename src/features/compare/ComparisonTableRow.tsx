@@ -8,7 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
-import type { ComparedValue, ComparisonRow } from './comparisonRows';
+import type { ComparedValue, ComparisonRow } from './model/comparisonRows';
 
 // The narrowest windows, in unscaled text points, in which a long German word fits a column.
 const MIN_BODY_TEXT_WIDTH = 360;

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 export function EmptySlot({ onPress }: { onPress: () => void }): ReactNode {

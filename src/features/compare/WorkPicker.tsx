@@ -5,16 +5,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkSearchList } from '../../components/WorkSearchList';
-import type { WorkDetail } from '../../domain/work';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkSearchList } from '../../components/work/WorkSearchList';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { formatConnectionReason } from '../../i18n/connectionLabels';
 import { useFavouritesQuery } from '../../queries/favourites';
 import { useHistoryQuery } from '../../queries/history';
 import { useConnectionsQuery } from '../../queries/works';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { EmptyState } from '../../ui/EmptyState';
-import { SegmentedTabs } from '../../ui/SegmentedTabs';
+import { SegmentedTabs } from '../../ui/controls/SegmentedTabs';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { spacing } from '../../ui/tokens';
 import { CandidateList, SavedCandidateList } from './CandidateList';
 

@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DEFAULT_ASPECT_RATIO } from '../../components/useImageAspectRatio';
-import { useImageLabel } from '../../components/useImageLabel';
-import { useOpenWork } from '../../components/useOpenWork';
-import { WorkImage } from '../../components/WorkImage';
-import type { WorkSummary } from '../../domain/work';
+import { DEFAULT_ASPECT_RATIO } from '../../components/work/useImageAspectRatio';
+import { useImageLabel } from '../../components/work/useImageLabel';
+import { WorkImage } from '../../components/work/WorkImage';
+import type { WorkSummary } from '../../domain/catalogue/work';
+import { useOpenWork } from '../../hooks/useOpenWork';
 import { formatWorkTitle } from '../../i18n/workLabels';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { usePalette } from '../../ui/usePalette';
-import type { Slot } from './slots';
+import type { Slot } from './model/slots';
 
 interface WorkSlotProps {
   slot: Slot;

@@ -1,9 +1,9 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
-import type { WorkDetail } from '../../domain/work';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { getWork } from '../../storage/catalogue/workRepository';
-import type { SlotPair } from './slots';
+import type { SlotPair } from './model/slots';
 
 /** The previous pair stays while a replacement loads. */
 export function useWorkPairQuery(

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getStopNames, renderWithPlans } from '../../../test/dayPlanControls';
-import { buildStops, buildThreeStopPlan } from '../../../test/dayPlanFixtures';
-import { buildStop } from '../../../test/libraryBuilders';
-import { doubleTapControl } from '../../../test/libraryControls';
+import { buildStops, buildThreeStopPlan } from '../../../test/builders/dayPlanFixtures';
+import { buildStop } from '../../../test/builders/libraryBuilders';
+import { getStopNames, renderWithPlans } from '../../../test/controls/dayPlanControls';
+import { doubleTapControl } from '../../../test/controls/libraryControls';
 import { pressControl } from '../../../test/renderApp';
 import { listDayPlans } from '../../storage/library/dayPlanRepository';
 

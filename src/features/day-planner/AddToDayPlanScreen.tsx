@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { QueryContent } from '../../components/QueryContent';
-import { useCloseScreen } from '../../components/useCloseScreen';
+import { QueryContent } from '../../components/states/QueryContent';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
-import type { PlaceSummary } from '../../domain/place';
-import { appendStop, createStop, isPlanFull } from '../../domain/planner/planEdits';
+import { appendStop, createStop, isPlanFull } from '../../domain/library/planEdits';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import {
   useCreateDayPlanMutation,
@@ -18,12 +18,12 @@ import {
 } from '../../queries/dayPlans';
 import { usePlaceQuery } from '../../queries/places';
 import { useServices } from '../../services/services';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
+import { IconButton } from '../../ui/controls/IconButton';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { List } from '../../ui/List';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { Section } from '../../ui/Section';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { Section } from '../../ui/layout/Section';
+import { List } from '../../ui/lists/List';
 import { PlanRow } from './PlanRow';
 
 interface PlanPickerProps {

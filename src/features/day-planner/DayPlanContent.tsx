@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
+import { QueryContent } from '../../components/states/QueryContent';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
-import type { PlaceSummary } from '../../domain/place';
 import { useDayPlanQuery } from '../../queries/dayPlans';
 import { useAllPlacesQuery } from '../../queries/places';
 

@@ -3,17 +3,17 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { RouteMap } from '../../components/RouteMap';
-import { useOpenPlace } from '../../components/useOpenPlace';
+import { RouteMap } from '../../components/map/RouteMap';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
-import type { PlaceSummary } from '../../domain/place';
-import { buildSchedule, getAvailableStops } from '../../domain/planner/schedule';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { DayPlanContent } from './DayPlanContent';
+import { buildSchedule, getAvailableStops } from './model/schedule';
 import { formatPlanTitle, formatZurichTime } from './planLabels';
 
 function PlanMap({ plan, places }: { plan: DayPlan; places: PlaceSummary[] }): ReactNode {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { exportToCalendar, renderDayPlan } from '../../../test/dayPlanControls';
-import { buildStops } from '../../../test/dayPlanFixtures';
-import { buildStop } from '../../../test/libraryBuilders';
-import { doubleTapControl } from '../../../test/libraryControls';
+import { buildStops } from '../../../test/builders/dayPlanFixtures';
+import { buildStop } from '../../../test/builders/libraryBuilders';
+import { exportToCalendar, renderDayPlan } from '../../../test/controls/dayPlanControls';
+import { doubleTapControl } from '../../../test/controls/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { listDayPlans } from '../../storage/library/dayPlanRepository';
 

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getStopNames, renderDayPlan, renderWithPlans } from '../../../test/dayPlanControls';
-import { buildStops } from '../../../test/dayPlanFixtures';
-import { buildStop } from '../../../test/libraryBuilders';
-import { doubleTapControl } from '../../../test/libraryControls';
+import { buildStops } from '../../../test/builders/dayPlanFixtures';
+import { buildStop } from '../../../test/builders/libraryBuilders';
+import {
+  getStopNames,
+  renderDayPlan,
+  renderWithPlans,
+} from '../../../test/controls/dayPlanControls';
+import { doubleTapControl } from '../../../test/controls/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
 import { addWishlistItem } from '../../storage/library/wishlistRepository';

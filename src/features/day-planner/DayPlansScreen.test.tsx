@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderWithPlans } from '../../../test/dayPlanControls';
-import { buildStops, buildThreeStopPlan } from '../../../test/dayPlanFixtures';
-import { doubleTapControl } from '../../../test/libraryControls';
+import { buildStops, buildThreeStopPlan } from '../../../test/builders/dayPlanFixtures';
+import { renderWithPlans } from '../../../test/controls/dayPlanControls';
+import { doubleTapControl } from '../../../test/controls/libraryControls';
 import { pressControl } from '../../../test/renderApp';
 import { listDayPlans } from '../../storage/library/dayPlanRepository';
 

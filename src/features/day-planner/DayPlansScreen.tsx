@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { QueryContent } from '../../components/QueryContent';
-import { useStartDayPlan } from '../../components/useStartDayPlan';
+import { QueryContent } from '../../components/states/QueryContent';
+import { useStartDayPlan } from '../../hooks/useStartDayPlan';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useDayPlansQuery } from '../../queries/dayPlans';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
-import { List } from '../../ui/List';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { TextLink } from '../../ui/TextLink';
+import { IconButton } from '../../ui/controls/IconButton';
+import { TextLink } from '../../ui/controls/TextLink';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { List } from '../../ui/lists/List';
 import { PlanRow } from './PlanRow';
 
 export function DayPlansScreen(): ReactNode {

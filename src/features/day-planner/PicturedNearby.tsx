@@ -2,15 +2,15 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkCarousel } from '../../components/WorkCarousel';
-import type { PlaceSummary } from '../../domain/place';
-import type { WorkSummary } from '../../domain/work';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkCarousel } from '../../components/work/WorkCarousel';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { useServices } from '../../services/services';
-import { listPlaces } from '../../storage/catalogue/placeRepository';
-import { Section } from '../../ui/Section';
-import { listNearbyWorks } from './nearbyWorks';
+import { listPlaces } from '../../storage/catalogue/places/placeRepository';
+import { Section } from '../../ui/layout/Section';
+import { listNearbyWorks } from './model/nearbyWorks';
 
 function useNearbyWorksQuery(stopPlaces: PlaceSummary[]): UseQueryResult<WorkSummary[]> {
   const { snapshot } = useServices();

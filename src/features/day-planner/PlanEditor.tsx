@@ -5,27 +5,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextFormSheet } from '../../components/forms/TextFormSheet';
 import { HeaderActions } from '../../components/HeaderActions';
-import { PlacePickerSheet } from '../../components/PlacePickerSheet';
-import { TextFormSheet } from '../../components/TextFormSheet';
+import { PlacePickerSheet } from '../../components/place/PlacePickerSheet';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
-import type { PlaceSummary } from '../../domain/place';
-import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/planner/planEdits';
-import {
-  buildSchedule,
-  getAvailableStops,
-  getExportableStops,
-} from '../../domain/planner/schedule';
+import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/library/planEdits';
 import { useServices } from '../../services/services';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
-import { ReorderableList } from '../../ui/ReorderableList';
-import { ExportBar } from './ExportBar';
+import { IconButton } from '../../ui/controls/IconButton';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ReorderableList } from '../../ui/lists/ReorderableList';
+import { ExportBar } from './calendar/ExportBar';
+import { hasStoredEvents } from './calendar/stopEvents';
+import { buildSchedule, getAvailableStops, getExportableStops } from './model/schedule';
 import { PicturedNearby } from './PicturedNearby';
 import { PlanHeader } from './PlanHeader';
 import { PlanOptions } from './PlanOptions';
 import { RouteSummary } from './RouteSummary';
-import { hasStoredEvents } from './stopEvents';
 import { StopRow } from './StopRow';
 import { usePlanActions } from './usePlanActions';
 

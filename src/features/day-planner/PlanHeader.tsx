@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayPlan } from '../../domain/library/dayPlan';
-import { isPlanFull, type PlanEdit } from '../../domain/planner/planEdits';
-import type { Schedule } from '../../domain/planner/schedule';
-import { getZurichDate } from '../../domain/zurichTime';
+import { isPlanFull, type PlanEdit } from '../../domain/library/planEdits';
+import { getZurichDate } from '../../domain/time/zurichTime';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
-import { Notice } from '../../ui/Notice';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { Section } from '../../ui/Section';
+import { Notice } from '../../ui/feedback/Notice';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { Section } from '../../ui/layout/Section';
 import { spacing } from '../../ui/tokens';
+import type { Schedule } from './model/schedule';
 import { formatPlanTitle, formatZurichTime } from './planLabels';
 
 interface PlanHeaderProps {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { spacing } from '../../ui/tokens';
 
 interface PlanOptionsProps {

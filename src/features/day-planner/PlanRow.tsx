@@ -6,7 +6,7 @@ import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAllPlacesQuery } from '../../queries/places';
-import { ListRow, type ListRowProps } from '../../ui/ListRow';
+import { ListRow, type ListRowProps } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { formatPlanTitle } from './planLabels';

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { reorderStops, type PlanEdit } from '../../domain/planner/planEdits';
-import { TRAVEL_SPEED_KMH, type AvailableStop } from '../../domain/planner/schedule';
-import { findShortestOrder, getRouteLengthKm } from '../../domain/planner/shortestOrder';
+import { reorderStops, type PlanEdit } from '../../domain/library/planEdits';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { TRAVEL_SPEED_KMH, type AvailableStop } from './model/schedule';
+import { findShortestOrder, getRouteLengthKm } from './model/shortestOrder';
 
 /** The first stop is fixed, so fewer stops have only one order. */
 const MIN_REORDERABLE_STOP_COUNT = 3;

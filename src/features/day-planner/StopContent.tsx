@@ -6,14 +6,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlanStopInput } from '../../domain/library/dayPlan';
-import type { PlaceSummary } from '../../domain/place';
-import { toggleStopSelection, type PlanEdit } from '../../domain/planner/planEdits';
+import { toggleStopSelection, type PlanEdit } from '../../domain/library/planEdits';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { StopControls } from './StopControls';
 
 interface StopContentProps {

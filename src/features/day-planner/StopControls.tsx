@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenPlace } from '../../components/useOpenPlace';
 import type { DayPlanStopInput } from '../../domain/library/dayPlan';
 import {
   changeStopDuration,
@@ -12,10 +11,11 @@ import {
   MAX_DURATION_MIN,
   removeStop,
   type PlanEdit,
-} from '../../domain/planner/planEdits';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { IconButton } from '../../ui/IconButton';
+} from '../../domain/library/planEdits';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { IconButton } from '../../ui/controls/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { UnavailableRow } from '../../components/UnavailableRow';
-import { removeStop, type PlanEdit } from '../../domain/planner/planEdits';
-import type { ScheduledStop } from '../../domain/planner/schedule';
-import type { IsoDate } from '../../domain/zurichTime';
+import { UnavailableRow } from '../../components/states/UnavailableRow';
+import { removeStop, type PlanEdit } from '../../domain/library/planEdits';
+import type { IsoDate } from '../../domain/time/zurichTime';
 import { spacing } from '../../ui/tokens';
+import type { ScheduledStop } from './model/schedule';
 import { StopContent } from './StopContent';
 import { StopTimes } from './StopTimes';
 import { TimelineRow, useHasTimeColumn } from './TimelineRow';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDayOffset, type ScheduledStop } from '../../domain/planner/schedule';
-import type { IsoDate } from '../../domain/zurichTime';
+import type { IsoDate } from '../../domain/time/zurichTime';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { getDayOffset, type ScheduledStop } from './model/schedule';
 import { formatZurichTime } from './planLabels';
 
 interface StopTimesProps {

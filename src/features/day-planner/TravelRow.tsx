@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { TravelLeg } from '../../domain/planner/schedule';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import type { TravelLeg } from './model/schedule';
 import { TimelineRow } from './TimelineRow';
 
 export function TravelRow({ distanceKm, durationMin }: TravelLeg): ReactNode {

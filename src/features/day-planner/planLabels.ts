@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { DayPlanInput } from '../../domain/library/dayPlan';
-import { formatMinuteOfDay } from '../../domain/minuteOfDay';
-import { getZurichMinuteOfDay } from '../../domain/zurichTime';
+import { formatMinuteOfDay } from '../../domain/time/minuteOfDay';
+import { getZurichMinuteOfDay } from '../../domain/time/zurichTime';
 
 export function formatPlanTitle({ title }: DayPlanInput, t: TFunction): string {
   return title === '' ? t('dayPlanner.untitled') : title;

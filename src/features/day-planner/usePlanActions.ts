@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '../../components/useCloseScreen';
-import type { PlaceSummary } from '../../domain/place';
-import type { PlanEdit } from '../../domain/planner/planEdits';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { PlanEdit } from '../../domain/library/planEdits';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 import { useDeleteDayPlanMutation, useUpdateDayPlanMutation } from '../../queries/dayPlans';
-import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import {
   useDeletePlanEventsMutation,
   useExportPlanMutation,
   type ExportOutcome,
-} from './calendarMutations';
+} from './calendar/calendarMutations';
 
 export interface CalendarState {
   isBusy: boolean;

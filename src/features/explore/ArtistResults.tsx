@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { useResultListRef } from '../../components/useResultListRef';
-import type { ArtistSummary } from '../../domain/artist';
+import { QueryContent } from '../../components/states/QueryContent';
+import type { ArtistSummary } from '../../domain/catalogue/artist';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { formatLifeDates } from '../../i18n/workLabels';
 import { useArtistSearchQuery } from '../../queries/artists';
 import { loadNextPage } from '../../queries/catalogueQuery';
-import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
-import { ResultSummary } from '../../ui/ResultSummary';
+import { List } from '../../ui/lists/List';
+import { ListRow } from '../../ui/lists/ListRow';
+import { ResultSummary } from '../../ui/lists/ResultSummary';
 
 function ArtistRow({ artist }: { artist: ArtistSummary }): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { useWorkSearchQuery } from '../../queries/works';
-import { Notice } from '../../ui/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { useFilterOptionsQuery } from './useFilterOptionsQuery';
 
 /** States how many works of `kind` the colour filter covers, unless it covers all. */

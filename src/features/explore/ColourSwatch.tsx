@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColourId } from '../../domain/colour';
+import type { ColourId } from '../../domain/catalogue/colour';
 import { usePalette } from '../../ui/usePalette';
 
 const SWATCH_FILLS: Record<ColourId, string[]> = {

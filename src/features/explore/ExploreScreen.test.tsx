@@ -2,14 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildArtist, buildWork } from '../../../test/builders';
+import { buildArtist, buildWork } from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
-import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/sampleCatalogue';
-import { searchWorks } from '../../storage/catalogue/searchWorks';
+import { searchWorks } from '../../storage/catalogue/search/searchWorks';
 
-jest.mock('../../storage/catalogue/searchWorks', () => ({
-  searchWorks: jest.fn(jest.requireActual('../../storage/catalogue/searchWorks').searchWorks),
+jest.mock('../../storage/catalogue/search/searchWorks', () => ({
+  searchWorks: jest.fn(
+    jest.requireActual('../../storage/catalogue/search/searchWorks').searchWorks,
+  ),
 }));
 
 const SEARCH_LABEL = 'Title, artist or theme';

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Action } from '../../ui/action';
-import { EmptyState } from '../../ui/EmptyState';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { SearchField } from '../../ui/SearchField';
-import { SegmentedTabs } from '../../ui/SegmentedTabs';
+import type { Action } from '../../ui/controls/action';
+import { SearchField } from '../../ui/controls/SearchField';
+import { SegmentedTabs } from '../../ui/controls/SegmentedTabs';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { layout, spacing } from '../../ui/tokens';
 import { ArtistResults } from './ArtistResults';
 import { FilterBar } from './FilterBar';

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkQuery } from '../../domain/search/workQuery';
-import { Chip } from '../../ui/Chip';
-import { HorizontalScroll } from '../../ui/HorizontalScroll';
-import { Sheet } from '../../ui/Sheet';
+import { Chip } from '../../ui/controls/Chip';
+import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
+import { Sheet } from '../../ui/layout/Sheet';
 import {
   FILTER_NAMES,
   formatFilterOption,

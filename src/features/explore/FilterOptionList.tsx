@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
+import { QueryContent } from '../../components/states/QueryContent';
 import { normalizeText } from '../../domain/search/normalizeText';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { formatNumber, sortByLabel } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { List } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
-import { OptionRow } from '../../ui/OptionRow';
-import { SearchField } from '../../ui/SearchField';
+import { SearchField } from '../../ui/controls/SearchField';
+import { Notice } from '../../ui/feedback/Notice';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
+import { List } from '../../ui/lists/List';
+import { OptionRow } from '../../ui/lists/OptionRow';
 import { ColourCoverageNotice } from './ColourCoverageNotice';
 import { ColourSwatch } from './ColourSwatch';
 import { formatFilterOption, type FilterName, type FilterOption } from './filterOption';

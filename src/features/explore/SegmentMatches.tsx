@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { useArtistSearchQuery } from '../../queries/artists';
 import { useWorkSearchQuery } from '../../queries/works';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/lists/ListRow';
 import { SEGMENTS, type Segment } from './segments';
 
 interface SegmentMatchesProps extends Omit<WorkQuery, 'kind'> {

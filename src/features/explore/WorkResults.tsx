@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { useResultListRef } from '../../components/useResultListRef';
-import { WorkGrid } from '../../components/WorkGrid';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkGrid } from '../../components/work/WorkGrid';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import type { WorkQuery } from '../../domain/search/workQuery';
-import type { WorkSummary } from '../../domain/work';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
-import { ResultSummary } from '../../ui/ResultSummary';
+import { ResultSummary } from '../../ui/lists/ResultSummary';
 
 interface WorkResultsProps {
   query: WorkQuery;

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { CantonCode } from '../../domain/canton';
-import type { ColourId } from '../../domain/colour';
+import type { CantonCode } from '../../domain/catalogue/canton';
+import type { ColourId } from '../../domain/catalogue/colour';
+import type { ThemeId } from '../../domain/catalogue/theme';
 import type { WorkFilters } from '../../domain/search/workQuery';
-import type { ThemeId } from '../../domain/theme';
 
 export type FilterName = keyof WorkFilters;
 

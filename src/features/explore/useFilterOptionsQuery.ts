@@ -1,16 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { CANTON_CODES } from '../../domain/canton';
-import { COLOUR_IDS } from '../../domain/colour';
+import { CANTON_CODES } from '../../domain/catalogue/canton';
+import { COLOUR_IDS } from '../../domain/catalogue/colour';
+import { THEME_IDS } from '../../domain/catalogue/theme';
 import type { WorkQuery } from '../../domain/search/workQuery';
-import { THEME_IDS } from '../../domain/theme';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import {
   countFilterOptions,
   listArtistFilterOptions,
   listCenturies,
   type CountedFilterName,
-} from '../../storage/catalogue/filterCounts';
+} from '../../storage/catalogue/search/filterCounts';
 import type { Database } from '../../storage/database';
 import type { FilterName, FilterOption } from './filterOption';
 

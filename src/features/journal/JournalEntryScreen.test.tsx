@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildJournalEntry } from '../../../test/libraryBuilders';
-import { doubleTapControl, renderWithLibrary } from '../../../test/libraryControls';
+import { buildJournalEntry } from '../../../test/builders/libraryBuilders';
+import { doubleTapControl, renderWithLibrary } from '../../../test/controls/libraryControls';
+import { setAppState } from '../../../test/controls/systemEvents';
 import { enterText, pressControl } from '../../../test/renderApp';
-import { setAppState } from '../../../test/systemEvents';
 import { listJournalEntries } from '../../storage/library/journalRepository';
 
 const LINK = 'library/journal/entry-1';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JournalEntryRow } from '../../components/JournalEntryRow';
-import { UnavailableRow } from '../../components/UnavailableRow';
-import { WorkThumbnail } from '../../components/WorkThumbnail';
+import { JournalEntryRow } from '../../components/journal/JournalEntryRow';
+import { UnavailableRow } from '../../components/states/UnavailableRow';
+import { WorkThumbnail } from '../../components/work/WorkThumbnail';
 import type { JournalEntry } from '../../domain/library/records';
 import { formatWorkTitle } from '../../i18n/workLabels';
 import { useUnlinkJournalSubjectMutation } from '../../queries/journal';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildJournalEntry } from '../../../test/libraryBuilders';
-import { doubleTapControl, renderWithLibrary } from '../../../test/libraryControls';
+import { buildJournalEntry } from '../../../test/builders/libraryBuilders';
+import { doubleTapControl, renderWithLibrary } from '../../../test/controls/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { listJournalEntries } from '../../storage/library/journalRepository';
-import { List } from '../../ui/List';
+import { List } from '../../ui/lists/List';
 
 const LINK = 'library/journal';
 

@@ -5,16 +5,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import { QueryContent } from '../../components/QueryContent';
-import { useOpenJournalEntry } from '../../components/useOpenJournalEntry';
+import { QueryContent } from '../../components/states/QueryContent';
 import type { JournalEntry } from '../../domain/library/records';
+import { useOpenJournalEntry } from '../../hooks/useOpenJournalEntry';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useJournalQuery } from '../../queries/journal';
 import { useServices } from '../../services/services';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
-import { List } from '../../ui/List';
-import { ScreenTitle } from '../../ui/ScreenTitle';
+import { IconButton } from '../../ui/controls/IconButton';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { List } from '../../ui/lists/List';
 import { JournalListRow } from './JournalListRow';
 
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {

@@ -2,14 +2,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { UnavailableRow } from '../../components/UnavailableRow';
-import { useOpenPlace } from '../../components/useOpenPlace';
-import { useOpenWork } from '../../components/useOpenWork';
-import { WorkRow } from '../../components/WorkRow';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import { UnavailableRow } from '../../components/states/UnavailableRow';
+import { WorkRow } from '../../components/work/WorkRow';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { useOpenWork } from '../../hooks/useOpenWork';
 import { usePlaceQuery } from '../../queries/places';
 import { useWorkQuery } from '../../queries/works';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/controls/IconButton';
 
 interface LinkedWorkRowProps {
   workId: string;

@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlacePickerSheet } from '../../components/PlacePickerSheet';
-import { WorkSearchList } from '../../components/WorkSearchList';
+import { PlacePickerSheet } from '../../components/place/PlacePickerSheet';
+import { WorkSearchList } from '../../components/work/WorkSearchList';
 import type { JournalEntryInput } from '../../domain/library/records';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
-import { Sheet } from '../../ui/Sheet';
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { Sheet } from '../../ui/layout/Sheet';
 import { LinkedPlaceRow, LinkedWorkRow } from './LinkedRows';
 
 type SubjectIds = Pick<JournalEntryInput, 'placeId' | 'workId'>;

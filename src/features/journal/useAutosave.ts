@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
 import { createAutosaver, type Autosaver, type AutosaveStatus } from './autosaver';
 
 /**

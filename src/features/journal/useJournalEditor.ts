@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCloseScreen } from '../../components/useCloseScreen';
-import type { JournalEntryParams } from '../../components/useOpenJournalEntry';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
-import type { IsoDate } from '../../domain/zurichTime';
+import type { IsoDate } from '../../domain/time/zurichTime';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
+import type { JournalEntryParams } from '../../hooks/useOpenJournalEntry';
 import {
   useDeleteJournalEntryMutation,
   useSaveJournalEntryMutation,
   type JournalEntryChange,
 } from '../../queries/journal';
-import { useDestructiveConfirmation } from '../../services/useDestructiveConfirmation';
 import { useZurichDate } from '../../services/useZurichDate';
 import { useAutosave } from './useAutosave';
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildWorkIds, EARLIER_TIME } from '../../../test/builders/libraryBuilders';
+import { getListedTitles, renderWithLibrary } from '../../../test/controls/libraryControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { buildWorkIds, EARLIER_TIME } from '../../../test/libraryBuilders';
-import { getListedTitles, renderWithLibrary } from '../../../test/libraryControls';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { listHistoryEntries } from '../../storage/library/historyRepository';
 import { openLibrary } from '../../storage/library/openLibrary';

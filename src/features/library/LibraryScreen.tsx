@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../../components/ErrorState';
+import { ErrorState } from '../../components/states/ErrorState';
 import { useLibraryCountsQuery } from '../../queries/libraryCounts';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { RecentWorks } from './RecentWorks';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { RecentWorks } from './history/RecentWorks';
 import { SectionTiles } from './SectionTiles';
 
 export function LibraryScreen(): ReactNode {

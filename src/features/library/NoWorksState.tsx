@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenTab } from '../../components/useOpenTab';
-import { EmptyState } from '../../ui/EmptyState';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { EmptyState } from '../../ui/feedback/EmptyState';
 
 interface NoWorksStateProps {
   icon: LucideIcon;

@@ -12,10 +12,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNumber } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { LibraryCounts } from '../../storage/library/librarySummary';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 /** At normal text size. It gives two columns on a phone, and one with large text. */

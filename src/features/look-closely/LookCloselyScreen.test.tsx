@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { openLink, setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
-import { openLink, setAppState } from '../../../test/systemEvents';
 import { listJournalEntries } from '../../storage/library/journalRepository';
 import { openLibrary } from '../../storage/library/openLibrary';
 

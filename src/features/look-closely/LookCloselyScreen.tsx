@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { ZoomableImage } from '../../components/ZoomableImage';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ZoomableImage } from '../../components/work/ZoomableImage';
 import { useWorkQuery } from '../../queries/works';
 import { PromptPanel } from './PromptPanel';
 

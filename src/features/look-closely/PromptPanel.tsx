@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { Work } from '../../domain/work';
+import type { Work } from '../../domain/catalogue/work';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
-import { useWakeLock } from '../../services/useWakeLock';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { StepProgress } from '../../ui/StepProgress';
+import { StepProgress } from '../../ui/feedback/StepProgress';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CompletionPanel } from './CompletionPanel';
-import { listPrompts } from './prompts';
+import { listPrompts } from './model/prompts';
 import { TimerControls } from './TimerControls';
 import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../ui/IconButton';
-import { PlayPauseButton } from '../../ui/PlayPauseButton';
+import { IconButton } from '../../ui/controls/IconButton';
+import { PlayPauseButton } from '../../ui/controls/PlayPauseButton';
 import { spacing } from '../../ui/tokens';
 import type { PromptTimer } from './usePromptTimer';
 

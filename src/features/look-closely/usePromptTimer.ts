@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useIsScreenActive } from '../../components/useIsScreenActive';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 
 export const PROMPT_DURATION_SECONDS = 30;
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CANTON_CODES, type CantonCode } from '../../domain/canton';
-import { WIDENED_RADIUS_KM } from '../../domain/map/nearbyPlaces';
+import { CANTON_CODES, type CantonCode } from '../../domain/catalogue/canton';
 import { sortByLabel } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
-import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
-import { ScrollScreen } from '../../ui/ScrollScreen';
+import { Notice } from '../../ui/feedback/Notice';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { ListRow } from '../../ui/lists/ListRow';
+import { WIDENED_RADIUS_KM } from './model/nearbyPlaces';
 import type { NearMeFailure } from './useNearMe';
 
 interface CantonPickerProps {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../ui/Chip';
-import { IconButton } from '../../ui/IconButton';
+import { Chip } from '../../ui/controls/Chip';
+import { IconButton } from '../../ui/controls/IconButton';
 import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { usePalette } from '../../ui/usePalette';
 

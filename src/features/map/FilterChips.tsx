@@ -3,13 +3,13 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PLACE_CATEGORY_ICONS } from '../../components/placeCategoryIcons';
-import { PLACE_CATEGORIES, type PlaceCategory } from '../../domain/place';
-import { Chip } from '../../ui/Chip';
-import { HorizontalScroll } from '../../ui/HorizontalScroll';
+import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
+import { PLACE_CATEGORIES, type PlaceCategory } from '../../domain/catalogue/place';
+import { Chip } from '../../ui/controls/Chip';
 import { Icon } from '../../ui/Icon';
+import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { EMPTY_FILTERS, type PlaceFilters } from './placeFilters';
+import { EMPTY_FILTERS, type PlaceFilters } from './model/placeFilters';
 
 function ChipIcon({ icon, isSelected }: { icon: LucideIcon; isSelected: boolean }): ReactNode {
   return <Icon icon={icon} size={16} colour={isSelected ? 'background' : 'textPrimary'} />;

@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Action } from '../../ui/action';
-import { ContentColumn } from '../../ui/ContentColumn';
+import type { Action } from '../../ui/controls/action';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
 /** With large text it shows only its icon, so that the header stays one row high. */

@@ -1,9 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace } from '../../../test/builders';
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
+import { setFontScale } from '../../../test/controls/fontScale';
+import {
+  getMapOverlay,
+  getMapPlaceIds,
+  getMapProps,
+  pressMap,
+} from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { setFontScale } from '../../../test/fontScale';
-import { getMapOverlay, getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 
 /** The first two share a point. */

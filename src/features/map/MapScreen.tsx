@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
+import { QueryContent } from '../../components/states/QueryContent';
 import { useAllPlacesQuery } from '../../queries/places';
 import { MapHeader } from './MapHeader';
 import { PlaceBrowser } from './PlaceBrowser';

@@ -2,12 +2,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResultListRef } from '../../components/useResultListRef';
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import { useResultListRef } from '../../hooks/useResultListRef';
 import type { DevicePosition } from '../../services/location';
-import type { Action } from '../../ui/action';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
+import type { Action } from '../../ui/controls/action';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { List } from '../../ui/lists/List';
 import { PlaceResultRow } from './PlaceResultRow';
 
 interface PlaceListProps {

@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { useOpenPlace } from '../../components/useOpenPlace';
-import { getDistanceKm } from '../../domain/coordinates';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { Language } from '../../domain/language';
-import type { PlaceSummary } from '../../domain/place';
+import { getDistanceKm } from '../../domain/map/coordinates';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { DevicePosition } from '../../services/location';

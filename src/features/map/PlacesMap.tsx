@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { BaseMap } from '../../components/BaseMap';
+import { BaseMap } from '../../components/map/BaseMap';
 import type { DevicePosition } from '../../services/location';
-import type { Action } from '../../ui/action';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { Notice } from '../../ui/Notice';
+import type { Action } from '../../ui/controls/action';
+import { Notice } from '../../ui/feedback/Notice';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import { DufourSwitch } from './DufourSwitch';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DevicePosition } from '../../services/location';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/controls/IconButton';
 import { layout, spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePalette } from '../../ui/usePalette';

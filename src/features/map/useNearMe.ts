@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { findNearbyPlaces } from '../../domain/map/nearbyPlaces';
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DevicePosition } from '../../services/location';
 import { useServices } from '../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
+import { findNearbyPlaces } from './model/nearbyPlaces';
 
 export type NearMeFailure = LocationFailure | 'outOfRange';
 

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
-import { useMapTheme } from '../../components/useMapTheme';
-import type { Coordinates } from '../../domain/coordinates';
+import { useMapTheme } from '../../components/map/useMapTheme';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Coordinates } from '../../domain/map/coordinates';
 import {
   buildDotOverlay,
   buildPinOverlay,
@@ -9,7 +10,6 @@ import {
   buildSelectionOverlay,
   type MapOverlay,
 } from '../../domain/map/overlays';
-import type { PlaceSummary } from '../../domain/place';
 
 export function usePlaceOverlays(
   places: readonly PlaceSummary[],

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import { getBounds, type Bounds } from '../../domain/map/bounds';
-import type { PlaceSummary } from '../../domain/place';
-import { filterPlaces, type FilteredPlaces, type PlaceFilters } from './placeFilters';
+import { filterPlaces, type FilteredPlaces, type PlaceFilters } from './model/placeFilters';
 
 const MIN_SPAN_KM = 1;
 

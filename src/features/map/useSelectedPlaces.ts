@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 
 /** A selection lasts until `places` changes. Pins have no names, so a single result starts selected. */
 export function useSelectedPlaces(

@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isPlaceFromSource, type Place } from '../../domain/place';
+import { isPlaceFromSource, type Place } from '../../domain/catalogue/place';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
-import { FieldRow } from '../../ui/FieldRow';
-import { Section } from '../../ui/Section';
+import { Section } from '../../ui/layout/Section';
+import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 
 /** Uses a decimal point in every language, so that the text can be pasted into a maps app. */

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BaseMap } from '../../components/BaseMap';
+import { BaseMap } from '../../components/map/BaseMap';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import { getBounds } from '../../domain/map/bounds';
 import { buildPinOverlay } from '../../domain/map/overlays';
-import type { PlaceSummary } from '../../domain/place';
 import { layout, spacing } from '../../ui/tokens';
 
 /** Wide enough for lakes and borders to give orientation when no tiles load. */

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkCarousel } from '../../components/WorkCarousel';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkCarousel } from '../../components/work/WorkCarousel';
 import { useWorksByPlacesQuery } from '../../queries/works';
-import { Section } from '../../ui/Section';
-import { TextLink } from '../../ui/TextLink';
+import { TextLink } from '../../ui/controls/TextLink';
+import { Section } from '../../ui/layout/Section';
 
 const MAX_CAROUSEL_WORK_COUNT = 8;
 

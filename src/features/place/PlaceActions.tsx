@@ -6,15 +6,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import {
   useAddToWishlistMutation,
   useIsOnWishlistQuery,
   useRemoveFromWishlistMutation,
 } from '../../queries/wishlist';
-import { useOpenUrl } from '../../services/useOpenUrl';
-import { Button } from '../../ui/Button';
-import { ButtonRow } from '../../ui/ButtonRow';
+import { Button } from '../../ui/controls/Button';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { buildDirectionsUrl } from './directionsUrl';
 
 function WishlistButton({ placeId }: { placeId: string }): ReactNode {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPlace, buildWork } from '../../../test/builders';
+import { buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
+import { getMapPlaceIds } from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { getMapPlaceIds } from '../../../test/mapControls';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 async function renderPlace(placeFields = {}, catalogue = {}) {

@@ -2,12 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { JournalSection } from '../../components/JournalSection';
-import { QueryContent } from '../../components/QueryContent';
+import { JournalSection } from '../../components/journal/JournalSection';
+import { QueryContent } from '../../components/states/QueryContent';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { usePlaceQuery } from '../../queries/places';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { InventoryEntry } from './InventoryEntry';
 import { LocationMap } from './LocationMap';
 import { PicturedHere } from './PicturedHere';

@@ -2,12 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { WorkGrid } from '../../components/WorkGrid';
-import type { Place } from '../../domain/place';
+import { QueryContent } from '../../components/states/QueryContent';
+import { WorkGrid } from '../../components/work/WorkGrid';
+import type { Place } from '../../domain/catalogue/place';
 import { usePlaceQuery } from '../../queries/places';
 import { useWorksByPlacesQuery } from '../../queries/works';
-import { ScreenTitle } from '../../ui/ScreenTitle';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 
 function PlaceWorks({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { PlatformOSType } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 
 /** Returns a link for the maps app that the user has chosen on Android, or else for Apple Maps. */
 export function buildDirectionsUrl(place: PlaceSummary, platform: PlatformOSType): string {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { QuizQuestion } from '../../domain/quiz/question';
 import { formatWorkByline, formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import type { QuizQuestion } from './model/question';
 import { formatFeedback } from './optionLabels';
 
 interface AnswerFeedbackProps {

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 const APPEARANCES = {

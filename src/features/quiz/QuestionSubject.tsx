@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useImageAspectRatio } from '../../components/useImageAspectRatio';
-import { WorkImage } from '../../components/WorkImage';
-import type { QuizQuestion } from '../../domain/quiz/question';
+import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
+import { WorkImage } from '../../components/work/WorkImage';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { useServices } from '../../services/services';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import type { QuizQuestion } from './model/question';
 
 /** Leaves room for the question and its options. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.36;

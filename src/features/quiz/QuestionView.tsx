@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { QuizQuestion } from '../../domain/quiz/question';
-import { ContentColumn } from '../../ui/ContentColumn';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerOption, type OptionState } from './AnswerOption';
+import type { QuizQuestion } from './model/question';
 import { listOptionLabels } from './optionLabels';
 import { QuestionSubject } from './QuestionSubject';
 

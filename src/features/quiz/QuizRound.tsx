@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { calculateScore, type QuizQuestion } from '../../domain/quiz/question';
-import { Button } from '../../ui/Button';
-import { ContentColumn } from '../../ui/ContentColumn';
-import { StepProgress } from '../../ui/StepProgress';
+import { Button } from '../../ui/controls/Button';
+import { StepProgress } from '../../ui/feedback/StepProgress';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { calculateScore, type QuizQuestion } from './model/question';
 import { QuestionView } from './QuestionView';
 import { useSaveResultMutation } from './quizQueries';
 import { ResultView } from './ResultView';

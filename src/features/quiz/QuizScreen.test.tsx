@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { doubleTapControl } from '../../../test/libraryControls';
+import { doubleTapControl } from '../../../test/controls/libraryControls';
 import {
   answerQuestions,
   createQuizServices,
   getDistractorLabel,
-} from '../../../test/quizControls';
+} from '../../../test/controls/quizControls';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { openLibrary } from '../../storage/library/openLibrary';
 import { listQuizResults, saveQuizResult } from '../../storage/library/quizRepository';

@@ -2,12 +2,12 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenTab } from '../../components/useOpenTab';
-import { generateQuiz } from '../../domain/quiz/generateQuiz';
-import type { QuizQuestion } from '../../domain/quiz/question';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServices } from '../../services/services';
-import { EmptyState } from '../../ui/EmptyState';
-import { ScrollScreen } from '../../ui/ScrollScreen';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { generateQuiz } from './model/generateQuiz';
+import type { QuizQuestion } from './model/question';
 import { QuizRound } from './QuizRound';
 
 export function QuizScreen(): ReactNode {

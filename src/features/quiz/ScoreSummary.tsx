@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QUESTION_COUNT } from '../../domain/quiz/question';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing, typography } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { QUESTION_COUNT } from './model/question';
 import { useBestScoreQuery } from './quizQueries';
 
 interface ScoreSummaryProps {

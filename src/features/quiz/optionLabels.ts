@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { QuizQuestion } from '../../domain/quiz/question';
 import { formatWorkYears } from '../../i18n/workLabels';
+import type { QuizQuestion } from './model/question';
 
 export function listOptionLabels(question: QuizQuestion, t: TFunction): string[] {
   switch (question.type) {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import appIdentity from '../../domain/appIdentity.json';
-import { useOpenUrl } from '../../services/useOpenUrl';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { Section } from '../../ui/Section';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { TextLink } from '../../ui/controls/TextLink';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
-import { TextLink } from '../../ui/TextLink';
 
 const CREDITS = [
   { topic: 'works', hosts: ['www.helveticarchives.ch', 'commons.wikimedia.org'] },

@@ -7,8 +7,8 @@ import { getSwissLocale } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useLibraryMutation } from '../../queries/libraryQuery';
 import { setSetting } from '../../storage/library/settingsRepository';
-import { OptionRow } from '../../ui/OptionRow';
-import { Section } from '../../ui/Section';
+import { Section } from '../../ui/layout/Section';
+import { OptionRow } from '../../ui/lists/OptionRow';
 
 /** Each name is in its own language, so that users find theirs whatever the current one is. */
 const LANGUAGE_NAMES: Record<Language, string> = {

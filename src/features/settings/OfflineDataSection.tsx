@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryContent } from '../../components/QueryContent';
-import { useCatalogueCountsQuery } from '../../queries/catalogueCounts';
+import { QueryContent } from '../../components/states/QueryContent';
 import { useSavedImageCount } from '../../queries/savedImages';
 import { useServices } from '../../services/services';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
-import { Section } from '../../ui/Section';
+import { Button } from '../../ui/controls/Button';
+import { Notice } from '../../ui/feedback/Notice';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useCatalogueCountsQuery } from './useCatalogueCountsQuery';
 
 const COUNT_NAMES = ['artworkCount', 'photoCount', 'artistCount', 'placeCount'] as const;
 

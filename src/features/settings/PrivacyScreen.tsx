@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { Section } from '../../ui/Section';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 
 const TOPICS = ['library', 'network', 'location', 'calendar', 'speech'] as const;

@@ -7,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { ScreenTitle } from '../../ui/ScreenTitle';
-import { ScrollScreen } from '../../ui/ScrollScreen';
-import { Section } from '../../ui/Section';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
+import { Section } from '../../ui/layout/Section';
+import { ListRow } from '../../ui/lists/ListRow';
 import { LanguageSection } from './LanguageSection';
 import { OfflineDataSection } from './OfflineDataSection';
 import { PlacesRefreshSection } from './PlacesRefreshSection';

@@ -7,13 +7,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { PlaceSourceId, PlaceSourceState } from '../../domain/place';
-import { getZurichDate, type IsoDate } from '../../domain/zurichTime';
+import type { PlaceSourceId, PlaceSourceState } from '../../domain/catalogue/place';
+import { getZurichDate, type IsoDate } from '../../domain/time/zurichTime';
 import { CATALOGUE_KEY, useCatalogueQuery } from '../../queries/catalogueQuery';
 import { useDatabases } from '../../queries/databases';
 import { useServices } from '../../services/services';
-import { refreshPlaces } from '../../storage/catalogue/placeRefresh';
-import { getPlaceSourceStates } from '../../storage/catalogue/placeRepository';
+import { refreshPlaces } from '../../storage/catalogue/places/placeRefresh';
+import { getPlaceSourceStates } from '../../storage/catalogue/places/placeRepository';
 
 /** A failure is data here, because only successful queries are persisted. */
 interface RefreshState {

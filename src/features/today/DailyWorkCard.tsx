@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GuideButtons } from '../../components/GuideButtons';
-import { HeroImage } from '../../components/HeroImage';
-import { useOpenWork } from '../../components/useOpenWork';
-import type { WorkSummary } from '../../domain/work';
+import { GuideButtons } from '../../components/work/GuideButtons';
+import { HeroImage } from '../../components/work/HeroImage';
+import type { WorkSummary } from '../../domain/catalogue/work';
+import { useOpenWork } from '../../hooks/useOpenWork';
 import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 
 export function DailyWorkCard({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IsoDate } from '../../domain/zurichTime';
+import type { IsoDate } from '../../domain/time/zurichTime';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { setAppState } from '../../../test/systemEvents';
 
 /** The works of 1, 2 and 3 January 2024. */
 const DAILY_WORKS = [1801, 1802, 1803].map((year) =>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStartDayPlan } from '../../components/useStartDayPlan';
-import { Button } from '../../ui/Button';
+import { useStartDayPlan } from '../../hooks/useStartDayPlan';
+import { Button } from '../../ui/controls/Button';
 
 interface StartTourButtonProps {
   title: string;

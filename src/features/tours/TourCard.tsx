@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useImageAspectRatio } from '../../components/useImageAspectRatio';
-import { WorkImage } from '../../components/WorkImage';
-import type { Tour } from '../../domain/tour';
-import type { WorkSummary } from '../../domain/work';
+import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
+import { WorkImage } from '../../components/work/WorkImage';
+import type { Tour } from '../../domain/catalogue/tour';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { useLanguage } from '../../i18n/useLanguage';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { useCoverWork } from './useCoverWork';
 
 function CoverImage({ work }: { work: WorkSummary }): ReactNode {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace } from '../../../test/builders';
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
+import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeDevice } from '../../../test/fakes/fakeDevice';
-import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/mapControls';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { listDayPlans } from '../../storage/library/dayPlanRepository';
 import { openLibrary } from '../../storage/library/openLibrary';

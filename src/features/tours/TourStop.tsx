@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenPlace } from '../../components/useOpenPlace';
-import type { PlaceSummary } from '../../domain/place';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 interface TourStopProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { List } from '../../ui/List';
-import { ScreenTitle } from '../../ui/ScreenTitle';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { List } from '../../ui/lists/List';
 import { TourCard } from './TourCard';
 import { useToursQuery } from './useToursQuery';
 

@@ -1,5 +1,5 @@
-import type { Tour } from '../../domain/tour';
-import type { WorkSummary } from '../../domain/work';
+import type { Tour } from '../../domain/catalogue/tour';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { useServices } from '../../services/services';
 
 /** A cover is a daily work, so its image is bundled. */

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { TOURS_FILE_NAME } from '../../domain/snapshot';
-import type { Tour } from '../../domain/tour';
+import { TOURS_FILE_NAME } from '../../domain/catalogue/snapshot';
+import type { Tour } from '../../domain/catalogue/tour';
 import { useSnapshotFileQuery } from '../../queries/snapshotFiles';
 
 export function useToursQuery(): UseQueryResult<Tour[]> {

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlaceRow } from '../../components/PlaceRow';
-import { UnavailableRow } from '../../components/UnavailableRow';
-import { useOpenPlace } from '../../components/useOpenPlace';
-import type { PlaceSummary } from '../../domain/place';
+import { PlaceRow } from '../../components/place/PlaceRow';
+import { UnavailableRow } from '../../components/states/UnavailableRow';
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { usePalette } from '../../ui/usePalette';
 
 interface WishlistRowProps {

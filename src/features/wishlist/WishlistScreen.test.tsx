@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildWishlistItem } from '../../../test/libraryBuilders';
-import { renderWithLibrary } from '../../../test/libraryControls';
+import { buildWishlistItem } from '../../../test/builders/libraryBuilders';
+import { renderWithLibrary } from '../../../test/controls/libraryControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { listWishlistItems } from '../../storage/library/wishlistRepository';
 

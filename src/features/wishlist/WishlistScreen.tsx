@@ -2,11 +2,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/QueryContent';
-import { TextFormSheet } from '../../components/TextFormSheet';
-import { useOpenTab } from '../../components/useOpenTab';
+import { TextFormSheet } from '../../components/forms/TextFormSheet';
+import { QueryContent } from '../../components/states/QueryContent';
+import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WishlistItem } from '../../domain/library/records';
-import type { PlaceSummary } from '../../domain/place';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useLibraryCountsQuery } from '../../queries/libraryCounts';
 import { useAllPlacesQuery } from '../../queries/places';
@@ -15,9 +15,9 @@ import {
   useSetWishlistNoteMutation,
   useWishlistQuery,
 } from '../../queries/wishlist';
-import { EmptyState } from '../../ui/EmptyState';
-import { List } from '../../ui/List';
-import { ScreenTitle } from '../../ui/ScreenTitle';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { List } from '../../ui/lists/List';
 import { WishlistRow } from './WishlistRow';
 
 interface WishlistContentProps {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Work, WorkSourceId } from '../../domain/work';
-import { useOpenUrl } from '../../services/useOpenUrl';
+import type { Work, WorkSourceId } from '../../domain/catalogue/work';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { buildCommonsPageUrl } from '../../sources/commonsUrls';
 import { buildLibraryRecordUrl, OPEN_USE_TERMS_URL } from '../../sources/recordUrls';
-import { FieldRow } from '../../ui/FieldRow';
-import { Section } from '../../ui/Section';
+import { Section } from '../../ui/layout/Section';
+import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 
 /** Whether the library publishes the collection's data set under the "Open use" terms. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Work } from '../../domain/work';
-import { FieldRow } from '../../ui/FieldRow';
-import { Section } from '../../ui/Section';
+import type { Work } from '../../domain/catalogue/work';
+import { Section } from '../../ui/layout/Section';
+import { FieldRow } from '../../ui/lists/FieldRow';
 
 /** The fields that the catalogue build derives, kept apart from the library's record. */
 export function Classification({ work }: { work: Work }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkCarousel } from '../../components/WorkCarousel';
-import type { WorkDetail } from '../../domain/work';
+import { WorkCarousel } from '../../components/work/WorkCarousel';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { formatConnectionReason } from '../../i18n/connectionLabels';
 import { useConnectionsQuery } from '../../queries/works';
-import { Section } from '../../ui/Section';
+import { Section } from '../../ui/layout/Section';
 
 export function Connections({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();

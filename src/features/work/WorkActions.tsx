@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import type { WorkSummary } from '../../domain/work';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
 import { useIsFavouriteQuery, useSetFavouriteMutation } from '../../queries/favourites';
 import { useServices } from '../../services/services';
 import { buildCommonsPageUrl } from '../../sources/commonsUrls';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '../../ui/controls/IconButton';
 
 function FavouriteButton({ workId }: { workId: string }): ReactNode {
   const { t } = useTranslation();

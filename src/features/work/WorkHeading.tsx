@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WorkDetail } from '../../domain/work';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
+import { TextLink } from '../../ui/controls/TextLink';
 import { Text } from '../../ui/Text';
-import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/tokens';
 
 export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildArtist, buildWork } from '../../../test/builders';
+import { buildArtist, buildWork } from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/sampleCatalogue';
 
 const ENGRAVER = buildArtist({ id: 'sik-2', name: 'Beat Beispiel' });
 

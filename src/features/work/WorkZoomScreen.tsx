@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { QueryContent } from '../../components/QueryContent';
-import { ZoomableImage } from '../../components/ZoomableImage';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ZoomableImage } from '../../components/work/ZoomableImage';
 import { useWorkQuery } from '../../queries/works';
 
 export function WorkZoomScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {

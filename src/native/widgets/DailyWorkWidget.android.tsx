@@ -5,9 +5,9 @@
 import type { JSX } from 'react';
 import { FlexWidget, ImageWidget, TextWidget, type WidgetInfo } from 'react-native-android-widget';
 
-import type { BundledImage } from '../../domain/snapshot';
-import { getWidgetLayout, WIDGET_SPACING } from '../../domain/widget/layout';
+import type { BundledImage } from '../../domain/catalogue/snapshot';
 import { palettes } from '../../ui/tokens';
+import { getWidgetLayout, WIDGET_SPACING } from './layout';
 import type { WidgetCaption } from './widgetCaption';
 
 interface DailyWorkWidgetProps {

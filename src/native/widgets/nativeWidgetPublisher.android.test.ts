@@ -1,12 +1,12 @@
-import '../../../test/mockWidgetModules';
+import '../../../test/mocks/mockWidgetModules';
 
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'react-native';
 
-import { buildArtist, buildWork } from '../../../test/builders';
+import { buildArtist, buildWork } from '../../../test/builders/catalogueBuilders';
 import { createFakeClock } from '../../../test/fakes/fakeClock';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
-import { androidWidgetModule, runWidgetTask } from '../../../test/widgetModules';
+import { androidWidgetModule, runWidgetTask } from '../../../test/mocks/widgetModules';
 import { palettes } from '../../ui/tokens';
 import { createNativeWidgetPublisher } from './nativeWidgetPublisher';
 

@@ -7,17 +7,17 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 
-import { getDailyWork } from '../../domain/dailyWork';
+import { getDailyWork } from '../../domain/catalogue/dailyWork';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { selectLanguage, type Language } from '../../domain/language';
-import { WIDGET_NAME } from '../../domain/widget/widgetName';
-import type { WorkDetail } from '../../domain/work';
-import { getZurichDate } from '../../domain/zurichTime';
+import { getZurichDate } from '../../domain/time/zurichTime';
 import { createI18n } from '../../i18n/createI18n';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { Clock } from '../../services/clock';
 import type { WidgetPublisher } from '../../services/widgetPublisher';
 import { DailyWorkWidget } from './DailyWorkWidget.android';
 import { buildWidgetCaption } from './widgetCaption';
+import { WIDGET_NAME } from './widgetName';
 
 /** The headless task can run during a migration or an import, so it opens neither database. */
 function getLanguageFile(): File {

@@ -1,12 +1,12 @@
-import '../../../test/mockWidgetModules';
+import '../../../test/mocks/mockWidgetModules';
 
 import { Directory, File } from 'expo-file-system';
 
-import { buildWork } from '../../../test/builders';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
 import { createFakeClock } from '../../../test/fakes/fakeClock';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
-import { registerMockAsset } from '../../../test/mockAssets';
-import { iosWidgetModule } from '../../../test/widgetModules';
+import { registerMockAsset } from '../../../test/mocks/mockAssets';
+import { iosWidgetModule } from '../../../test/mocks/widgetModules';
 import { createNativeWidgetPublisher } from './nativeWidgetPublisher';
 
 const widgetsDirectory = new Directory(iosWidgetModule.widgetsDirectory);

@@ -3,16 +3,16 @@ import { Asset } from 'expo-asset';
 import { Directory, File } from 'expo-file-system';
 import { createWidget, widgetsDirectory } from 'expo-widgets';
 
+import type { WorkDetail } from '../../domain/catalogue/work';
 import type { Language } from '../../domain/language';
-import { buildWidgetTimeline } from '../../domain/widget/timeline';
-import { WIDGET_NAME } from '../../domain/widget/widgetName';
-import type { WorkDetail } from '../../domain/work';
 import { createI18n } from '../../i18n/createI18n';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { Clock } from '../../services/clock';
 import type { WidgetPublisher } from '../../services/widgetPublisher';
 import { DailyWorkWidget } from './DailyWorkWidget.ios';
+import { buildWidgetTimeline } from './timeline';
 import { buildWidgetCaption } from './widgetCaption';
+import { WIDGET_NAME } from './widgetName';
 
 /** `widgetsDirectory` is typed as a string, but is null in a build without the app group. */
 function createImageDirectory(): Directory {

@@ -1,4 +1,4 @@
-import { buildWorkDetail } from '../../../test/builders';
+import { buildWorkDetail } from '../../../test/builders/catalogueBuilders';
 import { createI18n } from '../../i18n/createI18n';
 import { buildWidgetCaption } from './widgetCaption';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import appIdentity from '../../domain/appIdentity.json';
-import type { WorkSummary } from '../../domain/work';
+import type { WorkSummary } from '../../domain/catalogue/work';
 import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
 
 /** iOS stores it in `UserDefaults`, which raises a native exception for null. */

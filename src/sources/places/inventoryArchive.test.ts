@@ -5,7 +5,7 @@ import {
   buildKgsObjectXml,
   buildTransferXml,
   KGS_MEMBER_NAME,
-} from '../../../test/inventoryArchives';
+} from '../../../test/builders/inventoryArchives';
 import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
 import { findText } from './xmlRecordParser';
 

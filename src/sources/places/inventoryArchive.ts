@@ -1,7 +1,7 @@
 import { Unzip, type UnzipFile, UnzipInflate } from 'fflate';
 
-import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
-import type { IsoDate } from '../../domain/zurichTime';
+import { mapInTimeSlices } from '../../domain/time/mapInTimeSlices';
+import type { IsoDate } from '../../domain/time/zurichTime';
 import { createXmlRecordParser, type RecordHandlers } from './xmlRecordParser';
 import { createChecksumVerifier, listZipMembers, type ZipMember } from './zipMembers';
 

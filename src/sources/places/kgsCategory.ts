@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '../../domain/place';
+import type { PlaceCategory } from '../../domain/catalogue/place';
 
 // prettier-ignore
 const TYPE_CODES: [PlaceCategory, string[]][] = [

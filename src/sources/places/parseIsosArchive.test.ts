@@ -1,4 +1,4 @@
-import { buildIsosArchive } from '../../../test/inventoryArchives';
+import { buildIsosArchive } from '../../../test/builders/inventoryArchives';
 import { parseIsosArchive } from './parseIsosArchive';
 
 describe('parseIsosArchive', () => {

@@ -1,4 +1,4 @@
-import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
+import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
 import { readInventoryArchive } from './inventoryArchive';
 import { getRegionLanguage, type InventoryLanguage, readCoordinates } from './placeLocation';
 import { findText, type XmlElement } from './xmlRecordParser';

@@ -1,4 +1,4 @@
-import { buildKgsArchive } from '../../../test/inventoryArchives';
+import { buildKgsArchive } from '../../../test/builders/inventoryArchives';
 import { parseKgsArchive } from './parseKgsArchive';
 
 async function parseObject(object: Parameters<typeof buildKgsArchive>[0][number]) {

@@ -1,5 +1,5 @@
-import { mapInTimeSlices } from '../../domain/mapInTimeSlices';
-import type { PlaceInventory, PlaceRecord } from '../../domain/placeInventory';
+import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
+import { mapInTimeSlices } from '../../domain/time/mapInTimeSlices';
 import { readInventoryArchive } from './inventoryArchive';
 import { getKgsCategory } from './kgsCategory';
 import { buildKgsName } from './kgsName';

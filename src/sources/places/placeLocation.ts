@@ -1,6 +1,6 @@
 import { fast as approximateProjection } from 'swissgrid';
 
-import type { Coordinates } from '../../domain/coordinates';
+import type { Coordinates } from '../../domain/map/coordinates';
 import { findText, type XmlElement } from './xmlRecordParser';
 
 export type InventoryLanguage = 'de' | 'fr' | 'it';

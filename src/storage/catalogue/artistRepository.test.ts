@@ -1,5 +1,5 @@
-import { buildArtist } from '../../../test/builders';
-import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { buildArtist } from '../../../test/builders/catalogueBuilders';
+import { openTestCatalogue } from '../../../test/database/openTestCatalogue';
 import { getArtist } from './artistRepository';
 
 describe('getArtist', () => {

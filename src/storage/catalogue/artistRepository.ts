@@ -1,4 +1,4 @@
-import type { Artist } from '../../domain/artist';
+import type { Artist } from '../../domain/catalogue/artist';
 import type { SqlExecutor } from '../database';
 
 export const ARTIST_REFERENCE_COLUMNS =

@@ -1,5 +1,5 @@
-import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
-import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { buildArtist, buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
+import { openTestCatalogue } from '../../../test/database/openTestCatalogue';
 import { getCatalogueCounts } from './catalogueCounts';
 
 describe('getCatalogueCounts', () => {

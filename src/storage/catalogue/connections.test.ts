@@ -1,6 +1,6 @@
-import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
-import { openTestCatalogue } from '../../../test/openTestCatalogue';
-import type { Work } from '../../domain/work';
+import { buildArtist, buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
+import { openTestCatalogue } from '../../../test/database/openTestCatalogue';
+import type { Work } from '../../domain/catalogue/work';
 import { listConnections } from './connections';
 import { getWork } from './workRepository';
 

@@ -1,10 +1,10 @@
-import type { Connection, ConnectionReason } from '../../domain/connection';
+import type { Connection, ConnectionReason } from '../../domain/catalogue/connection';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { buildThemeMask } from '../../domain/search/filterMasks';
-import type { WorkDetail } from '../../domain/work';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
+import { WORK_CONDITIONS } from './search/workSource';
 import { getWorkSummaries } from './workRepository';
-import { WORK_CONDITIONS } from './workSource';
 
 const CONNECTION_COUNT = 12;
 /** Leaves room for the other reasons when a work has many artists or themes. */

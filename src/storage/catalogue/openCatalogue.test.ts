@@ -1,17 +1,17 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildArtist, buildPlace, buildWork } from '../../../test/builders';
-import { corruptTable } from '../../../test/corruptTable';
+import { buildArtist, buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
+import { corruptTable } from '../../../test/database/corruptTable';
+import { createNodeSqliteDriver } from '../../../test/database/nodeSqliteDriver';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
-import { createNodeSqliteDriver } from '../../../test/nodeSqliteDriver';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import { type Database, openDatabase } from '../database';
 import { getCatalogueCounts } from './catalogueCounts';
 import { CATALOGUE_FILE_NAME, openCatalogue } from './openCatalogue';
-import { searchPlaces } from './searchPlaces';
-import { searchWorks } from './searchWorks';
+import { searchPlaces } from './search/searchPlaces';
+import { searchWorks } from './search/searchWorks';
 
 function createSnapshot(version: string, title: string) {
   return createFakeSnapshot({

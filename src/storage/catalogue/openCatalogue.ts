@@ -1,11 +1,11 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
-import { CATALOGUE_SCHEMA_STATEMENTS } from './catalogueSchema';
-import { updateIndexedWords } from './indexedWords';
-import { importSnapshotPlaces } from './placeImport';
+import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
+import { importSnapshotPlaces } from './import/placeImport';
+import { replaceArtists, replaceWorks } from './import/snapshotImport';
 import { createRecoveringDatabase, isCorruptionError } from './recoveringDatabase';
-import { replaceArtists, replaceWorks } from './snapshotImport';
+import { updateIndexedWords } from './search/indexedWords';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 

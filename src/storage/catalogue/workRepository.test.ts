@@ -1,5 +1,5 @@
-import { buildArtist, buildWork } from '../../../test/builders';
-import { openTestCatalogue } from '../../../test/openTestCatalogue';
+import { buildArtist, buildWork } from '../../../test/builders/catalogueBuilders';
+import { openTestCatalogue } from '../../../test/database/openTestCatalogue';
 import { getWork, getWorkSummaries, listWorksByPlaces } from './workRepository';
 
 describe('getWork', () => {

@@ -1,6 +1,6 @@
-import type { ArtistReference } from '../../domain/artist';
+import type { ArtistReference } from '../../domain/catalogue/artist';
+import type { WorkDetail, WorkSummary } from '../../domain/catalogue/work';
 import type { SnapshotWork } from '../../domain/search/snapshotRecords';
-import type { WorkDetail, WorkSummary } from '../../domain/work';
 import type { SqlExecutor } from '../database';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content';
-import { openTestLibrary } from '../../../test/openTestLibrary';
 import { BackupError } from '../../domain/library/errors';
 import { getLibraryContentSchema } from '../../domain/library/libraryContentSchema';
 import { importBackup, readLibraryContent } from './backup';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { libraryContentArbitrary } from '../../../test/builders/libraryArbitraries';
+import { LATER_TIME } from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { libraryContentArbitrary } from '../../../test/libraryArbitraries';
-import { LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
 import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';

@@ -1,13 +1,13 @@
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import {
   buildDayPlan,
   buildLibraryContent,
   buildStop,
   EARLIER_TIME,
   LATER_TIME,
-} from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+} from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
+import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
+import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';

@@ -1,5 +1,10 @@
-import { buildDayPlan, buildStop, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import {
+  buildDayPlan,
+  buildStop,
+  EARLIER_TIME,
+  LATER_TIME,
+} from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { CapacityError, RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
 import type { Database } from '../database';
 import {

@@ -7,7 +7,7 @@ import type {
 } from '../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, assertInteger, assertIsoDate, parseText } from '../../domain/library/limits';
-import type { IsoDate } from '../../domain/zurichTime';
+import type { IsoDate } from '../../domain/time/zurichTime';
 import type { Database, SqlExecutor } from '../database';
 import type { RowRange } from './rowRange';
 

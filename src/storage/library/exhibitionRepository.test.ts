@@ -5,8 +5,8 @@ import {
   buildWorkIds,
   EARLIER_TIME,
   LATER_TIME,
-} from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+} from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { CapacityError, TextLengthError } from '../../domain/library/errors';
 import type { Database } from '../database';
 import {

@@ -1,5 +1,5 @@
-import { buildWorkIds, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import { buildWorkIds, EARLIER_TIME, LATER_TIME } from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
 import {
   clearHistory,

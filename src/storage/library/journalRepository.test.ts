@@ -1,5 +1,9 @@
-import { buildJournalEntry, EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import {
+  buildJournalEntry,
+  EARLIER_TIME,
+  LATER_TIME,
+} from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { TextLengthError } from '../../domain/library/errors';
 import type { JournalEntry } from '../../domain/library/records';
 import type { Database } from '../database';

@@ -3,8 +3,8 @@ import {
   buildExhibition,
   buildJournalEntry,
   EARLIER_TIME,
-} from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+} from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
 import { upsertCollections } from './collectionRepository';
 import { upsertExhibitions } from './exhibitionRepository';

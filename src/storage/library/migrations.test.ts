@@ -1,4 +1,4 @@
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
 import { applyMigrations, LIBRARY_MIGRATIONS } from './migrations';
 

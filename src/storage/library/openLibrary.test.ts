@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import BetterSqlite from 'better-sqlite3';
 
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import {
   VERSION_1_CONTENT,
   VERSION_1_DATABASE_PATH,
 } from '../../../test/fixtures/version-1/content';
-import { openTestLibrary } from '../../../test/openTestLibrary';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { readLibraryContent } from './backup';
 import { getDayPlan } from './dayPlanRepository';

@@ -1,5 +1,5 @@
-import { EARLIER_TIME, LATER_TIME } from '../../../test/libraryBuilders';
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import { EARLIER_TIME, LATER_TIME } from '../../../test/builders/libraryBuilders';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
 import { getBestQuizScore, listQuizResults, saveQuizResult } from './quizRepository';
 

@@ -1,4 +1,4 @@
-import { openTestLibrary } from '../../../test/openTestLibrary';
+import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
 import { deleteSetting, getSetting, setSetting } from './settingsRepository';
 

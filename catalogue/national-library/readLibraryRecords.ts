@@ -1,0 +1,39 @@
+import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
+import type { LibraryRecord } from '../works/libraryRecord';
+import { parseGugelmannRecords } from './gugelmannRecords';
+import { parseLibraryScans, parseScanSizes } from './libraryScans';
+import { parseSchwarzenbachPhotos } from './schwarzenbachPhotos';
+
+/** Full records precede the scan list, so they win when an id or a file occurs twice. */
+const PARSERS_BY_FILE_NAME = {
+  [SOURCE_FILE_NAMES.gugelmann]: parseGugelmannRecords,
+  [SOURCE_FILE_NAMES.schwarzenbach]: parseSchwarzenbachPhotos,
+  [SOURCE_FILE_NAMES.scans]: parseLibraryScans,
+};
+
+export const RECORD_FILE_NAMES = Object.keys(PARSERS_BY_FILE_NAME);
+
+/** Returns one record for each work with a scan of its own, from the files that are present. */
+export function readLibraryRecords(files: SourceFiles): LibraryRecord[] {
+  const records = Object.entries(PARSERS_BY_FILE_NAME).flatMap(([fileName, parseRecords]) => {
+    const bytes = files.get(fileName);
+    return bytes ? parseRecords(bytes) : [];
+  });
+  // The vignettes of a sheet can have records of their own that all point to the sheet's scan.
+  const uniqueRecords = removeDuplicates(removeDuplicates(records, 'id'), 'commonsFileName');
+
+  const scanSizeBytes = files.get(SOURCE_FILE_NAMES.scanSizes);
+  const scanSizes = scanSizeBytes && parseScanSizes(scanSizeBytes);
+  return uniqueRecords.map((record) => ({ ...record, ...scanSizes?.get(record.id) }));
+}
+
+function removeDuplicates(
+  records: LibraryRecord[],
+  key: 'id' | 'commonsFileName',
+): LibraryRecord[] {
+  const firstRecords = new Map<string, LibraryRecord>();
+  for (const record of records) {
+    if (!firstRecords.has(record[key])) firstRecords.set(record[key], record);
+  }
+  return [...firstRecords.values()];
+}

@@ -1,0 +1,70 @@
+import { isKnownPerson } from '../artists/personName';
+import { parseCsv } from '../csv';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
+import { createLibraryRecord, type LibraryRecord, parseWorkId } from '../works/libraryRecord';
+import { UNDATED, type WorkDate } from '../works/workDate';
+import { decodeFileName } from './scanFileName';
+
+const COLUMNS = [
+  'id_sla',
+  'title',
+  'date',
+  'date_normalised',
+  'photographer',
+  'characteristics',
+  'comments_1',
+  'captions_1',
+  'captions_2',
+  'url_helveticarchives',
+  'url_wikimedia',
+  'url_emanuscripta',
+] as const;
+
+const VALUE_SEPARATOR = '¦';
+
+/** Only the rows published on e-manuscripta are free of copyright. */
+export function parseSchwarzenbachPhotos(bytes: Uint8Array): LibraryRecord[] {
+  return parseCsv(bytes, COLUMNS, SOURCE_FILE_NAMES.schwarzenbach)
+    .filter((row) => row.url_emanuscripta && row.url_wikimedia)
+    .map((row) => ({
+      ...createLibraryRecord(
+        parseWorkId(row.url_helveticarchives),
+        decodeFileName(row.url_wikimedia).replace(/^.*?\/File:/, ''),
+      ),
+      ...parsePhotoDate(row.date, row.date_normalised),
+      title: formatTitle(row.title),
+      shelfMark: row.id_sla,
+      artistNames: row.photographer.split(VALUE_SEPARATOR).filter(isKnownPerson),
+      technique: row.characteristics,
+      isBlackAndWhite: row.characteristics.includes('schwarz-weiss'),
+      rights: findRightsStatement([row.captions_1, row.captions_2]),
+      catalogueText: formatDescription(row.comments_1),
+    }));
+}
+
+/** Removes the location that Swiss titles repeat at the end, and a colon without a subject. */
+function formatTitle(cell: string): string {
+  return cell.trim().replace(/, Schweiz, [^,]+$|:$/, '');
+}
+
+/** `isoInterval` is an ISO 8601 date or interval of any precision, such as `1939-06/1940`. */
+function parsePhotoDate(dateText: string, isoInterval: string): WorkDate {
+  const [yearFrom, yearTo] = isoInterval.match(/\d{4}/g)?.map(Number) ?? [];
+  return yearFrom ? { dateText, yearFrom, yearTo: yearTo ?? yearFrom } : UNDATED;
+}
+
+/** The statement is a value of the first caption column when the photograph has no caption. */
+function findRightsStatement(captionCells: string[]): string {
+  const values = captionCells.flatMap((cell) => cell.split(VALUE_SEPARATOR));
+  return values.find((value) => value.includes('gemeinfrei')) ?? '';
+}
+
+/** The cell reads `<remark> | <description>`. The result has the description on its first line. */
+function formatDescription(cell: string): string {
+  return cell
+    .split('|')
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .reverse()
+    .join('\n');
+}

@@ -1,0 +1,138 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { PlaceSummary } from '../../domain/catalogue/place';
+import { loadNextPage } from '../../queries/catalogueQuery';
+import { useAllPlacesQuery, usePlaceSearchQuery } from '../../queries/places';
+import { useWishlistQuery } from '../../queries/wishlist';
+import { SearchField } from '../../ui/controls/SearchField';
+import { SegmentedTabs } from '../../ui/controls/SegmentedTabs';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
+import { Sheet } from '../../ui/layout/Sheet';
+import { List, type ListProps } from '../../ui/lists/List';
+import { ResultSummary } from '../../ui/lists/ResultSummary';
+import { spacing } from '../../ui/tokens';
+import { QueryContent } from '../states/QueryContent';
+import { PlaceRow } from './PlaceRow';
+
+const SOURCES = ['search', 'wishlist'] as const;
+
+interface SourceProps {
+  places: PlaceSummary[];
+  onSelect: (placeId: string) => void;
+}
+
+type PlaceListProps = SourceProps & {
+  placeIds: string[];
+} & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'onEndReached'>;
+
+function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps): ReactNode {
+  const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
+  return (
+    <List
+      data={placeIds.flatMap((placeId) => placesById.get(placeId) ?? [])}
+      keyExtractor={(place) => place.id}
+      renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelect(item.id)} />}
+      {...slotProps}
+    />
+  );
+}
+
+function SearchSource(props: SourceProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const clearAction = { label: t('common.clearSearch'), onPress: () => setText('') };
+  return (
+    <>
+      <ContentColumn style={styles.searchField}>
+        <SearchField placeholder={t('map.searchPlaces')} value={text} onChangeText={setText} />
+      </ContentColumn>
+      <QueryContent query={usePlaceSearchQuery(text)}>
+        {({ placeIds, correctedText }) => (
+          <PlaceList
+            // A new search starts at the top of the list.
+            key={text}
+            {...props}
+            placeIds={placeIds}
+            ListHeaderComponent={
+              <ResultSummary
+                countLabel={t('map.placeCount', { count: placeIds.length })}
+                correctedText={correctedText}
+              />
+            }
+            ListEmptyComponent={
+              <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+function WishlistSource(props: SourceProps): ReactNode {
+  const { t } = useTranslation();
+  const wishlistQuery = useWishlistQuery();
+  return (
+    <QueryContent query={wishlistQuery}>
+      {(items) => (
+        <PlaceList
+          {...props}
+          placeIds={items.map((item) => item.placeId)}
+          onEndReached={() => loadNextPage(wishlistQuery)}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Bookmark}
+              title={t('wishlist.emptyTitle')}
+              message={t('wishlist.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+function PlacePicker({ onSelect }: Pick<SourceProps, 'onSelect'>): ReactNode {
+  const { t } = useTranslation();
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('search');
+  const Source = source === 'search' ? SearchSource : WishlistSource;
+  return (
+    <>
+      <ContentColumn>
+        <SegmentedTabs
+          segments={SOURCES}
+          selectedSegment={source}
+          getLabel={(segment) => t(segment === 'search' ? 'dayPlanner.search' : 'wishlist.title')}
+          onSelect={setSource}
+        />
+      </ContentColumn>
+      <QueryContent query={useAllPlacesQuery()}>
+        {(places) => <Source places={places} onSelect={onSelect} />}
+      </QueryContent>
+    </>
+  );
+}
+
+interface PlacePickerSheetProps extends Pick<SourceProps, 'onSelect'> {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Selects one place, by search or from the wishlist. */
+export function PlacePickerSheet({ onSelect, ...sheetProps }: PlacePickerSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <PlacePicker onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchField: { paddingTop: spacing.sm },
+});

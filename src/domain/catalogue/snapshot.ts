@@ -1,0 +1,50 @@
+import type { Language } from '../language';
+import type { IsoDate } from '../time/zurichTime';
+import type { PlaceSourceId } from './place';
+import type { WorkDetail } from './work';
+
+/** JSON files with this extension are Metro assets, so they stay out of the JavaScript bundle. */
+export const SNAPSHOT_FILE_EXTENSION = 'snapshot';
+
+export const TOURS_FILE_NAME = `tours.${SNAPSHOT_FILE_EXTENSION}`;
+export const OUTLINES_FILE_NAME = `outlines.${SNAPSHOT_FILE_EXTENSION}`;
+
+export function getGuideTextsFileName(language: Language): string {
+  return `guide-texts-${language}.${SNAPSHOT_FILE_EXTENSION}`;
+}
+
+export interface SnapshotManifest {
+  /** A hash of the snapshot's content. The app imports the snapshot when it changes. */
+  version: string;
+  workFileNames: string[];
+  artistFileNames: string[];
+  placeFileNames: string[];
+  /** The date of each inventory file that the places come from. */
+  placeSourceDates: Record<PlaceSourceId, IsoDate>;
+  /** Source files that the build could not read. Empty for a complete catalogue. */
+  missingSources: string[];
+}
+
+export interface DailyWork extends WorkDetail {
+  /** The bundled image includes a caption with the place, the artist or the year. */
+  hasCaption?: boolean;
+}
+
+/** A daily work's image files, as Metro asset ids, and the pixel size of `display`. */
+export interface BundledImage {
+  display: number;
+  thumbnail: number;
+  width: number;
+  height: number;
+}
+
+/** The module that `npm run catalogue` writes to `generated/snapshot.ts`. */
+export interface BundledSnapshot {
+  manifest: SnapshotManifest;
+  /** In rotation order. They are part of the bundle, so nothing waits for the import. */
+  dailyWorks: DailyWork[];
+  /** By work id. */
+  images: Record<string, BundledImage>;
+  /** Metro asset ids by snapshot file name. */
+  fileAssets: Record<string, number>;
+}

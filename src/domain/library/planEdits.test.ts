@@ -1,0 +1,72 @@
+import { buildStops, buildThreeStopPlan } from '../../../test/builders/dayPlanFixtures';
+import { buildStop } from '../../../test/builders/libraryBuilders';
+import {
+  appendStop,
+  changeStopDuration,
+  createStop,
+  getDefaultStart,
+  removeStop,
+  reorderStops,
+  toggleStopSelection,
+} from './planEdits';
+
+function getEditedStops(edit, stops = buildStops(1, 2, 3)) {
+  const plan = buildThreeStopPlan({ stops });
+  return { ...plan, ...edit(plan) }.stops;
+}
+
+describe('plan edits', () => {
+  it('appends a checked stop of 90 minutes', () => {
+    const stops = getEditedStops(appendStop(createStop('new', 'kgs-1')));
+
+    expect(stops[3]).toEqual({ id: 'new', placeId: 'kgs-1', durationMin: 90, selected: true });
+  });
+
+  it('does not append a stop id twice', () => {
+    expect(getEditedStops(appendStop(createStop('stop-1', 'kgs-2')))).toEqual(buildStops(1, 2, 3));
+  });
+
+  it('removes only one of two visits to a place', () => {
+    const stops = [buildStop({ id: 'first' }), buildStop({ id: 'second' })];
+
+    expect(getEditedStops(removeStop('first'), stops)).toEqual([stops[1]]);
+  });
+
+  it('toggles the selection of one stop', () => {
+    const stops = getEditedStops(toggleStopSelection('stop-2'));
+
+    expect(stops.map((stop) => stop.selected)).toEqual([true, false, true]);
+  });
+
+  it.each([
+    [90, 15, 105],
+    [20, -15, 15],
+    [710, 15, 720],
+  ])('changes a duration of %i by %i to %i', (durationMin, deltaMin, expectedDurationMin) => {
+    const [stop] = getEditedStops(changeStopDuration('stop-1', deltaMin), [
+      buildStop({ durationMin }),
+    ]);
+
+    expect(stop.durationMin).toBe(expectedDurationMin);
+  });
+
+  it('keeps a stop that was added after the order was chosen', () => {
+    expect(getEditedStops(reorderStops(['stop-2', 'stop-1']))).toEqual(buildStops(2, 1, 3));
+  });
+
+  it('does not restore a stop that was removed after the order was chosen', () => {
+    const edit = reorderStops(['stop-3', 'stop-2', 'stop-1']);
+
+    expect(getEditedStops(edit, buildStops(1, 3))).toEqual(buildStops(3, 1));
+  });
+});
+
+describe('getDefaultStart', () => {
+  it.each([
+    ['2027-01-07T07:59:00Z', '2027-01-07'],
+    ['2027-01-07T08:00:00Z', '2027-01-08'],
+    ['2027-01-07T23:30:00Z', '2027-01-08'],
+  ])('at %s returns 09:00 on %s', (now, expectedDate) => {
+    expect(getDefaultStart(new Date(now))).toEqual({ date: expectedDate, startMinuteOfDay: 540 });
+  });
+});

@@ -1,0 +1,69 @@
+import { addDays, getZurichDate, getZurichMinuteOfDay } from '../time/zurichTime';
+import type { DayPlanInput, DayPlanStopInput } from './dayPlan';
+import { COUNT_LIMITS, INTEGER_LIMITS } from './limits';
+
+const DEFAULT_DURATION_MIN = 90;
+const DEFAULT_START_MINUTE_OF_DAY = 9 * 60;
+export const DURATION_STEP_MIN = 15;
+export const MAX_DURATION_MIN = INTEGER_LIMITS.stopDurationMin.max;
+
+/**
+ * Computes changes from the stored plan, not from the rendered one, so that an edit made before
+ * the previous one has rendered does not overwrite it.
+ */
+export type PlanEdit = (plan: DayPlanInput) => Partial<Omit<DayPlanInput, 'id'>>;
+
+export function createStop(id: string, placeId: string): DayPlanStopInput {
+  return { id, placeId, durationMin: DEFAULT_DURATION_MIN, selected: true };
+}
+
+/** Returns the next 09:00 in Zurich after `now`. */
+export function getDefaultStart(now: Date): Pick<DayPlanInput, 'date' | 'startMinuteOfDay'> {
+  const dayOffset = getZurichMinuteOfDay(now) < DEFAULT_START_MINUTE_OF_DAY ? 0 : 1;
+  return {
+    date: addDays(getZurichDate(now), dayOffset),
+    startMinuteOfDay: DEFAULT_START_MINUTE_OF_DAY,
+  };
+}
+
+export function isPlanFull({ stops }: DayPlanInput): boolean {
+  return stops.length >= COUNT_LIMITS.dayPlanStops;
+}
+
+/** Changes nothing when the plan already has a stop with the same id. */
+export function appendStop(stop: DayPlanStopInput): PlanEdit {
+  return ({ stops }) => (stops.some(({ id }) => id === stop.id) ? {} : { stops: [...stops, stop] });
+}
+
+export function removeStop(stopId: string): PlanEdit {
+  return ({ stops }) => ({ stops: stops.filter((stop) => stop.id !== stopId) });
+}
+
+function updateStop(
+  stopId: string,
+  getChanges: (stop: DayPlanStopInput) => Partial<DayPlanStopInput>,
+): PlanEdit {
+  return ({ stops }) => ({
+    stops: stops.map((stop) => (stop.id === stopId ? { ...stop, ...getChanges(stop) } : stop)),
+  });
+}
+
+export function toggleStopSelection(stopId: string): PlanEdit {
+  return updateStop(stopId, ({ selected }) => ({ selected: !selected }));
+}
+
+export function changeStopDuration(stopId: string, deltaMin: number): PlanEdit {
+  return updateStop(stopId, ({ durationMin }) => ({
+    durationMin: Math.min(Math.max(durationMin + deltaMin, DURATION_STEP_MIN), MAX_DURATION_MIN),
+  }));
+}
+
+/** A stop that `orderedStopIds` omits, because it was added since, moves to the end. */
+export function reorderStops(orderedStopIds: string[]): PlanEdit {
+  return ({ stops }) => ({
+    stops: [
+      ...orderedStopIds.flatMap((stopId) => stops.filter((stop) => stop.id === stopId)),
+      ...stops.filter((stop) => !orderedStopIds.includes(stop.id)),
+    ],
+  });
+}

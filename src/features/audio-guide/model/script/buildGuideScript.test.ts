@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+
+import { buildArtist, buildWorkDetail } from '../../../../../test/builders/catalogueBuilders';
+import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../../../test/builders/sampleCatalogue';
+import { CANTON_CODES } from '../../../../domain/catalogue/canton';
+import { THEME_IDS } from '../../../../domain/catalogue/theme';
+import { WORK_SOURCE_IDS } from '../../../../domain/catalogue/work';
+import { LANGUAGES } from '../../../../domain/language';
+import { createI18n } from '../../../../i18n/createI18n';
+import { buildGuideScript } from './buildGuideScript';
+
+const TEXTS = {
+  works: { 'nb-daily': { description: ['A tower stands by a lake.'], lookingPrompt: 'Look.' } },
+  artists: { 'sik-daily': ['Anna Muster drew lakes.', 'Many views survive.'] },
+  techniques: { Aquatinta: 'Aquatint gives tones.', Aquarell: 'Watercolour is transparent.' },
+};
+
+const i18n = createI18n('en');
+
+function buildSentences(fields, language = 'en') {
+  const context = { language, texts: TEXTS, t: i18n.getFixedT(language) };
+  return buildGuideScript(buildWorkDetail(fields), context).sentences;
+}
+
+function buildText(fields, language = 'en') {
+  return buildSentences(fields, language)
+    .map((sentence) => sentence.text)
+    .join(' ');
+}
+
+describe('buildGuideScript', () => {
+  it('orders the parts of a complete record', () => {
+    const work = {
+      ...SAMPLE_DAILY_WORK,
+      id: 'nb-daily',
+      artists: [SAMPLE_ARTIST],
+      dimensions: '20 x 30 cm',
+    };
+
+    const lines = buildSentences(work).map(
+      ({ language, kind, text }) => `${language} ${kind}: ${text}`,
+    );
+
+    expect(lines).toEqual([
+      'en leadIn: You are looking at a work entitled:',
+      'de catalogue: Testberg, Schloss, von Norden.',
+      'en template: The catalogue credits it to Anna Muster and dates it to 1790.',
+      'en modelWritten: A tower stands by a lake.',
+      'en template: A word about the technique.',
+      'en modelWritten: Aquatint gives tones.',
+      'en template: Anna Muster lived from 1760 to 1830.',
+      'en leadIn: The catalogue describes the picture as follows, in the original language:',
+      'de catalogue: Blick vom Ufer auf das Schloss.',
+      'en template: The picture’s record points to what is now the canton of Bern.',
+      'en template: In this app, you will find the work under the theme “Castles”.',
+      'en template: The work measures 20 by 30 centimetres.',
+      'en template: The original is kept in the Gugelmann Collection at the Swiss National Library in Bern.',
+      'en template: Finally, spend a moment with the picture.',
+      'en modelWritten: Look.',
+    ]);
+  });
+
+  it('introduces an untitled, anonymous and undated work in one sentence', () => {
+    expect(buildText({ title: '' })).toMatch(/^We have no title, name or date[^.]*\. The original/);
+  });
+
+  it('ends with the general prompt for a work without a looking prompt', () => {
+    expect(buildSentences({}).at(-1).text).toMatch(/^Take in the whole/);
+  });
+
+  it('introduces a photograph as one', () => {
+    expect(buildText({ kind: 'photo' })).toContain('a photograph entitled');
+  });
+
+  it.each([
+    ['1790 bis 1797', 1790, 1797, 'between 1790 and 1797'],
+    ['um 1806', 1806, 1806, 'to around 1806'],
+    ['bis 1935', 1935, 1935, 'to 1935 or earlier'],
+    ['ab 1820', 1820, null, 'to 1820 or later'],
+    ['vor 1801', null, 1801, 'to before 1801'],
+    ['vor Juli 1824', null, 1824, 'to 1824 or earlier'],
+    ['3. Mai 1939', 1939, 1939, 'to May 1939'],
+    ['Mai 1939 bis Juli 1939', 1939, 1939, 'to 1939'],
+  ])('words the date "%s"', (dateText, yearFrom, yearTo, expectedPhrase) => {
+    expect(buildText({ dateText, yearFrom, yearTo })).toContain(`dates it ${expectedPhrase};`);
+  });
+
+  it('says of several artists only that the catalogue names them', () => {
+    const artists = ['Anna', 'Beat', 'Carl'].map((name) => buildArtist({ name }));
+
+    expect(buildText({ artists })).toContain('Anna, Beat and Carl are named in the catalogue');
+  });
+
+  it('names several artists in the German nominative', () => {
+    const artists = ['Anna', 'Beat (der Ältere)'].map((name) => buildArtist({ name }));
+
+    expect(buildText({ artists, yearFrom: 1790, yearTo: 1790 }, 'de')).toContain(
+      'sind dazu Anna und Beat der Ältere genannt',
+    );
+  });
+
+  it.each([
+    [{ birthYear: 1760 }, 'Anna Muster was born in 1760.'],
+    [{ deathYear: 1830 }, 'Anna Muster died in 1830.'],
+    [{ id: 'sik-daily' }, 'Anna Muster drew lakes. Many views survive.'],
+    [{ name: 'Hans Muster (der Ältere)' }, 'credits it to Hans Muster the Elder'],
+  ])('introduces the artist %j', (fields, expectedText) => {
+    expect(buildText({ artists: [buildArtist(fields)] })).toContain(expectedText);
+  });
+
+  it.each([
+    ['Aquatinta, koloriert', 'Aquatint gives tones. This sheet was coloured by hand'],
+    ['Aquatinta, gouachiert', 'Aquatint gives tones. This sheet was coloured with gouache'],
+    ['Aquatinta, unkoloriert', 'Aquatint gives tones. The original'],
+    [
+      'Aquatinta, koloriert; Aquatinta, unkoloriert',
+      'technique. Aquatint gives tones. The print is recorded both',
+    ],
+    ['Aquatinta; Aquarell', 'for this work. Aquatint gives tones. Watercolour is transparent.'],
+    ['Holzschnitt', 'The technique is recorded as: Holzschnitt.'],
+    ['schwarz-weiss, aufgezogen', 'It was taken in black and white.'],
+  ])('describes the technique "%s"', (technique, expectedText) => {
+    expect(buildText({ technique })).toContain(expectedText);
+  });
+
+  it.each([
+    ['20.5 × 30 cm', 'misst 20,5 mal 30 Zentimeter'],
+    ['205x300 mm', 'misst 205 mal 300 Millimeter'],
+    ['Durchmesser 12 cm (Bild)', 'verzeichnet: Durchmesser 12 cm, Bild.'],
+  ])('reads the dimensions "%s"', (dimensions, expectedText) => {
+    expect(buildText({ dimensions }, 'de')).toContain(expectedText);
+  });
+
+  it.each([
+    ['fr', 'UR', 'canton d’Uri'],
+    ['fr', 'VS', 'canton du Valais'],
+    ['fr', 'GR', 'canton des Grisons'],
+    ['it', 'GR', 'Cantone dei Grigioni'],
+    ['it', 'TI', 'Canton Ticino'],
+    ['de', 'SG', 'Kanton Sankt Gallen'],
+  ])('in %s names the canton %s as "%s"', (language, canton, expectedText) => {
+    expect(buildText({ canton }, language)).toContain(expectedText);
+  });
+
+  it.each(LANGUAGES)('writes complete %s sentences whichever fields are missing', (language) => {
+    const yearArbitrary = fc.constantFrom(null, 1790, 1800);
+    const artistArbitrary = fc
+      .record({ birthYear: yearArbitrary, deathYear: yearArbitrary })
+      .map(buildArtist);
+    const fieldsArbitrary = fc.record({
+      kind: fc.constantFrom('artwork', 'photo'),
+      title: fc.constantFrom('', '[Ein See]', 'Der See (?) = Le lac'),
+      artists: fc.array(artistArbitrary, { maxLength: 3 }),
+      yearFrom: yearArbitrary,
+      yearTo: yearArbitrary,
+      canton: fc.option(fc.constantFrom(...CANTON_CODES)),
+      themes: fc.subarray([...THEME_IDS], { maxLength: 3 }),
+      technique: fc.constantFrom('', 'Aquatinta, koloriert', 'Holzschnitt'),
+      catalogueText: fc.constantFrom('', '(Testwil.) Ein Hof', 'Siehe GS-TEST-2'),
+      source: fc.constantFrom(...WORK_SOURCE_IDS),
+    });
+
+    const property = fc.property(fieldsArbitrary, (fields) => {
+      for (const { text } of buildSentences(fields, language)) {
+        expect(text).toMatch(/^\p{Lu}.*[.:]$/u);
+        expect(text).not.toMatch(/[()[\]{}]| [ .,]|null|undefined|audioGuide|GS-/);
+      }
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+});

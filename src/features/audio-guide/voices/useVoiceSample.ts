@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Language } from '../../../domain/language';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useServices } from '../../../services/services';
+import { speakUtterance } from '../speakUtterance';
+
+interface VoiceSample {
+  playingVoiceId: string | null;
+  failedVoiceId: string | null;
+  playSample: (voiceId: string) => void;
+  stopSample: () => void;
+}
+
+export function useVoiceSample(language: Language): VoiceSample {
+  const { t } = useTranslation();
+  const { speech } = useServices();
+  const [playingVoiceId, setPlayingVoiceId] = useState<string | null>(null);
+  const [failedVoiceId, setFailedVoiceId] = useState<string | null>(null);
+  const text = t('audioGuide.voices.sample', { lng: language });
+
+  const isScreenActive = useIsScreenActive();
+  if (playingVoiceId !== null && !isScreenActive) setPlayingVoiceId(null);
+
+  useEffect(() => {
+    if (playingVoiceId === null) return;
+    const utterance = { text, language, voiceId: playingVoiceId, speed: 1 };
+    return speakUtterance(speech, utterance, (outcome) => {
+      setPlayingVoiceId(null);
+      if (outcome === 'failed') setFailedVoiceId(playingVoiceId);
+    });
+  }, [language, playingVoiceId, speech, text]);
+
+  return {
+    playingVoiceId,
+    failedVoiceId,
+    playSample(voiceId) {
+      setFailedVoiceId(null);
+      setPlayingVoiceId(voiceId);
+    },
+    stopSample: () => setPlayingVoiceId(null),
+  };
+}

@@ -1,0 +1,75 @@
+import { useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { LANGUAGES, type Language } from '../../../domain/language';
+import { selectVoices, type Voice, type VoicesByLanguage } from '../../../domain/voices';
+import { useLibraryMutation, useLibraryQuery } from '../../../queries/libraryQuery';
+import { useServices } from '../../../services/services';
+import type { Speech } from '../../../services/speech';
+import type { Database } from '../../../storage/database';
+import { getSetting, setSetting } from '../../../storage/library/settingsRepository';
+import { useIsAppActive } from '../../../ui/useIsAppActive';
+import { ENGINE_TIMEOUT_MS } from '../speakUtterance';
+
+interface VoicesResult {
+  /** Empty while loading, and when the engine fails. */
+  voices: VoicesByLanguage;
+  isLoaded: boolean;
+  reloadVoices: () => void;
+}
+
+interface VoiceChoice {
+  language: Language;
+  voiceId: string;
+}
+
+function listVoicesWithTimeout(speech: Speech): Promise<Voice[]> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`listVoices did not settle within ${ENGINE_TIMEOUT_MS} ms`)),
+      ENGINE_TIMEOUT_MS,
+    );
+    void speech
+      .listVoices()
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function getStoredVoiceIds(library: Database): Promise<Record<string, string | null>> {
+  const entries = LANGUAGES.map(
+    async (language) => [language, await getSetting(library, `voiceId.${language}`)] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+/** The usable voices, with the user's choice first. An unreadable library leaves the defaults. */
+export function useVoices(): VoicesResult {
+  const { speech } = useServices();
+  const isAppActive = useIsAppActive();
+  const installedQuery = useQuery({
+    queryKey: ['voices'],
+    queryFn: () => listVoicesWithTimeout(speech),
+    // Voices are installed and removed in the system settings, so the list is read again on each
+    // mount and on each return to the foreground.
+    enabled: isAppActive,
+    gcTime: 0,
+    staleTime: 0,
+  });
+  const storedQuery = useLibraryQuery(['settings', 'voiceIds'], getStoredVoiceIds);
+  const voices = useMemo(
+    () => selectVoices(installedQuery.data ?? [], storedQuery.data ?? {}),
+    [installedQuery.data, storedQuery.data],
+  );
+  return {
+    voices,
+    isLoaded: installedQuery.isFetched && storedQuery.isFetched,
+    reloadVoices: () => void installedQuery.refetch(),
+  };
+}
+
+export function useSaveVoiceMutation(): UseMutationResult<void, Error, VoiceChoice> {
+  return useLibraryMutation('settings', (library, { language, voiceId }: VoiceChoice) =>
+    setSetting(library, `voiceId.${language}`, voiceId),
+  );
+}

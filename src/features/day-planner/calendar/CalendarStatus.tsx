@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../../services/services';
+import { Notice } from '../../../ui/feedback/Notice';
+import type { CalendarState } from '../usePlanActions';
+import { CalendarPermissionError } from './calendarExport';
+import type { ExportOutcome } from './calendarMutations';
+
+function formatOutcome(outcome: ExportOutcome, t: TFunction): string {
+  const { savedEventCount, deletedEventCount, obsoleteEventCount } = outcome;
+  const keptEventCount = obsoleteEventCount - deletedEventCount;
+  const calendarTitles = outcome.calendarTitles
+    .map((title) => t('dayPlanner.calendar.quotedTitle', { title }))
+    .join(', ');
+  const sentences = [
+    savedEventCount > 0 &&
+      t('dayPlanner.calendar.saved', { count: savedEventCount, calendarTitles }),
+    deletedEventCount > 0 && t('dayPlanner.calendar.deleted', { count: deletedEventCount }),
+    keptEventCount > 0 && t('dayPlanner.calendar.kept', { count: keptEventCount }),
+  ].filter(Boolean);
+  return sentences.length > 0 ? sentences.join(' ') : t('dayPlanner.calendar.noEvents');
+}
+
+export function CalendarStatus({ outcome, error }: CalendarState): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+
+  if (error instanceof CalendarPermissionError) {
+    const action = { label: t('common.openSystemSettings'), onPress: device.openSystemSettings };
+    return <Notice isError message={t('dayPlanner.calendar.denied')} action={action} />;
+  }
+  if (error) return <Notice isError message={t('dayPlanner.calendar.failed')} />;
+  return outcome && <Notice message={formatOutcome(outcome, t)} />;
+}

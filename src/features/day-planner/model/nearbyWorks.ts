@@ -1,0 +1,41 @@
+import type { PlaceSummary } from '../../../domain/catalogue/place';
+import type { WorkSummary } from '../../../domain/catalogue/work';
+import { getDistanceKm } from '../../../domain/map/coordinates';
+import { listWorksByPlaces } from '../../../storage/catalogue/workRepository';
+import type { SqlExecutor } from '../../../storage/database';
+
+/** Wide enough that a museum gets the views of its town. */
+const NEARBY_RADIUS_KM = 1.5;
+const MAX_WORK_COUNT = 10;
+
+interface NearbyWorksOptions {
+  stopPlaces: readonly PlaceSummary[];
+  allPlaces: readonly PlaceSummary[];
+  /** These come first for each stop, because their images need no connection. */
+  bundledWorkIds: ReadonlySet<string>;
+}
+
+/** Takes one work for each stop in turn, so that a much-depicted stop does not fill the list. */
+export async function listNearbyWorks(
+  catalogue: SqlExecutor,
+  { stopPlaces, allPlaces, bundledWorkIds }: NearbyWorksOptions,
+): Promise<WorkSummary[]> {
+  const rankedWorks: { work: WorkSummary; rank: number }[] = [];
+  for (const stopPlace of stopPlaces) {
+    const nearbyPlaceIds = allPlaces
+      .filter((place) => getDistanceKm(stopPlace, place) <= NEARBY_RADIUS_KM)
+      .map((place) => place.id);
+    const works = await listWorksByPlaces(catalogue, nearbyPlaceIds);
+    const orderedWorks = [
+      ...works.filter((work) => bundledWorkIds.has(work.id)),
+      ...works.filter((work) => !bundledWorkIds.has(work.id)),
+    ];
+    rankedWorks.push(
+      ...orderedWorks.slice(0, MAX_WORK_COUNT).map((work, rank) => ({ work, rank })),
+    );
+  }
+
+  rankedWorks.sort((first, second) => first.rank - second.rank);
+  const worksById = new Map(rankedWorks.map(({ work }) => [work.id, work]));
+  return [...worksById.values()].slice(0, MAX_WORK_COUNT);
+}

@@ -1,0 +1,101 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { HeaderActions } from '../../../components/HeaderActions';
+import { QueryContent } from '../../../components/states/QueryContent';
+import type { Exhibition } from '../../../domain/library/records';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import { useDestructiveConfirmation } from '../../../hooks/useDestructiveConfirmation';
+import { Button } from '../../../ui/controls/Button';
+import { ButtonRow } from '../../../ui/controls/ButtonRow';
+import { IconButton } from '../../../ui/controls/IconButton';
+import { ScreenTitle } from '../../../ui/layout/ScreenTitle';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
+import {
+  useDeleteExhibitionMutation,
+  useExhibitionQuery,
+  useUpdateExhibitionTextsMutation,
+} from './exhibitionQueries';
+import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
+import { ExhibitionWorkList } from './ExhibitionWorkList';
+
+function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const requestConfirmation = useDestructiveConfirmation();
+  const { mutateAsync: updateTexts } = useUpdateExhibitionTextsMutation(id);
+  const { mutate: deleteExhibition } = useDeleteExhibitionMutation();
+  const [isEditingTexts, setIsEditingTexts] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('exhibitions.deleteTitle', { title }),
+      message: t('exhibitions.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (!isConfirmed) return;
+    deleteExhibition(id);
+    closeScreen();
+  }
+
+  const header = (
+    <>
+      <ScreenTitle title={title} variant="title" />
+      {intro !== '' && (
+        <Text variant="prose" numberOfLines={4} style={styles.intro}>
+          {intro}
+        </Text>
+      )}
+      <ButtonRow>
+        <Button
+          label={t('exhibitions.preview')}
+          icon={Play}
+          variant="primary"
+          onPress={() => navigation.navigate('ExhibitionPreview', { exhibitionId: id })}
+        />
+        <Button
+          label={t('exhibitions.editTexts')}
+          icon={Pencil}
+          onPress={() => setIsEditingTexts(true)}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <>
+      <HeaderActions>
+        <IconButton label={t('exhibitions.delete')} icon={Trash} onPress={confirmDeletion} />
+      </HeaderActions>
+      <ExhibitionWorkList exhibitionId={id} workIds={workIds} header={header} />
+      <ExhibitionTextsSheet
+        title={t('exhibitions.editTexts')}
+        isOpen={isEditingTexts}
+        initialTexts={{ title, intro }}
+        onSave={updateTexts}
+        onClose={() => setIsEditingTexts(false)}
+      />
+    </>
+  );
+}
+
+export function ExhibitionScreen({
+  route,
+}: StaticScreenProps<{ exhibitionId: string }>): ReactNode {
+  return (
+    <QueryContent query={useExhibitionQuery(route.params.exhibitionId)}>
+      {(exhibition) => <ExhibitionEditor key={exhibition.id} {...exhibition} />}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { marginBottom: spacing.md },
+});

@@ -1,0 +1,73 @@
+import type {
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Exhibition } from '../../../domain/library/records';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+  usePagedLibraryQuery,
+} from '../../../queries/libraryQuery';
+import { useServices } from '../../../services/services';
+import {
+  addWorkToExhibition,
+  createExhibition,
+  deleteExhibition,
+  getExhibition,
+  listExhibitions,
+  removeWorkFromExhibition,
+  reorderExhibitionWorks,
+  updateExhibitionTexts,
+} from '../../../storage/library/exhibitionRepository';
+import type { MembershipChange } from '../membershipChange';
+
+export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
+
+type NewExhibition = Pick<Exhibition, 'intro' | 'title' | 'workIds'>;
+
+export function useExhibitionsQuery(): UseInfiniteQueryResult<Exhibition[]> {
+  return usePagedLibraryQuery(['exhibitions'], listExhibitions);
+}
+
+export function useExhibitionQuery(id: string): UseQueryResult<Exhibition | null> {
+  return useLibraryQuery(['exhibitions', id], (library) => getExhibition(library, id));
+}
+
+export function useCreateExhibitionMutation(): UseMutationResult<void, Error, NewExhibition> {
+  const { device } = useServices();
+  return useLibraryMutation('exhibitions', (library, exhibition: NewExhibition, now) =>
+    createExhibition(library, { ...exhibition, id: device.createUuid() }, now),
+  );
+}
+
+export function useUpdateExhibitionTextsMutation(
+  id: string,
+): UseMutationResult<void, Error, ExhibitionTexts> {
+  return useLibraryMutation('exhibitions', (library, texts: ExhibitionTexts, now) =>
+    updateExhibitionTexts(library, id, texts, now),
+  );
+}
+
+export function useSetExhibitionMembershipMutation(): UseMutationResult<
+  void,
+  Error,
+  MembershipChange
+> {
+  return useLibraryMutation('exhibitions', (library, change: MembershipChange, now) =>
+    change.isMember
+      ? addWorkToExhibition(library, change.groupId, change.workId, now)
+      : removeWorkFromExhibition(library, change.groupId, change.workId, now),
+  );
+}
+
+export function useReorderExhibitionMutation(id: string): UseMutationResult<void, Error, string[]> {
+  return useLibraryMutation('exhibitions', (library, orderedWorkIds: string[], now) =>
+    reorderExhibitionWorks(library, id, orderedWorkIds, now),
+  );
+}
+
+export function useDeleteExhibitionMutation(): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('exhibitions', deleteExhibition);
+}

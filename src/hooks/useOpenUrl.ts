@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../services/services';
+
+/** Returns a function that opens a URL in another app, and shows an alert when none handles it. */
+export function useOpenUrl(): (url: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { device, dialogs } = useServices();
+  return (url) =>
+    device.openUrl(url).catch(() => {
+      const title = t('common.errors.openLink');
+      dialogs.showAlert({ title, message: url, confirmLabel: t('common.ok') });
+    });
+}

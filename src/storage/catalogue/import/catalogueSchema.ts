@@ -1,0 +1,38 @@
+import { PLACE_SCHEMA_STATEMENTS } from '../places/placeSchema';
+import { SEARCH_INDEX_STATEMENTS } from '../search/searchIndexSchema';
+
+/** `position` is a record's index in the snapshot, which is in browse order. */
+export const CATALOGUE_SCHEMA_STATEMENTS = [
+  // Each record is a SnapshotWork as JSONB. A query reads it only for the rows that it returns.
+  'CREATE TABLE work_records (position INTEGER PRIMARY KEY, record BLOB NOT NULL)',
+  // Only the columns that filter and sort, so that a scan of all works reads few pages.
+  `CREATE TABLE works (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    canton TEXT,
+    colour TEXT,
+    place_id TEXT,
+    century_mask INTEGER NOT NULL,
+    theme_mask INTEGER NOT NULL,
+    browse_tier INTEGER NOT NULL,
+    title_word_count INTEGER NOT NULL
+  )`,
+  'CREATE INDEX works_by_place ON works (place_id) WHERE place_id IS NOT NULL',
+  `CREATE TABLE work_artists (
+    artist_id TEXT NOT NULL,
+    work_position INTEGER NOT NULL,
+    PRIMARY KEY (artist_id, work_position)
+  ) WITHOUT ROWID`,
+  `CREATE TABLE artists (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    name TEXT NOT NULL,
+    birth_year INTEGER,
+    death_year INTEGER,
+    work_count INTEGER NOT NULL,
+    record BLOB NOT NULL
+  )`,
+  ...PLACE_SCHEMA_STATEMENTS,
+  ...SEARCH_INDEX_STATEMENTS,
+];

@@ -1,0 +1,85 @@
+import type { ArtistSummary } from '../../../domain/catalogue/artist';
+import { THEME_IDS } from '../../../domain/catalogue/theme';
+import { buildCenturyMask, buildThemeMask, CENTURIES } from '../../../domain/search/filterMasks';
+import type { WorkFilters, WorkQuery } from '../../../domain/search/workQuery';
+import type { SqlExecutor } from '../../database';
+import { ARTIST_REFERENCE_COLUMNS } from '../artistRepository';
+import type { SqlFragment } from './sqlFragment';
+import { selectWithCorrection } from './typingCorrection';
+import { buildWorkSource } from './workSource';
+
+export type CountedFilterName = 'century' | 'canton' | 'colour' | 'theme';
+
+/** For the filters of which a work can have several values: the bit of each option. */
+const OPTION_MASKS = {
+  century: Object.fromEntries(CENTURIES.map((century) => [century, buildCenturyMask([century])])),
+  theme: Object.fromEntries(THEME_IDS.map((theme) => [theme, buildThemeMask([theme])])),
+};
+
+/** Runs the statement of `buildStatement` on the works that match `query` without `filterName`. */
+async function selectWithoutFilter<Row>(
+  database: SqlExecutor,
+  query: WorkQuery,
+  filterName: keyof WorkFilters,
+  buildStatement: (source: SqlFragment) => SqlFragment,
+): Promise<Row[]> {
+  const filters = { ...query.filters, [filterName]: undefined };
+  const { rows } = await selectWithCorrection(database, 'work_search', query.text, (terms) => {
+    const { sql, parameters } = buildStatement(buildWorkSource(terms, { ...query, filters }));
+    return database.query<Row>(sql, parameters);
+  });
+  return rows;
+}
+
+function buildCountStatement(filterName: CountedFilterName, source: SqlFragment): SqlFragment {
+  if (filterName === 'canton' || filterName === 'colour') {
+    return {
+      sql: `SELECT ${filterName} AS option, count(*) AS workCount
+            ${source.sql} AND option IS NOT NULL GROUP BY option`,
+      parameters: source.parameters,
+    };
+  }
+  return {
+    sql: `SELECT key AS option, sum(work_count) AS workCount
+          FROM (SELECT ${filterName}_mask AS mask, count(*) AS work_count
+                ${source.sql} AND mask != 0 GROUP BY mask)
+          JOIN json_each(?) ON mask & value GROUP BY option`,
+    parameters: [...source.parameters, JSON.stringify(OPTION_MASKS[filterName])],
+  };
+}
+
+/** Counts works by option, under the text and the other filters. Empty options are absent. */
+export async function countFilterOptions(
+  database: SqlExecutor,
+  query: WorkQuery,
+  filterName: CountedFilterName,
+): Promise<Record<string, number>> {
+  const rows = await selectWithoutFilter<{ option: string; workCount: number }>(
+    database,
+    query,
+    filterName,
+    (source) => buildCountStatement(filterName, source),
+  );
+  return Object.fromEntries(rows.map((row) => [row.option, row.workCount]));
+}
+
+/** Lists the artists with works under the text and the other filters, the most works first. */
+export function listArtistFilterOptions(
+  database: SqlExecutor,
+  query: WorkQuery,
+): Promise<ArtistSummary[]> {
+  return selectWithoutFilter(database, query, 'artistId', (source) => ({
+    sql: `SELECT ${ARTIST_REFERENCE_COLUMNS}, workCount
+          FROM (SELECT artist_id, count(*) AS workCount FROM work_artists
+                WHERE work_position IN (SELECT position ${source.sql}) GROUP BY artist_id)
+          CROSS JOIN artists ON artists.id = artist_id
+          ORDER BY workCount DESC, artists.position`,
+    parameters: source.parameters,
+  }));
+}
+
+/** Lists the centuries that have a work, in ascending order. */
+export async function listCenturies(database: SqlExecutor): Promise<number[]> {
+  const workCounts = await countFilterOptions(database, { text: '', filters: {} }, 'century');
+  return CENTURIES.filter((century) => century in workCounts);
+}

@@ -1,0 +1,46 @@
+import type { WorkSummary } from '../../../domain/catalogue/work';
+import type { SearchTerm } from '../../../domain/search/searchTerms';
+import type { ResultPage, WorkQuery } from '../../../domain/search/workQuery';
+import type { SqlExecutor } from '../../database';
+import { WORK_SUMMARY_COLUMNS } from '../workRepository';
+import { buildMatchTier } from './matchExpression';
+import { selectPositionPage } from './resultPage';
+import type { SqlFragment } from './sqlFragment';
+import { buildWorkSource } from './workSource';
+
+function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
+  const source = buildWorkSource(terms, query);
+  if (terms.length === 0) {
+    return {
+      sql: `SELECT position ${source.sql} ORDER BY position`,
+      parameters: source.parameters,
+    };
+  }
+  // Within a tier, bundled works are first, then titles with as many words as the query.
+  const tier = buildMatchTier('work_search', terms);
+  return {
+    sql: `SELECT position ${source.sql}
+          ORDER BY ${tier.sql}, browse_tier, title_word_count != ?, position`,
+    parameters: [...source.parameters, ...tier.parameters, terms.length],
+  };
+}
+
+/** Returns the best matches first, and equal ones in browse order: bundled first, untitled last. */
+export async function searchWorks(
+  database: SqlExecutor,
+  query: WorkQuery,
+  pageIndex: number,
+): Promise<ResultPage<WorkSummary>> {
+  const page = await selectPositionPage(database, {
+    indexName: 'work_search',
+    text: query.text,
+    pageIndex,
+    buildMatches: (terms) => buildWorkMatches(terms, query),
+  });
+  const items = await database.query<WorkSummary>(
+    `SELECT ${WORK_SUMMARY_COLUMNS}
+     FROM json_each(?) CROSS JOIN work_records ON position = value ORDER BY key`,
+    [JSON.stringify(page.items)],
+  );
+  return { ...page, items };
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { layout, spacing } from '../tokens';
+
+interface HorizontalScrollProps {
+  children: ReactNode;
+  gap?: number;
+}
+
+/** A row inside the screen margins whose content scrolls to the screen edges. */
+export function HorizontalScroll({ children, gap = spacing.xs }: HorizontalScrollProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={[styles.content, { gap }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -layout.margin },
+  content: { paddingHorizontal: layout.margin },
+});

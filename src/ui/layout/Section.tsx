@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../Text';
+import { spacing } from '../tokens';
+import { usePalette } from '../usePalette';
+
+interface SectionProps {
+  title: string;
+  /** A remark under the content, such as its origin. */
+  footnote?: string;
+  children?: ReactNode;
+}
+
+/** A rule, a heading and its content. */
+export function Section({ title, footnote, children }: SectionProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={[styles.section, { borderColor: palette.textPrimary }]}>
+      <Text variant="heading" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+      {footnote ? (
+        <Text variant="caption" colour="textSecondary" style={styles.footnote}>
+          {footnote}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { borderTopWidth: 2, marginTop: spacing.lg },
+  title: { paddingVertical: spacing.xs },
+  footnote: { marginTop: spacing.xs },
+});

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../Text';
+import { spacing } from '../tokens';
+import { usePalette } from '../usePalette';
+import { ContentColumn } from './ContentColumn';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** A `List` or a `ScrollScreen`. It is mounted only while the sheet is visible. */
+  children: ReactNode;
+}
+
+/** The system page sheet on iOS, and a full-screen dialog on Android. */
+export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsFocused();
+
+  return (
+    <Modal
+      // A link can open another screen, which the sheet would otherwise cover.
+      visible={isOpen && isScreenFocused}
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      presentationStyle="pageSheet"
+      backdropColor={palette.background}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      // Called for Android's back button and for a downward swipe on iOS.
+      onRequestClose={onClose}
+    >
+      {/* A modal is a separate native window with its own insets. */}
+      <SafeAreaProvider style={{ backgroundColor: palette.background }}>
+        <SafeAreaView style={styles.fill}>
+          <ContentColumn style={styles.header}>
+            <Text variant="title" role="heading" style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+          </ContentColumn>
+          {children}
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+});
