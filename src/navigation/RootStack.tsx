@@ -2,26 +2,45 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { UnavailableState } from '../components/states/UnavailableState';
 import { ArtistScreen } from '../features/artist/ArtistScreen';
+import { AudioGuideScreen } from '../features/audio-guide/AudioGuideScreen';
+import { VoiceSettingsScreen } from '../features/audio-guide/voices/VoiceSettingsScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
+import { CompareScreen } from '../features/compare/CompareScreen';
+import { AddToDayPlanScreen } from '../features/day-planner/AddToDayPlanScreen';
+import { DayPlanMapScreen } from '../features/day-planner/DayPlanMapScreen';
+import { DayPlanScreen } from '../features/day-planner/DayPlanScreen';
+import { DayPlansScreen } from '../features/day-planner/DayPlansScreen';
+import { JournalEntryScreen } from '../features/journal/JournalEntryScreen';
+import { JournalScreen } from '../features/journal/JournalScreen';
+import { AddWorkScreen } from '../features/library/add-work/AddWorkScreen';
+import { CollectionScreen } from '../features/library/collections/CollectionScreen';
+import { CollectionsScreen } from '../features/library/collections/CollectionsScreen';
+import { ExhibitionPreviewScreen } from '../features/library/exhibitions/ExhibitionPreviewScreen';
+import { ExhibitionScreen } from '../features/library/exhibitions/ExhibitionScreen';
+import { ExhibitionsScreen } from '../features/library/exhibitions/ExhibitionsScreen';
+import { FavouritesScreen } from '../features/library/favourites/FavouritesScreen';
+import { RecentlyViewedScreen } from '../features/library/history/RecentlyViewedScreen';
+import { LookCloselyScreen } from '../features/look-closely/LookCloselyScreen';
+import { PlaceScreen } from '../features/place/PlaceScreen';
+import { PlaceWorksScreen } from '../features/place/PlaceWorksScreen';
+import { QuizScreen } from '../features/quiz/QuizScreen';
 import { CreditsScreen } from '../features/settings/CreditsScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
+import { TourScreen } from '../features/tours/TourScreen';
+import { ToursScreen } from '../features/tours/ToursScreen';
+import { WishlistScreen } from '../features/wishlist/WishlistScreen';
 import { WorkScreen } from '../features/work/WorkScreen';
 import { WorkZoomScreen } from '../features/work/WorkZoomScreen';
-import { activityScreens } from './activityScreens';
 import { galleryScreenConfig } from './galleryScreenConfig';
-import { guideScreens } from './guideScreens';
-import { heritageScreens } from './heritageScreens';
-import { libraryScreens } from './libraryScreens';
-import { plannerScreens } from './plannerScreens';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <ScreenLayout insetEdge="bottom">{children}</ScreenLayout>,
   screenOptions: ({ theme }) => ({
-    // From iOS 26, a swipe anywhere goes back by default, which competes with maps, zoom and paging.
+    // From iOS 26, a swipe anywhere goes back by default, which conflicts with maps, zoom and paging.
     fullScreenGestureEnabled: false,
-    // Each screen sets its title flush left in its own content.
+    // Each screen renders its title in its content, with `ScreenTitle`.
     headerTitle: '',
     headerBackButtonDisplayMode: 'minimal',
     headerBackButtonMenuEnabled: false,
@@ -34,11 +53,47 @@ export const RootStack = createNativeStackNavigator({
     Work: { screen: WorkScreen, linking: 'work/:workId' },
     WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
     Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },
-    ...guideScreens,
-    ...activityScreens,
-    ...heritageScreens,
-    ...plannerScreens,
-    ...libraryScreens,
+    AudioGuide: { screen: AudioGuideScreen, linking: 'work/:workId/guide' },
+    LookClosely: {
+      screen: LookCloselyScreen,
+      linking: 'work/:workId/look-closely',
+      ...galleryScreenConfig,
+    },
+    Compare: { screen: CompareScreen, linking: 'work/:workId/compare' },
+    Quiz: { screen: QuizScreen, linking: 'quiz' },
+
+    Place: { screen: PlaceScreen, linking: 'place/:placeId' },
+    PlaceWorks: { screen: PlaceWorksScreen, linking: 'place/:placeId/works' },
+    Tours: { screen: ToursScreen, linking: 'tours' },
+    Tour: { screen: TourScreen, linking: 'tour/:tourId' },
+
+    DayPlans: { screen: DayPlansScreen, linking: 'day-plans' },
+    DayPlan: { screen: DayPlanScreen, linking: 'day-plans/:planId' },
+    DayPlanMap: { screen: DayPlanMapScreen, linking: 'day-plans/:planId/map' },
+    AddToDayPlan: { screen: AddToDayPlanScreen, linking: 'place/:placeId/add' },
+
+    AddWork: { screen: AddWorkScreen, linking: 'work/:workId/add' },
+    Favourites: { screen: FavouritesScreen, linking: 'library/favourites' },
+    RecentlyViewed: { screen: RecentlyViewedScreen, linking: 'library/recently-viewed' },
+    Collections: { screen: CollectionsScreen, linking: 'library/collections' },
+    Collection: { screen: CollectionScreen, linking: 'library/collections/:collectionId' },
+    Exhibitions: { screen: ExhibitionsScreen, linking: 'library/exhibitions' },
+    Exhibition: { screen: ExhibitionScreen, linking: 'library/exhibitions/:exhibitionId' },
+    ExhibitionPreview: {
+      screen: ExhibitionPreviewScreen,
+      linking: 'library/exhibitions/:exhibitionId/preview',
+      ...galleryScreenConfig,
+    },
+    Journal: { screen: JournalScreen, linking: 'library/journal' },
+    JournalEntry: {
+      screen: JournalEntryScreen,
+      linking: 'library/journal/:entryId',
+      // One route per `entryId`, so that two entries never share editor state.
+      getId: ({ params }: { params?: { entryId?: string } }) => params?.entryId,
+    },
+    Wishlist: { screen: WishlistScreen, linking: 'library/wishlist' },
+
+    VoiceSettings: { screen: VoiceSettingsScreen, linking: 'settings/voice' },
     Backup: { screen: BackupScreen, linking: 'settings/backup' },
     Privacy: { screen: PrivacyScreen, linking: 'settings/privacy' },
     Credits: { screen: CreditsScreen, linking: 'settings/credits' },

@@ -6,7 +6,6 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Linking } from 'react-native';
 
 import appIdentity from '../domain/appIdentity.json';
@@ -32,11 +31,6 @@ function isCurrentRoute(route: { name: string; params?: object }): boolean {
   );
 }
 
-function isModalOpen(): boolean {
-  const options: NativeStackNavigationOptions | undefined = navigationRef.getCurrentOptions();
-  return options?.presentation === 'modal';
-}
-
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [`${appIdentity.linkScheme}://`],
   // Keeps the tabs beneath a screen that a link opens on a cold start.
@@ -52,9 +46,6 @@ export const linking: LinkingOptions<ParamListBase> = {
     if (!route || route.name === 'Tabs' || isCurrentRoute(route)) {
       return getActionFromState(state, config);
     }
-    // iOS would present a screen above a modal as another modal, without a back button.
-    return isModalOpen()
-      ? StackActions.replace(route.name, route.params)
-      : StackActions.push(route.name, route.params);
+    return StackActions.push(route.name, route.params);
   },
 };
