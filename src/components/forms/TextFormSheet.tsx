@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { validateText, type TextField } from '../../domain/library/limits';
-import { Button } from '../../ui/controls/Button';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Sheet } from '../../ui/layout/Sheet';
 import { spacing } from '../../ui/tokens';
@@ -22,7 +21,7 @@ interface TextFormSheetProps<Field extends TextField> {
   onClose: () => void;
 }
 
-/** A form of limited text fields. Closing it with unsaved input asks first. */
+/** A form of limited text fields. Closing it with unsaved input requires confirmation. */
 export function TextFormSheet<Field extends TextField>({
   title,
   isOpen,
@@ -33,6 +32,7 @@ export function TextFormSheet<Field extends TextField>({
 }: TextFormSheetProps<Field>): ReactNode {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
+  const firstInputRef = useRef<TextInput>(null);
   const [editedTexts, setEditedTexts] = useState<Record<Field, string> | null>(null);
   const [wasOpen, setWasOpen] = useState(isOpen);
   const texts = editedTexts ?? initialTexts;
@@ -59,18 +59,23 @@ export function TextFormSheet<Field extends TextField>({
   }
 
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={requestClose}>
+    <Sheet
+      title={title}
+      isOpen={isOpen}
+      primaryAction={{ label: t('common.save'), onPress: submitForm }}
+      // On Android, `autoFocus` runs before the modal's window exists and opens no keyboard.
+      onShow={() => firstInputRef.current?.focus()}
+      onClose={requestClose}
+    >
       <ScrollScreen>
         <View style={styles.form}>
           {fields.map(({ field, label, multiline }, index) => (
             <LimitedTextField
               key={field}
+              ref={index === 0 ? firstInputRef : undefined}
               field={field}
               label={label}
               multiline={multiline}
-              // On Android, the scroll view cannot track the caret of an input that took the focus
-              // before the sheet appeared.
-              autoFocus={index === 0 && !multiline}
               isSubmitted={isSubmitted}
               // The input grows instead, and the sheet scrolls to keep the caret above the keyboard.
               scrollEnabled={!multiline}
@@ -79,7 +84,6 @@ export function TextFormSheet<Field extends TextField>({
               onSubmitEditing={fields.length === 1 && !multiline ? submitForm : undefined}
             />
           ))}
-          <Button label={t('common.save')} variant="primary" onPress={submitForm} />
         </View>
       </ScrollScreen>
     </Sheet>

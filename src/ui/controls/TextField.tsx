@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from '../Text';
@@ -11,6 +11,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   /** Announced to screen readers. */
   errorMessage?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({

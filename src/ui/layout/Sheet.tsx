@@ -2,10 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import type { Action } from '../controls/action';
+import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
 import { spacing } from '../tokens';
@@ -15,13 +17,23 @@ import { ContentColumn } from './ContentColumn';
 interface SheetProps {
   title: string;
   isOpen: boolean;
+  /** Rendered in the header, where the keyboard cannot cover it. */
+  primaryAction?: Action;
+  onShow?: () => void;
   onClose: () => void;
   /** A `List` or a `ScrollScreen`. It is mounted only while the sheet is visible. */
   children: ReactNode;
 }
 
-/** The system page sheet on iOS, and a full-screen dialog on Android. */
-export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNode {
+/** The app's only modal: the system page sheet on iOS, and a full-screen dialog on Android. */
+export function Sheet({
+  title,
+  isOpen,
+  primaryAction,
+  onShow,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
@@ -35,6 +47,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
       presentationStyle="pageSheet"
       backdropColor={palette.background}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={onShow}
       // Called for Android's back button and for a downward swipe on iOS.
       onRequestClose={onClose}
     >
@@ -42,10 +55,13 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactNo
       <SafeAreaProvider style={{ backgroundColor: palette.background }}>
         <SafeAreaView style={styles.fill}>
           <ContentColumn style={styles.header}>
-            <Text variant="title" role="heading" style={styles.fill}>
+            <Text variant="title" role="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            <View style={styles.buttons}>
+              {primaryAction && <Button {...primaryAction} variant="primary" />}
+              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            </View>
           </ContentColumn>
           {children}
         </SafeAreaView>
@@ -59,7 +75,11 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
+    // The title moves below buttons that leave it less than its `minWidth`.
+    flexWrap: 'wrap-reverse',
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  title: { flex: 1, minWidth: '55%' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });
