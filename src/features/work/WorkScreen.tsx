@@ -28,7 +28,7 @@ function ZoomEntryImage({ work }: { work: WorkDetail }): ReactNode {
   const navigation = useNavigation();
   const openZoom = (): void => navigation.navigate('WorkZoom', { workId: work.id });
   return (
-    <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(openZoom)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(openZoom)}>
       <View>
         <HeroImage work={work} onPress={openZoom} accessibilityHint={t('work.openZoom')} />
       </View>
