@@ -42,6 +42,9 @@ export const layout = {
   maxContentWidth: 720,
 } as const;
 
+/** Minimum window widths at a font scale of 1, at which a long German word fits its column. */
+export const breakpoints = { twoColumns: 300, timelineColumns: 340, bodyTextColumns: 360 } as const;
+
 export const durationsMs = { press: 120, fade: 200, zoom: 300 } as const;
 
 /** Each weight is its own family, because `fontWeight` on a custom font fails on Android. */

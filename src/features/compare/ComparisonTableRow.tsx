@@ -2,17 +2,14 @@ import type { TFunction } from 'i18next';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';
+import { useMeetsBreakpoint } from '../../ui/useMeetsBreakpoint';
 import { usePalette } from '../../ui/usePalette';
 import type { ComparedValue, ComparisonRow } from './model/comparisonRows';
-
-// The narrowest windows, in unscaled text points, in which a long German word fits a column.
-const MIN_BODY_TEXT_WIDTH = 360;
-const MIN_TWO_COLUMN_WIDTH = 300;
 
 function formatSide(cellIndex: number, t: TFunction): string {
   return t(cellIndex === 0 ? 'compare.sides.left' : 'compare.sides.right');
@@ -58,9 +55,8 @@ function CellValues({ values, variant }: CellValuesProps): ReactNode {
 export function ComparisonTableRow({ row }: { row: ComparisonRow }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
-  const variant = width / fontScale >= MIN_BODY_TEXT_WIDTH ? 'body' : 'caption';
+  const hasColumns = useMeetsBreakpoint('twoColumns');
+  const variant = useMeetsBreakpoint('bodyTextColumns') ? 'body' : 'caption';
 
   return (
     <View

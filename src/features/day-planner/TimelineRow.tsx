@@ -3,17 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { spacing, typography } from '../../ui/tokens';
+import { useMeetsBreakpoint } from '../../ui/useMeetsBreakpoint';
 import { usePalette } from '../../ui/usePalette';
 
-/** Below this window width, measured in unscaled text points, the times move above the stop. */
-const MIN_TWO_COLUMN_WIDTH = 340;
 const TIME_COLUMN_WIDTH = 50;
 const DOT_SIZE = 12;
 const LINE_WIDTH = 2;
 
 export function useHasTimeColumn(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  return useMeetsBreakpoint('timelineColumns');
 }
 
 /** An SVG, because iOS cannot dot a border on one side only. Its viewport clips the line. */

@@ -4,10 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextLink } from '../controls/TextLink';
 import { Text } from '../Text';
 import { layout, spacing } from '../tokens';
+import { useMeetsBreakpoint } from '../useMeetsBreakpoint';
 import { usePalette } from '../usePalette';
 
-/** Below this window width, measured in unscaled text points, the label moves above the value. */
-const MIN_TWO_COLUMN_WIDTH = 300;
 const LABEL_WIDTH = 104;
 
 interface FieldRowProps {
@@ -20,8 +19,8 @@ interface FieldRowProps {
 
 export function FieldRow({ label, value, onPress }: FieldRowProps): ReactNode {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const hasColumns = useMeetsBreakpoint('twoColumns');
   if (!value) return null;
 
   return (
