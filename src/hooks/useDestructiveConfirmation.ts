@@ -19,7 +19,6 @@ export function useDestructiveConfirmation(): (options: AlertOptions) => Promise
     const isConfirmed = await dialogs.requestConfirmation({
       ...options,
       cancelLabel: t('common.cancel'),
-      isDestructive: true,
     });
     isOpenRef.current = false;
     return isConfirmed;

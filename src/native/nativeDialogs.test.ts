@@ -47,13 +47,10 @@ it('resolves to false when the Android back button dismisses a confirmation', as
   expect(await result).toBe(false);
 });
 
-it.each([
-  [true, 'destructive'],
-  [false, 'default'],
-])('styles the confirm button for isDestructive %s as %s', (isDestructive, expectedStyle) => {
-  void dialogs.requestConfirmation({ ...OPTIONS, isDestructive });
+it('styles the confirm button as destructive', () => {
+  void dialogs.requestConfirmation(OPTIONS);
 
-  expect(getAlertButton('Delete').style).toBe(expectedStyle);
+  expect(getAlertButton('Delete').style).toBe('destructive');
 });
 
 it('puts the text of a toast in the title, which is all that Android shows', () => {

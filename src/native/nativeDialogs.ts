@@ -10,15 +10,14 @@ export function createNativeDialogs(): Dialogs {
     showAlert({ title, message, confirmLabel }) {
       Alert.alert(title, message, [{ text: confirmLabel }]);
     },
-    requestConfirmation: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
+    requestConfirmation: ({ title, message, confirmLabel, cancelLabel }) =>
       new Promise((resolve) => {
-        const confirmStyle = isDestructive ? 'destructive' : 'default';
         Alert.alert(
           title,
           message,
           [
             { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-            { text: confirmLabel, style: confirmStyle, onPress: () => resolve(true) },
+            { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
           ],
           { cancelable: true, onDismiss: () => resolve(false) },
         );

@@ -6,12 +6,11 @@ export interface AlertOptions {
 
 interface ConfirmationOptions extends AlertOptions {
   cancelLabel: string;
-  isDestructive?: boolean;
 }
 
 export interface Dialogs {
   showAlert(options: AlertOptions): void;
-  /** Resolves to false when the user cancels or dismisses the dialog. */
+  /** Confirms a destructive action. Resolves to false when the dialog is cancelled or dismissed. */
   requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
   /** Confirms a completed action in a few words. Errors belong in an alert or on the screen. */
   showToast(text: string): void;

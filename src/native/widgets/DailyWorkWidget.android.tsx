@@ -1,6 +1,5 @@
-// The library calls these components as plain functions. They cannot use hooks, which the React
-// Compiler would add, and cannot return null or a fragment.
-'use no memo';
+// react-native-android-widget calls these components as plain functions. They cannot use hooks, and
+// cannot return null or a fragment.
 
 import type { JSX } from 'react';
 import { FlexWidget, ImageWidget, TextWidget, type WidgetInfo } from 'react-native-android-widget';

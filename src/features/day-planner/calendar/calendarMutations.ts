@@ -24,7 +24,6 @@ function useEventDeletionConfirmation(): (message: string) => Promise<boolean> {
       message,
       confirmLabel: t('common.delete'),
       cancelLabel: t('dayPlanner.calendar.keep'),
-      isDestructive: true,
     });
 }
 
