@@ -1,7 +1,7 @@
 import { type CantonCode, isCantonCode } from '../../src/domain/catalogue/canton';
 import type { Mention } from './findMentions';
 import type { Referent } from './toponymIndex';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** The views are shelved by canton, and those from abroad by country. */
 const REGION_CODE_PATTERN = /^GS-GRAF-ANSI-(?!CH-)([A-Z]+)-/;

@@ -3,7 +3,7 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 import { getMentionRole, type MentionRole } from './mentionRole';
 import { CURATED_PROMINENCE, type Referent, type ToponymIndex } from './toponymIndex';
 import { getToponymKey } from './toponymKey';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 const MAX_NAME_WORD_COUNT = 5;
 const MIN_WELL_KNOWN_PROMINENCE = 200;

@@ -4,7 +4,7 @@ import { getTitleSubject, containsOtherCastle } from './buildingWords';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** A place that titles call by another name: "Locarno, Castello" is the Castello Visconteo. */
 interface Sight {

@@ -1,7 +1,7 @@
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** In "Bern, Oberland" and "Heiden, Wasserfall", the town's name stands for the area around it. */
 const COUNTRYSIDE_PATTERN = compileTerms([

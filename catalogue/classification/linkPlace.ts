@@ -7,7 +7,7 @@ import type { Mention } from './findMentions';
 import { isTopographicView } from './isTopographicView';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** A place further than this from a settlement in the title is a namesake. */
 const MAX_DISTANCE_KM = 12;

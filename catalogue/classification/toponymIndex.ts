@@ -4,7 +4,7 @@ import type { Coordinates } from '../../src/domain/map/coordinates';
 import type { Gazetteer, GazetteerEntry } from '../geonames/gazetteer';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from './toponymRules';
+import { TOPONYM_RULES } from '../curated/toponymRules';
 
 // Stations, hotels and single houses are left out: they repeat the names of other places.
 const SETTLEMENT_CODE_PATTERN = /^(PPL|ADM3)/;

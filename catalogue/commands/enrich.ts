@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import appIdentity from '../../src/domain/appIdentity.json';
+import { COMMONS_ORIGIN } from '../../src/sources/commonsUrls';
 import { createCommonsClient } from '../commons/commonsClient';
 import { enrichCatalogue } from '../commons/enrichCatalogue';
 import { readCuratedContent } from '../curated/curatedContent';
@@ -17,7 +18,7 @@ runCommand(async () => {
   const { values: flags } = parseArgs({
     options: {
       contact: { type: 'string', default: appIdentity.userAgentContact },
-      'commons-url': { type: 'string', default: 'https://commons.wikimedia.org' },
+      'commons-url': { type: 'string', default: COMMONS_ORIGIN },
     },
   });
   const client = createCommonsClient({

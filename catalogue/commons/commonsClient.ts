@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type } from 'arktype';
 
+import { buildCommonsImagePath } from '../../src/sources/commonsUrls';
 import { buildUserAgent } from '../../src/sources/userAgent';
 import type { CommonsRecord } from '../curated/curatedContent';
 import {
@@ -121,7 +122,7 @@ export function createCommonsClient(options: CommonsClientOptions): CommonsClien
       return collectFiles(fileNames, results);
     },
     async fetchThumbnail(fileName) {
-      const urlPath = `/wiki/Special:FilePath/${encodeURIComponent(fileName)}?width=${THUMBNAIL_WIDTH}`;
+      const urlPath = buildCommonsImagePath(fileName, THUMBNAIL_WIDTH);
       return (await retryRequest(() => sendThrottledRequest(urlPath), policy)).body;
     },
   };

@@ -1,4 +1,5 @@
 import type { Work } from '../../src/domain/catalogue/work';
+import { UNAVAILABLE_IMAGE_STATUSES } from '../../src/sources/commonsUrls';
 import { splitIntoChunks } from '../chunks';
 import {
   readCuratedContent,
@@ -12,9 +13,6 @@ import type { Reporter } from '../reporter';
 import { type CommonsClient, MAX_FILES_PER_QUERY } from './commonsClient';
 
 const THUMBNAILS_PER_SAVE = 20;
-
-/** The statuses with which Commons answers for a file that it cannot find or render. */
-const FILE_ERROR_STATUSES = new Set<number | null>([400, 404, 410, 500]);
 
 type Scan = Pick<Work, 'id' | 'commonsFileName'>;
 
@@ -82,7 +80,9 @@ async function measureThumbnails(
       imageMetrics[scan.id] = await measureImage(thumbnail, { hasMargins: true });
     } catch (error) {
       // Any other failed request is an outage or a block, which affects every further file.
-      if (error instanceof RequestError && !FILE_ERROR_STATUSES.has(error.status)) throw error;
+      if (error instanceof RequestError && !UNAVAILABLE_IMAGE_STATUSES.includes(error.status)) {
+        throw error;
+      }
       reportProblem(scan, getErrorMessage(error));
     }
   };

@@ -1,7 +1,7 @@
 import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import { createFakeReporter } from '../../test/builders/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventoryArchives';
-import { readPlaceLabels } from '../curated/placeLabels';
+import { readPlaceOverrides } from '../curated/placeOverrides';
 import { readTourStops } from '../curated/tourContent';
 import { buildPlaces } from './buildPlaces';
 
@@ -11,7 +11,7 @@ const ARCHIVES = {
   kgs: buildKgsArchive([
     { objectNumber: 1 },
     { objectNumber: EINSIEDELN_NUMBER, typeCodes: ['111'] },
-    { objectNumber: CHILLON_NUMBER, wording: 'Burg am See' },
+    { objectNumber: CHILLON_NUMBER, rawDescription: 'Burg am See' },
   ]),
   isos: buildIsosArchive([{ siteNumber: 1 }]),
 };
@@ -79,7 +79,7 @@ describe('buildPlaces', () => {
 
 describe('the category table', () => {
   it('labels no place twice and no tour stop', () => {
-    const placeIds = [...readPlaceLabels(), ...readTourStops()].map((label) => label.id);
+    const placeIds = [...readPlaceOverrides(), ...readTourStops()].map((label) => label.id);
 
     expect(placeIds).toEqual([...new Set(placeIds)]);
   });

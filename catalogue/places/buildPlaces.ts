@@ -9,7 +9,7 @@ import {
 } from '../../src/domain/catalogue/placeInventory';
 import type { IsoDate } from '../../src/domain/time/zurichTime';
 import { ARCHIVE_PARSERS } from '../../src/sources/places/createPlacesSources';
-import { readPlaceLabels } from '../curated/placeLabels';
+import { readPlaceOverrides } from '../curated/placeOverrides';
 import { readTourStops, TOUR_STOPS_DATE } from '../curated/tourContent';
 import { createInvalidInputError } from '../errorMessage';
 import type { Reporter } from '../reporter';
@@ -25,7 +25,7 @@ async function buildSourcePlaces(
   if (!archive) return { places: tourStops, date: TOUR_STOPS_DATE };
 
   const fileName = SOURCE_FILE_NAMES[sourceId];
-  const labels = [...readPlaceLabels(), ...tourStops];
+  const labels = [...readPlaceOverrides(), ...tourStops];
   try {
     const inventory = await ARCHIVE_PARSERS[sourceId](archive);
     const { places, invalidRecords } = await convertInventoryToPlaces(sourceId, inventory, labels);

@@ -1,6 +1,7 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { Place } from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
+import { interleaveGroups } from '../../src/domain/interleaveGroups';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
 import { buildPlaceSearchText } from '../../src/domain/search/placeSearchText';
 import { buildSearchText } from '../../src/domain/search/searchText';
@@ -32,24 +33,12 @@ function getBrowseTier(work: Work): number {
   return work.title === '' ? 2 : 1;
 }
 
-/** Lists the first work of every title, then the second, so that no series fills a whole page. */
-function interleaveTitles(works: readonly Work[]): Work[] {
-  const titleCounts = new Map<string, number>();
-  return works
-    .map((work) => {
-      const occurrenceIndex = titleCounts.get(work.title) ?? 0;
-      titleCounts.set(work.title, occurrenceIndex + 1);
-      return { work, occurrenceIndex };
-    })
-    .sort((first, second) => first.occurrenceIndex - second.occurrenceIndex)
-    .map(({ work }) => work);
-}
-
 function buildWorkRecords({ works, artists, gazetteer }: CatalogueRecords): SnapshotWork[] {
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
   const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer);
 
-  return interleaveTitles(works)
+  // Interleaved, so that no series with one title fills a whole page.
+  return interleaveGroups(works, (work) => work.title)
     .map((work) => {
       const workArtists = work.artistIds.flatMap((artistId) => artistsById.get(artistId) ?? []);
       return {

@@ -2,16 +2,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import type { ImageStore } from '../services/imageStore';
+import { UNAVAILABLE_IMAGE_STATUSES } from '../sources/commonsUrls';
 import { buildUserAgent } from '../sources/userAgent';
 
 const FILE_EXTENSION = '.jpg';
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /**
- * Statuses for a deleted file or a failed rendition. expo-file-system reports the status only in
- * the error message, with a colon on Android and without one on iOS.
+ * expo-file-system reports the HTTP status only in the error message, with a colon on Android and
+ * without one on iOS.
  */
-const UNAVAILABLE_IMAGE_MESSAGE = /response has status:? (400|404|410|500)\b/;
+const HTTP_STATUS_PATTERN = /response has status:? (\d+)/;
 
 export function createNativeImageStore(): ImageStore {
   const directory = new Directory(Paths.document, 'saved-images');
@@ -41,7 +42,8 @@ export function createNativeImageStore(): ImageStore {
           signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
         });
       } catch (error) {
-        if (UNAVAILABLE_IMAGE_MESSAGE.test(String(error))) return null;
+        const status = Number(HTTP_STATUS_PATTERN.exec(String(error))?.[1]);
+        if (UNAVAILABLE_IMAGE_STATUSES.includes(status)) return null;
         throw error;
       }
       directory.create({ idempotent: true });

@@ -1,6 +1,9 @@
 import type { WorkSummary } from '../domain/catalogue/work';
 
-const COMMONS_WIKI_URL = 'https://commons.wikimedia.org/wiki';
+export const COMMONS_ORIGIN = 'https://commons.wikimedia.org';
+
+/** The HTTP statuses for a deleted file or a failed rendition. */
+export const UNAVAILABLE_IMAGE_STATUSES: readonly (number | null)[] = [400, 404, 410, 500];
 
 /** Wikimedia rejects every other thumbnail width. */
 const STANDARD_WIDTHS = [1920, 1280, 960, 500, 330, 250, 120, 60, 40] as const;
@@ -25,12 +28,15 @@ function selectWidth({ scanWidth, scanHeight }: CommonsScan, rendition: ImageRen
   return STANDARD_WIDTHS.find((width) => width <= maxWidth) ?? MIN_STANDARD_WIDTH;
 }
 
+export function buildCommonsImagePath(commonsFileName: string, width: number): string {
+  return `/wiki/Special:FilePath/${encodeURIComponent(commonsFileName)}?width=${width}`;
+}
+
 /** Returns a URL that redirects to a JPEG no wider than the scan. */
 export function buildCommonsImageUrl(scan: CommonsScan, rendition: ImageRendition): string {
-  const fileName = encodeURIComponent(scan.commonsFileName);
-  return `${COMMONS_WIKI_URL}/Special:FilePath/${fileName}?width=${selectWidth(scan, rendition)}`;
+  return COMMONS_ORIGIN + buildCommonsImagePath(scan.commonsFileName, selectWidth(scan, rendition));
 }
 
 export function buildCommonsPageUrl(commonsFileName: string): string {
-  return `${COMMONS_WIKI_URL}/File:${encodeURIComponent(commonsFileName)}`;
+  return `${COMMONS_ORIGIN}/wiki/File:${encodeURIComponent(commonsFileName)}`;
 }

@@ -30,7 +30,7 @@ export function buildArchive(
 
 export function buildKgsObjectXml({
   objectNumber = 1,
-  wording = 'Schloss Testberg',
+  rawDescription = 'Schloss Testberg',
   municipality = 'Testwil',
   canton = 'BE',
   easting = '2600000',
@@ -41,7 +41,7 @@ export function buildKgsObjectXml({
     <Punktkoordinate><COORD><C1>${easting}</C1><C2>1200000</C2></COORD></Punktkoordinate>
     <Objekt_Nr>${objectNumber}</Objekt_Nr>
     <Objektart>${references.join('')}</Objektart>
-    <Beschreibung>${wording}</Beschreibung>
+    <Beschreibung>${rawDescription}</Beschreibung>
     <Gemeinde>${municipality}</Gemeinde>
     <Kanton>${canton}</Kanton>
   </M.KGS_Inventar.KGS_Objekt>`;

@@ -27,7 +27,7 @@ export interface Place extends Coordinates {
   canton: CantonCode;
   /** True when the coordinates are not the inventory's own. */
   isApproximate: boolean;
-  /** The inventory's wording and type labels, in its original language. */
+  /** The inventory's description and type labels, in its original language. */
   description: string;
   /** ISO date of the inventory file. */
   updatedAt: string;
@@ -35,7 +35,7 @@ export interface Place extends Coordinates {
    * Set when the name and category come from `content/`, in which case a refresh keeps both. A
    * tour stop is also kept when its inventory no longer lists it.
    */
-  curation?: 'label' | 'tour-stop';
+  curation?: 'override' | 'tour-stop';
 }
 
 /** What a map pin or a list row needs. */

@@ -1,8 +1,12 @@
 import { buildPlace } from '../../../test/builders/catalogueBuilders';
-import { convertInventoryToPlaces, type PlaceLabel, type PlaceRecord } from './placeInventory';
+import { convertInventoryToPlaces, type PlaceOverride, type PlaceRecord } from './placeInventory';
 
-async function convertRecords(records: PlaceRecord[], labels: PlaceLabel[] = []) {
-  const { places } = await convertInventoryToPlaces('kgs', { records, date: '2026-12-01' }, labels);
+async function convertRecords(records: PlaceRecord[], overrides: PlaceOverride[] = []) {
+  const { places } = await convertInventoryToPlaces(
+    'kgs',
+    { records, date: '2026-12-01' },
+    overrides,
+  );
   return places;
 }
 
@@ -39,17 +43,17 @@ describe('convertInventoryToPlaces', () => {
     expect(await convertRecords([{ ...buildPlace(), category: null }])).toEqual([]);
   });
 
-  it('gives a record the name and category of its label', async () => {
-    const label = {
+  it('gives a record the name and category of its override', async () => {
+    const override = {
       id: 'kgs-1',
       name: 'Kloster Testau',
       category: 'monastery',
-      curation: 'label',
+      curation: 'override',
     } as const;
 
-    const places = await convertRecords([{ ...buildPlace(), category: null }], [label]);
+    const places = await convertRecords([{ ...buildPlace(), category: null }], [override]);
 
-    expect(places).toMatchObject([label]);
+    expect(places).toMatchObject([override]);
   });
 
   it.each([

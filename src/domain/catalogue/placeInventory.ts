@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 
+import { SWITZERLAND_BOUNDS } from '../map/bounds';
 import { mapInTimeSlices } from '../time/mapInTimeSlices';
-import type { IsoDate } from '../time/zurichTime';
+import { isIsoDate, type IsoDate } from '../time/zurichTime';
 import { isCantonCode } from './canton';
 import { type Place, PLACE_CATEGORIES, type PlaceCategory, type PlaceSourceId } from './place';
 
@@ -26,7 +27,7 @@ export interface PlaceInventory {
 }
 
 /** The project's own name and category of a place, which replace the inventory's. */
-export type PlaceLabel = Pick<Place, 'id' | 'name' | 'category' | 'curation'>;
+export type PlaceOverride = Pick<Place, 'id' | 'name' | 'category' | 'curation'>;
 
 interface InvalidRecord {
   id: string;
@@ -40,6 +41,7 @@ const MAX_INVALID_RECORD_RATIO = 0.01;
 function createRecordValidator(
   sourceId: PlaceSourceId,
 ): (record: PlaceRecord & { updatedAt: IsoDate }) => Place | InvalidRecord {
+  const [west, south, east, north] = SWITZERLAND_BOUNDS;
   const placeSchema = type({
     id: new RegExp(`^${sourceId}-\\d{1,12}$`),
     category: type.enumerated(...PLACE_CATEGORIES),
@@ -47,12 +49,11 @@ function createRecordValidator(
     municipality: 'string <= 200',
     // A union of the 26 codes takes several frames to compile.
     canton: type.string.narrow(isCantonCode),
-    // The bounding box of Switzerland.
-    lat: '45.8 <= number <= 47.9',
-    lon: '5.9 <= number <= 10.6',
+    lat: type.number.atLeast(south).atMost(north),
+    lon: type.number.atLeast(west).atMost(east),
     isApproximate: 'boolean',
     description: 'string <= 5000',
-    updatedAt: /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/,
+    updatedAt: type.string.narrow(isIsoDate),
   });
 
   return (record) => {
@@ -67,21 +68,21 @@ function createRecordValidator(
 }
 
 /**
- * Applies `labels`, drops the records that still have no category and validates the others.
+ * Applies `overrides`, drops the records that still have no category and validates the others.
  * Rejects when more than 1% of them are invalid or an id is repeated.
  */
 export async function convertInventoryToPlaces(
   sourceId: PlaceSourceId,
   { records, date }: PlaceInventory,
-  labels: readonly PlaceLabel[],
+  overrides: readonly PlaceOverride[],
 ): Promise<{ places: Place[]; invalidRecords: InvalidRecord[] }> {
   const validateRecord = createRecordValidator(sourceId);
-  const labelsById = new Map(
-    labels.map(({ id, name, category, curation }) => [id, { name, category, curation }]),
+  const overridesById = new Map(
+    overrides.map(({ id, name, category, curation }) => [id, { name, category, curation }]),
   );
   const results = await mapInTimeSlices(
-    records.filter((record) => record.category !== null || labelsById.has(record.id)),
-    (record) => validateRecord({ ...record, ...labelsById.get(record.id), updatedAt: date }),
+    records.filter((record) => record.category !== null || overridesById.has(record.id)),
+    (record) => validateRecord({ ...record, ...overridesById.get(record.id), updatedAt: date }),
   );
   const places = results.filter((result) => 'name' in result);
   const invalidRecords = results.filter((result) => 'reason' in result);

@@ -1,12 +1,12 @@
 import { type, type Type } from 'arktype';
 
+import { isIsoDate } from '../time/zurichTime';
 import type { LibraryContent } from './libraryContent';
 import {
   COUNT_LIMITS,
   type CountField,
   INTEGER_LIMITS,
   type IntegerField,
-  isIsoDate,
   replaceLoneSurrogates,
   type TextField,
   validateText,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { isIsoDate, parseText, TEXT_LIMITS, type TextField, validateText } from './limits';
+import { parseText, TEXT_LIMITS, type TextField, validateText } from './limits';
 
 describe('validateText', () => {
   it.each([
@@ -55,18 +55,5 @@ describe('parseText', () => {
       }),
       { seed: 3 },
     );
-  });
-});
-
-describe('isIsoDate', () => {
-  it.each([
-    ['2024-02-29', true],
-    ['2026-02-29', false],
-    ['2026-13-01', false],
-    ['1.5.2026', false],
-    ['+010000-01-01', false],
-    ['', false],
-  ])('returns for "%s": %s', (value, expected) => {
-    expect(isIsoDate(value)).toBe(expected);
   });
 });

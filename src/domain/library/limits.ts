@@ -1,3 +1,4 @@
+import { isIsoDate } from '../time/zurichTime';
 import { CapacityError, TextLengthError } from './errors';
 
 /** Lengths in Unicode code points, after trimming. */
@@ -73,11 +74,6 @@ export function assertInteger(field: IntegerField, value: number): void {
   if (!Number.isInteger(value) || value < min || value > max) {
     throw new RangeError(`${field} must be an integer from ${min} to ${max}, got ${value}`);
   }
-}
-
-export function isIsoDate(value: string): boolean {
-  // `toJSON` returns null for an invalid date, and another day for one such as 30 February.
-  return /^\d{4}-/.test(value) && new Date(value).toJSON() === `${value}T00:00:00.000Z`;
 }
 
 export function assertIsoDate(date: string): void {

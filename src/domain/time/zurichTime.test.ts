@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getZurichDate, getZurichInstant, getZurichMinuteOfDay } from './zurichTime';
+import { getZurichDate, getZurichInstant, getZurichMinuteOfDay, isIsoDate } from './zurichTime';
 
 const instants = fc.date({
   min: new Date('2000-01-01'),
@@ -49,5 +49,18 @@ describe('getZurichInstant', () => {
     ['the hour after the October transition', '2027-10-31', 180, '2027-10-31T02:00Z'],
   ])('converts a time in %s', (_period, date, minuteOfDay, expectedInstant) => {
     expect(getZurichInstant(date, minuteOfDay)).toEqual(new Date(expectedInstant));
+  });
+});
+
+describe('isIsoDate', () => {
+  it.each([
+    ['2024-02-29', true],
+    ['2026-02-29', false],
+    ['2026-13-01', false],
+    ['1.5.2026', false],
+    ['+010000-01-01', false],
+    ['', false],
+  ])('returns for "%s": %s', (value, expected) => {
+    expect(isIsoDate(value)).toBe(expected);
   });
 });

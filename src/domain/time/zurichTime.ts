@@ -32,6 +32,11 @@ function formatIsoDate(timestamp: number): IsoDate {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
+export function isIsoDate(value: string): boolean {
+  // `toJSON` returns null for an invalid date, and another day for one such as 30 February.
+  return /^\d{4}-/.test(value) && new Date(value).toJSON() === `${value}T00:00:00.000Z`;
+}
+
 export function getZurichDate(instant: Date): IsoDate {
   return formatIsoDate(getWallClockTimestamp(instant));
 }

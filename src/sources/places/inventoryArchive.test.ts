@@ -9,16 +9,16 @@ import {
 import { MAX_INFLATED_BYTES, readInventoryArchive } from './inventoryArchive';
 import { findText } from './xmlRecordParser';
 
-const XML = buildTransferXml([buildKgsObjectXml({ wording: 'Château' })]);
+const XML = buildTransferXml([buildKgsObjectXml({ rawDescription: 'Château' })]);
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
 const ORIGINAL_SIZE_OFFSET = 24;
 
-async function readWordings(archive: Uint8Array) {
-  const wordings: string[] = [];
+async function readRawDescriptions(archive: Uint8Array) {
+  const rawDescriptions: string[] = [];
   await readInventoryArchive(archive, {
-    KGS_Objekt: (object) => wordings.push(findText(object, 'Beschreibung')),
+    KGS_Objekt: (object) => rawDescriptions.push(findText(object, 'Beschreibung')),
   });
-  return wordings;
+  return rawDescriptions;
 }
 
 describe('readInventoryArchive', () => {
@@ -31,22 +31,24 @@ describe('readInventoryArchive', () => {
   it('ignores other members', async () => {
     const archive = buildArchive({ 'model.ili': 'INTERLIS <2.3', [KGS_MEMBER_NAME]: XML });
 
-    expect(await readWordings(archive)).toEqual(['Château']);
+    expect(await readRawDescriptions(archive)).toEqual(['Château']);
   });
 
   it('reads a member that starts with a byte order mark', async () => {
     const archive = buildArchive({ [KGS_MEMBER_NAME]: `\ufeff${XML}` });
 
-    expect(await readWordings(archive)).toEqual(['Château']);
+    expect(await readRawDescriptions(archive)).toEqual(['Château']);
   });
 
   it('decodes characters that span two chunks', async () => {
-    const wording = '’'.repeat(1500);
-    const xml = buildTransferXml([buildKgsObjectXml({ wording })]);
+    const rawDescription = '’'.repeat(1500);
+    const xml = buildTransferXml([buildKgsObjectXml({ rawDescription })]);
 
-    const wordings = await readWordings(buildArchive({ [KGS_MEMBER_NAME]: xml }, { level: 0 }));
+    const rawDescriptions = await readRawDescriptions(
+      buildArchive({ [KGS_MEMBER_NAME]: xml }, { level: 0 }),
+    );
 
-    expect(wordings).toEqual([wording]);
+    expect(rawDescriptions).toEqual([rawDescription]);
   });
 
   it('rejects a member that is not UTF-8', async () => {
@@ -54,14 +56,16 @@ describe('readInventoryArchive', () => {
       [KGS_MEMBER_NAME]: Uint8Array.from(Buffer.from(XML, 'latin1')),
     });
 
-    await expect(readWordings(archive)).rejects.toThrow('not valid');
+    await expect(readRawDescriptions(archive)).rejects.toThrow('not valid');
   });
 
   it('rejects a corrupted member that is still well-formed', async () => {
     const archive = Buffer.from(buildArchive({ [KGS_MEMBER_NAME]: XML }, { level: 0 }));
     archive.write('2700000', archive.indexOf('2600000'));
 
-    await expect(readWordings(archive)).rejects.toThrow(`CRC-32 mismatch for ${KGS_MEMBER_NAME}`);
+    await expect(readRawDescriptions(archive)).rejects.toThrow(
+      `CRC-32 mismatch for ${KGS_MEMBER_NAME}`,
+    );
   });
 
   it('reads a streamed archive, whose local headers have no checksum', async () => {
@@ -72,13 +76,15 @@ describe('readInventoryArchive', () => {
     member.push(strToU8(XML), true);
     zip.end();
 
-    expect(await readWordings(Buffer.concat(chunks))).toEqual(['Château']);
+    expect(await readRawDescriptions(Buffer.concat(chunks))).toEqual(['Château']);
   });
 
   it('rejects an archive without a data member', async () => {
     const archive = buildArchive({ 'readme.txt': 'Moved' });
 
-    await expect(readWordings(archive)).rejects.toThrow('Archive has no member that matches');
+    await expect(readRawDescriptions(archive)).rejects.toThrow(
+      'Archive has no member that matches',
+    );
   });
 
   it('rejects a declared size past the limit without inflating', async () => {
@@ -87,6 +93,8 @@ describe('readInventoryArchive', () => {
     const sizeOffset = archive.indexOf(CENTRAL_HEADER_SIGNATURE) + ORIGINAL_SIZE_OFFSET;
     archive.writeUInt32LE(MAX_INFLATED_BYTES + 1, sizeOffset);
 
-    await expect(readWordings(archive)).rejects.toThrow('Inflated archive exceeds the limit');
+    await expect(readRawDescriptions(archive)).rejects.toThrow(
+      'Inflated archive exceeds the limit',
+    );
   });
 });

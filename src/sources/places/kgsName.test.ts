@@ -11,9 +11,9 @@ describe('buildKgsName', () => {
     ['Musée', 'Le Test', 'Musée du Test'],
     ['Manoir', 'Les Tests', 'Manoir des Tests'],
   ])(
-    'adds the municipality to the generic wording "%s" in %s',
-    (wording, municipality, expected) => {
-      expect(buildKgsName(wording, municipality)).toBe(expected);
+    'adds the municipality to the generic description "%s" in %s',
+    (rawDescription, municipality, expected) => {
+      expect(buildKgsName(rawDescription, municipality)).toBe(expected);
     },
   );
 
@@ -22,8 +22,8 @@ describe('buildKgsName', () => {
     ['Kloster Testau (Kirche (Chor), Konvent)', 'Kloster Testau'],
     ['Domaine du Test: maison, rural et fontaine', 'Domaine du Test'],
     ['Casa di Prova, con giardino', 'Casa di Prova'],
-  ])('drops the annexes from "%s"', (wording, expected) => {
-    expect(buildKgsName(wording, 'Testwil')).toBe(expected);
+  ])('drops the annexes from "%s"', (rawDescription, expected) => {
+    expect(buildKgsName(rawDescription, 'Testwil')).toBe(expected);
   });
 
   it.each([
@@ -34,11 +34,11 @@ describe('buildKgsName', () => {
     ['Testfeld / Au, neolithische-römische Siedlung', 'Testfeld, neolithische Siedlung'],
     ['Testhorn, bronze- und eisenzeitliche Siedlung', 'Testhorn, eisenzeitliche Siedlung'],
     ['Montest, ruines du château - Moyen Age', 'Montest, ruines du château'],
-  ])('shortens the finds of the site "%s"', (wording, expected) => {
-    expect(buildKgsName(wording, 'Testwil')).toBe(expected);
+  ])('shortens the finds of the site "%s"', (rawDescription, expected) => {
+    expect(buildKgsName(rawDescription, 'Testwil')).toBe(expected);
   });
 
-  it('keeps a wording that is entirely in parentheses', () => {
+  it('keeps a description that is entirely in parentheses', () => {
     expect(buildKgsName('(Testturm)', 'Testwil')).toBe('(Testturm)');
   });
 });

@@ -1,12 +1,12 @@
-// KGS has no name field. Its wording is either a building with a list of annexes ("Schloss mit
+// KGS has no name field. Its description is either a building with a list of annexes ("Schloss mit
 // Park") or a toponym with a list of finds ("Testberg, römischer Gutshof / Gräberfeld").
 
 /** Matches up to two levels of parentheses. */
 const PARENTHESES = /\s*\((?:[^()]|\([^()]*\))*\)/g;
 /** A toponym, then finds that start with a period or, in French and Italian, a lower-case noun. */
-const SITE_WORDING = /^([^,]+), ((?:[a-zé]|Fundstelle |Teil ).+)$/;
+const SITE_DESCRIPTION = /^([^,]+), ((?:[a-zé]|Fundstelle |Teil ).+)$/;
 /** A list of annexes that starts before or at the first comma. */
-const BUILDING_WORDING = /^[^,]+(?::|,? (?:mit|avec|con|puis)) /;
+const BUILDING_DESCRIPTION = /^[^,]+(?::|,? (?:mit|avec|con|puis)) /;
 const ALTERNATIVE_SEPARATOR = / [/&-] |, /;
 const ANNEX_SEPARATOR =
   /[,:] | [/&-] | (?:mit|avec|con|cun|puis) | (?:et|und) (?:arsenal|dépendances|fontaine|park|ses|umgebung)\b/i;
@@ -54,18 +54,18 @@ function formatFrenchGenitive(municipality: string): string {
   return /^[AEÉIOUY]/.test(municipality) ? `d'${municipality}` : `de ${municipality}`;
 }
 
-function buildBuildingName(wording: string, municipality: string): string {
-  const name = getTextBefore(wording, ANNEX_SEPARATOR).replace(/^Sogenannte[rs]? /, '');
+function buildBuildingName(rawDescription: string, municipality: string): string {
+  const name = getTextBefore(rawDescription, ANNEX_SEPARATOR).replace(/^Sogenannte[rs]? /, '');
   if (GENERIC_GERMAN_NAME.test(name)) return `${name} ${municipality}`;
   if (GENERIC_FRENCH_NAME.test(name)) return `${name} ${formatFrenchGenitive(municipality)}`;
   return name;
 }
 
-/** Shortens the inventory's wording to a name that identifies the object in a list. */
-export function buildKgsName(wording: string, municipality: string): string {
-  const mainWording = wording.replace(PARENTHESES, '').trim() || wording;
-  const [, toponyms, finds] = SITE_WORDING.exec(mainWording) ?? [];
-  if (toponyms && finds && !BUILDING_WORDING.test(mainWording))
+/** Shortens `rawDescription` to a name that identifies the object in a list. */
+export function buildKgsName(rawDescription: string, municipality: string): string {
+  const mainDescription = rawDescription.replace(PARENTHESES, '').trim() || rawDescription;
+  const [, toponyms, finds] = SITE_DESCRIPTION.exec(mainDescription) ?? [];
+  if (toponyms && finds && !BUILDING_DESCRIPTION.test(mainDescription))
     return buildSiteName(toponyms, finds);
-  return buildBuildingName(mainWording, municipality);
+  return buildBuildingName(mainDescription, municipality);
 }

@@ -26,7 +26,7 @@ describe('parseIsosArchive', () => {
     ['Essai, L’', 'L’Essai'],
     ['Testwil (Obertest, Untertest (BE))', 'Testwil'],
     ['Testberg, Kulturlandschaft', 'Testberg, Kulturlandschaft'],
-  ])('turns the wording "%s" into the name "%s"', async (name, expected) => {
+  ])('turns the raw name "%s" into the name "%s"', async (name, expected) => {
     const { records } = await parseIsosArchive(buildIsosArchive([{ name }]));
 
     expect(records[0]?.name).toBe(expected);

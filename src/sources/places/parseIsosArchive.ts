@@ -1,9 +1,10 @@
 import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
+import { getRegionLanguage, type RegionLanguage } from '../../domain/map/regionLanguage';
 import { readInventoryArchive } from './inventoryArchive';
-import { getRegionLanguage, type InventoryLanguage, readCoordinates } from './placeLocation';
+import { readCoordinates } from './placeLocation';
 import { findText, type XmlElement } from './xmlRecordParser';
 
-const SETTLEMENT_LABELS = new Map<string, Record<InventoryLanguage, string>>([
+const SETTLEMENT_LABELS = new Map<string, Record<RegionLanguage, string>>([
   ['stadt', { de: 'Stadt', fr: 'Ville', it: 'Città' }],
   [
     'kleinstadt_flecken',
@@ -19,8 +20,8 @@ const SETTLEMENT_LABELS = new Map<string, Record<InventoryLanguage, string>>([
 ]);
 
 /** Turns "Pommerats, Les (Saignelégier)" into "Les Pommerats". */
-function buildSiteName(wording: string): string {
-  return wording
+function buildSiteName(rawName: string): string {
+  return rawName
     .replace(/ \(.*/, '')
     .replace(/^(.+), (L[ae]|Les)$/, '$2 $1')
     .replace(/^(.+), (L['’])$/, '$2$1');
@@ -32,19 +33,19 @@ function findChild(site: XmlElement, name: string): XmlElement | undefined {
 }
 
 function readSite(site: XmlElement): PlaceRecord {
-  const wording = findText(findChild(site, 'name'), 'Text');
+  const rawName = findText(findChild(site, 'name'), 'Text');
   const canton = findText(findChild(site, 'kantone'), 'code');
   const coordinates = readCoordinates(findChild(site, 'koordinaten'));
   const labels = SETTLEMENT_LABELS.get(findText(site, 'siedlungskategorie'));
-  const label = labels?.[getRegionLanguage(canton, coordinates)] ?? '';
+  const label = labels?.[getRegionLanguage(canton, coordinates.lon)] ?? '';
   return {
     id: `isos-${findText(site, 'id')}`,
     category: 'townscape',
-    name: buildSiteName(wording),
+    name: buildSiteName(rawName),
     municipality: findText(findChild(site, 'gemeinde'), 'Text'),
     canton,
     ...coordinates,
-    description: `${wording}\n${label}`.trim(),
+    description: `${rawName}\n${label}`.trim(),
   };
 }
 

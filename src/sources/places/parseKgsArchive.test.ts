@@ -8,7 +8,11 @@ async function parseObject(object: Parameters<typeof buildKgsArchive>[0][number]
 
 describe('parseKgsArchive', () => {
   it('reads the fields of an object', async () => {
-    const object = { objectNumber: 7, wording: 'Schloss mit Park', municipality: 'Testwil (BE)' };
+    const object = {
+      objectNumber: 7,
+      rawDescription: 'Schloss mit Park',
+      municipality: 'Testwil (BE)',
+    };
 
     expect(await parseObject(object)).toMatchObject({
       id: 'kgs-7',
@@ -43,13 +47,21 @@ describe('parseKgsArchive', () => {
     ['VS', '2594000', 'châteaux · Moyen Age'],
     ['VS', '2642000', 'Burgen · Mittelalter'],
   ])('describes an object in %s at easting %s with "%s"', async (canton, easting, labels) => {
-    const object = { wording: 'Turm mit Graben', canton, easting, typeCodes: ['521', '6008'] };
+    const object = {
+      rawDescription: 'Turm mit Graben',
+      canton,
+      easting,
+      typeCodes: ['521', '6008'],
+    };
 
     expect(await parseObject(object)).toMatchObject({ description: `Turm mit Graben\n${labels}` });
   });
 
   it('keeps the first of two objects with one number', async () => {
-    const archive = buildKgsArchive([{ wording: 'Burg Eins' }, { wording: 'Burg Zwei' }]);
+    const archive = buildKgsArchive([
+      { rawDescription: 'Burg Eins' },
+      { rawDescription: 'Burg Zwei' },
+    ]);
 
     const { records } = await parseKgsArchive(archive);
 
@@ -61,6 +73,6 @@ describe('parseKgsArchive', () => {
   });
 
   it('reads a field of more than 2,000 characters as empty', async () => {
-    expect(await parseObject({ wording: 'a'.repeat(2001) })).toMatchObject({ name: '' });
+    expect(await parseObject({ rawDescription: 'a'.repeat(2001) })).toMatchObject({ name: '' });
   });
 });

@@ -1,9 +1,10 @@
 import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
+import { getRegionLanguage } from '../../domain/map/regionLanguage';
 import { mapInTimeSlices } from '../../domain/time/mapInTimeSlices';
 import { readInventoryArchive } from './inventoryArchive';
 import { getKgsCategory } from './kgsCategory';
 import { buildKgsName } from './kgsName';
-import { getRegionLanguage, readCoordinates } from './placeLocation';
+import { readCoordinates } from './placeLocation';
 import { findElements, findText, type XmlElement } from './xmlRecordParser';
 
 interface ObjectType {
@@ -12,7 +13,7 @@ interface ObjectType {
 }
 
 interface KgsObject extends Omit<PlaceRecord, 'category' | 'description'> {
-  wording: string;
+  rawDescription: string;
   /** The `TID`s of the object's entries in the type catalogue. They are not the type codes. */
   typeReferences: string[];
 }
@@ -29,15 +30,15 @@ function readObjectType(element: XmlElement): ObjectType {
 }
 
 function readObject(element: XmlElement): KgsObject {
-  const wording = findText(element, 'Beschreibung').replaceAll(SOFT_HYPHEN, '');
+  const rawDescription = findText(element, 'Beschreibung').replaceAll(SOFT_HYPHEN, '');
   const municipality = findText(element, 'Gemeinde').replace(CANTON_SUFFIX, '');
   return {
     id: `kgs-${findText(element, 'Objekt_Nr')}`,
-    name: buildKgsName(wording, municipality),
+    name: buildKgsName(rawDescription, municipality),
     municipality,
     canton: findText(element, 'Kanton'),
     ...readCoordinates(element),
-    wording,
+    rawDescription,
     typeReferences: findElements(element, 'Reference').flatMap(
       ({ attributes }) => attributes.REF ?? [],
     ),
@@ -45,16 +46,16 @@ function readObject(element: XmlElement): KgsObject {
 }
 
 function resolveTypes(
-  { wording, typeReferences, ...fields }: KgsObject,
+  { rawDescription, typeReferences, ...fields }: KgsObject,
   typesByReference: Map<string | undefined, ObjectType>,
 ): PlaceRecord {
   const types = typeReferences.flatMap((reference) => typesByReference.get(reference) ?? []);
-  const language = getRegionLanguage(fields.canton, fields);
+  const language = getRegionLanguage(fields.canton, fields.lon);
   const labels = new Set(types.flatMap((type) => type.labelsByLanguage.get(language) ?? []));
   return {
     ...fields,
     category: getKgsCategory(types.map((type) => type.code)),
-    description: `${wording}\n${[...labels].join(' · ')}`.trim(),
+    description: `${rawDescription}\n${[...labels].join(' · ')}`.trim(),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Connection, ConnectionReason } from '../../domain/catalogue/connection';
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { interleaveGroups } from '../../domain/interleaveGroups';
 import { buildThemeMask } from '../../domain/search/filterMasks';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
@@ -52,21 +53,6 @@ async function listRelatedIds(
   return rows.map((row) => row.id);
 }
 
-/** Takes one unused work from each group in turn, and returns the reasons by work id. */
-function interleaveGroups(
-  groups: readonly { reason: ConnectionReason; workIds: string[] }[],
-): Map<string, ConnectionReason> {
-  const reasons = new Map<string, ConnectionReason>();
-  for (let round = 0; round < CONNECTION_COUNT; round++) {
-    for (const { reason, workIds } of groups) {
-      const workId = workIds.find((id) => !reasons.has(id));
-      if (workId !== undefined) reasons.set(workId, reason);
-      if (reasons.size === CONNECTION_COUNT) return reasons;
-    }
-  }
-  return reasons;
-}
-
 /** Lists up to 12 other works with alternating reasons, preferring bundled and titled ones. */
 export async function listConnections(
   database: SqlExecutor,
@@ -74,12 +60,17 @@ export async function listConnections(
 ): Promise<Connection[]> {
   const relations = await listRelations(database, work);
   const groups = await Promise.all(
-    relations.map(async (relation) => ({
-      reason: relation.reason,
-      workIds: await listRelatedIds(database, work, relation),
-    })),
+    relations.map(async (relation) => {
+      const ids = await listRelatedIds(database, work, relation);
+      return ids.map((id) => ({ id, reason: relation.reason }));
+    }),
   );
-  const reasons = interleaveGroups(groups);
+  const candidates = interleaveGroups(
+    groups.flat(),
+    ({ reason }) => reason,
+    ({ id }) => id,
+  ).slice(0, CONNECTION_COUNT);
+  const reasons = new Map(candidates.map(({ id, reason }) => [id, reason]));
   const relatedWorks = await getWorkSummaries(database, [...reasons.keys()]);
   return relatedWorks.flatMap((relatedWork) => {
     const reason = reasons.get(relatedWork.id);

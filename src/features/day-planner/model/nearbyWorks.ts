@@ -1,5 +1,6 @@
 import type { PlaceSummary } from '../../../domain/catalogue/place';
 import type { WorkSummary } from '../../../domain/catalogue/work';
+import { interleaveGroups } from '../../../domain/interleaveGroups';
 import { getDistanceKm } from '../../../domain/map/coordinates';
 import { listWorksByPlaces } from '../../../storage/catalogue/workRepository';
 import type { SqlExecutor } from '../../../storage/database';
@@ -20,7 +21,7 @@ export async function listNearbyWorks(
   catalogue: SqlExecutor,
   { stopPlaces, allPlaces, bundledWorkIds }: NearbyWorksOptions,
 ): Promise<WorkSummary[]> {
-  const rankedWorks: { work: WorkSummary; rank: number }[] = [];
+  const candidates: { work: WorkSummary; stopPlace: PlaceSummary }[] = [];
   for (const stopPlace of stopPlaces) {
     const nearbyPlaceIds = allPlaces
       .filter((place) => getDistanceKm(stopPlace, place) <= NEARBY_RADIUS_KM)
@@ -30,12 +31,10 @@ export async function listNearbyWorks(
       ...works.filter((work) => bundledWorkIds.has(work.id)),
       ...works.filter((work) => !bundledWorkIds.has(work.id)),
     ];
-    rankedWorks.push(
-      ...orderedWorks.slice(0, MAX_WORK_COUNT).map((work, rank) => ({ work, rank })),
-    );
+    candidates.push(...orderedWorks.slice(0, MAX_WORK_COUNT).map((work) => ({ work, stopPlace })));
   }
 
-  rankedWorks.sort((first, second) => first.rank - second.rank);
-  const worksById = new Map(rankedWorks.map(({ work }) => [work.id, work]));
+  const interleaved = interleaveGroups(candidates, ({ stopPlace }) => stopPlace);
+  const worksById = new Map(interleaved.map(({ work }) => [work.id, work]));
   return [...worksById.values()].slice(0, MAX_WORK_COUNT);
 }

@@ -80,13 +80,13 @@ describe('importSnapshotPlaces', () => {
       expect(await getPlace(database, tourStop.id)).toEqual(tourStop);
     });
 
-    it('applies a new label without changing the newer coordinates', async () => {
+    it('applies a new override without changing the newer coordinates', async () => {
       const database = await openRefreshedDatabase();
-      const label = { name: 'Testmuseum', category: 'museum', curation: 'label' } as const;
+      const override = { name: 'Testmuseum', category: 'museum', curation: 'override' } as const;
 
-      await importSnapshotPlaces(database, buildPlaceSnapshot([buildPlace(label)], OLDER_DATE));
+      await importSnapshotPlaces(database, buildPlaceSnapshot([buildPlace(override)], OLDER_DATE));
 
-      expect(await getPlace(database, 'kgs-1')).toEqual({ ...REFRESHED_CASTLE, ...label });
+      expect(await getPlace(database, 'kgs-1')).toEqual({ ...REFRESHED_CASTLE, ...override });
     });
   });
 });

@@ -14,9 +14,9 @@ import { getPlace, getPlacesByIds, getPlaceSourceStates } from './placeRepositor
 const SAVED_PLACE_IDS = ['kgs-1', 'kgs-2', 'kgs-3', 'kgs-4'];
 const SAVED_PLACES = SAVED_PLACE_IDS.map((id) => buildPlace({ id }));
 const KGS_ARCHIVE = buildKgsArchive([
-  { objectNumber: 1, wording: 'Burg Wolkenstein' },
+  { objectNumber: 1, rawDescription: 'Burg Wolkenstein' },
   { objectNumber: 2 },
-  { objectNumber: 3, wording: 'Kirche mit Konvent', typeCodes: ['111'] },
+  { objectNumber: 3, rawDescription: 'Kirche mit Konvent', typeCodes: ['111'] },
 ]);
 
 /** Returns the real sources, pointed at a loopback server on which ISOS always succeeds. */
@@ -53,17 +53,20 @@ describe('a successful refresh', () => {
   });
 
   it('keeps a curated name and category', async () => {
-    const label = {
+    const override = {
       id: 'kgs-3',
       name: 'Kloster Testau',
       category: 'monastery',
-      curation: 'label',
+      curation: 'override',
     } as const;
-    const database = await openPlaceDatabase([buildPlace(label)]);
+    const database = await openPlaceDatabase([buildPlace(override)]);
 
     await refreshPlaces(database, await startSources(createResponseHandler(200, KGS_ARCHIVE)));
 
-    expect(await getPlace(database, label.id)).toMatchObject({ ...label, updatedAt: '2026-12-01' });
+    expect(await getPlace(database, override.id)).toMatchObject({
+      ...override,
+      updatedAt: '2026-12-01',
+    });
   });
 
   it('keeps the saved place of the one invalid record in a hundred', async () => {
@@ -86,7 +89,7 @@ describe('a successful refresh', () => {
   it('keeps only the tour stops among the places that the inventory no longer lists', async () => {
     const tourStop = buildPlace({ id: 'kgs-7', curation: 'tour-stop' });
     const otherPlaces = [
-      buildPlace({ id: 'kgs-8', curation: 'label' }),
+      buildPlace({ id: 'kgs-8', curation: 'override' }),
       buildPlace({ id: 'kgs-9' }),
     ];
     const database = await openPlaceDatabase([tourStop, ...otherPlaces]);

@@ -1,22 +1,12 @@
-import type { CantonCode } from '../../../../domain/catalogue/canton';
 import type { Work } from '../../../../domain/catalogue/work';
 import type { Language } from '../../../../domain/language';
+import { getRegionLanguage } from '../../../../domain/map/regionLanguage';
 import type { GuideSentence } from '../guideScript';
 import { detectLanguage } from './detectLanguage';
 import { normalizeForSpeech } from './normalizeForSpeech';
 import { splitLongSentence, splitSentences } from './splitSentences';
 
 const CATALOGUE_LANGUAGE = 'de';
-
-/** The language of a title that is only a place name, where it is not German. */
-const CANTON_LANGUAGES: Partial<Record<CantonCode, Language>> = {
-  FR: 'fr',
-  GE: 'fr',
-  JU: 'fr',
-  NE: 'fr',
-  TI: 'it',
-  VD: 'fr',
-};
 
 const PARALLEL_TITLE_SEPARATOR = ' = ';
 /** The position of a border vignette on its sheet. */
@@ -44,7 +34,8 @@ export function quoteTitle(
   { title, canton }: Pick<Work, 'title' | 'canton'>,
   guideLanguage: Language,
 ): GuideSentence[] {
-  const defaultLanguage = (canton && CANTON_LANGUAGES[canton]) ?? CATALOGUE_LANGUAGE;
+  // A title that is only a place name has no detectable language.
+  const defaultLanguage = canton ? getRegionLanguage(canton) : CATALOGUE_LANGUAGE;
   const variants = title
     .replace(VIGNETTE_NOTE, '')
     .replace(PLACE_NAME_VARIANTS, '')

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { type } from 'arktype';
 
 import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
-import type { PlaceLabel } from '../../src/domain/catalogue/placeInventory';
+import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
 import { CONTENT_DIRECTORY } from '../directories';
 import { readJsonFile } from '../json';
 
@@ -16,14 +16,14 @@ const tableSchema = type
  * Reads the model-labelled table of KGS objects whose type codes give no category or the wrong
  * one, or whose wording gives a poor name. It maps a category to names by KGS number.
  */
-export function readPlaceLabels(): PlaceLabel[] {
+export function readPlaceOverrides(): PlaceOverride[] {
   const table = readJsonFile(path.join(CONTENT_DIRECTORY, 'place-categories.json'), tableSchema);
   return PLACE_CATEGORIES.flatMap((category) =>
     Object.entries(table[category] ?? {}).map(([kgsNumber, name]) => ({
       id: `kgs-${kgsNumber}`,
       name,
       category,
-      curation: 'label',
+      curation: 'override',
     })),
   );
 }
