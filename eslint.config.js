@@ -46,6 +46,7 @@ const rootZones = [
     from: './generated',
     message: 'Only entry points import generated/.',
   },
+  { target: './catalogue', from: './content', message: 'Use a reader in catalogue/curated.' },
   { target: './src/App.tsx', from: './src/native', message: 'Only index.ts imports src/native.' },
   { target: './dev', from: './src/native', message: 'Only index.ts imports src/native.' },
 ];

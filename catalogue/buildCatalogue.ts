@@ -40,10 +40,13 @@ export async function buildCatalogue(
   const gazetteer = gazetteerArchive ? parseGazetteer(gazetteerArchive) : EMPTY_GAZETTEER;
   const { places, sourceDates } = await buildPlaces(
     {
-      kgs: files.get(SOURCE_FILE_NAMES.kgs) ?? null,
-      isos: files.get(SOURCE_FILE_NAMES.isos) ?? null,
+      archives: {
+        kgs: files.get(SOURCE_FILE_NAMES.kgs) ?? null,
+        isos: files.get(SOURCE_FILE_NAMES.isos) ?? null,
+      },
+      content,
+      isMirror,
     },
-    { isMirror },
     reporter,
   );
 
@@ -54,7 +57,7 @@ export async function buildCatalogue(
     records: readLibraryRecords(files),
     content,
     resolveArtistId: artistRegistry.resolveArtistId,
-    classifyWork: createWorkClassifier(gazetteer, places),
+    classifyWork: createWorkClassifier(gazetteer, places, content),
     placeIds: new Set(places.map((place) => place.id)),
   });
   const artists = artistRegistry.listArtists();
@@ -66,12 +69,18 @@ export async function buildCatalogue(
     .map((work) => buildWorkDetail(work, artists));
 
   return {
-    ...buildSnapshotRecords({ works, artists, places, gazetteer }),
+    ...buildSnapshotRecords({
+      works,
+      artists,
+      places,
+      gazetteer,
+      themeSearchTerms: content.themeSearchTerms,
+    }),
     dailyWorks,
     placeSourceDates: sourceDates,
-    tours: buildTours(places, dailyWorkIds),
+    tours: buildTours(content.tours, places, dailyWorkIds),
     outlines: buildOutlines(),
-    guideTexts: buildGuideTexts(dailyWorks),
+    guideTexts: buildGuideTexts(content.guide),
   };
 }
 

@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { writeFileAtomically } from './atomicFile';
 import { createInvalidInputError } from './errorMessage';
@@ -20,6 +21,15 @@ export function readJsonFile<Value>(filePath: string, schema: Schema<Value>): Va
   return parseJson(readFileSync(filePath), schema, filePath);
 }
 
-export function writeJsonFile(filePath: string, value: unknown): void {
-  writeFileAtomically(filePath, `${JSON.stringify(value, null, 2)}\n`);
+/** Returns the paths of the JSON files in `directory`, sorted by name. */
+export function listJsonFilePaths(directory: string): string[] {
+  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
+  return fileNames.sort().map((fileName) => path.join(directory, fileName));
+}
+
+export function writeSortedJsonFile(filePath: string, valuesByKey: Record<string, unknown>): void {
+  const entries = Object.entries(valuesByKey).sort(([first], [second]) =>
+    first < second ? -1 : 1,
+  );
+  writeFileAtomically(filePath, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
 }

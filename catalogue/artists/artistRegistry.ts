@@ -1,6 +1,6 @@
 import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import type { CuratedArtist } from '../curated/curatedContent';
+import type { CuratedArtist } from '../curated/artists';
 import { formatPersonName } from './personName';
 
 export interface ArtistRegistry {

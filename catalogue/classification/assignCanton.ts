@@ -1,7 +1,7 @@
 import { type CantonCode, isCantonCode } from '../../src/domain/catalogue/canton';
+import type { ToponymRules } from '../curated/toponymRules';
 import type { Mention } from './findMentions';
 import type { Referent } from './toponymIndex';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** The views are shelved by canton, and those from abroad by country. */
 const REGION_CODE_PATTERN = /^GS-GRAF-ANSI-(?!CH-)([A-Z]+)-/;
@@ -16,11 +16,14 @@ const CORROBORATION_FACTOR = 100;
 const BASE_WEIGHT = 25;
 
 /** Returns null when the work shows no place, a foreign place or an ambiguous one. */
-export function assignCanton(shelfMark: string, mentions: Mention[]): CantonCode | null {
+export function assignCanton(
+  shelfMark: string,
+  mentions: Mention[],
+  { cantons, defaultCantons }: ToponymRules['series'],
+): CantonCode | null {
   const regionCode = REGION_CODE_PATTERN.exec(shelfMark)?.[1];
   if (regionCode !== undefined) return isCantonCode(regionCode) ? regionCode : null;
 
-  const { cantons, defaultCantons } = TOPONYM_RULES.series;
   return (
     findSeriesCanton(cantons, shelfMark) ??
     resolveMentions(mentions, findSeriesCanton(defaultCantons, shelfMark))

@@ -1,6 +1,10 @@
-import themeRules from '../../content/themes.json';
 import { buildPlace, buildWork } from '../../test/builders/catalogueBuilders';
-import { assignThemes } from './assignThemes';
+import { readThemeRules } from '../curated/themes';
+import { CONTENT_DIRECTORY } from '../directories';
+import { assignThemes, compileThemeRules } from './assignThemes';
+
+const themeRules = readThemeRules(CONTENT_DIRECTORY);
+const patterns = compileThemeRules(themeRules);
 
 function buildRecord(overrides) {
   return { ...buildWork(overrides), depictedLocation: '' };
@@ -15,45 +19,47 @@ describe('assignThemes', () => {
     ['Chiesa al tramonto', 'churches'],
     ['An old bridge', 'bridges'],
   ])('assigns "%s" to %s', (title, themeId) => {
-    expect(assignThemes(buildRecord({ title }))).toEqual([themeId]);
+    expect(assignThemes(buildRecord({ title }), patterns)).toEqual([themeId]);
   });
 
   it.each(['Freiburg', 'Laufenburg', "Château-d'Oex", 'Sursee', 'Klosters', 'Romanshorn'])(
     'finds no theme in the place name %s',
     (title) => {
-      expect(assignThemes(buildRecord({ title }))).toEqual([]);
+      expect(assignThemes(buildRecord({ title }), patterns)).toEqual([]);
     },
   );
 
   it.each(['Rue du Château', 'Rue du Marché', 'Hôtel de musique', 'Ein Bahntrassee'])(
     'finds no theme in "%s", which only contains a keyword',
     (title) => {
-      expect(assignThemes(buildRecord({ title }))).toEqual([]);
+      expect(assignThemes(buildRecord({ title }), patterns)).toEqual([]);
     },
   );
 
   it('reads the catalogue text', () => {
     const record = buildRecord({ catalogueText: 'Blick auf einen Gletscher' });
 
-    expect(assignThemes(record)).toEqual(['glaciers']);
+    expect(assignThemes(record, patterns)).toEqual(['glaciers']);
   });
 
   it('ignores a title keyword in the catalogue text', () => {
     const record = buildRecord({ catalogueText: 'Vorne links ein Hund' });
 
-    expect(assignThemes(record)).toEqual([]);
+    expect(assignThemes(record, patterns)).toEqual([]);
   });
 
   it('ignores the location in the title of a travel photograph', () => {
     const record = buildRecord({ source: 'schwarzenbach', title: 'Testland, Hochgebirge: Pferde' });
 
-    expect(assignThemes(record)).toEqual(['animals']);
+    expect(assignThemes(record, patterns)).toEqual(['animals']);
   });
 
   it('assigns a view of a townscape to towns', () => {
     const record = buildRecord({ title: 'Testwil, von Norden' });
 
-    expect(assignThemes(record, buildPlace({ category: 'townscape' }))).toEqual(['towns']);
+    expect(assignThemes(record, patterns, buildPlace({ category: 'townscape' }))).toEqual([
+      'towns',
+    ]);
   });
 });
 

@@ -1,4 +1,6 @@
 import { buildPlace, buildWork } from '../../test/builders/catalogueBuilders';
+import { readCuratedContent } from '../curated/curatedContent';
+import { CONTENT_DIRECTORY } from '../directories';
 import { EMPTY_GAZETTEER } from '../geonames/gazetteer';
 import { createWorkClassifier } from './classifyWork';
 
@@ -48,7 +50,8 @@ const places = [
   buildPlace({ id: 'isos-sils', category: 'townscape', name: 'Sils im Domleschg', canton: 'GR' }),
 ];
 
-const classifyWork = createWorkClassifier(gazetteer, places);
+const content = readCuratedContent(CONTENT_DIRECTORY);
+const classifyWork = createWorkClassifier(gazetteer, places, content);
 
 function buildRecord(overrides) {
   return { depictedLocation: '', ...buildWork(overrides) };
@@ -87,7 +90,7 @@ describe('the canton of a work', () => {
   });
 
   it('comes from the places when the gazetteer is missing', () => {
-    const classifyWithoutGazetteer = createWorkClassifier(EMPTY_GAZETTEER, places);
+    const classifyWithoutGazetteer = createWorkClassifier(EMPTY_GAZETTEER, places, content);
 
     const { canton } = classifyWithoutGazetteer(buildRecord({ title: 'Thun' }));
 

@@ -1,8 +1,9 @@
 import type { Place, PlaceCategory } from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
+import type { CuratedContent } from '../curated/curatedContent';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { assignCanton } from './assignCanton';
-import { assignThemes } from './assignThemes';
+import { assignThemes, compileThemeRules } from './assignThemes';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { findMentions } from './findMentions';
 import { buildSights, findSight } from './findSight';
@@ -17,26 +18,34 @@ type Classification = Pick<Work, 'canton' | 'themes' | 'placeId'>;
 export function createWorkClassifier(
   gazetteer: Gazetteer,
   places: Place[],
+  { themeRules, toponymRules }: Pick<CuratedContent, 'themeRules' | 'toponymRules'>,
 ): (record: ClassifiableRecord) => Classification {
   const depictablePlaces = places.filter(({ category }) =>
     DEPICTABLE_CATEGORIES.includes(category),
   );
-  const toponymIndex = buildToponymIndex(gazetteer, depictablePlaces);
-  const placeIndex = buildPlaceIndex(depictablePlaces);
-  const sights = buildSights(places);
+  const toponymIndex = buildToponymIndex(gazetteer, depictablePlaces, toponymRules);
+  const placeIndex = buildPlaceIndex(depictablePlaces, toponymRules);
+  const sights = buildSights(places, toponymRules);
+  const themePatterns = compileThemeRules(themeRules);
 
   return (record) => {
-    if (isTakenAbroad(record)) return { canton: null, themes: assignThemes(record), placeId: null };
-
     const titleMentions = findMentions(record.title, toponymIndex);
     const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
-    const canton = assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions]);
-    if (canton === null) return { canton, themes: assignThemes(record), placeId: null };
+    const canton = isTakenAbroad(record)
+      ? null
+      : assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions], toponymRules.series);
+    if (canton === null) {
+      return { canton, themes: assignThemes(record, themePatterns), placeId: null };
+    }
 
     const place =
       findSight(record.title, canton, titleMentions, sights) ??
       linkPlace(record, canton, titleMentions, placeIndex);
-    return { canton, themes: assignThemes(record, place), placeId: place?.id ?? null };
+    return {
+      canton,
+      themes: assignThemes(record, themePatterns, place),
+      placeId: place?.id ?? null,
+    };
   };
 }
 

@@ -3,10 +3,9 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 import { getMentionRole, type MentionRole } from './mentionRole';
 import { CURATED_PROMINENCE, type Referent, type ToponymIndex } from './toponymIndex';
 import { getToponymKey } from './toponymKey';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 const MAX_NAME_WORD_COUNT = 5;
-const MIN_WELL_KNOWN_PROMINENCE = 200;
+const PROMINENCE_THRESHOLD = 200;
 
 /** A match of this many words, or of a whole clause, is not a false positive. */
 const DISTINCTIVE_WORD_COUNT = 3;
@@ -30,10 +29,6 @@ const NAME_INTRODUCTIONS = [
 /** Matches normalized text whose next word is a name. */
 const NAME_INTRODUCTION_PATTERN = new RegExp(
   `\\b(${NAME_INTRODUCTIONS.join('|')})( (d[eiu]?|des|of|la?))*$`,
-);
-
-const CANTONS_BY_KEY = new Map(
-  Object.entries(TOPONYM_RULES.cantonNames).map(([name, canton]) => [getToponymKey(name), canton]),
 );
 
 export interface Mention {
@@ -80,17 +75,17 @@ function lookUpName(name: string, precedingText: string, index: ToponymIndex): M
   const key = getToponymKey(name);
   const role = getMentionRole(precedingText);
 
-  const canton = isCantonCode(name) ? name : CANTONS_BY_KEY.get(key);
+  const canton = isCantonCode(name) ? name : index.cantonsByKey.get(key);
   if (canton !== undefined) {
     const referents = [{ name, canton, prominence: CURATED_PROMINENCE }];
     return createMention(key, role === 'viewpoint' ? role : 'canton', referents);
   }
 
   if (!NAME_PATTERN.test(name)) return null;
-  const referents = index.get(key);
+  const referents = index.referentsByKey.get(key);
   if (referents !== undefined) return createMention(key, role, referents);
 
-  const stemReferents = index.get(key.replace(COMPOUND_SUFFIX_PATTERN, ''));
+  const stemReferents = index.referentsByKey.get(key.replace(COMPOUND_SUFFIX_PATTERN, ''));
   if (stemReferents === undefined || haveLowProminence(stemReferents)) return null;
   return createMention(key, role === 'viewpoint' ? role : 'surroundings', stemReferents);
 }
@@ -100,9 +95,9 @@ function createMention(key: string, role: MentionRole, referents: Referent[]): M
 }
 
 function haveLowProminence(referents: Referent[]): boolean {
-  return referents.length > 0 && !referents.some(isWellKnown);
+  return referents.length > 0 && !referents.some(meetsProminenceThreshold);
 }
 
-function isWellKnown({ prominence }: Referent): boolean {
-  return prominence >= MIN_WELL_KNOWN_PROMINENCE;
+function meetsProminenceThreshold({ prominence }: Referent): boolean {
+  return prominence >= PROMINENCE_THRESHOLD;
 }

@@ -1,10 +1,10 @@
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
+import type { ToponymRules } from '../curated/toponymRules';
 import { getTitleSubject, containsOtherCastle } from './buildingWords';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** A place that titles call by another name: "Locarno, Castello" is the Castello Visconteo. */
 interface Sight {
@@ -14,8 +14,8 @@ interface Sight {
 }
 
 /** Skips the rules whose `placeId` is not in `places`, as when an inventory is missing. */
-export function buildSights(places: Place[]): Sight[] {
-  return TOPONYM_RULES.sights.flatMap(({ placeId, settlement, terms }) => {
+export function buildSights(places: Place[], rules: ToponymRules): Sight[] {
+  return rules.sights.flatMap(({ placeId, settlement, terms }) => {
     const place = places.find(({ id }) => id === placeId);
     return place ? [{ place, settlement, pattern: compileTerms([terms]) }] : [];
   });

@@ -1,13 +1,11 @@
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** In "Bern, Oberland" and "Heiden, Wasserfall", the town's name stands for the area around it. */
 const COUNTRYSIDE_PATTERN = compileTerms([
   'oberland mittelland kanton umgebung waldpartie sihlwald schweizer-hauser schlacht* carte',
   'wasserfall cascade quell* zusammenfluss jonction tobel *hohle *grotte',
-  ...TOPONYM_RULES.exclusions.outlyingSights,
 ]);
 
 /** A title page names the town of its artist or seller. */
@@ -32,10 +30,13 @@ const CANTON_HEADING_PATTERN =
   /^(aargau|appenzell|basel|bern|freiburg|fribourg|glarus|luzern|neuchatel|sankt gallen|schaffhausen|schwyz|solothurn|thurgau|unterwalden|uri|waadt|wallis|zug|zurich)\b/;
 
 /** Returns whether a work that is titled with a settlement's name shows that settlement. */
-export function isTopographicView(record: ClassifiableRecord): boolean {
+export function isTopographicView(
+  record: ClassifiableRecord,
+  outlyingSightPattern: RegExp,
+): boolean {
   const title = normalizeText(record.title);
   if (COUNTRYSIDE_PATTERN.test(title.replace(WITH_SURROUNDINGS, ''))) return false;
-  if (IMPRINT_PATTERN.test(title)) return false;
+  if (outlyingSightPattern.test(title) || IMPRINT_PATTERN.test(title)) return false;
   if (VIEW_PATTERN.test(title)) return true;
   // Schwarzenbach's Swiss photographs mostly show friends and family.
   if (record.source === 'schwarzenbach') return false;

@@ -1,31 +1,37 @@
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
 import { type Coordinates, getDistanceKm } from '../../src/domain/map/coordinates';
+import type { ToponymRules } from '../curated/toponymRules';
 import { containsBuildingType, containsOtherCastle } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
+import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { isTopographicView } from './isTopographicView';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 /** A place further than this from a settlement in the title is a namesake. */
 const MAX_DISTANCE_KM = 12;
 const TOWNSCAPE_RADIUS_KM = 3;
 
-const AMBIGUOUS_KEYS = new Set(TOPONYM_RULES.exclusions.ambiguousNames.map(getToponymKey));
+interface PlaceIndex {
+  placesByKey: ReadonlyMap<string, Place[]>;
+  ambiguousKeys: ReadonlySet<string>;
+  outlyingSightPattern: RegExp;
+}
 
-/** Toponym key -> the places of that name. */
-type PlaceIndex = ReadonlyMap<string, Place[]>;
-
-export function buildPlaceIndex(places: Place[]): PlaceIndex {
-  const index = new Map<string, Place[]>();
+export function buildPlaceIndex(places: Place[], { exclusions }: ToponymRules): PlaceIndex {
+  const placesByKey = new Map<string, Place[]>();
   for (const place of places) {
     for (const key of new Set(getToponymKeyVariants(getProperName(place)))) {
-      index.set(key, [...(index.get(key) ?? []), place]);
+      placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
     }
   }
-  return index;
+  return {
+    placesByKey,
+    ambiguousKeys: new Set(exclusions.ambiguousNames.map(getToponymKey)),
+    outlyingSightPattern: compileTerms(exclusions.outlyingSights),
+  };
 }
 
 /** Returns the building that the title names, otherwise the townscape that it begins with. */
@@ -60,7 +66,9 @@ export function linkPlace(
   if (settlementBuilding !== undefined) return settlementBuilding;
 
   const [firstMention, ...laterMentions] = mentions;
-  if (firstMention === undefined || !isTopographicView(record)) return undefined;
+  if (firstMention === undefined || !isTopographicView(record, index.outlyingSightPattern)) {
+    return undefined;
+  }
   return findCandidates(firstMention).find(
     (place) =>
       place.category === 'townscape' &&
@@ -86,15 +94,15 @@ function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
   return { ...mention, referents };
 }
 
-/** Returns undefined unless the mention's most prominent referent is a well-known settlement. */
+/** Returns undefined unless the mention's most prominent referent is a prominent settlement. */
 function findSettlementCentre({ referents, hasLowProminence }: Mention): Coordinates | undefined {
   if (hasLowProminence) return undefined;
   return referents.toSorted((a, b) => b.prominence - a.prominence)[0]?.settlementCentre;
 }
 
 function findPlacesByName({ key, role, referents }: Mention, index: PlaceIndex): Place[] {
-  if (role !== 'subject' || AMBIGUOUS_KEYS.has(key)) return [];
+  if (role !== 'subject' || index.ambiguousKeys.has(key)) return [];
   return referents
     .flatMap(({ name }) => getToponymKeyVariants(name))
-    .flatMap((variant) => index.get(variant) ?? []);
+    .flatMap((variant) => index.placesByKey.get(variant) ?? []);
 }

@@ -1,10 +1,10 @@
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
 import type { Coordinates } from '../../src/domain/map/coordinates';
+import type { ToponymRules } from '../curated/toponymRules';
 import type { Gazetteer, GazetteerEntry } from '../geonames/gazetteer';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
-import { TOPONYM_RULES } from '../curated/toponymRules';
 
 // Stations, hotels and single houses are left out: they repeat the names of other places.
 const SETTLEMENT_CODE_PATTERN = /^(PPL|ADM3)/;
@@ -30,10 +30,17 @@ export interface Referent {
   settlementCentre?: Coordinates;
 }
 
-/** Toponym key -> referents. A foreign or personal name has none. */
-export type ToponymIndex = ReadonlyMap<string, Referent[]>;
+export interface ToponymIndex {
+  /** A foreign or personal name has no referents. */
+  referentsByKey: ReadonlyMap<string, Referent[]>;
+  cantonsByKey: ReadonlyMap<string, CantonCode>;
+}
 
-export function buildToponymIndex(gazetteer: Gazetteer, places: Place[]): ToponymIndex {
+export function buildToponymIndex(
+  gazetteer: Gazetteer,
+  places: Place[],
+  rules: ToponymRules,
+): ToponymIndex {
   const index = new Map<string, Referent[]>();
   const addReferent = (referent: Referent, alternateNames: string[] = []): void => {
     const keys = [...getToponymKeyVariants(referent.name), ...alternateNames.map(getToponymKey)];
@@ -46,8 +53,12 @@ export function buildToponymIndex(gazetteer: Gazetteer, places: Place[]): Topony
       addReferent(referent, entry.alternateNames.filter(isUsableAlternateName));
   }
   for (const place of places) addReferent(createPlaceReferent(place));
-  applyToponymRules(index);
-  return index;
+  applyToponymRules(index, rules);
+
+  const cantonsByKey = new Map(
+    Object.entries(rules.cantonNames).map(([name, canton]) => [getToponymKey(name), canton]),
+  );
+  return { referentsByKey: index, cantonsByKey };
 }
 
 function isUsableAlternateName(name: string): boolean {
@@ -73,8 +84,10 @@ function createPlaceReferent(place: Place): Referent {
     : { ...referent, prominence: BUILDING_PROMINENCE };
 }
 
-function applyToponymRules(index: Map<string, Referent[]>): void {
-  const { aliases, exclusions, landmarks } = TOPONYM_RULES;
+function applyToponymRules(
+  index: Map<string, Referent[]>,
+  { aliases, exclusions, landmarks }: ToponymRules,
+): void {
   for (const [name, cantons] of Object.entries(landmarks)) {
     const referents = cantons.map((canton) => ({ name, canton, prominence: CURATED_PROMINENCE }));
     index.set(getToponymKey(name), referents);

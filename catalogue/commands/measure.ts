@@ -1,4 +1,5 @@
-import { readCuratedContent, writeImageMetrics } from '../curated/curatedContent';
+import { readCuratedContent } from '../curated/curatedContent';
+import { writeImageMetrics } from '../curated/imageMetrics';
 import { CONTENT_DIRECTORY } from '../directories';
 import { measureImage } from '../images/measureImage';
 import { consoleReporter } from '../reporter';

@@ -4,7 +4,7 @@ import { type } from 'arktype';
 
 import { buildCommonsImagePath } from '../../src/sources/commonsUrls';
 import { buildUserAgent } from '../../src/sources/userAgent';
-import type { CommonsRecord } from '../curated/curatedContent';
+import type { CommonsRecord } from '../curated/commonsRecords';
 import {
   readRetryAfterMs,
   RequestError,

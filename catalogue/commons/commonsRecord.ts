@@ -1,4 +1,4 @@
-import type { CommonsRecord } from '../curated/curatedContent';
+import type { CommonsRecord } from '../curated/commonsRecords';
 import { parseCommonsArtists } from './commonsArtists';
 import { parseCommonsDate } from './commonsDate';
 import { extractText } from './commonsText';

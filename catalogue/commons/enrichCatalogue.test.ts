@@ -9,7 +9,8 @@ import {
   FAST_REQUEST_POLICY,
 } from '../../test/builders/catalogueFixtures';
 import { startLoopbackServer } from '../../test/loopbackServer';
-import { readCuratedContent } from '../curated/curatedContent';
+import { readCommonsRecords } from '../curated/commonsRecords';
+import { readImageMetrics } from '../curated/imageMetrics';
 import { createCommonsClient } from './commonsClient';
 import { enrichCatalogue } from './enrichCatalogue';
 
@@ -61,7 +62,12 @@ async function runEnrichment({
   });
   const reporter = createFakeReporter();
   await enrichCatalogue(scans, { contentDirectory, client, reporter });
-  return { ...readCuratedContent(contentDirectory), requests, log: reporter.messages.join('\n') };
+  return {
+    commonsRecords: readCommonsRecords(contentDirectory),
+    imageMetrics: readImageMetrics(contentDirectory),
+    requests,
+    log: reporter.messages.join('\n'),
+  };
 }
 
 afterEach(() => jest.restoreAllMocks());

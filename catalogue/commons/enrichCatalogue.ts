@@ -1,11 +1,9 @@
 import type { Work } from '../../src/domain/catalogue/work';
 import { UNAVAILABLE_IMAGE_STATUSES } from '../../src/sources/commonsUrls';
 import { splitIntoChunks } from '../chunks';
-import {
-  readCuratedContent,
-  writeCommonsRecords,
-  writeImageMetrics,
-} from '../curated/curatedContent';
+import { readCommonsRecords, writeCommonsRecords } from '../curated/commonsRecords';
+import { readDailyWorks } from '../curated/dailyWorks';
+import { readImageMetrics, writeImageMetrics } from '../curated/imageMetrics';
 import { getErrorMessage } from '../errorMessage';
 import { RequestError } from '../http/request';
 import { measureImage } from '../images/measureImage';
@@ -44,7 +42,7 @@ async function fetchRecords(
   { contentDirectory, client, reporter }: EnrichmentContext,
   reportProblem: (scan: Scan, problem: string) => void,
 ): Promise<void> {
-  const { commonsRecords } = readCuratedContent(contentDirectory);
+  const commonsRecords = readCommonsRecords(contentDirectory);
   const pendingScans = scans.filter(({ id }) => !commonsRecords[id]);
 
   await reporter.trackProgress('Fetching records', pendingScans.length, async (advance) => {
@@ -67,9 +65,10 @@ async function measureThumbnails(
   { contentDirectory, client, reporter }: EnrichmentContext,
   reportProblem: (scan: Scan, problem: string) => void,
 ): Promise<void> {
-  const { dailyWorks, commonsRecords, imageMetrics } = readCuratedContent(contentDirectory);
+  const commonsRecords = readCommonsRecords(contentDirectory);
+  const imageMetrics = readImageMetrics(contentDirectory);
   // The app shows a daily work's cropped image, so `catalogue:measure` measures that one.
-  const dailyWorkIds = new Set(dailyWorks.map(({ id }) => id));
+  const dailyWorkIds = new Set(readDailyWorks(contentDirectory).map(({ id }) => id));
   const pendingScans = scans.filter(
     ({ id }) => commonsRecords[id] && !imageMetrics[id] && !dailyWorkIds.has(id),
   );

@@ -1,8 +1,12 @@
+import { cpSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { COLOUR_IDS } from '../../src/domain/catalogue/colour';
 import {
   buildCuratedDailyWork,
   createContentDirectory,
 } from '../../test/builders/catalogueFixtures';
+import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { CONTENT_DIRECTORY } from '../directories';
 import { readCuratedContent } from './curatedContent';
 
@@ -10,6 +14,22 @@ it('names the file and the field of an invalid entry', () => {
   const contentDirectory = createContentDirectory([buildCuratedDailyWork({ canton: 'XX' })]);
 
   expect(() => readCuratedContent(contentDirectory)).toThrow(/daily-works.json is invalid.*canton/);
+});
+
+it.each([
+  'guide/techniques.json',
+  'place-categories.json',
+  'theme-search-terms.json',
+  'themes.json',
+  'toponyms/aliases.json',
+  'tours/99-test.json',
+])('reads %s from contentDirectory', (relativePath) => {
+  const contentDirectory = createTemporaryDirectory();
+  const filePath = path.join(contentDirectory, relativePath);
+  cpSync(CONTENT_DIRECTORY, contentDirectory, { recursive: true });
+  writeFileSync(filePath, 'null');
+
+  expect(() => readCuratedContent(contentDirectory)).toThrow(`${filePath} is invalid`);
 });
 
 describe('the daily works', () => {

@@ -1,46 +1,24 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { type } from 'arktype';
 
-import { readJsonFile } from '../json';
+import { listJsonFilePaths, readJsonFile } from '../json';
+import { buildLocalizedSchema } from './localizedSchema';
 
 // The player speaks each string as one utterance, so only its last character may end a sentence.
 const sentenceSchema = type(/^\p{Lu}[^.!?()[\]'"ß]+[.!?]$/u).describe(
   'one sentence without abbreviations, brackets, straight quotes or ß',
 );
 
-const localizedSentenceSchema = type({
-  de: sentenceSchema,
-  en: sentenceSchema,
-  fr: sentenceSchema,
-  it: sentenceSchema,
-});
-
 const workTextSchema = type({
   description: sentenceSchema.array().atLeastLength(3).atMostLength(4),
   lookingPrompt: sentenceSchema,
 });
 
-const workFileSchema = type({
-  de: workTextSchema,
-  en: workTextSchema,
-  fr: workTextSchema,
-  it: workTextSchema,
-});
-
+const workFileSchema = buildLocalizedSchema(workTextSchema);
 const artistTextSchema = sentenceSchema.array().exactlyLength(2);
-
-const artistsFileSchema = type({
-  '[string]': {
-    de: artistTextSchema,
-    en: artistTextSchema,
-    fr: artistTextSchema,
-    it: artistTextSchema,
-  },
-});
-
-const techniquesFileSchema = type({ '[string]': localizedSentenceSchema });
+const artistsFileSchema = type({ '[string]': buildLocalizedSchema(artistTextSchema) });
+const techniquesFileSchema = type({ '[string]': buildLocalizedSchema(sentenceSchema) });
 
 /** The texts in all languages, by work id, artist id and German technique term. */
 export interface GuideContent {
@@ -49,12 +27,11 @@ export interface GuideContent {
   techniques: typeof techniquesFileSchema.infer;
 }
 
-/** Reads and validates `guideDirectory`. An id in `workIds` that has no file is omitted. */
-export function readGuideContent(guideDirectory: string, workIds: string[]): GuideContent {
+export function readGuideContent(contentDirectory: string): GuideContent {
+  const guideDirectory = path.join(contentDirectory, 'guide');
   const works: GuideContent['works'] = {};
-  for (const workId of workIds) {
-    const filePath = path.join(guideDirectory, 'works', `${workId}.json`);
-    if (existsSync(filePath)) works[workId] = readJsonFile(filePath, workFileSchema);
+  for (const filePath of listJsonFilePaths(path.join(guideDirectory, 'works'))) {
+    works[path.basename(filePath, '.json')] = readJsonFile(filePath, workFileSchema);
   }
   return {
     works,

@@ -4,7 +4,6 @@ import { type } from 'arktype';
 
 import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
-import { CONTENT_DIRECTORY } from '../directories';
 import { readJsonFile } from '../json';
 
 const tableSchema = type
@@ -14,10 +13,10 @@ const tableSchema = type
 
 /**
  * Reads the model-labelled table of KGS objects whose type codes give no category or the wrong
- * one, or whose wording gives a poor name. It maps a category to names by KGS number.
+ * one, or whose description gives a poor name. It maps a category to names by KGS number.
  */
-export function readPlaceOverrides(): PlaceOverride[] {
-  const table = readJsonFile(path.join(CONTENT_DIRECTORY, 'place-categories.json'), tableSchema);
+export function readPlaceOverrides(contentDirectory: string): PlaceOverride[] {
+  const table = readJsonFile(path.join(contentDirectory, 'place-categories.json'), tableSchema);
   return PLACE_CATEGORIES.flatMap((category) =>
     Object.entries(table[category] ?? {}).map(([kgsNumber, name]) => ({
       id: `kgs-${kgsNumber}`,

@@ -1,12 +1,9 @@
+import path from 'node:path';
+
 import { type } from 'arktype';
 
-import aliases from '../../content/toponyms/aliases.json';
-import cantonNames from '../../content/toponyms/canton-names.json';
-import exclusions from '../../content/toponyms/exclusions.json';
-import landmarks from '../../content/toponyms/landmarks.json';
-import series from '../../content/toponyms/series.json';
-import sights from '../../content/toponyms/sights.json';
-import { CANTON_CODES } from '../../src/domain/catalogue/canton';
+import { CANTON_CODES, type CantonCode } from '../../src/domain/catalogue/canton';
+import { readJsonFile } from '../json';
 
 const cantonSchema = type.enumerated(...CANTON_CODES);
 
@@ -19,38 +16,45 @@ const sightSchema = type({
   terms: 'string',
 });
 
-const toponymRulesSchema = type({
-  /** Today's name -> historic spellings and translations that the gazetteer lacks. */
-  aliases: { '[string]': 'string[]' },
-  /** Names that mean a canton and never a town. */
-  cantonNames: { '[string]': cantonSchema },
-  /** A name that the gazetteer lacks or misplaces -> every canton that the place lies in. */
-  landmarks: { '[string]': cantonSchema.array() },
-  exclusions: {
-    foreignNames: 'string[]',
-    /** Names of persons that contain a place name. */
-    personalNames: 'string[]',
-    /** Short names that several villages of one canton share. They give no link to a place. */
-    ambiguousNames: 'string[]',
-    /** Sights outside the settlement that their title names, in the syntax of `compileTerms`. */
-    outlyingSights: 'string[]',
-    /** Names in the gazetteer that titles use as common nouns. */
-    ordinaryWords: 'string[]',
-  },
-  series: {
-    /** The shelf mark of an album or a sheet -> its canton. A title cannot overrule it. */
-    cantons: { '[string]': cantonSchema },
-    /** An album's shelf mark -> the canton of most of its sheets. A title can overrule it. */
-    defaultCantons: { '[string]': cantonSchema },
-  },
-  sights: sightSchema.array(),
+const exclusionsSchema = type({
+  foreignNames: 'string[]',
+  /** Names of persons that contain a place name. */
+  personalNames: 'string[]',
+  /** Short names that several villages of one canton share. They give no link to a place. */
+  ambiguousNames: 'string[]',
+  /** Sights outside the settlement that their title names, in the syntax of `compileTerms`. */
+  outlyingSights: 'string[] > 0',
+  /** Names in the gazetteer that titles use as common nouns. */
+  ordinaryWords: 'string[]',
 });
 
-export const TOPONYM_RULES = toponymRulesSchema.assert({
-  aliases,
-  cantonNames,
-  landmarks,
-  exclusions,
-  series,
-  sights,
+const seriesSchema = type({
+  /** The shelf mark of an album or a sheet -> its canton. A title cannot override it. */
+  cantons: { '[string]': cantonSchema },
+  /** An album's shelf mark -> the canton of most of its sheets. A title can override it. */
+  defaultCantons: { '[string]': cantonSchema },
 });
+
+export interface ToponymRules {
+  /** Today's name -> historic spellings and translations that the gazetteer lacks. */
+  aliases: Record<string, string[]>;
+  /** Names that mean a canton and never a town. */
+  cantonNames: Record<string, CantonCode>;
+  /** A name that the gazetteer lacks or misplaces -> every canton that the place lies in. */
+  landmarks: Record<string, CantonCode[]>;
+  exclusions: typeof exclusionsSchema.infer;
+  series: typeof seriesSchema.infer;
+  sights: (typeof sightSchema.infer)[];
+}
+
+export function readToponymRules(contentDirectory: string): ToponymRules {
+  const getPath = (fileName: string): string => path.join(contentDirectory, 'toponyms', fileName);
+  return {
+    aliases: readJsonFile(getPath('aliases.json'), type({ '[string]': 'string[]' })),
+    cantonNames: readJsonFile(getPath('canton-names.json'), type({ '[string]': cantonSchema })),
+    landmarks: readJsonFile(getPath('landmarks.json'), type({ '[string]': cantonSchema.array() })),
+    exclusions: readJsonFile(getPath('exclusions.json'), exclusionsSchema),
+    series: readJsonFile(getPath('series.json'), seriesSchema),
+    sights: readJsonFile(getPath('sights.json'), sightSchema.array()),
+  };
+}

@@ -1,15 +1,9 @@
-import path from 'node:path';
-
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
-import type { WorkDetail } from '../../src/domain/catalogue/work';
 import type { Language } from '../../src/domain/language';
-import { type GuideContent, readGuideContent } from '../curated/guideContent';
-import { CONTENT_DIRECTORY } from '../directories';
+import type { GuideContent } from '../curated/guideContent';
 
-/** Validates `content/guide` and splits the texts for `dailyWorks` by language. */
-export function buildGuideTexts(dailyWorks: WorkDetail[]): Record<Language, GuideTexts> {
-  const workIds = dailyWorks.map((work) => work.id);
-  const content = readGuideContent(path.join(CONTENT_DIRECTORY, 'guide'), workIds);
+/** Splits `content` by language. */
+export function buildGuideTexts(content: GuideContent): Record<Language, GuideTexts> {
   return {
     de: selectGuideTexts(content, 'de'),
     en: selectGuideTexts(content, 'en'),

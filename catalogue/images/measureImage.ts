@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
-import type { ImageMetrics } from '../curated/curatedContent';
+import type { ImageMetrics } from '../curated/imageMetrics';
 import { selectColour } from './selectColour';
 
 /** The largest image that ThumbHash accepts. */

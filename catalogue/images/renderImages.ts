@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { writeFileAtomically } from '../atomicFile';
-import type { CuratedDailyWork } from '../curated/curatedContent';
+import type { CuratedDailyWork } from '../curated/dailyWorks';
 import type { Reporter } from '../reporter';
 import { computeSha256 } from '../sha256';
 import type { SourceFiles } from '../sources/sourceFiles';

@@ -1,8 +1,9 @@
 import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import { createFakeReporter } from '../../test/builders/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventoryArchives';
-import { readPlaceOverrides } from '../curated/placeOverrides';
-import { readTourStops } from '../curated/tourContent';
+import { readCuratedContent } from '../curated/curatedContent';
+import { listTourStops } from '../curated/tourContent';
+import { CONTENT_DIRECTORY } from '../directories';
 import { buildPlaces } from './buildPlaces';
 
 const EINSIEDELN_NUMBER = 4774;
@@ -16,14 +17,22 @@ const ARCHIVES = {
   isos: buildIsosArchive([{ siteNumber: 1 }]),
 };
 
+const content = readCuratedContent(CONTENT_DIRECTORY);
+
 async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
-  const { places } = await buildPlaces(ARCHIVES, { isMirror }, createFakeReporter());
+  const { places } = await buildPlaces(
+    { archives: ARCHIVES, content, isMirror },
+    createFakeReporter(),
+  );
   return places.find((place) => place.id === placeId);
 }
 
 describe('buildPlaces', () => {
   it('returns the date of each inventory', async () => {
-    const { sourceDates } = await buildPlaces(ARCHIVES, { isMirror: false }, createFakeReporter());
+    const { sourceDates } = await buildPlaces(
+      { archives: ARCHIVES, content, isMirror: false },
+      createFakeReporter(),
+    );
 
     expect(sourceDates).toEqual({ kgs: '2026-12-01', isos: '2026-11-15' });
   });
@@ -53,23 +62,22 @@ describe('buildPlaces', () => {
     const isos = buildIsosArchive([...sites, { siteNumber: 100, name: '' }]);
     const reporter = createFakeReporter();
 
-    await buildPlaces({ kgs: null, isos }, { isMirror: false }, reporter);
+    await buildPlaces({ archives: { kgs: null, isos }, content, isMirror: false }, reporter);
 
     expect(reporter.messages).toEqual([expect.stringContaining('Skipped record isos-100')]);
   });
 
-  it('names a damaged archive', async () => {
+  it('names a truncated archive', async () => {
     const archives = { ...ARCHIVES, kgs: ARCHIVES.kgs.subarray(0, -30) };
 
-    await expect(buildPlaces(archives, { isMirror: false }, createFakeReporter())).rejects.toThrow(
-      'kgs-inventory.xtf.zip is invalid',
-    );
+    await expect(
+      buildPlaces({ archives, content, isMirror: false }, createFakeReporter()),
+    ).rejects.toThrow('kgs-inventory.xtf.zip is invalid');
   });
 
   it('has places in all six categories without any archive', async () => {
     const { places } = await buildPlaces(
-      { kgs: null, isos: null },
-      { isMirror: false },
+      { archives: { kgs: null, isos: null }, content, isMirror: false },
       createFakeReporter(),
     );
 
@@ -78,8 +86,10 @@ describe('buildPlaces', () => {
 });
 
 describe('the category table', () => {
-  it('labels no place twice and no tour stop', () => {
-    const placeIds = [...readPlaceOverrides(), ...readTourStops()].map((label) => label.id);
+  it('overrides no place twice and no tour stop', () => {
+    const placeIds = [...content.placeOverrides, ...listTourStops(content.tours)].map(
+      ({ id }) => id,
+    );
 
     expect(placeIds).toEqual([...new Set(placeIds)]);
   });

@@ -11,6 +11,7 @@ import type {
   SnapshotWork,
 } from '../../src/domain/search/snapshotRecords';
 import { splitKeywords } from '../../src/domain/search/words';
+import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { listWorkCenturies } from './workCenturies';
 import { createWorkSearchTextBuilder } from './workSearchText';
@@ -20,6 +21,7 @@ interface CatalogueRecords {
   artists: Artist[];
   places: Place[];
   gazetteer: Gazetteer;
+  themeSearchTerms: ThemeSearchTerms;
 }
 
 export interface SnapshotRecords {
@@ -33,9 +35,14 @@ function getBrowseTier(work: Work): number {
   return work.title === '' ? 2 : 1;
 }
 
-function buildWorkRecords({ works, artists, gazetteer }: CatalogueRecords): SnapshotWork[] {
+function buildWorkRecords({
+  works,
+  artists,
+  gazetteer,
+  themeSearchTerms,
+}: CatalogueRecords): SnapshotWork[] {
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
-  const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer);
+  const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer, themeSearchTerms);
 
   // Interleaved, so that no series with one title fills a whole page.
   return interleaveGroups(works, (work) => work.title)

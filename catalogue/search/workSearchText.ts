@@ -1,9 +1,7 @@
-import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { ThemeId } from '../../src/domain/catalogue/theme';
 import type { Work, WorkSourceId } from '../../src/domain/catalogue/work';
-import type { Language } from '../../src/domain/language';
 import {
   buildSearchText,
   type SearchFields,
@@ -14,10 +12,9 @@ import deVocabulary from '../../src/i18n/locales/de/vocabulary.json';
 import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
 import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
 import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
+import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
-
-const THEME_TERMS: Record<ThemeId, Record<Language, string[]>> = themeSearchTerms;
 
 /** The filter's labels, such as "Gorges and caves", are broader than the terms, so they rank last. */
 const THEME_LABELS: Record<ThemeId, string>[] = [
@@ -56,12 +53,13 @@ function collectNouns(works: readonly Work[]): Set<string> {
 export function getWorkSearchFields(
   work: Work,
   artists: readonly Artist[],
+  themeSearchTerms: ThemeSearchTerms,
 ): Required<SearchFields> {
   return {
     names: [work.title],
     personNames: artists.map((artist) => artist.name),
     aliases: [
-      ...work.themes.flatMap((theme) => Object.values(THEME_TERMS[theme]).flat()),
+      ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
       COLLECTION_NAMES[work.source] ?? '',
     ],
     context: [
@@ -80,12 +78,13 @@ export function getWorkSearchFields(
 export function createWorkSearchTextBuilder(
   works: readonly Work[],
   gazetteer: Gazetteer,
+  themeSearchTerms: ThemeSearchTerms,
 ): (work: Work, artists: readonly Artist[]) => SearchText {
   const nouns = collectNouns(works);
   const findGazetteerAliases = createGazetteerAliasFinder(gazetteer);
 
   return (work, artists) => {
-    const fields = getWorkSearchFields(work, artists);
+    const fields = getWorkSearchFields(work, artists, themeSearchTerms);
     const aliases = [...fields.aliases, ...findGazetteerAliases(work)];
     return buildSearchText({ ...fields, aliases }, nouns);
   };

@@ -7,7 +7,7 @@ import pRetry from 'p-retry';
 import { buildUserAgent } from '../../src/sources/userAgent';
 import { writeFileAtomically } from '../atomicFile';
 import { splitIntoChunks } from '../chunks';
-import type { Source } from '../curated/curatedContent';
+import type { Source } from '../curated/sources';
 import { getErrorMessage } from '../errorMessage';
 import { type RequestPolicy, retryRequest, sendRequest } from '../http/request';
 import type { Reporter } from '../reporter';

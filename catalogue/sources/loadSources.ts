@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Source } from '../curated/curatedContent';
+import type { Source } from '../curated/sources';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../directories';
 import type { Reporter } from '../reporter';
 import { type DownloadOptions, downloadSources } from './downloadSources';

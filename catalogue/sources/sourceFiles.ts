@@ -1,4 +1,4 @@
-import type { Source } from '../curated/curatedContent';
+import type { Source } from '../curated/sources';
 import { computeSha256 } from '../sha256';
 
 /** The data files of `content/sources.json`. Every other source is the image of a daily work. */

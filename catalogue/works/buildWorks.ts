@@ -1,6 +1,8 @@
 import type { Work } from '../../src/domain/catalogue/work';
 import type { ArtistRegistry } from '../artists/artistRegistry';
-import type { CommonsRecord, CuratedContent, CuratedDailyWork } from '../curated/curatedContent';
+import type { CommonsRecord } from '../curated/commonsRecords';
+import type { CuratedContent } from '../curated/curatedContent';
+import type { CuratedDailyWork } from '../curated/dailyWorks';
 import { createLibraryRecord, type LibraryRecord } from './libraryRecord';
 
 interface WorkInputs {

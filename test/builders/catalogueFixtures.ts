@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import type { CuratedDailyWork } from '../../catalogue/curated/curatedContent';
+import type { CuratedDailyWork } from '../../catalogue/curated/dailyWorks';
 import type { RequestPolicy } from '../../catalogue/http/request';
 import type { Reporter } from '../../catalogue/reporter';
 import { createTemporaryDirectory } from '../temporaryDirectory';

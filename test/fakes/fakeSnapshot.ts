@@ -1,5 +1,6 @@
 import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
+import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
 import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
@@ -60,7 +61,13 @@ export function createFakeSnapshot({
   hasImages = true,
   missingSources = [],
 }: FakeSnapshotOptions = {}): CatalogueSnapshot {
-  const records = buildSnapshotRecords({ works, artists, places, gazetteer: EMPTY_GAZETTEER });
+  const records = buildSnapshotRecords({
+    works,
+    artists,
+    places,
+    gazetteer: EMPTY_GAZETTEER,
+    themeSearchTerms,
+  });
   const dailyWorks = works
     .filter((work) => work.bundled)
     .map((work) => buildDailyWork(work, artists));
