@@ -42,7 +42,7 @@ describe('a curated artist', () => {
     ['Hans Muster', 1750, 1820],
     ['Hans Muster', 1750, 1822],
     ['Hans Peter Muster', 1750, 1820],
-  ])('keeps his id when he merges with %s (%i–%i)', (name, birthYear, deathYear) => {
+  ])('keeps its id when it merges with %s (%i–%i)', (name, birthYear, deathYear) => {
     const registry = createArtistRegistry(
       [FATHER],
       [buildSikartArtist(name, birthYear, deathYear)],
@@ -74,7 +74,7 @@ describe('a curated artist', () => {
     expect(registry.listArtists()).toMatchObject([{ name: FATHER.name, bio: 'Maler' }]);
   });
 
-  it('keeps his SIKART id when that source is missing', () => {
+  it('keeps its SIKART id when that source is missing', () => {
     const registry = createArtistRegistry([{ ...FATHER, id: 'sik-7' }], []);
 
     expect(registry.listArtists()).toMatchObject([{ sikartId: 7 }]);

@@ -11,14 +11,14 @@ export interface ArtistRegistry {
 
 /**
  * A record's name resolves only to a curated artist, never directly to SIKART: relatives share
- * names, and only a curated entry has the life years that tell them apart.
+ * names, and only a curated entry has the life years that distinguish them.
  */
 export function createArtistRegistry(
   curatedArtists: CuratedArtist[],
   sikartArtists: Artist[],
 ): ArtistRegistry {
   const unmergedSikartArtists = new Set(sikartArtists);
-  const libraryArtists = curatedArtists.map((curatedArtist) => {
+  const creditedArtists = curatedArtists.map((curatedArtist) => {
     const sikartArtist = findSikartArtist(curatedArtist, sikartArtists);
     if (sikartArtist) unmergedSikartArtists.delete(sikartArtist);
     return createArtist(curatedArtist, sikartArtist);
@@ -33,11 +33,11 @@ export function createArtistRegistry(
 
       const id = `nb-artist-${nameKey.replaceAll(' ', '-')}`;
       const name = formatPersonName(sourceName);
-      libraryArtists.push(createArtist({ id, name, birthYear: null, deathYear: null }));
+      creditedArtists.push(createArtist({ id, name, birthYear: null, deathYear: null }));
       idsByNameKey.set(nameKey, id);
       return id;
     },
-    listArtists: () => [...libraryArtists, ...unmergedSikartArtists],
+    listArtists: () => [...creditedArtists, ...unmergedSikartArtists],
   };
 }
 
@@ -58,7 +58,7 @@ function indexNames(curatedArtists: CuratedArtist[]): Map<string, string> {
   return idsByNameKey;
 }
 
-/** The reference's id wins, so it is the same whichever SIKART records a build has. */
+/** The reference's id takes precedence, so the id is independent of the SIKART records. */
 function createArtist(reference: ArtistReference, sikartArtist?: Artist): Artist {
   return {
     id: reference.id,
@@ -77,7 +77,7 @@ function findSikartArtist(reference: ArtistReference, sikartArtists: Artist[]): 
   return matches.length === 1 ? matches[0] : undefined;
 }
 
-/** Needs the same birth year and surname, and all given names or one and the same death year. */
+/** Requires equal birth years and surnames, plus all given names, or one and the death year. */
 function isSamePerson(left: ArtistReference, right: ArtistReference): boolean {
   if (left.birthYear === null || left.birthYear !== right.birthYear) return false;
 

@@ -2,7 +2,7 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 
 const UNKNOWN_PERSON_PATTERN = /\b(unknown|unbekannt|anonym|inconnu|sconosciut|anonim|ignot)/;
 
-/** The words that tell relatives of one name apart, with or without parentheses or quotes. */
+/** The words that distinguish relatives with the same name, with or without parentheses or quotes. */
 const GENERATION_PATTERN =
   /(?<=[ ("])(der (Ältere|Jüngere|Jüngste)|Vater|Sohn|père|fils|le vieux|le jeune|senior|junior|Jr\.)(?=$|[ ,)"])/i;
 

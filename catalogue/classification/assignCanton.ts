@@ -3,7 +3,7 @@ import type { ToponymRules } from '../curated/toponymRules';
 import type { Mention } from './findMentions';
 import type { Referent } from './toponymIndex';
 
-/** The views are shelved by canton, and those from abroad by country. */
+/** Captures the canton code in the shelf mark of a view, or the country code for a foreign one. */
 const REGION_CODE_PATTERN = /^GS-GRAF-ANSI-(?!CH-)([A-Z]+)-/;
 
 /** A name is ambiguous unless one canton's referent outweighs all others by this factor. */

@@ -10,7 +10,7 @@ import { isTopographicView } from './isTopographicView';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 
-/** A place further than this from a settlement in the title is a namesake. */
+/** A place further than this from a settlement in the title is a homonym. */
 const MAX_DISTANCE_KM = 12;
 const TOWNSCAPE_RADIUS_KM = 3;
 

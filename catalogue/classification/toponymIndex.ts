@@ -6,7 +6,7 @@ import type { Gazetteer, GazetteerEntry } from '../geonames/gazetteer';
 import { getProperName } from './properName';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 
-// Stations, hotels and single houses are left out: they repeat the names of other places.
+// Stations, hotels and single houses are excluded: they duplicate the names of other places.
 const SETTLEMENT_CODE_PATTERN = /^(PPL|ADM3)/;
 const LANDMARK_CODE_PATTERN = /^(LK|GLCR|FLLS|MTS?|PK|PASS|VAL|GRGE|ISL|RGN)$/;
 const TOWN_DISTRICT_CODE = 'PPLX';

@@ -12,7 +12,7 @@ import { consoleReporter } from '../reporter';
 import { selectSourceOrigin } from '../sources/loadSources';
 import { runCommand } from './runCommand';
 
-/** Lists the project's modules that this process loaded. The lock file stands for the packages. */
+/** Lists the project's modules that this process loaded. The lock file covers the dependencies. */
 function listToolFilePaths(): string[] {
   const modulePaths = Object.keys(require.cache).filter((key) => !key.includes('node_modules'));
   return [...modulePaths, path.join(ROOT_DIRECTORY, 'package-lock.json')];

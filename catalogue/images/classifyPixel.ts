@@ -4,12 +4,12 @@ import type { ColourId } from '../../src/domain/catalogue/colour';
 
 export type PixelColour = Exclude<ColourId, 'blackAndWhite'>;
 
-/** The yellow cast of old paper on the Oklab b axis, which the eye discounts. */
-const PAPER_CAST = 0.02;
+/** The yellow cast of old paper on the Oklab b axis. It is subtracted as a white balance. */
+const PAPER_COLOUR_CAST = 0.02;
 
 /** The OKLCH bounds are tuned to hand-coloured prints, whose chroma rarely exceeds 0.1. */
 export function classifyPixel(pixel: Oklab): PixelColour {
-  const balancedPixel = { ...pixel, b: pixel.b - PAPER_CAST * pixel.l };
+  const balancedPixel = { ...pixel, b: pixel.b - PAPER_COLOUR_CAST * pixel.l };
   const { l: lightness, c: chroma, h: hue = 0 } = oklch(balancedPixel);
 
   // Removing the cast would turn a neutral pixel blue.

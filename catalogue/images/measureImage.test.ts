@@ -43,9 +43,9 @@ it.each([
 );
 
 it('ignores the margins of a full sheet', async () => {
-  const picture = await createSolidImage(BROWN, 70, 70);
+  const innerImage = await createSolidImage(BROWN, 70, 70);
   const margins = { top: 15, right: 15, bottom: 15, left: 15, background: BLUE };
-  const sheet = await sharp(picture).extend(margins).toBuffer();
+  const sheet = await sharp(innerImage).extend(margins).toBuffer();
 
   expect(await measureColour(sheet, true)).toBe('brown');
 });

@@ -7,8 +7,8 @@ import { selectColour } from './selectColour';
 /** The largest image that ThumbHash accepts. */
 const SAMPLE_SIDE = 100;
 
-/** The share of a full sheet's width and height, on each side, that is paper and caption. */
-const MARGIN_SHARE = 0.15;
+/** The fraction of a full sheet's width and height, on each side, that is paper and caption. */
+const MARGIN_FRACTION = 0.15;
 
 /** The ThumbHash covers the whole image. With `hasMargins`, the colour covers only its centre. */
 export async function measureImage(
@@ -23,8 +23,8 @@ export async function measureImage(
     .toBuffer({ resolveWithObject: true });
 
   const { width, height } = info;
-  const left = hasMargins ? Math.floor(width * MARGIN_SHARE) : 0;
-  const top = hasMargins ? Math.floor(height * MARGIN_SHARE) : 0;
+  const left = hasMargins ? Math.floor(width * MARGIN_FRACTION) : 0;
+  const top = hasMargins ? Math.floor(height * MARGIN_FRACTION) : 0;
   const centreRgba = await sharp(rgba, { raw: { width, height, channels: 4 } })
     .extract({ left, top, width: width - 2 * left, height: height - 2 * top })
     .toBuffer();

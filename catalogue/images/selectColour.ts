@@ -3,20 +3,20 @@ import { oklab, type Oklab, oklch } from 'culori';
 import type { ColourId } from '../../src/domain/catalogue/colour';
 import { classifyPixel, type PixelColour } from './classifyPixel';
 
-/** Below this standard deviation of a and b, an image has one ink on one paper. */
-const MAX_MONOCHROME_SPREAD = 0.009;
+/** Below this standard deviation of a and b, an image is monochrome. */
+const MAX_MONOCHROME_STANDARD_DEVIATION = 0.009;
 
 /** Above this mean chroma, a monochrome image is toned and not black and white. */
 const MAX_UNTONED_CHROMA = 0.0315;
 
-/** A swatch that covers less of an image never describes it. */
-const MIN_SHARE = 0.08;
+/** A swatch with a smaller fraction of the pixels is never selected. */
+const MIN_PIXEL_FRACTION = 0.08;
 
 /**
- * The share that is unremarkable for each swatch. Nearly every print has much grey, cream and
+ * The typical pixel fraction of each swatch. Nearly every print has much grey, cream and
  * brown. The values are fixed, so an image's colour does not depend on the other images.
  */
-const BASELINE_SHARES: Record<PixelColour, number> = {
+const BASELINE_FRACTIONS: Record<PixelColour, number> = {
   red: 0.04,
   orange: 0.06,
   yellow: 0.05,
@@ -40,7 +40,7 @@ export function selectColour(rgba: Uint8Array): ColourId {
     b: computeMean(pixels.map(({ b }) => b)),
   };
   const variance = computeMean(pixels.map(({ a, b }) => (a - mean.a) ** 2 + (b - mean.b) ** 2));
-  return Math.sqrt(variance) < MAX_MONOCHROME_SPREAD
+  return Math.sqrt(variance) < MAX_MONOCHROME_STANDARD_DEVIATION
     ? selectMonochromeColour(mean)
     : selectDistinctiveColour(pixels);
 }
@@ -49,16 +49,16 @@ function selectMonochromeColour(mean: Oklab): ColourId {
   return oklch(mean).c < MAX_UNTONED_CHROMA ? 'blackAndWhite' : classifyPixel(mean);
 }
 
-/** Returns the swatch whose share of the pixels is furthest above its baseline. */
+/** Returns the swatch whose pixel fraction is furthest above its baseline. */
 function selectDistinctiveColour(pixels: Oklab[]): ColourId {
-  const shares = new Map<PixelColour, number>();
+  const fractions = new Map<PixelColour, number>();
   for (const colour of pixels.map(classifyPixel)) {
-    shares.set(colour, (shares.get(colour) ?? 0) + 1 / pixels.length);
+    fractions.set(colour, (fractions.get(colour) ?? 0) + 1 / pixels.length);
   }
-  // With 11 swatches, the largest share always reaches MIN_SHARE.
-  return [...shares]
-    .filter(([, share]) => share >= MIN_SHARE)
-    .map(([colour, share]) => ({ colour, score: share / BASELINE_SHARES[colour] }))
+  // With 11 swatches, the largest fraction always reaches MIN_PIXEL_FRACTION.
+  return [...fractions]
+    .filter(([, fraction]) => fraction >= MIN_PIXEL_FRACTION)
+    .map(([colour, fraction]) => ({ colour, score: fraction / BASELINE_FRACTIONS[colour] }))
     .reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).colour;
 }
 

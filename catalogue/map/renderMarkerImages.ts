@@ -12,7 +12,7 @@ import {
   MARKER_PIXEL_RATIO,
 } from '../../src/domain/map/markerImages';
 
-/** The pictograms of `PLACE_CATEGORY_ICONS`. */
+/** The SVG equivalents of `PLACE_CATEGORY_ICONS`. */
 const CATEGORY_ICON_SVGS: Record<PlaceCategory, string> = {
   townscape: House,
   museum: Landmark,
@@ -25,7 +25,7 @@ const CATEGORY_ICON_SVGS: Record<PlaceCategory, string> = {
 const NUMBER_DISC_COLOUR = '#141414';
 const DOTS_PER_INCH = 72 * MARKER_PIXEL_RATIO;
 
-/** Centres `content` on a white-rimmed disc. `diameter` is in points. */
+/** Centres `content` on a disc with a white stroke. `diameter` is in points. */
 function renderDisc(diameter: number, colour: string, content: Buffer): Promise<Buffer> {
   const radius = diameter / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${diameter}" height="${diameter}">
@@ -39,11 +39,11 @@ function renderDisc(diameter: number, colour: string, content: Buffer): Promise<
 
 async function renderCategoryMarker(category: PlaceCategory): Promise<Buffer> {
   const iconSvg = CATEGORY_ICON_SVGS[category].replace('currentColor', 'white');
-  const pictogram = await sharp(Buffer.from(iconSvg))
+  const icon = await sharp(Buffer.from(iconSvg))
     .resize(19 * MARKER_PIXEL_RATIO)
     .png()
     .toBuffer();
-  return renderDisc(37, CATEGORY_COLOURS[category], pictogram);
+  return renderDisc(37, CATEGORY_COLOURS[category], icon);
 }
 
 async function renderLabelMarker(label: string, diameter: number): Promise<Buffer> {

@@ -22,7 +22,7 @@ export interface DownloadOptions {
   cacheDirectory: string;
   /** Ignores the cached copies of the sources without a checksum. */
   refreshUnpinned: boolean;
-  /** A host that does not answer within this time counts as unreachable. */
+  /** A host that does not respond within this timeout counts as unreachable. */
   probeTimeoutMs: number;
   policy: RequestPolicy;
 }

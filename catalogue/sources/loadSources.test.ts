@@ -159,7 +159,7 @@ describe('without a mirror', () => {
     expect(readdirSync(options.cacheDirectory)).toEqual([]);
   });
 
-  it('skips the files of a host that does not answer', async () => {
+  it('skips the files of a host that does not respond', async () => {
     const url = await startLoopbackServer(() => undefined);
 
     const { reason } = await loadSource(

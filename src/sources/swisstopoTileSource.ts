@@ -33,12 +33,12 @@ export function createSwisstopoTileSource({
     async checkAvailability() {
       try {
         const response = await fetch(currentUrlTemplate.replace(TILE_PLACEHOLDER, PROBE_TILE), {
-          // A response from the HTTP cache would say nothing about the connection.
+          // A response from the HTTP cache would not test the connection.
           headers: { 'Cache-Control': 'no-cache', 'User-Agent': buildUserAgent() },
           credentials: 'omit',
           signal: AbortSignal.timeout(timeoutMs),
         });
-        // A captive portal answers with an HTML page and status 200.
+        // A captive portal responds with an HTML page and status 200.
         return response.ok && response.headers.get('Content-Type')?.startsWith('image/') === true;
       } catch {
         return false;

@@ -12,7 +12,7 @@ const CASTLE = buildPlace({ id: 'kgs-1', category: 'castle', lat: 46, lon: 7 });
 const MUSEUM = buildPlace({ id: 'kgs-2', category: 'museum', lat: 47, lon: 8 });
 
 describe('buildPinOverlay', () => {
-  it('gives a pin its position, longitude first, its id and its pictogram', () => {
+  it('gives a pin its position, longitude first, its id and its icon', () => {
     expect(buildPinOverlay([CASTLE]).data.features).toEqual([
       {
         type: 'Feature',

@@ -54,7 +54,7 @@ const STOP_LAYOUT: SymbolLayerSpecification['layout'] = {
   'symbol-sort-key': ['get', 'sortKey'],
 };
 
-function buildCollection(features: Feature[]): FeatureCollection {
+function buildFeatureCollection(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
@@ -70,7 +70,7 @@ export function buildPinOverlay(places: readonly PlaceSummary[]): MapOverlay {
   const source = 'pins';
   return {
     sourceId: source,
-    data: buildCollection(places.map(buildPin)),
+    data: buildFeatureCollection(places.map(buildPin)),
     clusterOptions: { cluster: true, clusterMaxZoom: 14, clusterRadius: 44 },
     layers: [
       { id: 'pins', type: 'symbol', source, filter: ['has', 'placeId'], layout: MARKER_LAYOUT },
@@ -100,7 +100,7 @@ export function buildDotOverlay(places: readonly PlaceSummary[]): MapOverlay {
   };
   return {
     sourceId: source,
-    data: buildCollection(dots),
+    data: buildFeatureCollection(dots),
     layers: [{ id: 'dots', type: 'circle', source, maxzoom: 9, paint }],
     isPressable: false,
   };
@@ -115,7 +115,7 @@ export function buildSelectionOverlay(
   const ringPaint = { 'circle-color': theme.selectionColour, 'circle-radius': 22 };
   return {
     sourceId: source,
-    data: buildCollection(places.map(buildPin)),
+    data: buildFeatureCollection(places.map(buildPin)),
     layers: [
       { id: 'selection-rings', type: 'circle', source, paint: ringPaint },
       { id: 'selection-pins', type: 'symbol', source, layout: MARKER_LAYOUT },
@@ -135,7 +135,7 @@ export function buildPositionOverlay(position: Coordinates | null): MapOverlay {
   };
   return {
     sourceId: source,
-    data: buildCollection(position ? [buildPoint(position, {})] : []),
+    data: buildFeatureCollection(position ? [buildPoint(position, {})] : []),
     layers: [{ id: 'position', type: 'circle', source, paint }],
     isPressable: false,
   };
@@ -154,7 +154,7 @@ export function buildRouteLineOverlay(stops: readonly Coordinates[], theme: MapT
   return {
     sourceId: source,
     // A LineString with fewer than two positions is invalid GeoJSON.
-    data: buildCollection(stops.length < 2 ? [] : [line]),
+    data: buildFeatureCollection(stops.length < 2 ? [] : [line]),
     layers: [{ id: 'route-line', type: 'line', source, paint }],
     isPressable: false,
   };
@@ -167,7 +167,7 @@ export function buildRouteStopOverlay(stops: readonly PlaceSummary[]): MapOverla
   );
   return {
     sourceId: source,
-    data: buildCollection(points),
+    data: buildFeatureCollection(points),
     layers: [{ id: 'route-stops', type: 'symbol', source, layout: STOP_LAYOUT }],
     isPressable: true,
   };

@@ -27,7 +27,7 @@ const CATEGORY_NAMES: Partial<Record<PlaceCategory, string>> = {
   archaeology: 'Archäologie',
 };
 
-/** The build and the refresh on the phone both call it, so both kinds of place search alike. */
+/** Shared by the build and the refresh, so bundled and refreshed places are indexed identically. */
 export function buildPlaceSearchText({ name, municipality, canton, category }: Place): SearchText {
   return buildSearchText({
     names: [name],

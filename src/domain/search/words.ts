@@ -7,7 +7,7 @@ const STOP_WORDS = new Set(
     'and at by from near of on the with',
     'a au aux d dans de du en et l la le les pres sur un une',
     'al da dei del dell della delle di e ed il',
-    // People add these to a place name, and most titles omit them.
+    // Queries add these to a place name, and most titles omit them.
     'view views veduta kanton canton cantone',
   ].flatMap((words) => words.split(' ')),
 );

@@ -59,7 +59,7 @@ describe('search', () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('0 works');
   });
 
-  it('names the corrected text after a typing error', async () => {
+  it('shows the spelling correction of a misspelled query', async () => {
     await renderExplore();
 
     await enterText(SEARCH_LABEL, 'grindelwlad');
@@ -123,14 +123,17 @@ describe('segments', () => {
   it.each([
     ['basar', 'Photographs, 1 work', 'Basar'],
     ['einsam', 'Artists, 1 artist', 'Carla Einsam'],
-  ])('leads from "%s" to the segment that has matches', async (text, linkName, expectedText) => {
-    await renderExplore();
-    await enterText(SEARCH_LABEL, text);
+  ])(
+    'navigates from "%s" to the segment that has matches',
+    async (text, linkName, expectedText) => {
+      await renderExplore();
+      await enterText(SEARCH_LABEL, text);
 
-    await pressControl(linkName);
+      await pressControl(linkName);
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('explains a segment that is empty without a filter', async () => {
     await renderExplore(WORKS.filter((work) => work.kind === 'artwork'));
@@ -154,7 +157,7 @@ describe('filters', () => {
     ['Artist', 'Anna Muster'],
     ['Period', '1700–1799'],
     ['Theme', 'Castles'],
-  ])('narrows the results by %s', async (filterLabel, optionLabel) => {
+  ])('filters the results by %s', async (filterLabel, optionLabel) => {
     await renderExplore();
 
     await pressControl(filterLabel);
@@ -171,7 +174,7 @@ describe('filters', () => {
     expect(await screen.findByRole('radio', { name: 'Aargau, 0 works' })).toBeDisabled();
   });
 
-  it('narrows the artist options by name', async () => {
+  it('filters the artist options by name', async () => {
     await renderExplore();
     await pressControl('Artist');
     await screen.findByRole('radio', { name: /Anna Muster/ });

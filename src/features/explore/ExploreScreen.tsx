@@ -16,7 +16,7 @@ import { SegmentMatches } from './SegmentMatches';
 import { SEGMENTS, type Segment } from './segments';
 import { WorkResults } from './WorkResults';
 
-/** In a lower window, such as a phone in landscape, the results need the title's space. */
+/** Below this window height, as on a phone in landscape, the title is hidden to fit the results. */
 const MIN_WINDOW_HEIGHT_FOR_TITLE = 480;
 
 export function ExploreScreen(): ReactNode {

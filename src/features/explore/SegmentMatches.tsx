@@ -24,7 +24,7 @@ export function SegmentMatches({ text, filters, onSelect }: SegmentMatchesProps)
 
   return SEGMENTS.map((segment) => {
     const page = pages[segment];
-    // A corrected text is a guess: the name of a village can resemble that of an artist.
+    // A spelling correction can be a false positive: a village's name can resemble an artist's.
     if (!page || page.totalCount === 0 || page.correctedText !== null) return null;
     const countKey = segment === 'artists' ? 'explore.artistCount' : 'common.workCount';
     return (

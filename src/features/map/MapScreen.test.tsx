@@ -182,7 +182,7 @@ describe('Map', () => {
     expect(screen.queryByRole('button', { name: 'Zoom in' })).not.toBeOnTheScreen();
   });
 
-  it('leads to the day plans', async () => {
+  it('navigates to the day plans', async () => {
     await renderMapTab();
 
     await pressControl('Day plans');

@@ -29,13 +29,13 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
   const { viewMode, setViewMode, areTilesAvailable } = useViewMode();
   const searchQuery = usePlaceSearchQuery(text);
 
-  function listArea(area: Area): void {
+  function showAreaResults(area: Area): void {
     setText('');
     setFilters((current) => ({ ...current, area }));
     setViewMode('list');
   }
 
-  const nearMe = useNearMe(allPlaces, (origin) => listArea({ kind: 'nearby', origin }));
+  const nearMe = useNearMe(allPlaces, (origin) => showAreaResults({ kind: 'nearby', origin }));
   const resetAction = hasFilters(filters)
     ? { label: t('map.clearFilters'), onPress: () => setFilters(EMPTY_FILTERS) }
     : { label: t('common.clearSearch'), onPress: () => setText('') };
@@ -92,7 +92,7 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
           failure={nearMe.failure}
           onSelect={(canton) => {
             nearMe.closePicker();
-            listArea({ kind: 'canton', canton });
+            showAreaResults({ kind: 'canton', canton });
           }}
         />
       </Sheet>

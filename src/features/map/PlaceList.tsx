@@ -14,7 +14,7 @@ interface PlaceListProps {
   places: PlaceSummary[];
   position: DevicePosition | null;
   header: ReactElement;
-  /** Offered when nothing matches. */
+  /** The action of the empty state. */
   resetAction: Action;
 }
 

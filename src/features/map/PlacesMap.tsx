@@ -15,7 +15,7 @@ import { usePlaceOverlays } from './usePlaceOverlays';
 import type { PlaceResults } from './usePlaceResults';
 import { useSelectedPlaces } from './useSelectedPlaces';
 
-/** Keeps the outermost pins clear of the result count and the buttons. */
+/** Prevents the result count and the buttons from overlapping the outermost pins. */
 const CAMERA_PADDING = { top: 76, right: 28, bottom: 76, left: 28 };
 
 interface PlacesMapProps {
@@ -24,7 +24,7 @@ interface PlacesMapProps {
   results: PlaceResults;
   position: DevicePosition | null;
   summary: ReactNode;
-  /** Offered when nothing matches. */
+  /** The action of the empty state. */
   resetAction: Action;
 }
 

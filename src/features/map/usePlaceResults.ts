@@ -7,7 +7,7 @@ import { filterPlaces, type FilteredPlaces, type PlaceFilters } from './model/pl
 const MIN_SPAN_KM = 1;
 
 export interface PlaceResults extends FilteredPlaces {
-  /** What the map's camera fits. */
+  /** The bounds that the map's camera fits. */
   bounds: Bounds;
 }
 
@@ -23,7 +23,7 @@ export function usePlaceResults(
     return placeIds.flatMap((placeId) => placesById.get(placeId) ?? []);
   }, [allPlaces, placeIds]);
 
-  // Independent of the categories, so that a category chip leaves the camera where the user put it.
+  // Independent of the categories, so that selecting a category does not move the camera.
   const areaBounds = useMemo(
     () => getBounds(filterPlaces(matches, { categories: [], area }).places, MIN_SPAN_KM),
     [area, matches],

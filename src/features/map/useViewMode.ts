@@ -14,7 +14,7 @@ interface ViewModeState {
   areTilesAvailable: boolean;
 }
 
-/** Switches to the list once when tiles become unavailable. Every other switch is the user's. */
+/** Switches to the list once when tiles become unavailable. Only user input switches otherwise. */
 export function useViewMode(): ViewModeState {
   const { tileSource } = useServices();
   const { data: areTilesAvailable = true } = useQuery({

@@ -10,8 +10,8 @@ import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { InventoryEntry } from './InventoryEntry';
 import { LocationMap } from './LocationMap';
-import { PicturedHere } from './PicturedHere';
 import { PlaceActions } from './PlaceActions';
+import { PlaceWorksSection } from './PlaceWorksSection';
 
 export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ placeId: string }>): 
             subtitle={formatPlaceSubtitle(place, t)}
           />
           <PlaceActions place={place} />
-          <PicturedHere placeId={place.id} />
+          <PlaceWorksSection placeId={place.id} />
           <InventoryEntry place={place} />
           <JournalSection subject={{ placeId: place.id }} />
         </ScrollScreen>

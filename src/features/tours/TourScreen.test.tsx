@@ -42,7 +42,7 @@ async function readDayPlans({ sqliteDriver }) {
 }
 
 describe('Tours', () => {
-  it('leads from the Map tab to a tour', async () => {
+  it('navigates from the Map tab to a tour', async () => {
     await renderApp({
       services: createFakeServices({ places: PLACES, tours: [TOUR] }),
       link: 'map',

@@ -14,7 +14,7 @@ import { usePalette } from '../../ui/usePalette';
 
 interface TourStopProps {
   place: PlaceSummary;
-  /** As on the route map. */
+  /** Equals the number of the stop's marker on the route map. */
   stopNumber: number;
   sentence: string | undefined;
 }

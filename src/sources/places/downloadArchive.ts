@@ -47,7 +47,7 @@ export async function downloadArchive(
     assertArchiveSize(Number(response.headers.get('Content-Length')));
     return { archive: await readBody(response.body), etag: response.headers.get('ETag') };
   } catch (error) {
-    // Stops the transfer of a refused body, which would otherwise continue natively.
+    // Stops the transfer of a rejected body, which would otherwise continue natively.
     controller.abort();
     throw error;
   }

@@ -22,7 +22,7 @@ function assertInflatedSize(byteCount: number): void {
   }
 }
 
-/** Reads only the central directory, so a truncated or oversized archive is refused at once. */
+/** Reads only the central directory, so a truncated or oversized archive is rejected early. */
 function listInventoryMembers(archive: Uint8Array): ZipMember[] {
   const members = listZipMembers(archive).filter(({ name }) => isInventoryMember(name));
   assertInflatedSize(members.reduce((byteCount, member) => byteCount + member.originalSize, 0));

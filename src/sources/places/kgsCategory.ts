@@ -11,7 +11,7 @@ const TYPE_CODES: [PlaceCategory, string[]][] = [
 
 /**
  * Returns the category of a KGS object, or null for churches, houses and the like. Among several,
- * the first in `TYPE_CODES` wins: a castle that houses a museum or was excavated is a castle.
+ * the first in `TYPE_CODES` applies: a castle that houses a museum or was excavated is a castle.
  */
 export function getKgsCategory(typeCodes: string[]): PlaceCategory | null {
   const entry = TYPE_CODES.find(([, codes]) => typeCodes.some((code) => codes.includes(code)));

@@ -11,7 +11,7 @@ import { Section } from '../../ui/layout/Section';
 const MAX_CAROUSEL_WORK_COUNT = 8;
 
 /** The oldest works that depict a place, and a link to all of them. */
-export function PicturedHere({ placeId }: { placeId: string }): ReactNode {
+export function PlaceWorksSection({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const worksQuery = useWorksByPlacesQuery([placeId]);
