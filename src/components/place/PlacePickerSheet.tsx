@@ -19,14 +19,14 @@ import { spacing } from '../../ui/tokens';
 import { QueryContent } from '../states/QueryContent';
 import { PlaceRow } from './PlaceRow';
 
-const SOURCES = ['search', 'wishlist'] as const;
+const TABS = ['search', 'wishlist'] as const;
 
-interface SourceProps {
+interface TabProps {
   places: PlaceSummary[];
   onSelect: (placeId: string) => void;
 }
 
-type PlaceListProps = SourceProps & {
+type PlaceListProps = TabProps & {
   placeIds: string[];
 } & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'onEndReached'>;
 
@@ -42,7 +42,7 @@ function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps)
   );
 }
 
-function SearchSource(props: SourceProps): ReactNode {
+function SearchTab(props: TabProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const clearAction = { label: t('common.clearSearch'), onPress: () => setText('') };
@@ -74,7 +74,7 @@ function SearchSource(props: SourceProps): ReactNode {
   );
 }
 
-function WishlistSource(props: SourceProps): ReactNode {
+function WishlistTab(props: TabProps): ReactNode {
   const { t } = useTranslation();
   const wishlistQuery = useWishlistQuery();
   return (
@@ -97,28 +97,28 @@ function WishlistSource(props: SourceProps): ReactNode {
   );
 }
 
-function PlacePicker({ onSelect }: Pick<SourceProps, 'onSelect'>): ReactNode {
+function PlacePicker({ onSelect }: Pick<TabProps, 'onSelect'>): ReactNode {
   const { t } = useTranslation();
-  const [source, setSource] = useState<(typeof SOURCES)[number]>('search');
-  const Source = source === 'search' ? SearchSource : WishlistSource;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('search');
+  const SelectedTab = tab === 'search' ? SearchTab : WishlistTab;
   return (
     <>
       <ContentColumn>
         <SegmentedTabs
-          segments={SOURCES}
-          selectedSegment={source}
+          segments={TABS}
+          selectedSegment={tab}
           getLabel={(segment) => t(segment === 'search' ? 'dayPlanner.search' : 'wishlist.title')}
-          onSelect={setSource}
+          onSelect={setTab}
         />
       </ContentColumn>
       <QueryContent query={useAllPlacesQuery()}>
-        {(places) => <Source places={places} onSelect={onSelect} />}
+        {(places) => <SelectedTab places={places} onSelect={onSelect} />}
       </QueryContent>
     </>
   );
 }
 
-interface PlacePickerSheetProps extends Pick<SourceProps, 'onSelect'> {
+interface PlacePickerSheetProps extends Pick<TabProps, 'onSelect'> {
   title: string;
   isOpen: boolean;
   onClose: () => void;

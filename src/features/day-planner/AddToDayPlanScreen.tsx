@@ -61,7 +61,7 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
     updatePlan({ planId, edit }, { onSuccess: confirmAddition });
   }
 
-  function getRemark(plan: DayPlanInput): string | undefined {
+  function getStatusLabel(plan: DayPlanInput): string | undefined {
     if (isPlanFull(plan)) return t('dayPlanner.full');
     const hasPlace = plan.stops.some((stop) => stop.placeId === place.id);
     return hasPlace ? t('dayPlanner.alreadyIncluded') : undefined;
@@ -75,7 +75,7 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
       renderItem={({ item }) => (
         <PlanRow
           plan={item}
-          remark={getRemark(item)}
+          statusLabel={getStatusLabel(item)}
           indicator={<Icon icon={Plus} />}
           disabled={isPlanFull(item)}
           onPress={() => addToPlan(item.id)}

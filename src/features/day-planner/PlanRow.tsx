@@ -14,17 +14,20 @@ import { formatPlanTitle } from './planLabels';
 interface PlanRowProps extends Omit<ListRowProps, 'title'> {
   plan: DayPlanInput;
   /** Replaces the names of the stops. */
-  remark?: string;
+  statusLabel?: string;
 }
 
-export function PlanRow({ plan, remark, ...rowProps }: PlanRowProps): ReactNode {
+export function PlanRow({ plan, statusLabel, ...rowProps }: PlanRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const places = useAllPlacesQuery().data;
   const stopNames = plan.stops
     .flatMap((stop) => places?.find((place) => place.id === stop.placeId)?.name ?? [])
     .join(', ');
-  const contents = [t('dayPlanner.stopCount', { count: plan.stops.length }), remark ?? stopNames]
+  const contents = [
+    t('dayPlanner.stopCount', { count: plan.stops.length }),
+    statusLabel ?? stopNames,
+  ]
     .filter(Boolean)
     .join(' · ');
   const dayOfMonth = plan.date.slice(-2);

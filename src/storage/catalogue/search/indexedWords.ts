@@ -1,4 +1,4 @@
-import { listSingleEdits } from '../../../domain/search/typingErrors';
+import { listSingleEdits } from '../../../domain/search/singleEdits';
 import type { SqlExecutor } from '../../database';
 import type { SearchIndexName } from './searchIndexSchema';
 

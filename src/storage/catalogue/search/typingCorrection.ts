@@ -1,5 +1,5 @@
 import { parseSearchTerms, type SearchTerm } from '../../../domain/search/searchTerms';
-import { isCorrectable } from '../../../domain/search/typingErrors';
+import { isCorrectable } from '../../../domain/search/singleEdits';
 import type { SqlExecutor } from '../../database';
 import { countRecordsByWord, isKnownName, listSimilarWords } from './indexedWords';
 import { buildMatchExpression } from './matchExpression';
