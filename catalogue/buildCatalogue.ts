@@ -12,7 +12,7 @@ import type { CuratedContent } from './curated/curatedContent';
 import { EMPTY_GAZETTEER, parseGazetteer } from './geonames/gazetteer';
 import { buildGuideTexts } from './guide/buildGuideTexts';
 import { buildOutlines } from './map/buildOutlines';
-import { readLibraryRecords } from './national-library/readLibraryRecords';
+import { readLibraryRecords } from './national-library/readNationalLibraryRecords';
 import { buildPlaces } from './places/buildPlaces';
 import type { Reporter } from './reporter';
 import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapshotRecords';

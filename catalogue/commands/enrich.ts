@@ -6,7 +6,7 @@ import { createCommonsClient } from '../commons/commonsClient';
 import { enrichCatalogue } from '../commons/enrichCatalogue';
 import { readCuratedContent } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { readLibraryRecords, RECORD_FILE_NAMES } from '../national-library/readLibraryRecords';
+import { readLibraryRecords, RECORD_FILE_NAMES } from '../national-library/readNationalLibraryRecords';
 import { consoleReporter } from '../reporter';
 import { loadRequiredFiles } from '../sources/loadSources';
 import { runCommand } from './runCommand';

@@ -1,4 +1,4 @@
-import { formatCompactDate, UNDATED, type WorkDate } from '../works/workDate';
+import { formatCompactDate, UNDATED, type WorkDate } from '../national-library/gugelmannDate';
 
 /** Commons renders a bare year in a century template as `1,817th century`. */
 const YEAR_AS_CENTURY_PATTERN =

@@ -3,8 +3,8 @@ import { type } from 'arktype';
 import { isKnownPerson } from '../artists/personName';
 import { parseJson } from '../json';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord, parseWorkId } from '../works/libraryRecord';
-import { parseLibraryDate } from '../works/workDate';
+import { createLibraryRecord, type LibraryRecord, parseWorkId } from './scanRecord';
+import { parseLibraryDate } from './gugelmannDate';
 import { buildScanFileName } from './scanFileName';
 
 const fileSchema = type({

@@ -1,8 +1,8 @@
 import { isKnownPerson } from '../artists/personName';
 import { parseCsv } from '../csv';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord, parseWorkId } from '../works/libraryRecord';
-import { UNDATED, type WorkDate } from '../works/workDate';
+import { createLibraryRecord, type LibraryRecord, parseWorkId } from './scanRecord';
+import { UNDATED, type WorkDate } from './gugelmannDate';
 import { decodeFileName } from './scanFileName';
 
 const COLUMNS = [

@@ -1,6 +1,6 @@
 import { buildCuratedDailyWork } from '../../test/builders/catalogueFixtures';
 import { buildWorks } from './buildWorks';
-import { createLibraryRecord } from './libraryRecord';
+import { createLibraryRecord } from '../national-library/scanRecord';
 
 const COMMONS_RECORD = {
   title: 'Testwil am See',

@@ -3,7 +3,7 @@ import type { ArtistRegistry } from '../artists/artistRegistry';
 import type { CommonsRecord } from '../curated/commonsRecords';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { CuratedDailyWork } from '../curated/dailyWorks';
-import { createLibraryRecord, type LibraryRecord } from './libraryRecord';
+import { createLibraryRecord, type LibraryRecord } from '../national-library/scanRecord';
 
 interface WorkInputs {
   records: LibraryRecord[];

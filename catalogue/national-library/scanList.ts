@@ -1,7 +1,7 @@
 import type { Work } from '../../src/domain/catalogue/work';
 import { parseCsv } from '../csv';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord } from '../works/libraryRecord';
+import { createLibraryRecord, type LibraryRecord } from './scanRecord';
 import { decodeFileName } from './scanFileName';
 
 type ScanSize = Pick<Work, 'scanWidth' | 'scanHeight'>;

@@ -1,5 +1,5 @@
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { readLibraryRecords } from './readLibraryRecords';
+import { readLibraryRecords } from './readNationalLibraryRecords';
 
 const FILE_NAME = 'CH-NB - Testmühle (?) - Collection Gugelmann - GS-GUGE-TEST-1.tif';
 const ENCODED_FILE_NAME = encodeURIComponent(FILE_NAME.replaceAll(' ', '_'));

@@ -1,4 +1,4 @@
-import { parseLibraryDate } from './workDate';
+import { parseLibraryDate } from './gugelmannDate';
 
 it.each([
   ['exakt: 1801', '1801', 1801, 1801],

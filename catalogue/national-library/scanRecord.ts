@@ -1,6 +1,6 @@
 import type { Work } from '../../src/domain/catalogue/work';
-import { parseScanFileName } from '../national-library/scanFileName';
-import { UNDATED } from './workDate';
+import { parseScanFileName } from './scanFileName';
+import { UNDATED } from './gugelmannDate';
 
 /** What the library's files say about a work, before artists are resolved and fields derived. */
 export interface LibraryRecord extends Omit<

@@ -1,7 +1,7 @@
 import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
-import type { LibraryRecord } from '../works/libraryRecord';
+import type { LibraryRecord } from './scanRecord';
 import { parseGugelmannRecords } from './gugelmannRecords';
-import { parseLibraryScans, parseScanSizes } from './libraryScans';
+import { parseLibraryScans, parseScanSizes } from './scanList';
 import { parseSchwarzenbachPhotos } from './schwarzenbachPhotos';
 
 /** Full records precede the scan list, so they win when an id or a file occurs twice. */
