@@ -12,7 +12,7 @@ import type { CuratedContent } from './curated/curatedContent';
 import { EMPTY_GAZETTEER, parseGazetteer } from './geonames/gazetteer';
 import { buildGuideTexts } from './guide/buildGuideTexts';
 import { buildOutlines } from './map/buildOutlines';
-import { readLibraryRecords } from './national-library/readNationalLibraryRecords';
+import { readNationalLibraryRecords } from './national-library/readNationalLibraryRecords';
 import { buildPlaces } from './places/buildPlaces';
 import type { Reporter } from './reporter';
 import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapshotRecords';
@@ -54,7 +54,7 @@ export async function buildCatalogue(
   const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse, reporter) : [];
   const artistRegistry = createArtistRegistry(content.artists, sikartArtists);
   const works = buildWorks({
-    records: readLibraryRecords(files),
+    records: readNationalLibraryRecords(files),
     content,
     resolveArtistId: artistRegistry.resolveArtistId,
     classifyWork: createWorkClassifier(gazetteer, places, content),

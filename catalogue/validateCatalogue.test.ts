@@ -19,7 +19,7 @@ it.each([
   ['Duplicate id nb-1', [buildWork(), buildWork()]],
   ['unknown id sik-2', [buildWork({ artistIds: ['sik-2'] })]],
   ['unknown id kgs-2', [buildWork({ placeId: 'kgs-2' })]],
-  ['yearFrom 1810 after yearTo 1800', [buildWork({ yearFrom: 1810, yearTo: 1800 })]],
+  ['yearFrom 1810 after yearTo 1800', [buildWork({ date: { year: 1810, end: { year: 1800 } } })]],
 ])('reports "%s"', (expectedMessage, works) => {
   expect(() => validateWorks(works)).toThrow(expectedMessage);
 });

@@ -1,6 +1,7 @@
 import type { Artist } from '../src/domain/catalogue/artist';
 import type { Place } from '../src/domain/catalogue/place';
 import type { Work } from '../src/domain/catalogue/work';
+import { getYearBounds } from '../src/domain/catalogue/workDate';
 
 interface CatalogueRecords {
   works: Work[];
@@ -26,7 +27,8 @@ export function validateCatalogue(
 }
 
 function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
-  const { id, artistIds, placeId, yearFrom, yearTo } = work;
+  const { id, artistIds, placeId } = work;
+  const { yearFrom, yearTo } = getYearBounds(work.date);
   const problems = [...artistIds, placeId]
     .filter((referencedId) => referencedId !== null && !knownIds.has(referencedId))
     .map((referencedId) => `${id} refers to the unknown id ${referencedId}`);

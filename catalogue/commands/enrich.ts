@@ -6,7 +6,10 @@ import { createCommonsClient } from '../commons/commonsClient';
 import { enrichCatalogue } from '../commons/enrichCatalogue';
 import { readCuratedContent } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
-import { readLibraryRecords, RECORD_FILE_NAMES } from '../national-library/readNationalLibraryRecords';
+import {
+  readNationalLibraryRecords,
+  RECORD_FILE_NAMES,
+} from '../national-library/readNationalLibraryRecords';
 import { consoleReporter } from '../reporter';
 import { loadRequiredFiles } from '../sources/loadSources';
 import { runCommand } from './runCommand';
@@ -30,7 +33,7 @@ runCommand(async () => {
 
   const { sources } = readCuratedContent(CONTENT_DIRECTORY);
   const files = await loadRequiredFiles(sources, RECORD_FILE_NAMES, consoleReporter);
-  await enrichCatalogue(readLibraryRecords(files), {
+  await enrichCatalogue(readNationalLibraryRecords(files), {
     contentDirectory: CONTENT_DIRECTORY,
     client,
     reporter: consoleReporter,

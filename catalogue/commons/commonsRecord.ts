@@ -14,7 +14,7 @@ export const METADATA_KEYS = [
 /** The `extmetadata` of a file. The values of `METADATA_KEYS` are HTML. */
 type CommonsMetadata = Record<string, { value: unknown }>;
 
-/** The library's descriptions read `<title>; <details>`. A longer first part is prose. */
+/** The National Library's descriptions read `<title>; <details>`. A longer first part is prose. */
 const DESCRIPTION_TITLE_PATTERN = /^[^;\n]{1,200}(?=;)/;
 
 export function parseCommonsRecord(
@@ -29,7 +29,7 @@ export function parseCommonsRecord(
   return {
     title,
     artistNames: parseCommonsArtists(readField('Artist')),
-    ...parseCommonsDate(readField('DateTimeOriginal')),
+    date: parseCommonsDate(readField('DateTimeOriginal')),
     catalogueText: startsWithTitle ? description.slice(title.length + 1).trim() : description,
     rights: readField('LicenseShortName'),
   };

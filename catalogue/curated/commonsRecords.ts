@@ -4,15 +4,14 @@ import path from 'node:path';
 import { type } from 'arktype';
 
 import { readJsonFile, writeSortedJsonFile } from '../json';
+import { workDateSchema } from './workDateSchema';
 
 const FILE_NAME = 'commons-records.json';
 
 const commonsRecordSchema = type({
   title: 'string',
   artistNames: 'string[]',
-  dateText: 'string',
-  yearFrom: 'number.integer | null',
-  yearTo: 'number.integer | null',
+  date: workDateSchema.or('null'),
   catalogueText: 'string',
   rights: 'string',
   scanWidth: 'number.integer | null',

@@ -5,6 +5,7 @@ import { type } from 'arktype';
 import { CANTON_CODES } from '../../src/domain/catalogue/canton';
 import { THEME_IDS } from '../../src/domain/catalogue/theme';
 import { readJsonFile } from '../json';
+import { workDateSchema } from './workDateSchema';
 
 const dailyWorkSchema = type({
   '+': 'reject',
@@ -15,9 +16,7 @@ const dailyWorkSchema = type({
   'hasCaption?': 'true',
   title: 'string > 0',
   artistIds: 'string[]',
-  dateText: 'string',
-  yearFrom: 'number.integer | null',
-  yearTo: 'number.integer | null',
+  date: workDateSchema.or('null'),
   technique: 'string',
   /** Suppresses a National Library description that belongs to another print. */
   'catalogueText?': "''",

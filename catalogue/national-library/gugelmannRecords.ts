@@ -3,9 +3,10 @@ import { type } from 'arktype';
 import { isKnownPerson } from '../artists/personName';
 import { parseJson } from '../json';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord, parseWorkId } from './scanRecord';
-import { parseLibraryDate } from './gugelmannDate';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
+import { parseGugelmannDate } from './gugelmannDate';
 import { buildScanFileName } from './scanFileName';
+import { createScanRecord, parseWorkId } from './scanRecord';
 
 const fileSchema = type({
   '[string]': {
@@ -24,15 +25,15 @@ const fileSchema = type({
 /** The export lost the separator between some names: `Muster, AnnaBeispiel, Hans`. */
 const JOINED_NAMES_BOUNDARY = /(?<=, .*[\p{Ll}.])(?=\p{Lu}\p{Ll}+, )/u;
 
-export function parseGugelmannRecords(bytes: Uint8Array): LibraryRecord[] {
+export function parseGugelmannRecords(bytes: Uint8Array): SourceWorkRecord[] {
   const records = Object.values(parseJson(bytes, fileSchema, SOURCE_FILE_NAMES.gugelmann));
   return records.map((record) => ({
-    // The keys and `Signatur` are damaged in the export, so the shelf mark is the file name's.
-    ...createLibraryRecord(
+    // The keys and `Signatur` are malformed in the export, so the shelf mark is the file name's.
+    ...createScanRecord(
       parseWorkId(record.SourceURL),
       buildScanFileName(record.WikimediaCommonsTitle),
     ),
-    ...parseLibraryDate(record.Entstehungszeitraum),
+    date: parseGugelmannDate(record.Entstehungszeitraum),
     title: readText(record.TitelName),
     artistNames: record.MalerInZeichnerIn.flatMap((name) =>
       name.split(JOINED_NAMES_BOUNDARY),

@@ -1,11 +1,11 @@
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { readLibraryRecords } from './readNationalLibraryRecords';
+import { readNationalLibraryRecords } from './readNationalLibraryRecords';
 
 const FILE_NAME = 'CH-NB - Testmühle (?) - Collection Gugelmann - GS-GUGE-TEST-1.tif';
 const ENCODED_FILE_NAME = encodeURIComponent(FILE_NAME.replaceAll(' ', '_'));
 
 function readRecords(texts: Partial<Record<keyof typeof SOURCE_FILE_NAMES, string>>) {
-  return readLibraryRecords(
+  return readNationalLibraryRecords(
     new Map(
       Object.entries(texts).map(([key, text]) => [SOURCE_FILE_NAMES[key], Buffer.from(text)]),
     ),
@@ -65,7 +65,7 @@ describe('the scan list', () => {
     ['a URL encoded twice', encodeURIComponent(ENCODED_FILE_NAME)],
     ['a URL with a language', `${ENCODED_FILE_NAME}?uselang=fr`],
     ['a repeated URL', `${ENCODED_FILE_NAME}%0Ahttps:/commons.test/File:${ENCODED_FILE_NAME}`],
-  ])('gives the file name of %s', (_description, encodedFileName) => {
+  ])('extracts the file name of %s', (_description, encodedFileName) => {
     const [record] = readRecords({ scans: formatCsv(buildScanRow('nb-1', encodedFileName)) });
 
     expect(record.commonsFileName).toBe(FILE_NAME);
@@ -74,7 +74,7 @@ describe('the scan list', () => {
   it.each([
     ['of another library', buildScanRow('zbz-1')],
     ['without a file name', buildScanRow('nb-1', '')],
-  ])('gives no record for a row %s', (_description, row) => {
+  ])('returns no record for a row %s', (_description, row) => {
     expect(readRecords({ scans: formatCsv(row) })).toEqual([]);
   });
 
@@ -106,7 +106,9 @@ describe('a Gugelmann record', () => {
 
     const records = readRecords({ scans, gugelmann: buildGugelmannFile() });
 
-    expect(records).toMatchObject([{ id: 'nb-1', shelfMark: 'GS-GUGE-TEST-1', yearFrom: 1801 }]);
+    expect(records).toMatchObject([
+      { id: 'nb-1', shelfMark: 'GS-GUGE-TEST-1', date: { year: 1801 } },
+    ]);
   });
 
   it('has empty fields for "Unknown"', () => {
@@ -163,12 +165,17 @@ describe('a Schwarzenbach photograph', () => {
   });
 
   it.each([
-    [{}, { dateText: 'Mai 1931 bis Juni 1932', yearFrom: 1931, yearTo: 1932 }],
+    [{}, { year: 1931, month: 5, end: { year: 1932, month: 6 } }],
     [
-      { date: 's.d.', date_normalised: '' },
-      { dateText: '', yearFrom: null, yearTo: null },
+      { date: '3. Mai 1931', date_normalised: '1931-05-03' },
+      { year: 1931, month: 5, day: 3 },
     ],
+    [
+      { date: 'bis 1935', date_normalised: '1935/1935' },
+      { year: 1935, qualifier: 'until' },
+    ],
+    [{ date: 's.d.', date_normalised: '' }, null],
   ])('is dated from the cells %j', (cells, expectedDate) => {
-    expect(readRecords({ schwarzenbach: buildPhotoFile(cells) })).toMatchObject([expectedDate]);
+    expect(readRecords({ schwarzenbach: buildPhotoFile(cells) })[0].date).toEqual(expectedDate);
   });
 });

@@ -1,20 +1,20 @@
 import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
-import type { LibraryRecord } from './scanRecord';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { parseGugelmannRecords } from './gugelmannRecords';
-import { parseLibraryScans, parseScanSizes } from './scanList';
+import { parseScanList, parseScanSizes } from './scanList';
 import { parseSchwarzenbachPhotos } from './schwarzenbachPhotos';
 
-/** Full records precede the scan list, so they win when an id or a file occurs twice. */
+/** Full records precede the scan list, so they take precedence when an id or a file occurs twice. */
 const PARSERS_BY_FILE_NAME = {
   [SOURCE_FILE_NAMES.gugelmann]: parseGugelmannRecords,
   [SOURCE_FILE_NAMES.schwarzenbach]: parseSchwarzenbachPhotos,
-  [SOURCE_FILE_NAMES.scans]: parseLibraryScans,
+  [SOURCE_FILE_NAMES.scans]: parseScanList,
 };
 
 export const RECORD_FILE_NAMES = Object.keys(PARSERS_BY_FILE_NAME);
 
 /** Returns one record for each work with a scan of its own, from the files that are present. */
-export function readLibraryRecords(files: SourceFiles): LibraryRecord[] {
+export function readNationalLibraryRecords(files: SourceFiles): SourceWorkRecord[] {
   const records = Object.entries(PARSERS_BY_FILE_NAME).flatMap(([fileName, parseRecords]) => {
     const bytes = files.get(fileName);
     return bytes ? parseRecords(bytes) : [];
@@ -28,10 +28,10 @@ export function readLibraryRecords(files: SourceFiles): LibraryRecord[] {
 }
 
 function removeDuplicates(
-  records: LibraryRecord[],
+  records: SourceWorkRecord[],
   key: 'id' | 'commonsFileName',
-): LibraryRecord[] {
-  const firstRecords = new Map<string, LibraryRecord>();
+): SourceWorkRecord[] {
+  const firstRecords = new Map<string, SourceWorkRecord>();
   for (const record of records) {
     if (!firstRecords.has(record[key])) firstRecords.set(record[key], record);
   }

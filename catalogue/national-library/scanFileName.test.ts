@@ -33,6 +33,6 @@ it('drops stray characters before the shelf mark', () => {
   expect(parseScanFileName('CH-NB - Collection Gugelmann - xxGS-1.tiff').shelfMark).toBe('GS-1');
 });
 
-it('throws for an unknown collection', () => {
+it('throws for an unknown holding collection', () => {
   expect(() => parseScanFileName('CH-NB - Testsammlung - GS-1.tif')).toThrow('Testsammlung');
 });

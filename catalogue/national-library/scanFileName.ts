@@ -1,6 +1,6 @@
 import type { Work } from '../../src/domain/catalogue/work';
 
-const COLLECTIONS_BY_LABEL: Record<string, Pick<Work, 'source' | 'kind'>> = {
+const HOLDING_COLLECTIONS_BY_LABEL: Record<string, Pick<Work, 'source' | 'kind'>> = {
   'Collection Gugelmann': { source: 'gugelmann', kind: 'artwork' },
   'Grafiken Orts- und Landschaftsansichten': { source: 'swissViews', kind: 'artwork' },
   'Collection Max van Berchem': { source: 'vanBerchem', kind: 'photo' },
@@ -8,22 +8,22 @@ const COLLECTIONS_BY_LABEL: Record<string, Pick<Work, 'source' | 'kind'>> = {
   'Annemarie Schwarzenbach': { source: 'schwarzenbach', kind: 'photo' },
 };
 
-/** Parses `CH-NB - <title> - <collection> - <shelf mark>.<extension>`. The title is optional. */
+/** Parses `CH-NB - [<title> - ]<holding collection> - <shelf mark>.<extension>`. */
 export function parseScanFileName(
   fileName: string,
 ): Pick<Work, 'kind' | 'title' | 'source' | 'shelfMark'> {
   const parts = fileName.replace(/\.\w+$/, '').split(' - ');
-  const collection = COLLECTIONS_BY_LABEL[parts.at(-2) ?? ''];
+  const holdingCollection = HOLDING_COLLECTIONS_BY_LABEL[parts.at(-2) ?? ''];
   // Matching the prefix drops stray characters, as in `auGS-GUGE-83-23-4`.
   const shelfMark = parts.at(-1)?.match(/(?:GS|EAD|SLA).+/)?.[0];
-  if (!collection || !shelfMark) {
-    throw new Error(`Scan file name has no known collection and shelf mark: ${fileName}`);
+  if (!holdingCollection || !shelfMark) {
+    throw new Error(`Scan file name lacks a known holding collection or shelf mark: ${fileName}`);
   }
   const title = repairPunctuation(restoreTitle(parts.slice(1, -2).join(' - ')));
-  return { ...collection, title, shelfMark };
+  return { ...holdingCollection, title, shelfMark };
 }
 
-/** Commons forbids `:/[]` in a file name, so the library's upload replaced each with a hyphen. */
+/** Commons forbids `:/[]` in a file name, so the upload replaced each with a hyphen. */
 export function buildScanFileName(commonsTitle: string): string {
   return `${commonsTitle.replace(/[:/[\]]/g, '-')}.tif`;
 }

@@ -1,18 +1,19 @@
 import type { Work } from '../../src/domain/catalogue/work';
 import { parseCsv } from '../csv';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord } from './scanRecord';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { decodeFileName } from './scanFileName';
+import { createScanRecord } from './scanRecord';
 
 type ScanSize = Pick<Work, 'scanWidth' | 'scanHeight'>;
 
-/** Returns the National Library's rows that name a file. The list also covers other libraries. */
-export function parseLibraryScans(bytes: Uint8Array): LibraryRecord[] {
+/** Returns the National Library's rows that name a file. The list also covers other institutions. */
+export function parseScanList(bytes: Uint8Array): SourceWorkRecord[] {
   return parseCsv(bytes, ['id', 'image'], SOURCE_FILE_NAMES.scans)
     .filter((row) => row.id.startsWith('nb-'))
     .flatMap((row) => {
       const fileName = extractFileName(row.image);
-      return fileName ? [createLibraryRecord(row.id, fileName)] : [];
+      return fileName ? [createScanRecord(row.id, fileName)] : [];
     });
 }
 

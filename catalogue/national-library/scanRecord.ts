@@ -1,25 +1,15 @@
-import type { Work } from '../../src/domain/catalogue/work';
+import { NATIONAL_LIBRARY } from '../../src/domain/catalogue/holdingCollection';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { parseScanFileName } from './scanFileName';
-import { UNDATED } from './gugelmannDate';
-
-/** What the library's files say about a work, before artists are resolved and fields derived. */
-export interface LibraryRecord extends Omit<
-  Work,
-  'artistIds' | 'canton' | 'placeId' | 'themes' | 'colour' | 'thumbHash' | 'bundled'
-> {
-  /** As the source spells them. The principal artist is first. */
-  artistNames: string[];
-  depictedLocation: string;
-  isBlackAndWhite: boolean;
-}
 
 /** Creates a record with the fields that a scan's file name contains. */
-export function createLibraryRecord(id: string, commonsFileName: string): LibraryRecord {
+export function createScanRecord(id: string, commonsFileName: string): SourceWorkRecord {
   const fileNameFields = parseScanFileName(commonsFileName);
   return {
     id,
     ...fileNameFields,
-    ...UNDATED,
+    institutionId: NATIONAL_LIBRARY.id,
+    date: null,
     // This label names the photographer. Gugelmann and van Berchem are named as collectors.
     artistNames: fileNameFields.source === 'spelterini' ? ['Eduard Spelterini'] : [],
     technique: '',

@@ -1,9 +1,11 @@
+import type { WorkDate } from '../../src/domain/catalogue/workDate';
 import { isKnownPerson } from '../artists/personName';
 import { parseCsv } from '../csv';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { createLibraryRecord, type LibraryRecord, parseWorkId } from './scanRecord';
-import { UNDATED, type WorkDate } from './gugelmannDate';
+import { parsePartialDates } from '../works/partialDate';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { decodeFileName } from './scanFileName';
+import { createScanRecord, parseWorkId } from './scanRecord';
 
 const COLUMNS = [
   'id_sla',
@@ -23,15 +25,15 @@ const COLUMNS = [
 const VALUE_SEPARATOR = '¦';
 
 /** Only the rows published on e-manuscripta are free of copyright. */
-export function parseSchwarzenbachPhotos(bytes: Uint8Array): LibraryRecord[] {
+export function parseSchwarzenbachPhotos(bytes: Uint8Array): SourceWorkRecord[] {
   return parseCsv(bytes, COLUMNS, SOURCE_FILE_NAMES.schwarzenbach)
     .filter((row) => row.url_emanuscripta && row.url_wikimedia)
     .map((row) => ({
-      ...createLibraryRecord(
+      ...createScanRecord(
         parseWorkId(row.url_helveticarchives),
         decodeFileName(row.url_wikimedia).replace(/^.*?\/File:/, ''),
       ),
-      ...parsePhotoDate(row.date, row.date_normalised),
+      date: parsePhotoDate(row.date, row.date_normalised),
       title: formatTitle(row.title),
       shelfMark: row.id_sla,
       artistNames: row.photographer.split(VALUE_SEPARATOR).filter(isKnownPerson),
@@ -48,9 +50,11 @@ function formatTitle(cell: string): string {
 }
 
 /** `isoInterval` is an ISO 8601 date or interval of any precision, such as `1939-06/1940`. */
-function parsePhotoDate(dateText: string, isoInterval: string): WorkDate {
-  const [yearFrom, yearTo] = isoInterval.match(/\d{4}/g)?.map(Number) ?? [];
-  return yearFrom ? { dateText, yearFrom, yearTo: yearTo ?? yearFrom } : UNDATED;
+function parsePhotoDate(dateText: string, isoInterval: string): WorkDate | null {
+  const [start, end] = parsePartialDates(isoInterval);
+  if (!start) return null;
+  // The interval of `bis 1935` is `1935/1935`, so only `dateText` has the qualifier.
+  return dateText.startsWith('bis ') ? { ...start, qualifier: 'until' } : { ...start, end };
 }
 
 /** The statement is a value of the first caption column when the photograph has no caption. */

@@ -5,7 +5,7 @@ import { countImageBytes, type RenderedImage } from '../images/renderImages';
 const FIELD_PREDICATES: Record<string, (work: Work) => boolean> = {
   title: (work) => work.title !== '',
   artist: (work) => work.artistIds.length > 0,
-  date: (work) => work.dateText !== '',
+  date: (work) => work.date !== null,
   technique: (work) => work.technique !== '',
   'catalogue text': (work) => work.catalogueText !== '',
   rights: (work) => work.rights !== '',
@@ -30,7 +30,7 @@ export function formatCoverageTable(catalogue: Catalogue, images: RenderedImage[
     ...Object.entries(FIELD_PREDICATES).map(([label, hasField]) =>
       formatRow(
         `  with ${label}`,
-        columns.map((column) => formatShare(column.filter(hasField).length, column.length)),
+        columns.map((column) => formatCoverage(column.filter(hasField).length, column.length)),
       ),
     ),
     formatRow('Daily works', [dailyWorks.length]),
@@ -45,6 +45,6 @@ function formatRow(label: string, cells: (string | number)[]): string {
   return label.padEnd(22) + cells.map((cell) => String(cell).padStart(15)).join('');
 }
 
-function formatShare(count: number, totalCount: number): string {
+function formatCoverage(count: number, totalCount: number): string {
   return count === 0 ? '0' : `${count} (${Math.floor((100 * count) / totalCount)}%)`;
 }

@@ -36,6 +36,18 @@ it('writes 2,000 records to a file', () => {
   expect(JSON.parse(files['works-1.snapshot'])).toHaveLength(1);
 });
 
+it.each([
+  [null, '', null, null],
+  [{ year: 1790, end: { year: 1797 } }, '1790–1797', 1790, 1797],
+  [{ year: 1824, month: 7, qualifier: 'before' }, 'vor Juli 1824', null, 1824],
+  [{ year: 1935, qualifier: 'until' }, 'bis 1935', null, 1935],
+  [{ year: 1840, qualifier: 'from' }, 'ab 1840', 1840, null],
+])('writes the public date fields of %j', (date, dateText, yearFrom, yearTo) => {
+  const files = buildFiles([buildWork({ date })]);
+
+  expect(JSON.parse(files['works-0.snapshot'])).toMatchObject([{ dateText, yearFrom, yearTo }]);
+});
+
 it('requires every other file from the module', () => {
   const { 'snapshot.ts': moduleText, ...assets } = buildFiles();
 

@@ -5,8 +5,11 @@ import {
   type SnapshotManifest,
   TOURS_FILE_NAME,
 } from '../../src/domain/catalogue/snapshot';
-import type { WorkDetail } from '../../src/domain/catalogue/work';
+import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
+import { getYearBounds } from '../../src/domain/catalogue/workDate';
 import { LANGUAGES } from '../../src/domain/language';
+import { createI18n } from '../../src/i18n/createI18n';
+import { formatWorkDate } from '../../src/i18n/workLabels';
 import type { Catalogue } from '../buildCatalogue';
 import { splitIntoChunks } from '../chunks';
 import type { RenderedImage } from '../images/renderImages';
@@ -21,7 +24,7 @@ export function buildSnapshotFiles(
   images: RenderedImage[],
   missingSources: string[],
 ): OutputFiles {
-  const workFiles = buildRecordFiles('works', catalogue.works);
+  const workFiles = buildRecordFiles('works', addFlatDateFields(catalogue.works));
   const artistFiles = buildRecordFiles('artists', catalogue.artists);
   const placeFiles = buildRecordFiles('places', catalogue.places);
   const dataFiles: Record<string, string> = {
@@ -54,6 +57,16 @@ export function buildSnapshotFiles(
     files[getImagePath(image, 'thumbnail')] = image.thumbnail;
   }
   return files;
+}
+
+/** `dateText` (German), `yearFrom` and `yearTo` are public fields. The app reads only `date`. */
+function addFlatDateFields(works: Work[]): object[] {
+  const { t } = createI18n('de');
+  return works.map((work) => ({
+    ...work,
+    dateText: formatWorkDate(work.date, t),
+    ...getYearBounds(work.date),
+  }));
 }
 
 function buildRecordFiles(baseName: string, records: object[]): Record<string, string> {

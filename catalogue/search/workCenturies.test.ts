@@ -1,16 +1,18 @@
 import { listWorkCenturies } from './workCenturies';
 
-const UNDATED_WORK = { yearFrom: null, yearTo: null };
+const UNDATED_WORK = { date: null };
 
 describe('listWorkCenturies', () => {
   it.each([
-    [1799, 1799, [18]],
-    [1800, 1800, [19]],
-    [1790, 1805, [18, 19]],
-    [1820, null, [19]],
-    [null, 1800, [18]],
-  ])('maps the years %s to %s to %j', (yearFrom, yearTo, expectedCenturies) => {
-    expect(listWorkCenturies({ yearFrom, yearTo }, [])).toEqual(expectedCenturies);
+    [{ year: 1799 }, [18]],
+    [{ year: 1800 }, [19]],
+    [{ year: 1790, end: { year: 1805 } }, [18, 19]],
+    [{ year: 1820, qualifier: 'from' }, [19]],
+    [{ year: 1800, qualifier: 'before' }, [18]],
+    [{ year: 1800, month: 7, qualifier: 'before' }, [19]],
+    [{ year: 1800, qualifier: 'until' }, [19]],
+  ])('maps the date %j to %j', (date, expectedCenturies) => {
+    expect(listWorkCenturies({ date }, [])).toEqual(expectedCenturies);
   });
 
   it.each([
@@ -31,6 +33,6 @@ describe('listWorkCenturies', () => {
   it("ignores the artist's life when the work is dated", () => {
     const artist = { birthYear: 1763, deathYear: 1840 };
 
-    expect(listWorkCenturies({ yearFrom: 1790, yearTo: 1790 }, [artist])).toEqual([18]);
+    expect(listWorkCenturies({ date: { year: 1790 } }, [artist])).toEqual([18]);
   });
 });

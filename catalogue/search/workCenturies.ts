@@ -1,5 +1,6 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { Work } from '../../src/domain/catalogue/work';
+import { getYearBounds } from '../../src/domain/catalogue/workDate';
 import { CENTURIES } from '../../src/domain/search/filterMasks';
 
 const ADULT_AGE = 18;
@@ -18,12 +19,13 @@ function listCenturiesBetween(firstYear: number | null, lastYear: number | null)
 
 /** Returns the centuries of the work's date, or those of its artists' adult lives when undated. */
 export function listWorkCenturies(
-  { yearFrom, yearTo }: Pick<Work, 'yearFrom' | 'yearTo'>,
+  { date }: Pick<Work, 'date'>,
   artists: readonly Pick<Artist, 'birthYear' | 'deathYear'>[],
 ): number[] {
-  if (yearFrom !== null) return listCenturiesBetween(yearFrom, yearTo);
   // "Before 1800" is in the 18th century.
-  if (yearTo !== null) return [getCentury(yearTo - 1)];
+  if (date?.qualifier === 'before' && !date.month) return [getCentury(date.year - 1)];
+  const { yearFrom, yearTo } = getYearBounds(date);
+  if (date) return listCenturiesBetween(yearFrom, yearTo);
 
   const centuries = artists.flatMap(({ birthYear, deathYear }) =>
     listCenturiesBetween(birthYear === null ? null : birthYear + ADULT_AGE, deathYear),

@@ -1,7 +1,8 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { CantonCode } from '../../src/domain/catalogue/canton';
+import { HOLDING_COLLECTIONS } from '../../src/domain/catalogue/holdingCollection';
 import type { ThemeId } from '../../src/domain/catalogue/theme';
-import type { Work, WorkSourceId } from '../../src/domain/catalogue/work';
+import type { Work } from '../../src/domain/catalogue/work';
 import {
   buildSearchText,
   type SearchFields,
@@ -23,14 +24,6 @@ const THEME_LABELS: Record<ThemeId, string>[] = [
   frVocabulary,
   itVocabulary,
 ].map((vocabulary) => vocabulary.themes);
-
-/** The collections that are named after a person. */
-const COLLECTION_NAMES: Partial<Record<WorkSourceId, string>> = {
-  gugelmann: 'Gugelmann',
-  vanBerchem: 'Max van Berchem',
-  spelterini: 'Eduard Spelterini',
-  schwarzenbach: 'Annemarie Schwarzenbach',
-};
 
 /** One name is enough, as the vocabulary adds those in the other languages. */
 // prettier-ignore
@@ -60,7 +53,7 @@ export function getWorkSearchFields(
     personNames: artists.map((artist) => artist.name),
     aliases: [
       ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
-      COLLECTION_NAMES[work.source] ?? '',
+      HOLDING_COLLECTIONS[work.source].searchAlias ?? '',
     ],
     context: [
       work.catalogueText,
@@ -68,7 +61,7 @@ export function getWorkSearchFields(
       work.canton ? CANTON_NAMES[work.canton] : '',
       // The technique of a photograph says only how it is mounted.
       work.kind === 'artwork' ? work.technique : '',
-      String(work.yearFrom ?? ''),
+      String(work.date?.year ?? ''),
       work.shelfMark,
     ],
   };

@@ -1,13 +1,11 @@
 import { buildCuratedDailyWork } from '../../test/builders/catalogueFixtures';
+import { createScanRecord } from '../national-library/scanRecord';
 import { buildWorks } from './buildWorks';
-import { createLibraryRecord } from '../national-library/scanRecord';
 
 const COMMONS_RECORD = {
   title: 'Testwil am See',
   artistNames: ['Commons'],
-  dateText: '1801',
-  yearFrom: 1801,
-  yearTo: 1801,
+  date: { year: 1801 },
   catalogueText: 'Ein Boot.',
   rights: 'Public domain',
   scanWidth: 40,
@@ -16,7 +14,7 @@ const COMMONS_RECORD = {
 
 function buildRecord(overrides = {}) {
   return {
-    ...createLibraryRecord('nb-1', 'CH-NB - Collection Gugelmann - GS-1.tif'),
+    ...createScanRecord('nb-1', 'CH-NB - Collection Gugelmann - GS-1.tif'),
     ...overrides,
   };
 }
@@ -46,20 +44,18 @@ describe('a Commons record', () => {
     expect(work).toMatchObject({ ...expectedFields, artistIds: ['id-Commons'] });
   });
 
-  it("loses a conflict with the library's record", () => {
-    const libraryFields = {
+  it('does not overwrite fields of the source record', () => {
+    const sourceFields = {
       title: 'Mühle',
-      dateText: 'vor 1790',
-      yearFrom: null,
-      yearTo: 1790,
+      date: { year: 1790, qualifier: 'before' },
       catalogueText: 'Ein Rad.',
       rights: 'Gemeinfrei',
     };
-    const record = buildRecord({ ...libraryFields, artistNames: ['Library'] });
+    const record = buildRecord({ ...sourceFields, artistNames: ['Source'] });
 
     const [work] = buildTestWorks([record], { commonsRecords });
 
-    expect(work).toMatchObject({ ...libraryFields, artistIds: ['id-Library'] });
+    expect(work).toMatchObject({ ...sourceFields, artistIds: ['id-Source'] });
   });
 
   it('is an input of the classification', () => {
@@ -80,13 +76,13 @@ describe('a provisional inventory number in the title field', () => {
 });
 
 describe('a daily work', () => {
-  it('exists without a library record', () => {
+  it('exists without a source record', () => {
     const works = buildTestWorks([], { dailyWorks: [buildCuratedDailyWork()] });
 
     expect(works).toMatchObject([{ id: 'nb-1', shelfMark: 'GS-GUGE-TEST-1', bundled: true }]);
   });
 
-  it("combines its curated facts with the library's description", () => {
+  it("combines its curated facts with the source's description", () => {
     const record = buildRecord({ title: 'Mühle', catalogueText: 'Ein Rad.' });
 
     const works = buildTestWorks([record], { dailyWorks: [buildCuratedDailyWork()] });

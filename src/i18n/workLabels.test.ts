@@ -1,26 +1,41 @@
 import { buildArtist, buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { createI18n } from './createI18n';
-import { formatLifeDates, formatWorkTitle, formatWorkYears } from './workLabels';
+import { formatLifeDates, formatWorkTitle, formatWorkDate } from './workLabels';
 
 const { t } = createI18n('en');
 
 describe('formatWorkTitle', () => {
-  it('labels an untitled work by its collection, canton and shelf mark', () => {
+  it('labels an untitled work by its holding collection, canton and shelf mark', () => {
     const work = buildWorkDetail({ title: '', canton: 'GE', shelfMark: 'GS-TEST-7' });
 
     expect(formatWorkTitle(work, t)).toBe('Gugelmann Collection, Geneva, GS-TEST-7');
   });
 });
 
-describe('formatWorkYears', () => {
+describe('formatWorkDate', () => {
   it.each([
-    [1790, 1797, '1790–1797'],
-    [1790, 1790, '1790'],
-    [null, 1790, 'before 1790'],
-    [1790, null, '1790 or later'],
-    [null, null, ''],
-  ])('formats yearFrom %s and yearTo %s as "%s"', (yearFrom, yearTo, expectedText) => {
-    expect(formatWorkYears({ yearFrom, yearTo }, t)).toBe(expectedText);
+    [{ year: 1790 }, '1790'],
+    [{ year: 1790, end: { year: 1797 } }, '1790–1797'],
+    [{ year: 1790, end: { year: 1790 } }, '1790'],
+    [{ year: 1941, month: 12, end: { year: 1942, month: 1 } }, 'December 1941–January 1942'],
+    [{ year: 1935, qualifier: 'until' }, 'until 1935'],
+    [{ year: 1806, qualifier: 'about' }, 'about 1806'],
+    [{ year: 1824, month: 7, qualifier: 'before' }, 'before July 1824'],
+    [{ year: 1790, qualifier: 'from' }, '1790 or later'],
+    [null, ''],
+  ])('formats %j as "%s"', (date, expectedText) => {
+    expect(formatWorkDate(date, t)).toBe(expectedText);
+  });
+
+  it.each([
+    ['de', '2. Mai 1804'],
+    ['en', '2 May 1804'],
+    ['fr', '2 mai 1804'],
+    ['it', '2 maggio 1804'],
+  ])('formats a day in %s as "%s"', (language, expectedText) => {
+    expect(formatWorkDate({ year: 1804, month: 5, day: 2 }, createI18n(language).t)).toBe(
+      expectedText,
+    );
   });
 });
 

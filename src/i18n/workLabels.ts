@@ -1,30 +1,37 @@
 import type { TFunction } from 'i18next';
 
 import type { ArtistReference } from '../domain/catalogue/artist';
+import { HOLDING_COLLECTIONS } from '../domain/catalogue/holdingCollection';
 import type { WorkSummary } from '../domain/catalogue/work';
+import type { PartialDate, WorkDate } from '../domain/catalogue/workDate';
 
-/** Returns the title, or the collection, canton and shelf mark of an untitled work. */
+/** Returns the title, or the holding collection, canton and shelf mark of an untitled work. */
 export function formatWorkTitle(work: WorkSummary, t: TFunction): string {
   if (work.title) return work.title;
   const cantonName = work.canton && t(`vocabulary.cantons.${work.canton}`);
-  return [t(`vocabulary.workSources.${work.source}`), cantonName, work.shelfMark]
+  return [t(HOLDING_COLLECTIONS[work.source].nameKey), cantonName, work.shelfMark]
     .filter(Boolean)
     .join(', ');
 }
 
-/** Returns an empty string for an undated work. */
-export function formatWorkYears(
-  { yearFrom, yearTo }: Pick<WorkSummary, 'yearFrom' | 'yearTo'>,
-  t: TFunction,
-): string {
-  if (yearFrom === null) return yearTo === null ? '' : t('common.years.before', { year: yearTo });
-  if (yearTo === null) return t('common.years.from', { year: yearFrom });
-  return yearFrom === yearTo ? String(yearFrom) : `${yearFrom}–${yearTo}`;
+function formatPartialDate({ year, month, day }: PartialDate, t: TFunction): string {
+  if (!month) return String(year);
+  const monthAndYear = `${t('common.date.months', { returnObjects: true })[month - 1]} ${year}`;
+  return day ? t('common.date.day', { day, monthAndYear }) : monthAndYear;
 }
 
-/** Returns the principal artist and the years, whichever are recorded. */
+/** Returns, for example, `1790–1797` or `before July 1824`, and an empty string for null. */
+export function formatWorkDate(date: WorkDate | null, t: TFunction): string {
+  if (!date) return '';
+  const startText = formatPartialDate(date, t);
+  const endText = formatPartialDate(date.end ?? date, t);
+  const text = startText === endText ? startText : `${startText}–${endText}`;
+  return date.qualifier ? t(`common.date.${date.qualifier}`, { date: text }) : text;
+}
+
+/** Returns the principal artist and the date, whichever are recorded. */
 export function formatWorkByline(work: WorkSummary, t: TFunction): string {
-  return [work.artistName, formatWorkYears(work, t)].filter(Boolean).join(', ');
+  return [work.artistName, formatWorkDate(work.date, t)].filter(Boolean).join(', ');
 }
 
 /** Returns an empty string when neither year is recorded. */

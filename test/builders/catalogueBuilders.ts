@@ -8,9 +8,7 @@ export function buildWork(overrides: Partial<Work> = {}): Work {
     kind: 'artwork',
     title: 'Testansicht',
     artistIds: [],
-    dateText: '',
-    yearFrom: null,
-    yearTo: null,
+    date: null,
     canton: null,
     placeId: null,
     themes: [],
@@ -18,6 +16,7 @@ export function buildWork(overrides: Partial<Work> = {}): Work {
     technique: '',
     dimensions: '',
     source: 'gugelmann',
+    institutionId: 'nb',
     shelfMark: 'GS-TEST-1',
     rights: '',
     catalogueText: '',
@@ -26,6 +25,7 @@ export function buildWork(overrides: Partial<Work> = {}): Work {
     scanHeight: 3000,
     thumbHash: null,
     bundled: false,
+    hasCaption: false,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { CANTON_CODES } from '../../src/domain/catalogue/canton';
+import { DATE_QUALIFIERS } from '../../src/domain/catalogue/workDate';
 import { buildArtist, buildWorkDetail } from './catalogueBuilders';
 
 const RANDOM_RESOLUTION = 2 ** 30;
@@ -29,12 +30,13 @@ const workArbitrary = fc
     title: fc.nat(99).map((letterCount) => 'x'.repeat(letterCount)),
     artists: fc.shuffledSubarray(ARTISTS, { maxLength: 3 }),
     canton: fc.option(fc.constantFrom(...CANTON_CODES)),
-    yearFrom: fc.option(fc.integer({ min: 1490, max: 1900 })),
-    yearCount: fc.option(fc.nat(25)),
+    year: fc.option(fc.integer({ min: 1490, max: 1900 })),
+    yearCount: fc.nat(25),
+    qualifier: fc.constantFrom(undefined, undefined, ...DATE_QUALIFIERS),
   })
-  .map(({ yearCount, ...fields }) => {
-    const yearTo = yearCount === null ? null : (fields.yearFrom ?? 1800) + yearCount;
-    return buildWorkDetail({ ...fields, yearTo });
+  .map(({ year, yearCount, qualifier, ...fields }) => {
+    const date = year === null ? null : { year, end: { year: year + yearCount }, qualifier };
+    return buildWorkDetail({ ...fields, date });
   });
 
 export function buildImages(works: { id: string }[]) {
@@ -42,7 +44,7 @@ export function buildImages(works: { id: string }[]) {
 }
 
 /** Daily works with missing fields, repeated titles, related artists and missing images. */
-export const quizSourceArbitrary = fc
+export const quizInputArbitrary = fc
   .tuple(fc.array(workArbitrary, { minLength: 40, maxLength: 60 }), fc.nat(60))
   .map(([works, imageCount]) => {
     const dailyWorks = works.map((work, index) => ({ ...work, id: `nb-${index}` }));

@@ -21,7 +21,7 @@ export function createQuizServices(questionType = 'canton', { hasImages = true }
     const fieldsByType = {
       artist: { artistIds: [ARTISTS[index % ARTISTS.length].id] },
       canton: { canton: 'BE' },
-      yearRange: { yearFrom: 1793, yearTo: 1793 },
+      yearRange: { date: { year: 1793 } },
     };
     const title = `Testberg ${letter}`;
     return buildWork({

@@ -1,5 +1,5 @@
 export interface Artist {
-  /** `sik-<SIKART id>`, or `nb-artist-<name slug>` for a person known only to the library. */
+  /** `sik-<SIKART id>`, or `nb-artist-<name slug>` for a person who is not in SIKART. */
   id: string;
   /** Given name first. */
   name: string;

@@ -25,11 +25,6 @@ export interface SnapshotManifest {
   missingSources: string[];
 }
 
-export interface DailyWork extends WorkDetail {
-  /** The bundled image includes a caption with the place, the artist or the year. */
-  hasCaption?: boolean;
-}
-
 /** A daily work's image files, as Metro asset ids, and the pixel size of `display`. */
 export interface BundledImage {
   display: number;
@@ -42,7 +37,7 @@ export interface BundledImage {
 export interface BundledSnapshot {
   manifest: SnapshotManifest;
   /** In rotation order. They are part of the bundle, so nothing waits for the import. */
-  dailyWorks: DailyWork[];
+  dailyWorks: WorkDetail[];
   /** By work id. */
   images: Record<string, BundledImage>;
   /** Metro asset ids by snapshot file name. */

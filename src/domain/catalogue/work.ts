@@ -2,34 +2,23 @@ import type { ArtistReference } from './artist';
 import type { CantonCode } from './canton';
 import type { ColourId } from './colour';
 import type { ThemeId } from './theme';
+import type { WorkDate } from './workDate';
 
 export type WorkKind = 'artwork' | 'photo';
 
-export const WORK_SOURCE_IDS = [
-  'gugelmann',
-  'swissViews',
-  'vanBerchem',
-  'spelterini',
-  'schwarzenbach',
-] as const;
-
-/** The collection of the Swiss National Library that holds a work. */
-export type WorkSourceId = (typeof WORK_SOURCE_IDS)[number];
+/** A key of `HOLDING_COLLECTIONS`. */
+export type HoldingCollectionId =
+  'gugelmann' | 'swissViews' | 'vanBerchem' | 'spelterini' | 'schwarzenbach';
 
 /** A catalogue record. A text field that the sources do not record is an empty string. */
 export interface Work {
-  /** `nb-<HelveticArchives id>`. */
+  /** The publisher's id with a prefix, such as `nb-<HelveticArchives id>`. */
   id: string;
   kind: WorkKind;
   title: string;
   /** The principal artist is first. */
   artistIds: string[];
-  /** The date in the catalogue's language, such as `1790–1797` or `Mai 1939`. */
-  dateText: string;
-  /** Null when the work is undated, or dated only as "before `yearTo`". */
-  yearFrom: number | null;
-  /** Null when the work is undated, or dated only as "from `yearFrom`". */
-  yearTo: number | null;
+  date: WorkDate | null;
   canton: CantonCode | null;
   /** The heritage place that the work depicts. */
   placeId: string | null;
@@ -38,7 +27,9 @@ export interface Work {
   technique: string;
   /** Physical dimensions. */
   dimensions: string;
-  source: WorkSourceId;
+  source: HoldingCollectionId;
+  /** The holder of the original, which can differ from the publisher of the record. */
+  institutionId: string | null;
   shelfMark: string;
   /** The record's own rights statement. */
   rights: string;
@@ -51,6 +42,8 @@ export interface Work {
   thumbHash: string | null;
   /** True for a daily work. */
   bundled: boolean;
+  /** The bundled image includes a caption with the place, the artist or the year. */
+  hasCaption: boolean;
 }
 
 /** The fields that a grid cell or list row displays. */
@@ -59,8 +52,7 @@ export interface WorkSummary extends Pick<
   | 'id'
   | 'kind'
   | 'title'
-  | 'yearFrom'
-  | 'yearTo'
+  | 'date'
   | 'canton'
   | 'source'
   | 'shelfMark'

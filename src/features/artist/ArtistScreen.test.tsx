@@ -27,7 +27,7 @@ describe('Artist', () => {
     expect(await screen.findByText(SAMPLE_DAILY_WORK.title)).toBeOnTheScreen();
   });
 
-  it('says when the catalogue has no works by the artist', async () => {
+  it('shows the empty state for an artist without works', async () => {
     await renderArtist({});
 
     expect(await screen.findByText('This catalogue has no works by this artist')).toBeOnTheScreen();

@@ -114,7 +114,7 @@ describe('AudioGuideScreen', () => {
     expect(device.hasWakeLock()).toBe(false);
   });
 
-  it('keeps speaking when the picture is enlarged', async () => {
+  it('keeps speaking when the image is enlarged', async () => {
     const { speech } = await startGuide();
     speech.cancelUtterances.mockClear();
 

@@ -19,12 +19,12 @@ import { VoiceSettingsButton } from './voices/VoiceSettingsButton';
 
 const THUMBNAIL_HEIGHT = 92;
 const MAX_THUMBNAIL_WIDTH_FRACTION = 0.35;
-/** Leaves room for the current sentence. */
+/** Reserves height for the current sentence. */
 const MAX_ENLARGED_HEIGHT_FRACTION = 0.38;
 /** The header does not scroll. The transcript repeats its texts at a larger size. */
 const MAX_FONT_SCALE = 1.3;
 
-/** The picture enlarges in place, because opening the zoom screen would pause the guide. */
+/** The image enlarges inline, because opening the zoom screen would pause the guide. */
 export function GuideHeader({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

@@ -15,7 +15,7 @@ interface TranscriptProps {
   sentences: GuideSentence[];
   currentIndex: number;
   skippedLanguages: Language[];
-  /** Shown above the sentences, and scrolled into view in place of the current one. */
+  /** Shown above the sentences, and scrolled into view instead of the current one. */
   notice: ReactNode;
   onSeek: (sentenceIndex: number) => void;
 }
@@ -40,7 +40,7 @@ export function Transcript({
   }, []);
 
   useEffect(() => {
-    // Scrolling now would move the transcript away under the user's finger.
+    // Skip scrollTo while isDraggingRef is true, since it would override the drag offset.
     if (isDraggingRef.current) return;
     const extent = extentsRef.current[currentIndex];
     const y = extent && !hasNotice ? getScrollOffset(extent, viewportHeight) : 0;

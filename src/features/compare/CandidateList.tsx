@@ -8,7 +8,7 @@ import { List } from '../../ui/lists/List';
 
 interface Candidate {
   work: WorkSummary;
-  /** Replaces the artist and years. */
+  /** Replaces the artist and date. */
   subtitle?: string;
 }
 
@@ -36,7 +36,7 @@ export function CandidateList({
   );
 }
 
-/** Offers those of `workIds` that the catalogue still has. */
+/** Omits each id in `workIds` that is not in the catalogue. */
 export function SavedCandidateList({
   workIds,
   ...listProps

@@ -18,13 +18,13 @@ import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { spacing } from '../../ui/tokens';
 import { CandidateList, SavedCandidateList } from './CandidateList';
 
-const SOURCES = ['connections', 'favourites', 'recent', 'search'] as const;
+const TABS = ['connections', 'favourites', 'recent', 'search'] as const;
 const EMPTY_STATE_ICONS = { connections: Link, favourites: Heart, recent: Clock };
 
 interface WorkPickerProps {
   /** The work whose connections are offered. */
   referenceWork: WorkDetail;
-  /** Omitted from every source except the search. */
+  /** Omitted from every tab except the search. */
   excludedWorkIds: string[];
   onSelect: (workId: string) => void;
 }
@@ -35,22 +35,22 @@ export function WorkPicker({
   onSelect,
 }: WorkPickerProps): ReactNode {
   const { t } = useTranslation();
-  const [source, setSource] = useState<(typeof SOURCES)[number]>('connections');
+  const [tab, setTab] = useState<(typeof TABS)[number]>('connections');
   const connectionsQuery = useConnectionsQuery(referenceWork);
   const libraryQueries = { favourites: useFavouritesQuery(), recent: useHistoryQuery() };
 
-  function renderSource(): ReactNode {
-    if (source === 'search') return <WorkSearchList onSelect={onSelect} />;
+  function renderTab(): ReactNode {
+    if (tab === 'search') return <WorkSearchList onSelect={onSelect} />;
 
     const emptyState = (
       <EmptyState
-        icon={EMPTY_STATE_ICONS[source]}
-        title={t(`compare.empty.${source}`)}
-        action={{ label: t('compare.searchCatalogue'), onPress: () => setSource('search') }}
+        icon={EMPTY_STATE_ICONS[tab]}
+        title={t(`compare.empty.${tab}`)}
+        action={{ label: t('compare.searchCatalogue'), onPress: () => setTab('search') }}
       />
     );
     const listProps = { emptyState, excludedWorkIds, onSelect };
-    if (source === 'connections') {
+    if (tab === 'connections') {
       return (
         <QueryContent query={connectionsQuery}>
           {(connections) => (
@@ -66,7 +66,7 @@ export function WorkPicker({
       );
     }
     return (
-      <QueryContent<{ workId: string }[]> query={libraryQueries[source]}>
+      <QueryContent<{ workId: string }[]> query={libraryQueries[tab]}>
         {(entries) => (
           <SavedCandidateList workIds={entries.map(({ workId }) => workId)} {...listProps} />
         )}
@@ -78,19 +78,19 @@ export function WorkPicker({
     <>
       <ContentColumn>
         <SegmentedTabs
-          segments={SOURCES}
-          selectedSegment={source}
-          getLabel={(segment) => t(`compare.sources.${segment}`)}
-          onSelect={setSource}
+          segments={TABS}
+          selectedSegment={tab}
+          getLabel={(segment) => t(`compare.tabs.${segment}`)}
+          onSelect={setTab}
         />
       </ContentColumn>
-      <View key={source} style={styles.source}>
-        {renderSource()}
+      <View key={tab} style={styles.tab}>
+        {renderTab()}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  source: { flex: 1, paddingTop: spacing.xs },
+  tab: { flex: 1, paddingTop: spacing.xs },
 });

@@ -18,8 +18,7 @@ function buildViews(years) {
     buildWork({
       id: `nb-${year}`,
       title: `Ansicht ${year}`,
-      yearFrom: year,
-      yearTo: year,
+      date: { year },
       placeId: 'kgs-1',
       bundled: true,
     }),

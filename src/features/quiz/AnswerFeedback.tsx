@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatWorkByline, formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
+import { formatWorkByline, formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { QuizQuestion } from './model/question';
@@ -19,7 +19,10 @@ export function AnswerFeedback({ question, selectedIndex }: AnswerFeedbackProps)
   const feedback = formatFeedback(question, selectedIndex, t);
   useAnnouncement(feedback);
   // The feedback on an artist question already names the artist.
-  const formatDetails = question.type === 'artist' ? formatWorkYears : formatWorkByline;
+  const details =
+    question.type === 'artist'
+      ? formatWorkDate(question.work.date, t)
+      : formatWorkByline(question.work, t);
 
   return (
     <View accessible>
@@ -28,7 +31,7 @@ export function AnswerFeedback({ question, selectedIndex }: AnswerFeedbackProps)
         <Text variant="caption">{formatWorkTitle(question.work, t)}</Text>
       )}
       <Text variant="caption" colour="textSecondary">
-        {formatDetails(question.work, t)}
+        {details}
       </Text>
     </View>
   );

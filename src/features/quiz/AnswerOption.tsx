@@ -37,7 +37,7 @@ export function AnswerOption({ label, state, onPress }: AnswerOptionProps): Reac
     <Touchable
       testID="answer-option"
       aria-label={isMarked ? t(`quiz.option.${state}`, { label }) : label}
-      // `disabled` would also dim the right answer.
+      // `disabled` would also dim the correct option.
       aria-disabled={isAnswered}
       onPress={isAnswered ? undefined : onPress}
       style={[styles.option, { backgroundColor: palette[fill], borderColor: palette[border] }]}

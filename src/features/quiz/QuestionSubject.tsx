@@ -11,7 +11,7 @@ import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import type { QuizQuestion } from './model/question';
 
-/** Leaves room for the question and its options. */
+/** Reserves height for the question and its options. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.36;
 
 /** The work that a question is about, without anything that reveals the answer. */

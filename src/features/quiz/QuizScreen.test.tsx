@@ -63,7 +63,7 @@ describe('Quiz question', () => {
     expect(screen.queryByRole('img')).toBeNull();
   });
 
-  it('confirms a right answer', async () => {
+  it('confirms a correct answer', async () => {
     await renderQuiz();
 
     await pressControl('Bern');
@@ -71,7 +71,7 @@ describe('Quiz question', () => {
     expect(screen.getByText('Correct: Bern')).toBeOnTheScreen();
   });
 
-  it('announces the right answer after a wrong one', async () => {
+  it('announces the correct answer after an incorrect one', async () => {
     await renderQuiz();
 
     await pressControl(getDistractorLabel());
@@ -81,7 +81,7 @@ describe('Quiz question', () => {
     );
   });
 
-  it('labels the selected and the right option after a wrong answer', async () => {
+  it('labels the selected and the correct option after an incorrect answer', async () => {
     await renderQuiz();
     const distractorLabel = getDistractorLabel();
 

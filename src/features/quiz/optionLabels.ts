@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatWorkYears } from '../../i18n/workLabels';
+import { formatWorkDate } from '../../i18n/workLabels';
 import type { QuizQuestion } from './model/question';
 
 export function listOptionLabels(question: QuizQuestion, t: TFunction): string[] {
@@ -8,13 +8,15 @@ export function listOptionLabels(question: QuizQuestion, t: TFunction): string[]
     case 'artist':
       return question.options.map((artist) => artist.name);
     case 'yearRange':
-      return question.options.map((yearRange) => formatWorkYears(yearRange, t));
+      return question.options.map(({ yearFrom, yearTo }) =>
+        formatWorkDate({ year: yearFrom, end: { year: yearTo } }, t),
+      );
     case 'canton':
       return question.options.map((canton) => t(`vocabulary.cantons.${canton}`));
   }
 }
 
-/** States whether `selectedIndex` is right, and names the right answer in both cases. */
+/** States whether `selectedIndex` is correct, and names the correct answer in both cases. */
 export function formatFeedback(
   question: QuizQuestion,
   selectedIndex: number | undefined,

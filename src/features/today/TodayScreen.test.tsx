@@ -10,8 +10,7 @@ const DAILY_WORKS = [1801, 1802, 1803].map((year) =>
   buildWork({
     id: `nb-${year}`,
     title: `Blatt ${year}`,
-    yearFrom: year,
-    yearTo: year,
+    date: { year },
     bundled: true,
   }),
 );

@@ -1,32 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Work, WorkSourceId } from '../../domain/catalogue/work';
+import { HOLDING_COLLECTIONS } from '../../domain/catalogue/holdingCollection';
+import type { Work } from '../../domain/catalogue/work';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { formatWorkDate } from '../../i18n/workLabels';
 import { buildCommonsPageUrl } from '../../sources/commonsUrls';
-import { buildLibraryRecordUrl, OPEN_USE_TERMS_URL } from '../../sources/recordUrls';
 import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 
-/** Whether the library publishes the collection's data set under the "Open use" terms. */
-const HAS_OPEN_USE_TERMS: Record<WorkSourceId, boolean> = {
-  gugelmann: true,
-  swissViews: false,
-  vanBerchem: true,
-  spelterini: true,
-  schwarzenbach: true,
-};
-
-/** Shows the record's statement, else the collection's terms, else a link to the scan's page. */
+/** Shows `work.rights`, else the holding collection's terms, else a link to the Commons page. */
 function RightsRow({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const label = t('vocabulary.fields.rights');
   if (work.rights) return <FieldRow label={label} value={work.rights} />;
 
-  const { value, url } = HAS_OPEN_USE_TERMS[work.source]
-    ? { value: t('work.openTerms'), url: OPEN_USE_TERMS_URL }
+  const { terms } = HOLDING_COLLECTIONS[work.source];
+  const { value, url } = terms
+    ? { value: t(terms.nameKey), url: terms.url }
     : { value: t('work.seeCommons'), url: buildCommonsPageUrl(work.commonsFileName) };
   return <FieldRow label={label} value={value} onPress={() => openUrl(url)} />;
 }
@@ -39,10 +32,11 @@ function DimensionsRow({ work }: { work: Work }): ReactNode {
   return <FieldRow label={t('vocabulary.fields.dimensions')} value={lines.join('\n')} />;
 }
 
-/** The library's record, in its original language. */
+/** The publisher's record. Its texts are in their original language. */
 export function CatalogueEntry({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const { nameKey, publisher } = HOLDING_COLLECTIONS[work.source];
   return (
     <Section title={t('work.catalogueEntry')}>
       {work.catalogueText !== '' && (
@@ -50,18 +44,15 @@ export function CatalogueEntry({ work }: { work: Work }): ReactNode {
           {work.catalogueText}
         </Text>
       )}
-      <FieldRow label={t('vocabulary.fields.date')} value={work.dateText} />
+      <FieldRow label={t('vocabulary.fields.date')} value={formatWorkDate(work.date, t)} />
       <FieldRow label={t('vocabulary.fields.technique')} value={work.technique} />
       <DimensionsRow work={work} />
-      <FieldRow
-        label={t('vocabulary.fields.collection')}
-        value={t(`vocabulary.workSources.${work.source}`)}
-      />
+      <FieldRow label={t('vocabulary.fields.holdingCollection')} value={t(nameKey)} />
       <FieldRow label={t('vocabulary.fields.shelfMark')} value={work.shelfMark} />
       <FieldRow
         label={t('vocabulary.fields.source')}
-        value={t('vocabulary.nationalLibrary')}
-        onPress={() => openUrl(buildLibraryRecordUrl(work.id))}
+        value={t(publisher.nameKey)}
+        onPress={() => openUrl(publisher.buildRecordUrl(work))}
       />
       <RightsRow work={work} />
     </Section>

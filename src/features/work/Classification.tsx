@@ -5,7 +5,7 @@ import type { Work } from '../../domain/catalogue/work';
 import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
 
-/** The fields that the catalogue build derives, kept apart from the library's record. */
+/** The fields that the catalogue build derives, kept apart from the publisher's record. */
 export function Classification({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
   const canton = work.canton ? t(`vocabulary.cantons.${work.canton}`) : '';

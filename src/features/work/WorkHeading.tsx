@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkDetail } from '../../domain/catalogue/work';
-import { formatWorkTitle, formatWorkYears } from '../../i18n/workLabels';
+import { formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -25,8 +25,8 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
             onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
           />
         ))}
-        <Text colour="textSecondary" style={styles.years}>
-          {formatWorkYears(work, t) || t('work.undated')}
+        <Text colour="textSecondary" style={styles.date}>
+          {formatWorkDate(work.date, t) || t('work.undated')}
         </Text>
       </View>
     </View>
@@ -36,5 +36,5 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingBottom: spacing.xs, paddingTop: spacing.md },
   byline: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  years: { paddingVertical: spacing.xxs },
+  date: { paddingVertical: spacing.xxs },
 });

@@ -33,7 +33,7 @@ describe('Work detail', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('opens the record at the library', async () => {
+  it('opens the record URL of the publisher', async () => {
     const { device } = await renderWork({});
 
     await pressControl('Swiss National Library', 'link');
@@ -70,7 +70,7 @@ describe('Work detail', () => {
     );
   });
 
-  it('says why a connected work is related', async () => {
+  it('shows the reason of a connection', async () => {
     await renderWork({ artistIds: [SAMPLE_ARTIST.id] });
 
     expect(await screen.findByText('Also by Anna Muster')).toBeOnTheScreen();

@@ -9,8 +9,7 @@ it('has the title, the artist and the localized years of the work', () => {
     ...buildWorkDetail(),
     title: 'Testberg',
     artistName: 'Anna Muster',
-    yearFrom: null,
-    yearTo: 1790,
+    date: { year: 1790, qualifier: 'before' },
   };
 
   expect(buildWidgetCaption(work, t)).toMatchObject({

@@ -59,9 +59,9 @@ describe('listWorksByPlaces', () => {
     const database = await openTestCatalogue({
       works: [
         buildWork({ id: 'nb-1', placeId: 'kgs-1' }),
-        buildWork({ id: 'nb-2', placeId: 'kgs-1', yearFrom: 1900 }),
-        buildWork({ id: 'nb-3', placeId: 'kgs-2', yearTo: 1780 }),
-        buildWork({ id: 'nb-4', placeId: 'kgs-3', yearFrom: 1700 }),
+        buildWork({ id: 'nb-2', placeId: 'kgs-1', date: { year: 1900 } }),
+        buildWork({ id: 'nb-3', placeId: 'kgs-2', date: { year: 1780, qualifier: 'before' } }),
+        buildWork({ id: 'nb-4', placeId: 'kgs-3', date: { year: 1700 } }),
       ],
     });
 

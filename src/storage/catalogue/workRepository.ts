@@ -1,6 +1,8 @@
 import type { ArtistReference } from '../../domain/catalogue/artist';
 import type { WorkDetail, WorkSummary } from '../../domain/catalogue/work';
+import type { WorkDate } from '../../domain/catalogue/workDate';
 import type { SnapshotWork } from '../../domain/search/snapshotRecords';
+import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
 
@@ -9,8 +11,7 @@ export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
   'kind',
   'title',
   'artistName',
-  'yearFrom',
-  'yearTo',
+  'date',
   'canton',
   'source',
   'shelfMark',
@@ -30,8 +31,7 @@ const INDEX_FIELDS: Exclude<keyof SnapshotWork, keyof WorkDetail>[] = [
   'themeMask',
 ];
 
-/** Selects a WorkSummary from a row of `work_records`. */
-export const WORK_SUMMARY_COLUMNS = SUMMARY_FIELDS.map(
+const WORK_SUMMARY_COLUMNS = SUMMARY_FIELDS.map(
   (field) => `record ->> '$.${field}' AS ${field}`,
 ).join(', ');
 
@@ -54,14 +54,27 @@ export async function getWork(database: SqlExecutor, id: string): Promise<WorkDe
   return { ...work, artists };
 }
 
+/** `fromClause` must include the table `work_records`. */
+export async function selectWorkSummaries(
+  database: SqlExecutor,
+  fromClause: string,
+  parameters: SqlValue[],
+): Promise<WorkSummary[]> {
+  const rows = await database.query<Omit<WorkSummary, 'date'> & { date: string | null }>(
+    `SELECT ${WORK_SUMMARY_COLUMNS} ${fromClause}`,
+    parameters,
+  );
+  return rows.map((row) => ({ ...row, date: JSON.parse(row.date ?? 'null') as WorkDate | null }));
+}
+
 /** Returns the works in the order of `ids`. An id that is not in the catalogue is omitted. */
 export function getWorkSummaries(
   database: SqlExecutor,
   ids: readonly string[],
 ): Promise<WorkSummary[]> {
-  return database.query(
-    `SELECT ${WORK_SUMMARY_COLUMNS}
-     FROM json_each(?) CROSS JOIN works ON works.id = value JOIN work_records USING (position)
+  return selectWorkSummaries(
+    database,
+    `FROM json_each(?) CROSS JOIN works ON works.id = value JOIN work_records USING (position)
      ORDER BY key`,
     [JSON.stringify(ids)],
   );
@@ -72,10 +85,11 @@ export function listWorksByPlaces(
   database: SqlExecutor,
   placeIds: readonly string[],
 ): Promise<WorkSummary[]> {
-  return database.query(
-    `SELECT ${WORK_SUMMARY_COLUMNS} FROM works JOIN work_records USING (position)
+  return selectWorkSummaries(
+    database,
+    `FROM works JOIN work_records USING (position)
      WHERE place_id IN (SELECT value FROM json_each(?))
-     ORDER BY coalesce(yearFrom, yearTo) NULLS LAST, position`,
+     ORDER BY record ->> '$.date.year' NULLS LAST, position`,
     [JSON.stringify(placeIds)],
   );
 }

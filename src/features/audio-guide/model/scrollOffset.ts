@@ -3,7 +3,7 @@ export interface VerticalExtent {
   height: number;
 }
 
-/** The share of the free space that is above the sentence. The rest shows what comes next. */
+/** The fraction of the unused viewport height that is above the sentence. */
 const LEADING_SPACE_FRACTION = 1 / 3;
 
 /** Returns the offset that shows all of `sentence`, or its start if it exceeds the viewport. */

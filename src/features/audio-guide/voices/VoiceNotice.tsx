@@ -12,7 +12,7 @@ interface VoiceNoticeProps {
   onRetry: () => void;
 }
 
-/** Says why nothing is spoken, and how to install a voice. */
+/** Shows the cause of a speech failure and the steps to install a voice. */
 export function VoiceNotice({ problem, onRetry }: VoiceNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (

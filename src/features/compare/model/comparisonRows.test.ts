@@ -26,10 +26,10 @@ function getCells(rows, field) {
 describe('buildComparisonRows', () => {
   it.each([
     ['artist', { artists: [PAINTER] }, 'Anna Muster'],
-    ['date', { yearFrom: 1790, yearTo: 1795 }, '1790–1795'],
+    ['date', { date: { year: 1790, end: { year: 1795 } } }, '1790–1795'],
     ['technique', { technique: 'Aquatinta' }, 'Aquatinta'],
     ['dimensions', { dimensions: '20 x 30 cm' }, '20 x 30 cm'],
-    ['collection', { source: 'gugelmann' }, 'Gugelmann Collection'],
+    ['holdingCollection', { source: 'gugelmann' }, 'Gugelmann Collection'],
     ['canton', { canton: 'BE' }, 'Bern'],
     ['themes', { themes: ['lakes'] }, 'Lakes'],
     ['colour', { colour: 'blue' }, 'Blue'],
@@ -53,7 +53,7 @@ describe('buildComparisonRows', () => {
   });
 
   it('omits the fields that neither work records', () => {
-    expect(compareWorks({}, {}).map((row) => row.field)).toEqual(['collection']);
+    expect(compareWorks({}, {}).map((row) => row.field)).toEqual(['holdingCollection']);
   });
 
   it('has an empty cell for a field that one work does not record', () => {
@@ -77,7 +77,21 @@ describe('countSharedValues', () => {
       { artists: [PAINTER] },
       { artists: [{ ...PAINTER, id: 'sik-9' }] },
     ],
-    ['a latest and an earliest year', { yearTo: 1790 }, { yearFrom: 1790 }],
+    [
+      'a latest and an earliest year',
+      { date: { year: 1790, qualifier: 'before' } },
+      { date: { year: 1790, qualifier: 'from' } },
+    ],
+    [
+      'a latest and an exact year',
+      { date: { year: 1935, qualifier: 'until' } },
+      { date: { year: 1935 } },
+    ],
+    [
+      'an approximate and an exact year',
+      { date: { year: 1806, qualifier: 'about' } },
+      { date: { year: 1806 } },
+    ],
   ])('does not count %s', (_description, leftFields, rightFields) => {
     expect(countSharedValues(compareWorks(leftFields, rightFields))).toBe(0);
   });

@@ -1,10 +1,17 @@
 import type { TFunction } from 'i18next';
 
+import { HOLDING_COLLECTIONS } from '../../../domain/catalogue/holdingCollection';
 import type { WorkDetail } from '../../../domain/catalogue/work';
-import { formatWorkYears } from '../../../i18n/workLabels';
+import { formatWorkDate } from '../../../i18n/workLabels';
 
-/** Fields of the library's record. */
-export const RECORD_FIELDS = ['artist', 'date', 'technique', 'dimensions', 'collection'] as const;
+/** Fields of the publisher's record. */
+export const RECORD_FIELDS = [
+  'artist',
+  'date',
+  'technique',
+  'dimensions',
+  'holdingCollection',
+] as const;
 
 /** Fields that the catalogue build derives. */
 export const DERIVED_FIELDS = ['canton', 'themes', 'colour'] as const;
@@ -12,7 +19,7 @@ export const DERIVED_FIELDS = ['canton', 'themes', 'colour'] as const;
 type Field = (typeof RECORD_FIELDS | typeof DERIVED_FIELDS)[number];
 
 interface FieldValue {
-  /** Decides equality. Two artists can have the same name. */
+  /** The equality key, since two artists can have the same name. */
   key: string;
   label: string;
 }
@@ -36,13 +43,13 @@ function listValues(work: WorkDetail, field: Field, t: TFunction): FieldValue[] 
     case 'artist':
       return work.artists.map(({ id, name }) => ({ key: id, label: name }));
     case 'date':
-      return createValues([formatWorkYears(work, t)]);
+      return createValues([formatWorkDate(work.date, t)]);
     case 'technique':
       return createValues(work.technique.split('; '));
     case 'dimensions':
       return createValues([work.dimensions]);
-    case 'collection':
-      return createValues([t(`vocabulary.workSources.${work.source}`)]);
+    case 'holdingCollection':
+      return createValues([t(HOLDING_COLLECTIONS[work.source].nameKey)]);
     case 'canton':
       return createValues([work.canton && t(`vocabulary.cantons.${work.canton}`)]);
     case 'themes':

@@ -6,7 +6,7 @@ export interface SlotPair<Content> {
   right: Content | null;
 }
 
-/** Puts `workId` into `slot`. The work of the opposite slot changes sides instead of appearing twice. */
+/** Assigns `workId` to `slot`. Swaps the slots when the opposite one already has `workId`. */
 export function assignSlot(
   { left, right }: SlotPair<string>,
   slot: Slot,

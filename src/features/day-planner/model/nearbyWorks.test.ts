@@ -13,8 +13,7 @@ async function listNearbyWorkIds({ depictedPlaces, stopPlaces, bundledIds = [] }
     buildWork({
       id: `nb-${index + 1}`,
       placeId: place.id,
-      yearFrom: 1800 + index,
-      yearTo: 1800 + index,
+      date: { year: 1800 + index },
     }),
   );
   const catalogue = await openTestCatalogue({ works, places: ALL_PLACES });

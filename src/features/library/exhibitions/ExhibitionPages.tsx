@@ -80,7 +80,7 @@ export function WorkPage({ work }: { work: WorkSummary }): ReactNode {
         </Text>
         {byline !== '' && <Text>{byline}</Text>}
         <Text variant="caption" colour="textSecondary">
-          {t(`vocabulary.workSources.${work.source}`)}
+          {t(`vocabulary.holdingCollections.${work.source}`)}
         </Text>
         <TextLink label={t('exhibitions.openWork')} onPress={() => openWork(work.id)} />
       </View>

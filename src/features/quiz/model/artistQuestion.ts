@@ -51,7 +51,11 @@ export function buildArtistQuestion(
 
   const usedSurnameKeys = new Set(work.artists.map(getSurnameKey));
   const distractors: ArtistReference[] = [];
-  for (const candidate of rankArtists(candidates, artist.birthYear ?? work.yearFrom, random)) {
+  for (const candidate of rankArtists(
+    candidates,
+    artist.birthYear ?? work.date?.year ?? null,
+    random,
+  )) {
     const surnameKey = getSurnameKey(candidate);
     if (usedSurnameKeys.has(surnameKey)) continue;
     usedSurnameKeys.add(surnameKey);

@@ -33,8 +33,8 @@ const ADJACENT_CANTONS: Record<CantonCode, CantonCode[]> = {
 };
 
 /**
- * Returns the cantons that are two borders away. An adjacent canton could be a second right
- * answer, because a view often reaches across a lake or a border.
+ * Returns the cantons that are two borders away. An adjacent canton could be a second correct
+ * answer, because a view often spans a lake or a border.
  */
 function listDistractorCantons(canton: CantonCode): CantonCode[] {
   const adjacentCantons = ADJACENT_CANTONS[canton];

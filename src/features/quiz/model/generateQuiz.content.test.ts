@@ -21,10 +21,10 @@ describe('generateQuiz on the curated daily works', () => {
   });
 
   it('omits exactly the works that the content marks with hasCaption', () => {
-    const source = { dailyWorks, images: buildImages(dailyWorks) };
+    const input = { dailyWorks, images: buildImages(dailyWorks) };
     const expectedIds = content.dailyWorks.filter((work) => !work.hasCaption).map(({ id }) => id);
 
-    const questions = createRandomFunctions(150).flatMap((random) => generateQuiz(source, random));
+    const questions = createRandomFunctions(150).flatMap((random) => generateQuiz(input, random));
 
     expect(new Set(questions.map(({ work }) => work.id))).toEqual(new Set(expectedIds));
   });

@@ -1,33 +1,34 @@
 import fc from 'fast-check';
 
 import {
-  quizSourceArbitrary,
+  quizInputArbitrary,
   randomFunctionArbitrary,
 } from '../../../../test/builders/quizArbitraries';
 import { generateQuiz } from './generateQuiz';
 
 function assertForEveryQuiz(assertQuiz) {
   fc.assert(
-    fc.property(quizSourceArbitrary, randomFunctionArbitrary, (source, random) => {
-      const questions = generateQuiz(source, random);
+    fc.property(quizInputArbitrary, randomFunctionArbitrary, (input, random) => {
+      const questions = generateQuiz(input, random);
       fc.pre(questions !== null);
-      assertQuiz(questions, source);
+      assertQuiz(questions, input);
     }),
     { seed: 1 },
   );
 }
 
 function assertForEveryQuestion(type, assertQuestion) {
-  assertForEveryQuiz((questions, source) => {
+  assertForEveryQuiz((questions, input) => {
     for (const question of questions) {
-      if (question.type === type) assertQuestion(question, source);
+      if (question.type === type) assertQuestion(question, input);
     }
   });
 }
 
 const MATCHES_WORK = {
   artist: (artist, work) => work.artistIds.includes(artist.id),
-  yearRange: (range, work) => range.yearFrom <= work.yearTo && range.yearTo >= work.yearFrom,
+  yearRange: (range, work) =>
+    range.yearFrom <= work.date.end.year && range.yearTo >= work.date.year,
   canton: (canton, work) => canton === work.canton,
 };
 
@@ -65,8 +66,8 @@ it('never offers two artists of one family', () => {
 
 it('fits the whole date of a work into the correct year range', () => {
   assertForEveryQuestion('yearRange', ({ work, options, correctIndex }) => {
-    expect(work.yearFrom).toBeGreaterThanOrEqual(options[correctIndex].yearFrom);
-    expect(work.yearTo).toBeLessThanOrEqual(options[correctIndex].yearTo);
+    expect(work.date.year).toBeGreaterThanOrEqual(options[correctIndex].yearFrom);
+    expect(work.date.end.year).toBeLessThanOrEqual(options[correctIndex].yearTo);
   });
 });
 

@@ -12,8 +12,7 @@ const WORKS = [...'abcdefghij'].map((letter, index) =>
     id: `nb-${index}`,
     title: `Blatt ${letter}`,
     artists: [ARTISTS[index % ARTISTS.length]],
-    yearFrom: 1800,
-    yearTo: 1800,
+    date: { year: 1800 },
     canton: 'BE',
   }),
 );

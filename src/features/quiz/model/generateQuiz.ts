@@ -1,5 +1,5 @@
 import type { ArtistReference } from '../../../domain/catalogue/artist';
-import type { BundledSnapshot, DailyWork } from '../../../domain/catalogue/snapshot';
+import type { BundledSnapshot } from '../../../domain/catalogue/snapshot';
 import type { WorkDetail } from '../../../domain/catalogue/work';
 import { buildArtistQuestion } from './artistQuestion';
 import { buildCantonQuestion } from './cantonQuestion';
@@ -7,9 +7,9 @@ import { QUESTION_COUNT, type QuizQuestion } from './question';
 import { shuffleItems, type RandomFunction } from './random';
 import { buildYearRangeQuestion } from './yearRangeQuestion';
 
-type QuizSource = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
+type QuizInput = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
 
-function isEligibleWork(work: DailyWork, { dailyWorks, images }: QuizSource): boolean {
+function isEligibleWork(work: WorkDetail, { dailyWorks, images }: QuizInput): boolean {
   // A caption would reveal the answer.
   if (work.id in images) return !work.hasCaption;
   // Without an image the title is the whole prompt, so it must identify one work.
@@ -33,17 +33,17 @@ function countQuestionsOfType(questions: QuizQuestion[], type: QuizQuestion['typ
  * Returns `QUESTION_COUNT` questions on distinct daily works, or null when too few works allow a
  * question. Each work gets the least used question type that it allows.
  */
-export function generateQuiz(source: QuizSource, random: RandomFunction): QuizQuestion[] | null {
-  const artists = listPrincipalArtists(source.dailyWorks);
+export function generateQuiz(input: QuizInput, random: RandomFunction): QuizQuestion[] | null {
+  const artists = listPrincipalArtists(input.dailyWorks);
   const questions: QuizQuestion[] = [];
 
-  for (const work of shuffleItems(source.dailyWorks, random)) {
-    if (!isEligibleWork(work, source)) continue;
+  for (const work of shuffleItems(input.dailyWorks, random)) {
+    if (!isEligibleWork(work, input)) continue;
     const candidates = [
       buildArtistQuestion(work, artists, random),
       buildYearRangeQuestion(work, random),
       // Nearly every title names its place, so only an image can be the prompt.
-      work.id in source.images ? buildCantonQuestion(work, random) : null,
+      work.id in input.images ? buildCantonQuestion(work, random) : null,
     ].filter((candidate) => candidate !== null);
     const [question] = shuffleItems(candidates, random).sort(
       (first, second) =>

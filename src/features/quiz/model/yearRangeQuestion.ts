@@ -1,10 +1,11 @@
 import type { WorkDetail } from '../../../domain/catalogue/work';
+import { getYearBounds } from '../../../domain/catalogue/workDate';
 import { OPTION_COUNT, type Question, type YearRange } from './question';
 import { getRandomIndex, type RandomFunction } from './random';
 
 const YEARS_PER_DECADE = 10;
 
-/** Four longer ranges would reach into periods that nobody takes for the right one. */
+/** Above MAX_RANGE_LENGTH years, the distractor ranges are implausible. */
 const MAX_RANGE_LENGTH = 20;
 
 function getDecadeStart(year: number): number {
@@ -13,15 +14,16 @@ function getDecadeStart(year: number): number {
 
 /**
  * Offers consecutive ranges of equal length, one of which is the decades that the work's date
- * spans. Returns null when the date is open-ended or too vague, or the title contains a number.
+ * spans. Returns null when the date is open-ended or too long, or the title contains a number.
  */
 export function buildYearRangeQuestion(
   work: WorkDetail,
   random: RandomFunction,
 ): Question<'yearRange', YearRange> | null {
-  if (work.yearFrom === null || work.yearTo === null || /\d/.test(work.title)) return null;
-  const correctYearFrom = getDecadeStart(work.yearFrom);
-  const rangeLength = getDecadeStart(work.yearTo) + YEARS_PER_DECADE - correctYearFrom;
+  const { yearFrom: firstYear, yearTo: lastYear } = getYearBounds(work.date);
+  if (firstYear === null || lastYear === null || /\d/.test(work.title)) return null;
+  const correctYearFrom = getDecadeStart(firstYear);
+  const rangeLength = getDecadeStart(lastYear) + YEARS_PER_DECADE - correctYearFrom;
   if (rangeLength > MAX_RANGE_LENGTH) return null;
 
   const correctIndex = getRandomIndex(OPTION_COUNT, random);

@@ -16,8 +16,7 @@ function openCatalogue() {
         canton: 'BE',
         colour: 'blue',
         themes: ['lakes', 'boats'],
-        yearFrom: 1790,
-        yearTo: 1810,
+        date: { year: 1790, end: { year: 1810 } },
         artistIds: ['sik-1', 'sik-2'],
       }),
       buildWork({
@@ -25,7 +24,7 @@ function openCatalogue() {
         canton: 'BE',
         colour: 'green',
         themes: ['lakes'],
-        yearFrom: 1820,
+        date: { year: 1820 },
         artistIds: ['sik-2'],
       }),
       buildWork({ id: 'nb-3', canton: 'ZH', colour: 'blue', artistIds: ['sik-3'] }),

@@ -77,7 +77,7 @@ describe('searchWorks text', () => {
     ['etching', { technique: 'Umrissradierung' }],
     ['spelterini', { source: 'spelterini' }],
     ['Gorges and caves', { themes: ['gorges'] }],
-    ['1820', { yearFrom: 1820 }],
+    ['1820', { date: { year: 1820 } }],
     ['EAD-77', { shelfMark: 'EAD-77' }],
   ])('matches %j to %j', async (text, fields) => {
     const database = await openWorks([{}, fields]);
@@ -141,7 +141,7 @@ describe('searchWorks filters', () => {
   it.each<[Partial<WorkQuery>, Partial<Work>]>([
     [{ kind: 'photo' }, { kind: 'photo' }],
     [{ filters: { artistId: 'sik-1' } }, { artistIds: ['sik-2', 'sik-1'] }],
-    [{ filters: { century: 19 } }, { yearFrom: 1795, yearTo: 1805 }],
+    [{ filters: { century: 19 } }, { date: { year: 1795, end: { year: 1805 } } }],
     [{ filters: { canton: 'BE' } }, { canton: 'BE' }],
     [{ filters: { colour: 'blue' } }, { colour: 'blue' }],
     [{ filters: { theme: 'history' } }, { themes: ['lakes', 'history'] }],
@@ -172,7 +172,7 @@ describe('searchWorks filters', () => {
 
     const page = await searchWorks(database, { text: '', filters: { century: 18 } }, 0);
 
-    expect(page.items).toMatchObject([{ id: 'nb-1', yearFrom: null, yearTo: null }]);
+    expect(page.items).toMatchObject([{ id: 'nb-1', date: null }]);
   });
 });
 

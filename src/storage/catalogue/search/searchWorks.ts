@@ -2,7 +2,7 @@ import type { WorkSummary } from '../../../domain/catalogue/work';
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { ResultPage, WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
-import { WORK_SUMMARY_COLUMNS } from '../workRepository';
+import { selectWorkSummaries } from '../workRepository';
 import { buildMatchTier } from './matchExpression';
 import { selectPositionPage } from './resultPage';
 import type { SqlFragment } from './sqlFragment';
@@ -37,9 +37,9 @@ export async function searchWorks(
     pageIndex,
     buildMatches: (terms) => buildWorkMatches(terms, query),
   });
-  const items = await database.query<WorkSummary>(
-    `SELECT ${WORK_SUMMARY_COLUMNS}
-     FROM json_each(?) CROSS JOIN work_records ON position = value ORDER BY key`,
+  const items = await selectWorkSummaries(
+    database,
+    `FROM json_each(?) CROSS JOIN work_records ON position = value ORDER BY key`,
     [JSON.stringify(page.items)],
   );
   return { ...page, items };

@@ -5,7 +5,7 @@ import type { WorkDetail } from '../../../../domain/catalogue/work';
 import { formatDatePhrase } from './datePhrase';
 import { formatList, markModelWritten, type ScriptContext, type ScriptPart } from './scriptContext';
 
-/** By the suffix that tells relatives apart, as in `Gabriel Lory (père)`. */
+/** Keyed by the suffix that distinguishes relatives, as in `Gabriel Lory (père)`. */
 const GENERATION_KEYS: Record<string, 'elder' | 'younger' | 'father' | 'son'> = {
   'der Ältere': 'elder',
   'der Jüngere': 'younger',
@@ -24,7 +24,7 @@ function formatSpokenName(artist: ArtistReference, t: TFunction): string {
 
 /** Names no role: a record does not say who drew, engraved or published the work. */
 export function describeAttribution(work: WorkDetail, { t }: ScriptContext): string {
-  const date = formatDatePhrase(work, t);
+  const date = work.date ? formatDatePhrase(work.date, t) : '';
   const dateKey = date ? 'dated' : 'undated';
   if (work.artists.length === 0) return t(`audioGuide.script.noArtist.${dateKey}`, { date });
 

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { buildArtist, buildWorkDetail } from '../../../../../test/builders/catalogueBuilders';
 import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../../../test/builders/sampleCatalogue';
 import { CANTON_CODES } from '../../../../domain/catalogue/canton';
+import { HOLDING_COLLECTIONS } from '../../../../domain/catalogue/holdingCollection';
 import { THEME_IDS } from '../../../../domain/catalogue/theme';
-import { WORK_SOURCE_IDS } from '../../../../domain/catalogue/work';
+import { DATE_QUALIFIERS } from '../../../../domain/catalogue/workDate';
 import { LANGUAGES } from '../../../../domain/language';
 import { createI18n } from '../../../../i18n/createI18n';
 import { buildGuideScript } from './buildGuideScript';
@@ -73,17 +74,24 @@ describe('buildGuideScript', () => {
   });
 
   it.each([
-    ['1790 bis 1797', 1790, 1797, 'between 1790 and 1797'],
-    ['um 1806', 1806, 1806, 'to around 1806'],
-    ['bis 1935', 1935, 1935, 'to 1935 or earlier'],
-    ['ab 1820', 1820, null, 'to 1820 or later'],
-    ['vor 1801', null, 1801, 'to before 1801'],
-    ['vor Juli 1824', null, 1824, 'to 1824 or earlier'],
-    ['3. Mai 1939', 1939, 1939, 'to May 1939'],
-    ['Mai 1939 bis Juli 1939', 1939, 1939, 'to 1939'],
-  ])('words the date "%s"', (dateText, yearFrom, yearTo, expectedPhrase) => {
-    expect(buildText({ dateText, yearFrom, yearTo })).toContain(`dates it ${expectedPhrase};`);
+    [{ year: 1790, end: { year: 1797 } }, 'between 1790 and 1797'],
+    [{ year: 1806, qualifier: 'about' }, 'to around 1806'],
+    [{ year: 1935, qualifier: 'until' }, 'to 1935 or earlier'],
+    [{ year: 1820, qualifier: 'from' }, 'to 1820 or later'],
+    [{ year: 1801, qualifier: 'before' }, 'to before 1801'],
+    [{ year: 1824, month: 7, qualifier: 'before' }, 'to 1824 or earlier'],
+    [{ year: 1939, month: 5, day: 3 }, 'to May 1939'],
+    [{ year: 1939, month: 5, end: { year: 1939, month: 7 } }, 'to 1939'],
+  ])('formats the date %j', (date, expectedPhrase) => {
+    expect(buildText({ date })).toContain(`dates it ${expectedPhrase};`);
   });
+
+  it.each([null, 'other-museum'])(
+    'omits the location of the publisher when institutionId is %s',
+    (institutionId) => {
+      expect(buildText({ institutionId })).not.toContain('National Library');
+    },
+  );
 
   it('says of several artists only that the catalogue names them', () => {
     const artists = ['Anna', 'Beat', 'Carl'].map((name) => buildArtist({ name }));
@@ -94,7 +102,7 @@ describe('buildGuideScript', () => {
   it('names several artists in the German nominative', () => {
     const artists = ['Anna', 'Beat (der Ältere)'].map((name) => buildArtist({ name }));
 
-    expect(buildText({ artists, yearFrom: 1790, yearTo: 1790 }, 'de')).toContain(
+    expect(buildText({ artists, date: { year: 1790 } }, 'de')).toContain(
       'sind dazu Anna und Beat der Ältere genannt',
     );
   });
@@ -151,13 +159,19 @@ describe('buildGuideScript', () => {
       kind: fc.constantFrom('artwork', 'photo'),
       title: fc.constantFrom('', '[Ein See]', 'Der See (?) = Le lac'),
       artists: fc.array(artistArbitrary, { maxLength: 3 }),
-      yearFrom: yearArbitrary,
-      yearTo: yearArbitrary,
+      date: fc.option(
+        fc.record({
+          year: fc.constant(1790),
+          month: fc.constantFrom(undefined, 5),
+          end: fc.constantFrom(undefined, { year: 1800 }),
+          qualifier: fc.constantFrom(undefined, ...DATE_QUALIFIERS),
+        }),
+      ),
       canton: fc.option(fc.constantFrom(...CANTON_CODES)),
       themes: fc.subarray([...THEME_IDS], { maxLength: 3 }),
       technique: fc.constantFrom('', 'Aquatinta, koloriert', 'Holzschnitt'),
       catalogueText: fc.constantFrom('', '(Testwil.) Ein Hof', 'Siehe GS-TEST-2'),
-      source: fc.constantFrom(...WORK_SOURCE_IDS),
+      source: fc.constantFrom(...Object.keys(HOLDING_COLLECTIONS)),
     });
 
     const property = fc.property(fieldsArbitrary, (fields) => {

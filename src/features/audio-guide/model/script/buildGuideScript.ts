@@ -1,3 +1,4 @@
+import { HOLDING_COLLECTIONS } from '../../../../domain/catalogue/holdingCollection';
 import type { WorkDetail } from '../../../../domain/catalogue/work';
 import type { GuideScript } from '../guideScript';
 import { describeAttribution, describePrincipalArtist } from './artistSentences';
@@ -18,13 +19,13 @@ function introduceWork(work: WorkDetail, context: ScriptContext): ScriptPart[] {
     const leadIn = t(`audioGuide.script.leadIn.title.${work.kind}`);
     return [...introduceQuotation(leadIn, title, language), describeAttribution(work, context)];
   }
-  const hasAttribution = work.artists.length > 0 || work.yearFrom !== null || work.yearTo !== null;
+  const hasAttribution = work.artists.length > 0 || work.date !== null;
   return hasAttribution
     ? [t(`audioGuide.script.untitled.${work.kind}`), describeAttribution(work, context)]
     : [t(`audioGuide.script.unidentified.${work.kind}`)];
 }
 
-function describePicture(work: WorkDetail, { language, texts }: ScriptContext): ScriptPart[] {
+function describeImage(work: WorkDetail, { language, texts }: ScriptContext): ScriptPart[] {
   return markModelWritten(texts.works[work.id]?.description ?? [], language);
 }
 
@@ -52,6 +53,13 @@ function describeSubject({ canton, themes }: WorkDetail, { t }: ScriptContext): 
   return sentences;
 }
 
+function describeLocation(work: WorkDetail, { t }: ScriptContext): string[] {
+  const { publisher, locationKey } = HOLDING_COLLECTIONS[work.source];
+  if (work.institutionId !== publisher.id || !publisher.locationKey || !locationKey) return [];
+  const phrases = { institution: t(publisher.locationKey), holdingCollection: t(locationKey) };
+  return [t('audioGuide.script.location', phrases)];
+}
+
 /** The looking prompt is last, so that no further speech interrupts the listener who follows it. */
 function buildClosing(work: WorkDetail, { language, texts, t }: ScriptContext): ScriptPart[] {
   const lookingPrompt = texts.works[work.id]?.lookingPrompt;
@@ -62,18 +70,16 @@ function buildClosing(work: WorkDetail, { language, texts, t }: ScriptContext): 
 }
 
 export function buildGuideScript(work: WorkDetail, context: ScriptContext): GuideScript {
-  const { language, t } = context;
+  const { language } = context;
   const parts = [
     ...introduceWork(work, context),
-    ...describePicture(work, context),
+    ...describeImage(work, context),
     ...describeTechnique(work, context),
     ...describePrincipalArtist(work, context),
     ...quoteDescription(work, context),
     ...describeSubject(work, context),
     ...describeDimensions(work, context),
-    t('audioGuide.script.location', {
-      collection: t(`audioGuide.script.collections.${work.source}`),
-    }),
+    ...describeLocation(work, context),
     ...buildClosing(work, context),
   ];
   return {

@@ -35,7 +35,7 @@ const ABBREVIATION_REPLACEMENTS: Record<Language, Replacement[]> = {
   it: [],
 };
 
-/** A question mark at a closing bracket. Dropping it would turn a guess into a statement. */
+/** A question mark at a closing bracket, which marks an uncertain value and must be spoken. */
 const UNCERTAINTY_MARK = /\?+[)\]]|[)\]]\?/g;
 
 const UNCERTAINTY_PHRASES: LocalizedText = {
@@ -45,7 +45,7 @@ const UNCERTAINTY_PHRASES: LocalizedText = {
   it: 'senza certezza',
 };
 
-/** Turns brackets into commas, then removes redundant punctuation. */
+/** Replaces brackets with commas, then removes redundant punctuation. */
 const PUNCTUATION_REPLACEMENTS: Replacement[] = [
   [/[()[\]]/g, ', '],
   [/\s+/g, ' '],

@@ -36,7 +36,7 @@ export function splitSentences(text: string): string[] {
   return sentences;
 }
 
-/** Splits at the strongest separator that leaves a first part of a useful length. */
+/** Splits at the highest-priority separator whose first part reaches the minimum length. */
 export function splitLongSentence(sentence: string): string[] {
   if (sentence.length <= MAX_SENTENCE_LENGTH) return [sentence];
   const separatorIndex = ['; ', ': ', ', ', ' ']
