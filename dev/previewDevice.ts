@@ -9,7 +9,7 @@ export function createPreviewDevice(): Device {
     },
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
     shareText: async (text) => window.alert(`A phone shares this text:\n\n${text}`),
-    // The preview lets the display sleep.
+    // The preview acquires no wake lock.
     acquireWakeLock: () => () => undefined,
     subscribeToConnectivity(listener) {
       const controller = new AbortController();

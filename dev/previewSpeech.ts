@@ -63,7 +63,7 @@ export function createPreviewSpeech(): Speech {
       clearTimeout(silentTimer);
       speechSynthesis.cancel();
     },
-    // A browser does not reveal it.
+    // Browsers have no API that detects a screen reader.
     isScreenReaderEnabled: async () => false,
   };
 }

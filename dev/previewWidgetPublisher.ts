@@ -1,6 +1,6 @@
 import type { WidgetPublisher } from '../src/services/widgetPublisher';
 
-/** A browser has no home screen. */
+/** A no-op, because a browser has no widgets. */
 export function createPreviewWidgetPublisher(): WidgetPublisher {
   return { publishDailyWorks: async () => undefined };
 }

@@ -6,11 +6,11 @@ import { Text } from '../ui/Text';
 
 interface ModelWrittenSectionProps {
   title: string;
-  /** The section is omitted without it. */
+  /** The section is omitted when `text` is empty. */
   text: string | undefined;
 }
 
-/** Prose that is marked as model-written, so that it is not taken for the catalogue's. */
+/** Renders `text` with a footnote that distinguishes model-written text from catalogue data. */
 export function ModelWrittenSection({ title, text }: ModelWrittenSectionProps): ReactNode {
   const { t } = useTranslation();
   if (!text) return null;

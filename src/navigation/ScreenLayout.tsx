@@ -17,7 +17,7 @@ function RenderErrorFallback({ error, resetErrorBoundary }: FallbackProps): Reac
 }
 
 interface ScreenLayoutProps {
-  /** The vertical edge that neither a header nor the tab bar keeps clear of the system bars. */
+  /** The vertical edge whose safe-area inset neither a header nor the tab bar applies. */
   insetEdge: 'top' | 'bottom';
   children: ReactNode;
 }

@@ -35,7 +35,7 @@ export const linking: LinkingOptions<ParamListBase> = {
   prefixes: [`${appIdentity.linkScheme}://`],
   // Keeps the tabs beneath a screen that a link opens on a cold start.
   config: { initialRouteName: 'Tabs', screens: {} },
-  // A development build is launched with a link of its own.
+  // A development build is launched with an `expo-development-client` URL.
   filter: (url) => !url.includes('://expo-development-client'),
   // The default has a timeout of 150 ms, after which a slow cold start loses the link.
   getInitialURL: () => Linking.getInitialURL(),

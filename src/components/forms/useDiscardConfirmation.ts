@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 
-/** Returns a function that asks whether unsaved input may be discarded. */
+/** Returns a function that requests confirmation to discard unsaved input. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
   const requestConfirmation = useDestructiveConfirmation();

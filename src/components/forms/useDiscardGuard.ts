@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-/** While `hasUnsavedInput` is true, asks before going back or a deep link closes the screen. */
+/** While `hasUnsavedInput` is true, removing the screen from the stack requires confirmation. */
 export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();

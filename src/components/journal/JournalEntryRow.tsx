@@ -27,7 +27,7 @@ interface JournalEntryRowProps {
   footer?: ReactNode;
 }
 
-/** The date and the beginning of an entry. It opens the editor. */
+/** The date and an excerpt of `entry`. A press opens the editor. */
 export function JournalEntryRow({
   entry,
   subjectName,

@@ -17,7 +17,7 @@ import { JournalEntryRow } from './JournalEntryRow';
 /** The section is not virtualized, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 5;
 
-/** The journal entries about one work or place, and a button that starts another. */
+/** The journal entries about one work or place, and a button that creates an entry. */
 export function JournalSection({ subject }: { subject: JournalSubject }): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();

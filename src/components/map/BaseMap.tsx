@@ -12,15 +12,15 @@ import { QueryContent } from '../states/QueryContent';
 import { MapControls } from './MapControls';
 import { useMapTheme } from './useMapTheme';
 
-/** Keeps the markers at the edge of `bounds` clear of the camera buttons. */
+/** Prevents the camera buttons from covering markers at the edge of `bounds`. */
 const DEFAULT_PADDING = { top: 80, right: 32, bottom: 80, left: 32 };
 
 interface BaseMapProps extends Pick<MapViewProps, 'bounds' | 'overlays'> {
   padding?: MapViewProps['padding'];
   tileSetId?: TileSetId;
-  /** Covers the bottom of the map. Resizing the map instead would disturb a camera animation. */
+  /** Covers the bottom of the map. Resizing the map instead would interrupt a camera animation. */
   footer?: ReactNode;
-  /** Without it the map ignores touches, so that a drag on it scrolls the screen. */
+  /** When undefined, the map ignores touches, so that a drag on it scrolls the screen. */
   onPressPlaces?: MapViewProps['onPressPlaces'];
   /** The size of the map. */
   style: StyleProp<ViewStyle>;

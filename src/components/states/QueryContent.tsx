@@ -14,7 +14,7 @@ interface QueryContentProps<Data> {
 /** Renders the loading, error and missing-record (`null`) states of `query`, or else its data. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   if (query.data === null) return <UnavailableState />;
-  // Data outlives a failed refetch, so that a form is not unmounted with its input.
+  // `data` takes precedence over a refetch error, so that a form is not unmounted with its input.
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <LoadingState />;
   return (

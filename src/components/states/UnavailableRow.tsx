@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 
-/** Stands for a saved reference whose record is missing from the catalogue. It also fits a grid cell. */
+/** The row or grid cell for a saved id that has no catalogue record. */
 export function UnavailableRow({ onRemove }: { onRemove: () => void }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();

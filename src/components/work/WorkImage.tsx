@@ -58,7 +58,7 @@ export function WorkImage({
           source={source}
           recyclingKey={work.id}
           contentFit="contain"
-          // The full sheet loads slowly, and the display image is normally bundled or cached.
+          // The zoom rendition loads slowly, and the display image is normally bundled or cached.
           placeholder={isZoom ? fallbackSource : thumbHashSource}
           placeholderContentFit="contain"
           transition={fadeDurationMs}

@@ -32,7 +32,7 @@ export function ZoomableImage({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
-  // The full sheet and the cropped bundled image differ in shape, and either one can load.
+  // The zoom rendition and the cropped bundled image differ in aspect ratio, and either one can load.
   const [aspectRatio, setAspectRatio] = useState(useImageAspectRatio(work));
   const [hasPanButtons, setHasPanButtons] = useState(false);
 

@@ -63,7 +63,7 @@ describe('Look closely timer', () => {
     expect(screen.getByText('19 seconds')).toBeOnTheScreen();
   });
 
-  it('gives the next prompt its whole time after a skip', async () => {
+  it('resets the countdown to 30 s after a skip', async () => {
     await renderLookClosely();
     await advanceSeconds(10);
 
@@ -95,7 +95,7 @@ describe('Look closely timer', () => {
 });
 
 describe('Look closely', () => {
-  it('announces a daily work’s own prompt when it appears', async () => {
+  it('announces the lookingPrompt of a daily work as prompt 3', async () => {
     await renderLookClosely();
 
     await advanceSeconds(60);
@@ -125,7 +125,7 @@ describe('Look closely', () => {
     expect(device.hasWakeLock()).toBe(false);
   });
 
-  it('starts again with a running timer', async () => {
+  it('clears the paused state on a restart', async () => {
     await renderLookClosely();
     await pressControl('Pause');
     await skipPrompts(5);

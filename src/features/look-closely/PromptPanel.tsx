@@ -22,12 +22,12 @@ export function PromptPanel({ work }: { work: Work }): ReactNode {
   const prompts = listPrompts(work, detailPrompt, t);
   const timer = usePromptTimer(prompts.length);
   const prompt = prompts[timer.promptIndex];
-  const position = t('lookClosely.position', {
+  const progressLabel = t('lookClosely.position', {
     position: timer.promptIndex + 1,
     total: prompts.length,
   });
   useWakeLock(timer.isRunning);
-  useAnnouncement(prompt && `${position}. ${prompt}`);
+  useAnnouncement(prompt && `${progressLabel}. ${prompt}`);
 
   if (!prompt) return <CompletionPanel workId={work.id} onRestart={timer.restartTimer} />;
 
@@ -37,7 +37,7 @@ export function PromptPanel({ work }: { work: Work }): ReactNode {
   return (
     <ContentColumn style={styles.panel}>
       <StepProgress
-        label={position}
+        label={progressLabel}
         stepCount={prompts.length}
         stepIndex={timer.promptIndex}
         stepFraction={(timer.elapsedSeconds + 1) / PROMPT_DURATION_SECONDS}

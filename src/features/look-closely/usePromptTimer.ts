@@ -27,7 +27,7 @@ export function usePromptTimer(promptCount: number): PromptTimer {
   const promptIndex = Math.floor(totalSeconds / PROMPT_DURATION_SECONDS);
   const isRunning = isScreenActive && !isPaused && promptIndex < promptCount;
 
-  // `promptIndex` restarts the interval, so that the first second after a skip is a whole one.
+  // `promptIndex` restarts the interval, so that the first tick after a skip is not early.
   useEffect(() => {
     if (!isRunning) return;
     const interval = setInterval(() => setTotalSeconds((seconds) => seconds + 1), TICK_INTERVAL_MS);

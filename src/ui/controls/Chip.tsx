@@ -16,7 +16,7 @@ interface ChipProps {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   leading?: ReactNode;
-  /** Adds a cross with its own touch target. */
+  /** Adds a clear button with its own touch target. */
   clearAction?: Action;
 }
 

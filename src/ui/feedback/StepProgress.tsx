@@ -16,7 +16,7 @@ interface StepProgressProps {
   detail?: string;
 }
 
-/** A rule with one segment for each step, above its label. */
+/** A progress bar with one segment for each step, above its label. */
 export function StepProgress({
   label,
   stepCount,

@@ -7,12 +7,12 @@ import { usePalette } from '../usePalette';
 
 interface SectionProps {
   title: string;
-  /** A remark under the content, such as its origin. */
+  /** A caption below the content, such as an attribution. */
   footnote?: string;
   children?: ReactNode;
 }
 
-/** A rule, a heading and its content. */
+/** A top border, a heading and its content. */
 export function Section({ title, footnote, children }: SectionProps): ReactNode {
   const palette = usePalette();
   return (

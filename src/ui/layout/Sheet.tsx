@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
+    rowGap: spacing.xs,
   },
   title: { flex: 1, minWidth: '55%' },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },

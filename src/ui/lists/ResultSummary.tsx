@@ -11,7 +11,7 @@ interface ResultSummaryProps {
   correctedText: string | null;
 }
 
-/** Shows and announces the number of search results, and a corrected typing error. */
+/** Shows and announces the number of search results, and the spelling correction. */
 export function ResultSummary({ countLabel, correctedText }: ResultSummaryProps): ReactNode {
   const { t } = useTranslation();
   const summary = correctedText

@@ -21,7 +21,7 @@ describe('listPrompts', () => {
     expect(prompts).toEqual(Object.values(messages.prompts[promptSet]));
   });
 
-  it('has the work’s own prompt as the third of five', () => {
+  it('returns detailPrompt as the third of five prompts', () => {
     const prompts = listPrompts(buildWork(), 'Count the towers.', t);
 
     expect(prompts).toHaveLength(5);

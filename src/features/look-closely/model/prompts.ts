@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ThemeId } from '../../../domain/catalogue/theme';
 import type { Work } from '../../../domain/catalogue/work';
 
-/** Every set leads from the whole picture to a detail, and back out to the viewer. */
+/** The translation keys of every prompt set, in display order. */
 const PROMPT_STEPS = ['overview', 'composition', 'detail', 'light', 'reflection'] as const;
 
 /** On a tie, the earlier subject is selected. */
@@ -17,7 +17,7 @@ const SUBJECT_THEMES: Record<Subject, ThemeId[]> = {
   landscape: ['lakes', 'mountains', 'glaciers', 'waterfalls', 'rivers', 'gorges', 'deserts'],
 };
 
-/** Returns the subject that most themes of `work` belong to. `general` presumes no subject. */
+/** Returns the subject that most themes of `work` belong to, or `general` when none matches. */
 function selectPromptSet(work: Pick<Work, 'kind' | 'themes'>): Subject | 'photograph' | 'general' {
   if (work.kind === 'photo') return 'photograph';
   const countThemes = (subject: Subject): number =>
@@ -28,7 +28,7 @@ function selectPromptSet(work: Pick<Work, 'kind' | 'themes'>): Subject | 'photog
   return mainSubject ?? 'general';
 }
 
-/** `detailPrompt` is a daily work's own prompt, which replaces the set's prompt on a detail. */
+/** `detailPrompt` is specific to `work`, and replaces the `detail` step of the prompt set. */
 export function listPrompts(work: Work, detailPrompt: string | undefined, t: TFunction): string[] {
   const promptSet = selectPromptSet(work);
   return PROMPT_STEPS.map((step) =>
