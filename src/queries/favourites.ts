@@ -5,7 +5,7 @@ import {
   addFavourite,
   isFavourite,
   listFavourites,
-  removeFavourite,
+  removeFavourites,
 } from '../storage/library/favouriteRepository';
 import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
@@ -27,14 +27,10 @@ export function useSetFavouriteMutation(): UseMutationResult<void, Error, Favour
   return useLibraryMutation('favourites', (library, change: FavouriteChange, now) =>
     change.isFavourite
       ? addFavourite(library, change.workId, now)
-      : removeFavourite(library, change.workId),
+      : removeFavourites(library, [change.workId]),
   );
 }
 
 export function useRemoveFavouritesMutation(): UseMutationResult<void, Error, string[]> {
-  return useLibraryMutation('favourites', (library, workIds: string[]) =>
-    library.runTransaction(async (transaction) => {
-      for (const workId of workIds) await removeFavourite(transaction, workId);
-    }),
-  );
+  return useLibraryMutation('favourites', removeFavourites);
 }

@@ -5,7 +5,7 @@ import {
   clearHistory,
   listHistoryEntries,
   recordView,
-  removeHistoryEntry,
+  removeHistoryEntries,
 } from '../storage/library/historyRepository';
 import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
@@ -19,11 +19,7 @@ export function useRecordViewMutation(): UseMutationResult<void, Error, string> 
 }
 
 export function useRemoveHistoryEntriesMutation(): UseMutationResult<void, Error, string[]> {
-  return useLibraryMutation('history', (library, workIds: string[]) =>
-    library.runTransaction(async (transaction) => {
-      for (const workId of workIds) await removeHistoryEntry(transaction, workId);
-    }),
-  );
+  return useLibraryMutation('history', removeHistoryEntries);
 }
 
 export function useClearHistoryMutation(): UseMutationResult<void, Error, void> {

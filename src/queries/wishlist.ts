@@ -3,10 +3,8 @@ import type {
   UseMutationResult,
   UseQueryResult,
 } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { WishlistItem } from '../domain/library/records';
-import { useDestructiveConfirmation } from '../hooks/useDestructiveConfirmation';
 import {
   addWishlistItem,
   getWishlistItem,
@@ -22,10 +20,9 @@ export function useWishlistQuery(): UseInfiniteQueryResult<WishlistItem[]> {
   return usePagedLibraryQuery(['wishlist'], listWishlistItems);
 }
 
-export function useIsOnWishlistQuery(placeId: string): UseQueryResult<boolean> {
-  return useLibraryQuery(
-    ['wishlist', 'place', placeId],
-    async (library) => (await getWishlistItem(library, placeId)) !== null,
+export function useWishlistItemQuery(placeId: string): UseQueryResult<WishlistItem | null> {
+  return useLibraryQuery(['wishlist', 'place', placeId], (library) =>
+    getWishlistItem(library, placeId),
   );
 }
 
@@ -39,31 +36,6 @@ export function useSetWishlistNoteMutation(): UseMutationResult<void, Error, Not
   );
 }
 
-/**
- * Asks first when the item has a note. A screen that cannot add the place again sets
- * `alwaysConfirms`. The result is true when the item was removed.
- */
-export function useRemoveFromWishlistMutation({ alwaysConfirms = false } = {}): UseMutationResult<
-  boolean,
-  Error,
-  string
-> {
-  const { t } = useTranslation();
-  const requestConfirmation = useDestructiveConfirmation();
-
-  async function confirmRemoval({ note }: WishlistItem): Promise<boolean> {
-    if (note === '' && !alwaysConfirms) return true;
-    return requestConfirmation({
-      title: t('wishlist.removeTitle'),
-      message: t(note === '' ? 'wishlist.removeMessage' : 'wishlist.removeWithNoteMessage'),
-      confirmLabel: t('common.remove'),
-    });
-  }
-
-  return useLibraryMutation('wishlist', async (library, placeId: string) => {
-    const item = await getWishlistItem(library, placeId);
-    if (!item || !(await confirmRemoval(item))) return false;
-    await removeWishlistItem(library, placeId);
-    return true;
-  });
+export function useRemoveFromWishlistMutation(): UseMutationResult<void, Error, string> {
+  return useLibraryMutation('wishlist', removeWishlistItem);
 }

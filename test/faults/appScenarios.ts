@@ -14,7 +14,7 @@ import {
   createExhibition,
   reorderExhibitionWorks,
 } from '../../src/storage/library/exhibitionRepository';
-import { addFavourite, removeFavourite } from '../../src/storage/library/favouriteRepository';
+import { addFavourite, removeFavourites } from '../../src/storage/library/favouriteRepository';
 import { recordView } from '../../src/storage/library/historyRepository';
 import { saveJournalEntry } from '../../src/storage/library/journalRepository';
 import { LIBRARY_MIGRATIONS } from '../../src/storage/library/migrations';
@@ -50,7 +50,7 @@ const LIBRARY_WRITES: ((library: Database) => Promise<unknown>)[] = [
   (library) => recordView(library, 'nb-1', LATER_TIME),
   (library) => saveQuizResult(library, { id: 'quiz-1', score: 7 }, LATER_TIME),
   (library) => setSetting(library, 'language', 'it'),
-  (library) => removeFavourite(library, 'nb-1'),
+  (library) => removeFavourites(library, ['nb-1']),
   (library) => deleteDayPlan(library, 'plan-1'),
 ];
 

@@ -29,13 +29,13 @@ describe('parseBackup', () => {
   });
 
   it.each([
-    ['an empty file', 'damaged', ''],
-    ['a truncated file', 'damaged', VERSION_1_BACKUP_TEXT.slice(0, 500)],
-    ['a missing library', 'damaged', JSON.stringify({ ...backup, library: undefined })],
-    ['a missing version', 'damaged', JSON.stringify({ ...backup, version: undefined })],
-    ['a PDF', 'foreign', '%PDF-1.7'],
-    ['JSON null', 'foreign', 'null'],
-    ['the JSON of another app', 'foreign', '{"format":"notes","version":7}'],
+    ['an empty file', 'malformed', ''],
+    ['a truncated file', 'malformed', VERSION_1_BACKUP_TEXT.slice(0, 500)],
+    ['a missing library', 'malformed', JSON.stringify({ ...backup, library: undefined })],
+    ['a missing version', 'malformed', JSON.stringify({ ...backup, version: undefined })],
+    ['a PDF', 'unknownFormat', '%PDF-1.7'],
+    ['JSON null', 'unknownFormat', 'null'],
+    ['the JSON of another app', 'unknownFormat', '{"format":"notes","version":7}'],
     ['version 2', 'newerVersion', JSON.stringify({ format: backup.format, version: 2 })],
   ])('rejects %s as %s', (_, reason, text) => {
     expect(() => parseBackup(text)).toThrow(matchBackupError(reason));
@@ -58,7 +58,7 @@ describe('parseBackup', () => {
   ])('rejects a library with %s as damaged', (_, sections) => {
     const text = JSON.stringify({ ...backup, library: { ...backup.library, ...sections } });
 
-    expect(() => parseBackup(text)).toThrow(matchBackupError('damaged'));
+    expect(() => parseBackup(text)).toThrow(matchBackupError('malformed'));
   });
 
   it('names the invalid section', () => {
@@ -72,7 +72,7 @@ describe('serializeBackup', () => {
   it('rejects content that an import would reject', () => {
     const content = buildLibraryContent({ collections: [buildCollection({ name: '' })] });
 
-    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('damaged'));
+    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('malformed'));
   });
 
   it('measures the size limit in UTF-8 bytes', () => {

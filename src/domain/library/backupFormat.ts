@@ -31,8 +31,8 @@ function parseJson(text: string): unknown {
     // `trimStart` also removes a byte order mark.
     return JSON.parse(text.trimStart(), reviveTimestamp);
   } catch (error) {
-    const isDamagedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
-    throw new BackupError(isDamagedBackup ? 'damaged' : 'foreign', String(error));
+    const isMalformedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
+    throw new BackupError(isMalformedBackup ? 'malformed' : 'unknownFormat', String(error));
   }
 }
 
@@ -41,7 +41,7 @@ function assertValidContent(library: unknown): asserts library is LibraryContent
   // Unlike `assert`, `allows` stops at the first of what can be millions of errors.
   if (schema.allows(library)) return;
   const section = LIBRARY_SECTIONS.find((key) => !schema.pick(key).allows(library));
-  throw new BackupError('damaged', `library.${section} is missing or has an invalid record`);
+  throw new BackupError('malformed', `library.${section} is missing or has an invalid record`);
 }
 
 /** Returns the validated content of a backup file, or throws `BackupError`. */
@@ -50,10 +50,11 @@ export function parseBackup(text: string): LibraryContent {
   const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
 
   const json = parseJson(text);
-  if (!formatSchema.allows(json)) throw new BackupError('foreign', `format must be ${FORMAT_NAME}`);
+  if (!formatSchema.allows(json))
+    throw new BackupError('unknownFormat', `format must be ${FORMAT_NAME}`);
 
   const header = headerSchema(json);
-  if (header instanceof type.errors) throw new BackupError('damaged', header.summary);
+  if (header instanceof type.errors) throw new BackupError('malformed', header.summary);
   if (header.version > FORMAT_VERSION) {
     throw new BackupError(
       'newerVersion',

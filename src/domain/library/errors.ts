@@ -46,7 +46,7 @@ export class RecordNotFoundError extends Error {
   }
 }
 
-export type BackupErrorReason = 'damaged' | 'foreign' | 'newerVersion' | 'tooLarge';
+export type BackupErrorReason = 'malformed' | 'unknownFormat' | 'newerVersion' | 'tooLarge';
 
 /** A backup file cannot be imported. */
 export class BackupError extends Error {

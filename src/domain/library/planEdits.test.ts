@@ -42,8 +42,8 @@ describe('plan edits', () => {
     [90, 15, 105],
     [20, -15, 15],
     [710, 15, 720],
-  ])('changes a duration of %i by %i to %i', (durationMin, deltaMin, expectedDurationMin) => {
-    const [stop] = getEditedStops(changeStopDuration('stop-1', deltaMin), [
+  ])('changes a duration of %i by %i to %i', (durationMin, deltaMinutes, expectedDurationMin) => {
+    const [stop] = getEditedStops(changeStopDuration('stop-1', deltaMinutes), [
       buildStop({ durationMin }),
     ]);
 

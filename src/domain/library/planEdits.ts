@@ -2,10 +2,10 @@ import { addDays, getZurichDate, getZurichMinuteOfDay } from '../time/zurichTime
 import type { DayPlanInput, DayPlanStopInput } from './dayPlan';
 import { COUNT_LIMITS, INTEGER_LIMITS } from './limits';
 
-const DEFAULT_DURATION_MIN = 90;
+const DEFAULT_DURATION_MINUTES = 90;
 const DEFAULT_START_MINUTE_OF_DAY = 9 * 60;
-export const DURATION_STEP_MIN = 15;
-export const MAX_DURATION_MIN = INTEGER_LIMITS.stopDurationMin.max;
+export const DURATION_STEP_MINUTES = 15;
+export const MAX_DURATION_MINUTES = INTEGER_LIMITS.stopDurationMin.max;
 
 /**
  * Computes changes from the stored plan, not from the rendered one, so that an edit made before
@@ -14,7 +14,7 @@ export const MAX_DURATION_MIN = INTEGER_LIMITS.stopDurationMin.max;
 export type PlanEdit = (plan: DayPlanInput) => Partial<Omit<DayPlanInput, 'id'>>;
 
 export function createStop(id: string, placeId: string): DayPlanStopInput {
-  return { id, placeId, durationMin: DEFAULT_DURATION_MIN, selected: true };
+  return { id, placeId, durationMin: DEFAULT_DURATION_MINUTES, selected: true };
 }
 
 /** Returns the next 09:00 in Zurich after `now`. */
@@ -52,9 +52,12 @@ export function toggleStopSelection(stopId: string): PlanEdit {
   return updateStop(stopId, ({ selected }) => ({ selected: !selected }));
 }
 
-export function changeStopDuration(stopId: string, deltaMin: number): PlanEdit {
+export function changeStopDuration(stopId: string, deltaMinutes: number): PlanEdit {
   return updateStop(stopId, ({ durationMin }) => ({
-    durationMin: Math.min(Math.max(durationMin + deltaMin, DURATION_STEP_MIN), MAX_DURATION_MIN),
+    durationMin: Math.min(
+      Math.max(durationMin + deltaMinutes, DURATION_STEP_MINUTES),
+      MAX_DURATION_MINUTES,
+    ),
   }));
 }
 

@@ -51,14 +51,14 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
     createPlan({ planId: newPlanId, title: '', placeIds: [place.id] }, { onSuccess: openNewPlan });
   }
 
-  function confirmAddition(): void {
+  function handleStopAdded(): void {
     dialogs.showToast(t('dayPlanner.added'));
     closeScreen();
   }
 
   function addToPlan(planId: string): void {
     const edit = appendStop(createStop(newStopId, place.id));
-    updatePlan({ planId, edit }, { onSuccess: confirmAddition });
+    updatePlan({ planId, edit }, { onSuccess: handleStopAdded });
   }
 
   function getStatusLabel(plan: DayPlanInput): string | undefined {

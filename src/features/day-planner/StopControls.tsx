@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import type { DayPlanStopInput } from '../../domain/library/dayPlan';
 import {
   changeStopDuration,
-  DURATION_STEP_MIN,
-  MAX_DURATION_MIN,
+  DURATION_STEP_MINUTES,
+  MAX_DURATION_MINUTES,
   removeStop,
   type PlanEdit,
 } from '../../domain/library/planEdits';
@@ -39,8 +39,8 @@ export function StopControls({ stop, onEdit }: StopControlsProps): ReactNode {
         <IconButton
           label={t('dayPlanner.shortenVisit')}
           icon={Minus}
-          isDisabled={stop.durationMin <= DURATION_STEP_MIN}
-          onPress={() => onEdit(changeStopDuration(stop.id, -DURATION_STEP_MIN))}
+          isDisabled={stop.durationMin <= DURATION_STEP_MINUTES}
+          onPress={() => onEdit(changeStopDuration(stop.id, -DURATION_STEP_MINUTES))}
         />
         <Text variant="heading" style={styles.duration}>
           {duration}
@@ -48,8 +48,8 @@ export function StopControls({ stop, onEdit }: StopControlsProps): ReactNode {
         <IconButton
           label={t('dayPlanner.extendVisit')}
           icon={Plus}
-          isDisabled={stop.durationMin >= MAX_DURATION_MIN}
-          onPress={() => onEdit(changeStopDuration(stop.id, DURATION_STEP_MIN))}
+          isDisabled={stop.durationMin >= MAX_DURATION_MINUTES}
+          onPress={() => onEdit(changeStopDuration(stop.id, DURATION_STEP_MINUTES))}
         />
       </View>
       <ButtonRow>

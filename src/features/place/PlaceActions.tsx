@@ -8,26 +8,23 @@ import { Platform } from 'react-native';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import {
-  useAddToWishlistMutation,
-  useIsOnWishlistQuery,
-  useRemoveFromWishlistMutation,
-} from '../../queries/wishlist';
+import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
+import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { buildDirectionsUrl } from './directionsUrl';
 
 function WishlistButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
-  const isOnWishlist = useIsOnWishlistQuery(placeId).data ?? false;
+  const item = useWishlistItemQuery(placeId).data;
   const { mutate: addToWishlist } = useAddToWishlistMutation();
-  const { mutate: removeFromWishlist } = useRemoveFromWishlistMutation();
+  const removeFromWishlist = useWishlistRemoval();
 
-  return isOnWishlist ? (
+  return item ? (
     <Button
       label={t('place.removeFromWishlist')}
       icon={BookmarkCheck}
-      onPress={() => removeFromWishlist(placeId)}
+      onPress={() => removeFromWishlist(item)}
     />
   ) : (
     <Button

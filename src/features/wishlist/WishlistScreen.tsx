@@ -7,14 +7,11 @@ import { QueryContent } from '../../components/states/QueryContent';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WishlistItem } from '../../domain/library/records';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useLibraryCountsQuery } from '../../queries/libraryCounts';
 import { useAllPlacesQuery } from '../../queries/places';
-import {
-  useRemoveFromWishlistMutation,
-  useSetWishlistNoteMutation,
-  useWishlistQuery,
-} from '../../queries/wishlist';
+import { useSetWishlistNoteMutation, useWishlistQuery } from '../../queries/wishlist';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
@@ -29,7 +26,7 @@ interface WishlistContentProps {
 function WishlistContent({ items, places, onEndReached }: WishlistContentProps): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { mutate: removeItem } = useRemoveFromWishlistMutation({ alwaysConfirms: true });
+  const removeItem = useWishlistRemoval({ alwaysConfirms: true });
   const { mutateAsync: setNote } = useSetWishlistNoteMutation();
   const [editor, setEditor] = useState({ isOpen: false, placeId: '', note: '' });
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
@@ -46,7 +43,7 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
             place={placesById.get(placeId) ?? null}
             note={note}
             onEditNote={() => setEditor({ isOpen: true, placeId, note })}
-            onRemove={() => removeItem(placeId)}
+            onRemove={() => removeItem({ placeId, note })}
           />
         )}
         onEndReached={onEndReached}

@@ -1,7 +1,7 @@
 import { EARLIER_TIME, LATER_TIME } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
-import { addFavourite, isFavourite, listFavourites, removeFavourite } from './favouriteRepository';
+import { addFavourite, isFavourite, listFavourites, removeFavourites } from './favouriteRepository';
 
 let database: Database;
 
@@ -28,7 +28,7 @@ it('removes only the given work', async () => {
   await addFavourite(database, 'nb-1', EARLIER_TIME);
   await addFavourite(database, 'nb-2', EARLIER_TIME);
 
-  await removeFavourite(database, 'nb-1');
+  await removeFavourites(database, ['nb-1']);
 
   expect(await isFavourite(database, 'nb-1')).toBe(false);
   expect(await isFavourite(database, 'nb-2')).toBe(true);

@@ -28,6 +28,9 @@ export function addFavourite(database: SqlExecutor, workId: string, now: Date): 
   return insertFavourites(database, [{ workId, createdAt: now.toISOString() }]);
 }
 
-export function removeFavourite(database: SqlExecutor, workId: string): Promise<void> {
-  return database.execute('DELETE FROM favourites WHERE work_id = ?', [workId]);
+export function removeFavourites(database: SqlExecutor, workIds: string[]): Promise<void> {
+  return database.execute(
+    'DELETE FROM favourites WHERE work_id IN (SELECT value FROM jsonb_each(?))',
+    [JSON.stringify(workIds)],
+  );
 }

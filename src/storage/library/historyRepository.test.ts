@@ -5,7 +5,7 @@ import {
   clearHistory,
   listHistoryEntries,
   recordView,
-  removeHistoryEntry,
+  removeHistoryEntries,
 } from './historyRepository';
 
 let database: Database;
@@ -45,7 +45,7 @@ it('lists a view first after the clock was set back', async () => {
 it('removes one entry', async () => {
   await recordViews(['nb-1', 'nb-2']);
 
-  await removeHistoryEntry(database, 'nb-2');
+  await removeHistoryEntries(database, ['nb-2']);
 
   expect(await listViewedWorkIds()).toEqual(['nb-1']);
 });

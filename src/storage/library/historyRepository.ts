@@ -33,8 +33,11 @@ export function recordView(database: Database, workId: string, viewedAt: Date): 
   );
 }
 
-export function removeHistoryEntry(database: SqlExecutor, workId: string): Promise<void> {
-  return database.execute('DELETE FROM history_entries WHERE work_id = ?', [workId]);
+export function removeHistoryEntries(database: SqlExecutor, workIds: string[]): Promise<void> {
+  return database.execute(
+    'DELETE FROM history_entries WHERE work_id IN (SELECT value FROM jsonb_each(?))',
+    [JSON.stringify(workIds)],
+  );
 }
 
 export function clearHistory(database: SqlExecutor): Promise<void> {
