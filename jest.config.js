@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'is-network-error',
   'jest-expo',
   'p-retry',
+  'p-timeout',
   'react-error-boundary',
   'react-native',
   'saxen',

@@ -3,7 +3,6 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
-  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -12,19 +11,16 @@ import {
 import { PAGE_SIZE, type ResultPage } from '../domain/search/workQuery';
 import type { Database } from '../storage/database';
 import { useDatabases } from './databases';
+import { type QueryId, queryKeys } from './queryKeys';
 
-/** The first element of the key of every query on `catalogue.db`. */
-export const CATALOGUE_KEY = 'catalogue';
-
-/** `key` must contain every value that `read` depends on. */
 export function useCatalogueQuery<Data>(
-  key: QueryKey,
+  id: QueryId,
   read: (catalogue: Database) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, 'queryFn' | 'queryKey'>,
 ): UseQueryResult<Data> {
   const { getCatalogue } = useDatabases();
   return useQuery({
-    queryKey: [CATALOGUE_KEY, ...key],
+    queryKey: queryKeys.catalogue(...id),
     queryFn: async () => read(await getCatalogue()),
     ...options,
   });
@@ -40,14 +36,14 @@ function mergePages<Item>({ pages }: InfiniteData<ResultPage<Item>>): ResultPage
   };
 }
 
-/** Returns the loaded pages as one. After `key` changes, the old result stays until the new one. */
+/** Returns the loaded pages as one. After `id` changes, the old result stays until the new one. */
 export function usePagedCatalogueQuery<Item>(
-  key: QueryKey,
+  id: QueryId,
   readPage: (catalogue: Database, pageIndex: number) => Promise<ResultPage<Item>>,
 ): PagedQueryResult<Item> {
   const { getCatalogue } = useDatabases();
   return useInfiniteQuery({
-    queryKey: [CATALOGUE_KEY, ...key],
+    queryKey: queryKeys.catalogue(...id),
     queryFn: async ({ pageParam }) => readPage(await getCatalogue(), pageParam),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>

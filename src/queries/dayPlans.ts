@@ -30,13 +30,13 @@ interface DayPlanUpdate {
 
 export function useDayPlansQuery(): UseInfiniteQueryResult<PortableDayPlan[]> {
   const today = useZurichDate();
-  return usePagedLibraryQuery(['dayPlans', today], (library, range) =>
+  return usePagedLibraryQuery(['dayPlans', 'list', today], (library, range) =>
     listDayPlansUpcomingFirst(library, today, range),
   );
 }
 
 export function useDayPlanQuery(planId: string): UseQueryResult<DayPlan | null> {
-  return useLibraryQuery(['dayPlans', planId], (library) => getDayPlan(library, planId));
+  return useLibraryQuery(['dayPlans', 'record', planId], (library) => getDayPlan(library, planId));
 }
 
 /** Does nothing when `planId` exists, so a repeated call never overwrites a plan. */

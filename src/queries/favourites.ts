@@ -16,11 +16,13 @@ interface FavouriteChange {
 
 /** While the query is disabled, a write causes no refetch. */
 export function useFavouritesQuery(options?: { enabled: boolean }): UseQueryResult<Favourite[]> {
-  return useLibraryQuery(['favourites'], listFavourites, options);
+  return useLibraryQuery(['favourites', 'list'], listFavourites, options);
 }
 
 export function useIsFavouriteQuery(workId: string): UseQueryResult<boolean> {
-  return useLibraryQuery(['favourites', workId], (library) => isFavourite(library, workId));
+  return useLibraryQuery(['favourites', 'record', workId], (library) =>
+    isFavourite(library, workId),
+  );
 }
 
 export function useSetFavouriteMutation(): UseMutationResult<void, Error, FavouriteChange> {

@@ -10,18 +10,18 @@ import {
 import { useLibraryMutation, useLibraryQuery } from './libraryQuery';
 
 export function useHistoryQuery(): UseQueryResult<HistoryEntry[]> {
-  return useLibraryQuery(['history'], listHistoryEntries);
+  return useLibraryQuery(['historyEntries', 'list'], listHistoryEntries);
 }
 
 export function useRecordViewMutation(): UseMutationResult<void, Error, string> {
   // The user did not ask for this write, so its failure does not interrupt them.
-  return useLibraryMutation('history', recordView, { suppressesErrorAlert: true });
+  return useLibraryMutation('historyEntries', recordView, { suppressesErrorAlert: true });
 }
 
 export function useRemoveHistoryEntriesMutation(): UseMutationResult<void, Error, string[]> {
-  return useLibraryMutation('history', removeHistoryEntries);
+  return useLibraryMutation('historyEntries', removeHistoryEntries);
 }
 
 export function useClearHistoryMutation(): UseMutationResult<void, Error, void> {
-  return useLibraryMutation('history', clearHistory);
+  return useLibraryMutation('historyEntries', clearHistory);
 }

@@ -32,11 +32,11 @@ export interface JournalEntryChange {
 export function useJournalQuery(options: {
   enabled: boolean;
 }): UseInfiniteQueryResult<JournalEntry[]> {
-  return usePagedLibraryQuery(['journal'], listJournalEntries, options);
+  return usePagedLibraryQuery(['journalEntries', 'list'], listJournalEntries, options);
 }
 
 export function useSubjectJournalQuery(subject: JournalSubject): UseQueryResult<JournalEntry[]> {
-  return useLibraryQuery(['journal', 'subject', subject], (library) =>
+  return useLibraryQuery(['journalEntries', 'list', subject], (library) =>
     'workId' in subject
       ? listJournalEntriesByWork(library, subject.workId)
       : listJournalEntriesByPlace(library, subject.placeId),
@@ -48,7 +48,7 @@ export function useJournalEntryQuery(
   entryId: string,
 ): UseQueryResult<{ storedEntry: JournalEntry | null }> {
   return useLibraryQuery(
-    ['journal', 'entry', entryId],
+    ['journalEntries', 'record', entryId],
     async (library) => ({ storedEntry: await getJournalEntry(library, entryId) }),
     // The editor copies the first result. A cached, outdated one would overwrite newer text.
     { gcTime: 0 },
@@ -65,7 +65,7 @@ function saveEntryOrDraft(library: Database, entry: JournalEntryInput, now: Date
 /** The editor reports a failure without an alert. */
 export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, JournalEntryChange> {
   return useLibraryMutation(
-    'journal',
+    'journalEntries',
     (library, { entry, isBlank }: JournalEntryChange, now) =>
       isBlank ? deleteJournalEntry(library, entry.id) : saveEntryOrDraft(library, entry, now),
     { suppressesErrorAlert: true },
@@ -76,7 +76,7 @@ export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, Jo
 export function useUnlinkJournalSubjectMutation(
   entryId: string,
 ): UseMutationResult<void, Error, SubjectKey> {
-  return useLibraryMutation('journal', async (library, subjectKey: SubjectKey, now) => {
+  return useLibraryMutation('journalEntries', async (library, subjectKey: SubjectKey, now) => {
     const entry = await getJournalEntry(library, entryId);
     if (!entry) return;
     const text = entry.draftText ?? entry.text;
@@ -85,5 +85,5 @@ export function useUnlinkJournalSubjectMutation(
 }
 
 export function useDeleteJournalEntryMutation(): UseMutationResult<void, Error, string> {
-  return useLibraryMutation('journal', deleteJournalEntry);
+  return useLibraryMutation('journalEntries', deleteJournalEntry);
 }

@@ -4,5 +4,5 @@ import { getLibraryCounts, type LibraryCounts } from '../storage/library/library
 import { useLibraryQuery } from './libraryQuery';
 
 export function useLibraryCountsQuery(): UseQueryResult<LibraryCounts> {
-  return useLibraryQuery(['summary', 'counts'], getLibraryCounts);
+  return useLibraryQuery(['summary', 'aggregate', 'counts'], getLibraryCounts);
 }

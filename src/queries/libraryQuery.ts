@@ -14,32 +14,16 @@ import { useServices } from '../services/services';
 import type { Database } from '../storage/database';
 import { LIBRARY_PAGE_SIZE, type RowRange } from '../storage/library/rowRange';
 import { useDatabases } from './databases';
+import { type LibraryQueryId, type LibraryScope, queryKeys } from './queryKeys';
 
-/** The first element of the key of every query on `library.db`. */
-export const LIBRARY_KEY = 'library';
-
-/** The second element, and the unit of invalidation. Every write also invalidates `summary`. */
-export type LibrarySection =
-  | 'collections'
-  | 'dayPlans'
-  | 'exhibitions'
-  | 'favourites'
-  | 'history'
-  | 'journal'
-  | 'quiz'
-  | 'settings'
-  | 'summary'
-  | 'wishlist';
-
-/** `key` must contain every value that `read` depends on. */
 export function useLibraryQuery<Data>(
-  key: readonly [LibrarySection, ...unknown[]],
+  id: LibraryQueryId,
   read: (library: Database) => Promise<Data>,
   options?: Omit<UseQueryOptions<Data>, 'queryFn' | 'queryKey'>,
 ): UseQueryResult<Data> {
   const { getLibrary } = useDatabases();
   return useQuery({
-    queryKey: [LIBRARY_KEY, ...key],
+    queryKey: queryKeys.library(...id),
     queryFn: async () => read(await getLibrary()),
     ...options,
   });
@@ -47,13 +31,13 @@ export function useLibraryQuery<Data>(
 
 /** Returns the loaded pages as one list. */
 export function usePagedLibraryQuery<Item>(
-  key: readonly [LibrarySection, ...unknown[]],
+  id: LibraryQueryId,
   readPage: (library: Database, range: RowRange) => Promise<Item[]>,
   options?: { enabled: boolean },
 ): UseInfiniteQueryResult<Item[]> {
   const { getLibrary } = useDatabases();
   return useInfiniteQuery({
-    queryKey: [LIBRARY_KEY, ...key, 'pages'],
+    queryKey: [...queryKeys.library(...id), 'pages'],
     queryFn: async ({ pageParam: offset }) =>
       readPage(await getLibrary(), { limit: LIBRARY_PAGE_SIZE, offset }),
     initialPageParam: 0,
@@ -64,9 +48,9 @@ export function usePagedLibraryQuery<Item>(
   });
 }
 
-/** Runs `write`, and stays pending until the mounted queries of `section` have the new data. */
+/** Runs `write`, and stays pending until the mounted queries of `scope` have the new data. */
 export function useLibraryMutation<Variables = void, Result = void>(
-  section: LibrarySection,
+  scope: LibraryScope,
   write: (library: Database, variables: Variables, now: Date) => Promise<Result>,
   meta?: MutationMeta,
 ): UseMutationResult<Result, Error, Variables> {
@@ -76,8 +60,8 @@ export function useLibraryMutation<Variables = void, Result = void>(
   return useMutation({
     mutationFn: async (variables) => write(await getLibrary(), variables, clock.getCurrentTime()),
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: [LIBRARY_KEY, 'summary'] });
-      return queryClient.invalidateQueries({ queryKey: [LIBRARY_KEY, section] });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.library('summary') });
+      return queryClient.invalidateQueries({ queryKey: queryKeys.library(scope) });
     },
     meta,
   });

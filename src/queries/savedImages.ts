@@ -12,10 +12,10 @@ import { type Services, useServices } from '../services/services';
 import { getWork } from '../storage/catalogue/workRepository';
 import { listSavedWorkIds, SAVED_WORK_SECTIONS } from '../storage/library/librarySummary';
 import { type Databases, useDatabases } from './databases';
-import { LIBRARY_KEY } from './libraryQuery';
+import { queryKeys } from './queryKeys';
 import { createSavedImageSync, type SavedImageSync } from './savedImageSync';
 
-const SAVED_IMAGES_KEY = ['savedImages'];
+const SAVED_IMAGES_KEY = queryKeys.service('savedImages');
 
 function useSavedImages<Value>(select: (uris: SavedImageUris) => Value): Value | undefined {
   const { imageStore } = useServices();
@@ -40,7 +40,7 @@ function buildWorkIdQueries({
   getLibrary,
 }: Databases): { queryKey: QueryKey; queryFn: () => Promise<string[]> }[] {
   return SAVED_WORK_SECTIONS.map((section) => ({
-    queryKey: [LIBRARY_KEY, section, 'savedWorkIds'],
+    queryKey: queryKeys.library(section, 'aggregate', 'savedWorkIds'),
     queryFn: async () => listSavedWorkIds(await getLibrary(), section),
   }));
 }

@@ -4,12 +4,13 @@ import type { GuideTexts } from '../domain/catalogue/guideTexts';
 import { getGuideTextsFileName } from '../domain/catalogue/snapshot';
 import { useLanguage } from '../i18n/useLanguage';
 import { useServices } from '../services/services';
+import { queryKeys } from './queryKeys';
 
 /** Parses a snapshot file. The catalogue build has validated it, so the caller states its type. */
 export function useSnapshotFileQuery<Content>(fileName: string): UseQueryResult<Content> {
   const { snapshot } = useServices();
   return useQuery({
-    queryKey: ['snapshot', fileName],
+    queryKey: queryKeys.service('snapshot', fileName),
     queryFn: async () => JSON.parse(await snapshot.readFile(fileName)) as Content,
   });
 }

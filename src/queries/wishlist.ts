@@ -17,25 +17,25 @@ import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './lib
 type NoteChange = Pick<WishlistItem, 'placeId' | 'note'>;
 
 export function useWishlistQuery(): UseInfiniteQueryResult<WishlistItem[]> {
-  return usePagedLibraryQuery(['wishlist'], listWishlistItems);
+  return usePagedLibraryQuery(['wishlistItems', 'list'], listWishlistItems);
 }
 
 export function useWishlistItemQuery(placeId: string): UseQueryResult<WishlistItem | null> {
-  return useLibraryQuery(['wishlist', 'place', placeId], (library) =>
+  return useLibraryQuery(['wishlistItems', 'record', placeId], (library) =>
     getWishlistItem(library, placeId),
   );
 }
 
 export function useAddToWishlistMutation(): UseMutationResult<void, Error, string> {
-  return useLibraryMutation('wishlist', addWishlistItem);
+  return useLibraryMutation('wishlistItems', addWishlistItem);
 }
 
 export function useSetWishlistNoteMutation(): UseMutationResult<void, Error, NoteChange> {
-  return useLibraryMutation('wishlist', (library, { placeId, note }: NoteChange, now) =>
+  return useLibraryMutation('wishlistItems', (library, { placeId, note }: NoteChange, now) =>
     setWishlistNote(library, placeId, note, now),
   );
 }
 
 export function useRemoveFromWishlistMutation(): UseMutationResult<void, Error, string> {
-  return useLibraryMutation('wishlist', removeWishlistItem);
+  return useLibraryMutation('wishlistItems', removeWishlistItem);
 }

@@ -12,20 +12,13 @@ export interface WorkReference {
   work: WorkSummary | null;
 }
 
-/**
- * Resolves ids from the library, in their order. The old result stays while new ids load. Only the
- * works that `worksById` lacks are read, and they are added to it.
- */
-export function useWorkReferencesQuery(
-  workIds: string[],
-  worksById = new Map<string, WorkSummary>(),
-): UseQueryResult<WorkReference[]> {
+/** Resolves ids from the library, in their order. The old result stays while new ids load. */
+export function useWorkReferencesQuery(workIds: string[]): UseQueryResult<WorkReference[]> {
   return useCatalogueQuery<WorkReference[]>(
     ['workReferences', workIds],
     async (catalogue) => {
-      const uncachedIds = workIds.filter((workId) => !worksById.has(workId));
-      const works = await getWorkSummaries(catalogue, uncachedIds);
-      for (const work of works) worksById.set(work.id, work);
+      const works = await getWorkSummaries(catalogue, workIds);
+      const worksById = new Map(works.map((work) => [work.id, work]));
       return workIds.map((workId) => ({ workId, work: worksById.get(workId) ?? null }));
     },
     { placeholderData: keepPreviousData, gcTime: 0 },
@@ -41,8 +34,7 @@ interface PagedWorkReferences {
 /** Resolves `workIds` page by page. A change of the ids keeps the number of loaded pages. */
 export function usePagedWorkReferences(workIds: string[]): PagedWorkReferences {
   const [limit, setLimit] = useState(LIBRARY_PAGE_SIZE);
-  const [worksById] = useState(() => new Map<string, WorkSummary>());
-  const referencesQuery = useWorkReferencesQuery(workIds.slice(0, limit), worksById);
+  const referencesQuery = useWorkReferencesQuery(workIds.slice(0, limit));
   const loadedCount = referencesQuery.data?.length ?? 0;
   return { referencesQuery, loadMoreReferences: () => setLimit(loadedCount + LIBRARY_PAGE_SIZE) };
 }

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import type { LibraryChanges } from '../../domain/library/mergeLibraries';
 import { useDatabases } from '../../queries/databases';
-import { LIBRARY_KEY } from '../../queries/libraryQuery';
+import { queryKeys } from '../../queries/queryKeys';
 import { useServices } from '../../services/services';
 import { exportBackup, importBackup } from '../../storage/library/backup';
 
@@ -36,7 +36,7 @@ export function useImportBackupMutation(): UseMutationResult<LibraryChanges | nu
       const file = await backupFiles.pickFile();
       return file && importBackup(library, file);
     },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [LIBRARY_KEY] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.library() }),
     meta: { suppressesErrorAlert: true },
   });
 }

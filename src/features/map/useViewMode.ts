@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { queryKeys } from '../../queries/queryKeys';
 import { useServices } from '../../services/services';
 
 const AVAILABILITY_STALE_TIME_MS = 60_000;
@@ -18,7 +19,7 @@ interface ViewModeState {
 export function useViewMode(): ViewModeState {
   const { tileSource } = useServices();
   const { data: areTilesAvailable = true } = useQuery({
-    queryKey: ['tileAvailability'],
+    queryKey: queryKeys.service('tileAvailability'),
     queryFn: () => tileSource.checkAvailability(),
     enabled: useIsFocused(),
     refetchOnReconnect: 'always',

@@ -13,11 +13,11 @@ export type SaveResultMutation = UseMutationResult<
 >;
 
 export function useBestScoreQuery(): UseQueryResult<number | null> {
-  return useLibraryQuery(['quiz', 'bestScore'], getBestQuizScore);
+  return useLibraryQuery(['quizResults', 'aggregate', 'bestScore'], getBestQuizScore);
 }
 
 export function useSaveResultMutation(): SaveResultMutation {
-  return useLibraryMutation('quiz', async (library, result: QuizResultInput, now) => {
+  return useLibraryMutation('quizResults', async (library, result: QuizResultInput, now) => {
     const previousBestScore = await getBestQuizScore(library);
     await saveQuizResult(library, result, now);
     return { isNewBestScore: previousBestScore !== null && result.score > previousBestScore };

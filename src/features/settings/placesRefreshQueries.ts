@@ -9,8 +9,9 @@ import {
 
 import type { PlaceSourceId, PlaceSourceState } from '../../domain/catalogue/place';
 import { getZurichDate, type IsoDate } from '../../domain/time/zurichTime';
-import { CATALOGUE_KEY, useCatalogueQuery } from '../../queries/catalogueQuery';
+import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { useDatabases } from '../../queries/databases';
+import { queryKeys } from '../../queries/queryKeys';
 import { useServices } from '../../services/services';
 import { refreshPlaces } from '../../storage/catalogue/places/placeRefresh';
 import { getPlaceSourceStates } from '../../storage/catalogue/places/placeRepository';
@@ -21,8 +22,6 @@ interface RefreshState {
   failedSourceIds: PlaceSourceId[];
 }
 
-const LAST_REFRESH_KEY = ['lastPlacesRefresh'];
-
 export function usePlaceSourceStatesQuery(): UseQueryResult<PlaceSourceState[]> {
   return useCatalogueQuery(['placeSourceStates'], getPlaceSourceStates);
 }
@@ -30,7 +29,7 @@ export function usePlaceSourceStatesQuery(): UseQueryResult<PlaceSourceState[]> 
 /** Never fetches: its data comes from the refresh mutation, or from the persisted cache. */
 export function useLastRefreshQuery(): UseQueryResult<RefreshState> {
   return useQuery<RefreshState>({
-    queryKey: LAST_REFRESH_KEY,
+    queryKey: queryKeys.lastPlacesRefresh,
     queryFn: skipToken,
     gcTime: Infinity,
     meta: { isPersisted: true },
@@ -52,8 +51,8 @@ export function useRefreshPlacesMutation(): UseMutationResult<RefreshState, Erro
       };
     },
     async onSuccess(refreshState) {
-      await queryClient.invalidateQueries({ queryKey: [CATALOGUE_KEY] });
-      queryClient.setQueryData(LAST_REFRESH_KEY, refreshState);
+      await queryClient.invalidateQueries({ queryKey: queryKeys.catalogue() });
+      queryClient.setQueryData(queryKeys.lastPlacesRefresh, refreshState);
     },
   });
 }

@@ -1,11 +1,12 @@
 import { useQuery, type UseMutationResult } from '@tanstack/react-query';
+import pTimeout from 'p-timeout';
 import { useMemo } from 'react';
 
 import { LANGUAGES, type Language } from '../../../domain/language';
-import { selectVoices, type Voice, type VoicesByLanguage } from '../../../domain/voices';
+import { selectVoices, type VoicesByLanguage } from '../../../domain/voices';
 import { useLibraryMutation, useLibraryQuery } from '../../../queries/libraryQuery';
+import { queryKeys } from '../../../queries/queryKeys';
 import { useServices } from '../../../services/services';
-import type { Speech } from '../../../services/speech';
 import type { Database } from '../../../storage/database';
 import { getSetting, setSetting } from '../../../storage/library/settingsRepository';
 import { useIsAppActive } from '../../../ui/useIsAppActive';
@@ -23,19 +24,6 @@ interface VoiceChoice {
   voiceId: string;
 }
 
-function listVoicesWithTimeout(speech: Speech): Promise<Voice[]> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`listVoices did not settle within ${ENGINE_TIMEOUT_MS} ms`)),
-      ENGINE_TIMEOUT_MS,
-    );
-    void speech
-      .listVoices()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
 async function getStoredVoiceIds(library: Database): Promise<Record<string, string | null>> {
   const entries = LANGUAGES.map(
     async (language) => [language, await getSetting(library, `voiceId.${language}`)] as const,
@@ -48,15 +36,15 @@ export function useVoices(): VoicesResult {
   const { speech } = useServices();
   const isAppActive = useIsAppActive();
   const installedQuery = useQuery({
-    queryKey: ['voices'],
-    queryFn: () => listVoicesWithTimeout(speech),
+    queryKey: queryKeys.service('voices'),
+    queryFn: () => pTimeout(speech.listVoices(), { milliseconds: ENGINE_TIMEOUT_MS }),
     // Voices are installed and removed in the system settings, so the list is read again on each
     // mount and on each return to the foreground.
     enabled: isAppActive,
     gcTime: 0,
     staleTime: 0,
   });
-  const storedQuery = useLibraryQuery(['settings', 'voiceIds'], getStoredVoiceIds);
+  const storedQuery = useLibraryQuery(['settings', 'record', 'voiceIds'], getStoredVoiceIds);
   const voices = useMemo(
     () => selectVoices(installedQuery.data ?? [], storedQuery.data ?? {}),
     [installedQuery.data, storedQuery.data],

@@ -25,11 +25,11 @@ import type { MembershipChange } from '../membershipChange';
 type NewCollection = Pick<Collection, 'name' | 'workIds'>;
 
 export function useCollectionsQuery(): UseInfiniteQueryResult<Collection[]> {
-  return usePagedLibraryQuery(['collections'], listCollections);
+  return usePagedLibraryQuery(['collections', 'list'], listCollections);
 }
 
 export function useCollectionQuery(id: string): UseQueryResult<Collection | null> {
-  return useLibraryQuery(['collections', id], (library) => getCollection(library, id));
+  return useLibraryQuery(['collections', 'record', id], (library) => getCollection(library, id));
 }
 
 export function useCreateCollectionMutation(): UseMutationResult<void, Error, NewCollection> {

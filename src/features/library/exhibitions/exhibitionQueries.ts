@@ -28,11 +28,11 @@ export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
 type NewExhibition = Pick<Exhibition, 'intro' | 'title' | 'workIds'>;
 
 export function useExhibitionsQuery(): UseInfiniteQueryResult<Exhibition[]> {
-  return usePagedLibraryQuery(['exhibitions'], listExhibitions);
+  return usePagedLibraryQuery(['exhibitions', 'list'], listExhibitions);
 }
 
 export function useExhibitionQuery(id: string): UseQueryResult<Exhibition | null> {
-  return useLibraryQuery(['exhibitions', id], (library) => getExhibition(library, id));
+  return useLibraryQuery(['exhibitions', 'record', id], (library) => getExhibition(library, id));
 }
 
 export function useCreateExhibitionMutation(): UseMutationResult<void, Error, NewExhibition> {
