@@ -9,6 +9,7 @@ import { createPreviewCalendar } from './previewCalendar';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewDevice } from './previewDevice';
 import { createPreviewDialogs } from './previewDialogs';
+import { createPreviewErrorLog } from './previewErrorLog';
 import { createPreviewImageStore } from './previewImageStore';
 import { createPreviewLocation } from './previewLocation';
 import { PreviewMapView } from './PreviewMapView';
@@ -28,6 +29,7 @@ async function fetchAssetText(assetId: number): Promise<string> {
 export function createPreviewServices(bundledSnapshot: BundledSnapshot): Services {
   const snapshot = createCatalogueSnapshot(bundledSnapshot, fetchAssetText);
   return {
+    ...createPreviewErrorLog(systemClock),
     backupFiles: createPreviewBackupFiles(),
     calendar: createPreviewCalendar(),
     clock: systemClock,

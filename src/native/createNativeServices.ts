@@ -9,6 +9,7 @@ import { createNativeCalendar } from './nativeCalendar';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeDevice } from './nativeDevice';
 import { createNativeDialogs } from './nativeDialogs';
+import { createNativeErrorLog } from './nativeErrorLog';
 import { createNativeImageStore } from './nativeImageStore';
 import { createNativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
@@ -19,6 +20,7 @@ import { createNativeWidgetPublisher } from './widgets/nativeWidgetPublisher';
 
 export function createNativeServices(bundledSnapshot: BundledSnapshot): Services {
   const snapshot = createCatalogueSnapshot(bundledSnapshot, readAssetText);
+  const { logError, readErrorLog } = createNativeErrorLog(systemClock);
   return {
     backupFiles: createNativeBackupFiles(),
     calendar: createNativeCalendar(),
@@ -28,8 +30,10 @@ export function createNativeServices(bundledSnapshot: BundledSnapshot): Services
     dialogs: createNativeDialogs(),
     imageStore: createNativeImageStore(),
     location: createNativeLocation(),
+    logError,
     MapView: NativeMapView,
     placesSources: createPlacesSources(),
+    readErrorLog,
     snapshot,
     speech: createNativeSpeech(),
     sqliteDriver: createNativeSqliteDriver(),

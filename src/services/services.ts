@@ -7,6 +7,7 @@ import type { Clock } from './clock';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Device } from './device';
 import type { Dialogs } from './dialogs';
+import type { ErrorLog } from './errorLog';
 import type { ImageStore } from './imageStore';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
@@ -17,7 +18,7 @@ import type { TileSource } from './tileSource';
 import type { WidgetPublisher } from './widgetPublisher';
 
 /** Everything that differs between the phone, the browser preview and tests. */
-export interface Services {
+export interface Services extends ErrorLog {
   backupFiles: BackupFiles;
   calendar: CalendarService;
   clock: Clock;

@@ -8,6 +8,7 @@ import { createFakeClock } from './fakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeDialogs } from './fakeDialogs';
+import { createFakeErrorLog } from './fakeErrorLog';
 import { createFakeImageStore } from './fakeImageStore';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
@@ -20,6 +21,7 @@ import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
 /** One simulated phone. Its databases are files, so they persist across `renderApp` calls. */
 export function createFakeServices(catalogue: FakeSnapshotOptions = {}) {
   return {
+    ...createFakeErrorLog(),
     backupFiles: createFakeBackupFiles(),
     calendar: createFakeCalendar(),
     clock: createFakeClock(),
