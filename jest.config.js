@@ -25,6 +25,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const sharedOptions = {
   clearMocks: true,
   modulePathIgnorePatterns: ['<rootDir>/(generated|dist|dev/dist|.cache)/'],
+  // A global lookup is slow in Jest's `vm` context, and React does several for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
 };
 
@@ -53,6 +55,8 @@ const reactNativeOptions = {
 const NATIVE_TEST_PATTERN = '**/native/**/*.test.{ts,tsx}';
 
 module.exports = {
+  // The default leaves one core to the main process, which is idle.
+  maxWorkers: '100%',
   // The first render in a run with an empty cache includes the Babel transform of React Native.
   testTimeout: 120_000,
   // A worker's memory grows with each test file. The limit also enforces a worker on two cores.

@@ -15,6 +15,12 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
+// React's development build captures a stack trace for each element. Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+// React reads the clock for each component, and the preset's `jest.fn` would record every call.
+performance.now = Date.now;
+
 // The default of 1 s is too short when test files run in parallel on few cores.
 configure({ asyncUtilTimeout: 15_000 });
 

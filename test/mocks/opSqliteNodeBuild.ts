@@ -1,4 +1,4 @@
-import { open as openNodeDatabase } from '../node_modules/@op-engineering/op-sqlite/node/dist/index.js';
+import { open as openNodeDatabase } from '../../node_modules/@op-engineering/op-sqlite/node/dist/index.js';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 // The React Native presets do not resolve the package's `node` export condition.
 
