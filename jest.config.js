@@ -26,7 +26,7 @@ const sharedOptions = {
   clearMocks: true,
   modulePathIgnorePatterns: ['<rootDir>/(generated|dist|dev/dist|.cache)/'],
   // A global lookup is slow in Jest's `vm` context, and React does several for each element.
-  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String', 'Symbol'],
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
 };
 

@@ -35,7 +35,7 @@ function OverlaySource({ overlay, onPressPlaces, onExpandCluster }: OverlaySourc
   const dataJson = useMemo(() => JSON.stringify(overlay.data), [overlay.data]);
 
   function handlePress(event: NativeSyntheticEvent<PressEventWithFeatures>): void {
-    // The event would otherwise also reach the map, as a press beside every marker.
+    // Without stopPropagation, the map's onPress also runs, with no place ids.
     event.stopPropagation();
     const { features } = event.nativeEvent;
     const cluster = findPressedCluster(features);

@@ -113,7 +113,9 @@ it.each([
 it('fetches only one tile and the two place files during a visit of every tab', async () => {
   await launchApp();
 
-  for (const tabName of ['Explore', 'Map', 'Library', 'Settings']) await pressTab(tabName);
+  for (const tabName of ['Explore', 'Map']) await pressTab(tabName);
+  await waitFor(() => expect(fetch).toHaveBeenCalled());
+  for (const tabName of ['Library', 'Settings']) await pressTab(tabName);
   await pressControl('Refresh data');
 
   await screen.findByText(/The refresh could not be completed/);

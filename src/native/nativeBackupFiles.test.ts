@@ -59,11 +59,15 @@ describe('saveFile', () => {
     await expect(backupFiles.saveFile(BACKUP)).rejects.toThrow('No view controller');
   });
 
-  it('leaves an existing file with the same name intact', async () => {
+  it('does not delete an existing file when createFile fails', async () => {
     userFile.write('earlier backup');
+    const directory = new Directory(Paths.document);
+    jest.spyOn(directory, 'createFile').mockImplementationOnce(() => {
+      throw new Error('File already exists');
+    });
+    pickDirectoryAsync.mockResolvedValueOnce(directory);
 
-    await Promise.allSettled([backupFiles.saveFile(BACKUP)]);
-
+    await expect(backupFiles.saveFile(BACKUP)).rejects.toThrow('File already exists');
     expect(await userFile.text()).toBe('earlier backup');
   });
 

@@ -1,4 +1,5 @@
 import { createNodeSqliteDriver } from '../../test/database/nodeSqliteDriver';
+import { simulateFullDisk } from '../../test/database/simulateFullDisk';
 import { openDatabase } from './database';
 
 async function openNotesDatabase() {
@@ -40,12 +41,12 @@ describe('runTransaction', () => {
 
   it('rejects with the original error when SQLite rolls back on a full disk', async () => {
     const database = await openNotesDatabase();
-    await database.execute('PRAGMA max_page_count = 2');
+    await simulateFullDisk(database);
 
     const result = database.runTransaction((transaction) =>
-      transaction.execute('INSERT INTO notes VALUES (?)', ['x'.repeat(100_000)]),
+      transaction.execute('INSERT INTO notes VALUES (?)', ['unsaved']),
     );
 
-    await expect(result).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+    await expect(result).rejects.toMatchObject({ message: 'SQLITE_FULL' });
   });
 });

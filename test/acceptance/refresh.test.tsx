@@ -57,7 +57,7 @@ describe('a refresh with a server error', () => {
     expect(await screen.findByText(SAVED_DATA_MESSAGE)).toBeVisible();
   });
 
-  it('loses its message when the next refresh succeeds', async () => {
+  it('clears its message when the next refresh succeeds', async () => {
     const { kgsSource } = await renderSettings();
     kgsSource.simulateFailure();
     await pressControl('Refresh data');

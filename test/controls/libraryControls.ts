@@ -7,11 +7,10 @@ import { upsertExhibitions } from '../../src/storage/library/exhibitionRepositor
 import { insertFavourites } from '../../src/storage/library/favouriteRepository';
 import { upsertHistoryEntries } from '../../src/storage/library/historyRepository';
 import { upsertJournalEntries } from '../../src/storage/library/journalRepository';
-import { LIBRARY_FILE_NAME, openLibrary } from '../../src/storage/library/openLibrary';
+import { openLibrary } from '../../src/storage/library/openLibrary';
 import { upsertWishlistItems } from '../../src/storage/library/wishlistRepository';
 import { buildWork } from '../builders/catalogueBuilders';
 import { buildLibraryContent, buildWorkIds } from '../builders/libraryBuilders';
-import { interceptStatements } from '../database/interceptStatements';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { renderApp } from '../renderApp';
 
@@ -19,15 +18,6 @@ import { renderApp } from '../renderApp';
 const NUMBERED_WORKS = buildWorkIds(51).map((id, index) =>
   buildWork({ id, title: `Blatt ${index + 1}`, bundled: index === 0 }),
 );
-
-/** While `disk.isFull` is true, each write to the library fails as it does on a full disk. */
-function createFailableDriver(driver, disk) {
-  return interceptStatements(driver, async (execute, sql, fileName) => {
-    const isLibraryWrite = fileName === LIBRARY_FILE_NAME && /^(INSERT|DELETE)/.test(sql);
-    if (disk.isFull && isLibraryWrite) throw new Error('SQLITE_FULL');
-    return execute();
-  });
-}
 
 /** Launches the app at `link`, with `records` in its library and the numbered works. */
 export async function renderWithLibrary(link: string, records: Partial<LibraryContent> = {}) {
@@ -42,10 +32,8 @@ export async function renderWithLibrary(link: string, records: Partial<LibraryCo
   await upsertDayPlans(library, content.dayPlans);
   await upsertHistoryEntries(library, content.historyEntries);
 
-  const disk = { isFull: false };
-  services.sqliteDriver = createFailableDriver(services.sqliteDriver, disk);
   await renderApp({ services, link });
-  return { services, dialogs: services.dialogs, library, disk };
+  return { services, dialogs: services.dialogs, library };
 }
 
 /** Presses a control twice before the app can render again. */

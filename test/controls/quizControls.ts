@@ -47,7 +47,7 @@ export function getDistractorLabel() {
   return getOptionLabels().find((label) => label !== CORRECT_CANTON_LABEL);
 }
 
-/** Answers `questionCount` canton questions, the first `score` of them correctly, and moves on. */
+/** Answers `questionCount` canton questions, the first `score` of them correctly, and advances. */
 export async function answerQuestions({ score, questionCount = 10 }) {
   for (let index = 0; index < questionCount; index++) {
     await pressControl(index < score ? CORRECT_CANTON_LABEL : getDistractorLabel());

@@ -54,7 +54,7 @@ const LIBRARY_WRITES: ((library: Database) => Promise<unknown>)[] = [
   (library) => deleteDayPlan(library, 'plan-1'),
 ];
 
-/** The riskiest kind of migration: between two statements, only the copy has the rows. */
+/** A table rebuild: between two statements, only the copy has the rows. */
 const TABLE_REBUILD_MIGRATION = [
   'CREATE TABLE new_journal_entries AS SELECT *, 0 AS is_pinned FROM journal_entries',
   'DROP TABLE journal_entries',

@@ -15,7 +15,7 @@ import { CURRENT_SNAPSHOT } from './scenario';
 it.each([
   ['is not a database', (filePath: string) => writeFileSync(filePath, 'x'.repeat(5000))],
   ['is truncated', (filePath: string) => truncateSync(filePath, 6000)],
-  ['has a damaged page', (filePath: string) => corruptTable(filePath, 'work_records')],
+  ['has a corrupt page', (filePath: string) => corruptTable(filePath, 'work_records')],
 ])('rebuilds a catalogue that %s, with the library intact', async (_, corruptFile) => {
   const directory = createTemporaryDirectory();
   const driver = createNodeSqliteDriver(directory);

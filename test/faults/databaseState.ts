@@ -13,10 +13,11 @@ const SELECT_TABLE_NAMES = `SELECT name FROM pragma_table_list
 
 /** Returns a hash of the rows of each table. Rejects when `integrity_check` fails. */
 async function hashTables(database: Database) {
-  const problems = await database.query(
+  const integrityErrors = await database.query(
     "SELECT * FROM pragma_integrity_check WHERE integrity_check != 'ok'",
   );
-  if (problems.length > 0) throw new Error(`integrity_check failed: ${JSON.stringify(problems)}`);
+  if (integrityErrors.length > 0)
+    throw new Error(`integrity_check failed: ${JSON.stringify(integrityErrors)}`);
 
   const hashesByTableName: Record<string, string> = {};
   for (const { name } of await database.query<{ name: string }>(SELECT_TABLE_NAMES)) {
@@ -42,7 +43,7 @@ async function closeDatabases({ getCatalogue, getLibrary }: Databases) {
   await (await getLibrary()).close();
 }
 
-/** Opens both databases as the next launch does. A rebuild would hide damage, so it rejects. */
+/** Opens both databases as the next launch does. A rebuild would mask corruption, so it rejects. */
 export async function readStateAfterRestart(scenarioName: string, directory: string) {
   const databases = createScenarioDatabases(getScenario(scenarioName), {
     ...createNodeSqliteDriver(directory),

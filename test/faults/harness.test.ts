@@ -42,7 +42,7 @@ it('detects the loss of the write-ahead log', async () => {
 it.each([
   ['catalogue.db', 'works_by_place', /needed a rebuild|integrity_check/],
   ['library.db', 'favourites_by_created_at', /malformed|quick_check/],
-])('detects a damaged index in %s', async (fileName, indexName, expectedMessage) => {
+])('detects a corrupt index in %s', async (fileName, indexName, expectedMessage) => {
   const { directory } = runChildProcess('library writes', { statementIndex: 1, delayMs: 0 });
 
   corruptTable(path.join(directory, fileName), indexName);

@@ -36,11 +36,11 @@ function readFileAndLog(filePath: string) {
 }
 
 it.each([
-  ['a damaged header', (filePath: string) => overwriteBytes(filePath, 0, 100)],
-  ['a damaged page', (filePath: string) => overwriteBytes(filePath, PAGE_SIZE, PAGE_SIZE)],
+  ['a corrupt header', (filePath: string) => overwriteBytes(filePath, 0, 100)],
+  ['a corrupt page', (filePath: string) => overwriteBytes(filePath, PAGE_SIZE, PAGE_SIZE)],
   ['a missing end', (filePath: string) => truncateSync(filePath, 2 * PAGE_SIZE)],
   [
-    'damaged headers in both files',
+    'corrupt headers in both files',
     (filePath: string) => {
       overwriteBytes(filePath, 0, 16);
       overwriteBytes(`${filePath}-wal`, 0, 16);

@@ -14,21 +14,29 @@ async function openFromPlace(plans) {
 }
 
 describe('Add to day plan', () => {
-  it('opens one new plan with the place, also after a double tap', async () => {
+  it('opens a new plan with the place', async () => {
+    await openFromPlace([]);
+
+    await pressControl('New day plan');
+
+    await waitFor(() => expect(getStopNames()).toEqual(['Burg Zwei']));
+  });
+
+  it('creates one plan on a double tap', async () => {
     const { library } = await openFromPlace([]);
 
     await doubleTapControl('New day plan');
 
-    await waitFor(() => expect(getStopNames()).toEqual(['Burg Zwei']));
+    await screen.findByLabelText('Start time');
     expect(await listDayPlans(library)).toHaveLength(1);
   });
 
-  it('appends one stop to an existing plan, also after a double tap', async () => {
+  it('appends the place to an existing plan', async () => {
     const { library } = await openFromPlace([
       buildThreeStopPlan({ title: 'Autumn', stops: buildStops(1) }),
     ]);
 
-    await doubleTapControl(/^Autumn/);
+    await pressControl(/^Autumn/);
 
     await screen.findByRole('heading', { name: 'Burg Zwei' });
     expect(await listDayPlans(library)).toMatchObject([
@@ -36,13 +44,31 @@ describe('Add to day plan', () => {
     ]);
   });
 
-  it('confirms the addition and closes', async () => {
-    const { dialogs } = await openFromPlace([buildThreeStopPlan({ title: 'Autumn', stops: [] })]);
+  it('appends one stop on a double tap', async () => {
+    const { library } = await openFromPlace([
+      buildThreeStopPlan({ title: 'Autumn', stops: buildStops(1) }),
+    ]);
+
+    await doubleTapControl(/^Autumn/);
+
+    await screen.findByRole('heading', { name: 'Burg Zwei' });
+    expect((await listDayPlans(library))[0].stops).toHaveLength(2);
+  });
+
+  it('closes after the addition', async () => {
+    await openFromPlace([buildThreeStopPlan({ title: 'Autumn', stops: [] })]);
 
     await pressControl(/^Autumn/);
 
     await waitFor(() => expect(screen.queryByText('Your day plans')).not.toBeOnTheScreen());
-    expect(dialogs.showToast).toHaveBeenCalledWith('Added to day plan');
+  });
+
+  it('confirms the addition with a toast', async () => {
+    const { dialogs } = await openFromPlace([buildThreeStopPlan({ title: 'Autumn', stops: [] })]);
+
+    await pressControl(/^Autumn/);
+
+    await waitFor(() => expect(dialogs.showToast).toHaveBeenCalledWith('Added to day plan'));
   });
 
   it('marks a plan that already includes the place', async () => {

@@ -8,6 +8,7 @@ import {
   renderWithPlans,
 } from '../../../test/controls/dayPlanControls';
 import { doubleTapControl } from '../../../test/controls/libraryControls';
+import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
 import { addWishlistItem } from '../../storage/library/wishlistRepository';
@@ -103,15 +104,22 @@ describe('editing', () => {
     ]);
   });
 
-  it('reports an edit that cannot be saved, and shows the stored plan', async () => {
+  it('reports an edit that cannot be saved', async () => {
     const { dialogs, library } = await renderDayPlan();
-    await library.execute(
-      "CREATE TRIGGER fail BEFORE UPDATE ON day_plans BEGIN SELECT raise(FAIL, 'disk full'); END",
-    );
+    await simulateFullDisk(library);
 
     await pressControl(/Burg Zwei/, 'checkbox');
 
     await waitFor(() => expect(dialogs.showAlert).toHaveBeenCalledTimes(1));
+  });
+
+  it('shows the stored plan after a failed edit', async () => {
+    const { dialogs, library } = await renderDayPlan();
+    await simulateFullDisk(library);
+
+    await pressControl(/Burg Zwei/, 'checkbox');
+    await waitFor(() => expect(dialogs.showAlert).toHaveBeenCalled());
+
     expect(screen.getByRole('checkbox', { name: /Burg Zwei/ })).toBeChecked();
   });
 
@@ -169,7 +177,7 @@ describe('"Shortest order"', () => {
 });
 
 describe('adding a stop', () => {
-  it('adds a search result once, also after a double tap', async () => {
+  it('adds a double-tapped search result once', async () => {
     await renderDayPlan({ stops: buildStops(1) });
     await pressControl('Add a stop');
     await enterText('Name or municipality', 'drei');

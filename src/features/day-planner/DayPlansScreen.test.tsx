@@ -7,7 +7,7 @@ import { pressControl } from '../../../test/renderApp';
 import { listDayPlans } from '../../storage/library/dayPlanRepository';
 
 describe('Day plans', () => {
-  it('creates and opens one plan, also after a double tap', async () => {
+  it('opens only one new plan on a double tap', async () => {
     const { library } = await renderWithPlans('day-plans', []);
 
     await doubleTapControl('New day plan');

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildJournalEntry } from '../../../test/builders/libraryBuilders';
 import { doubleTapControl, renderWithLibrary } from '../../../test/controls/libraryControls';
 import { setAppState } from '../../../test/controls/systemEvents';
+import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { listJournalEntries } from '../../storage/library/journalRepository';
 
@@ -115,20 +116,20 @@ describe('Journal editor', () => {
   });
 
   it('saves the kept text on a retry after a failed write', async () => {
-    const { library, disk } = await renderWithLibrary(LINK);
-    disk.isFull = true;
+    const { library } = await renderWithLibrary(LINK);
+    const freeDiskSpace = await simulateFullDisk(library);
     await enterText('Your notes', 'Snow');
     await screen.findByText(/could not be saved/);
 
-    disk.isFull = false;
+    await freeDiskSpace();
     await pressControl('Try again');
 
     await expectStoredEntries(library, [{ text: 'Snow' }]);
   });
 
   it('stays open when the user declines to discard text that cannot be saved', async () => {
-    const { dialogs, disk } = await renderWithLibrary(LINK);
-    disk.isFull = true;
+    const { dialogs, library } = await renderWithLibrary(LINK);
+    await simulateFullDisk(library);
     dialogs.requestConfirmation.mockResolvedValue(false);
 
     await enterText('Your notes', 'Snow');

@@ -7,12 +7,10 @@ import {
   createQuizServices,
   getDistractorLabel,
 } from '../../../test/controls/quizControls';
+import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { openLibrary } from '../../storage/library/openLibrary';
 import { listQuizResults, saveQuizResult } from '../../storage/library/quizRepository';
-
-const FAILING_TRIGGER = `CREATE TRIGGER fail_write BEFORE INSERT ON quiz_results
-  BEGIN SELECT RAISE(ABORT, 'SQLITE_FULL'); END`;
 
 async function renderQuiz(services = createQuizServices()) {
   const library = await openLibrary(services.sqliteDriver);
@@ -161,7 +159,7 @@ describe('Quiz result', () => {
 
   it('shows a failed save', async () => {
     const library = await renderQuiz();
-    await library.execute(FAILING_TRIGGER);
+    await simulateFullDisk(library);
 
     await answerQuestions({ score: 5 });
 
@@ -170,9 +168,9 @@ describe('Quiz result', () => {
 
   it('can be saved again after a failure', async () => {
     const library = await renderQuiz();
-    await library.execute(FAILING_TRIGGER);
+    const freeDiskSpace = await simulateFullDisk(library);
     await answerQuestions({ score: 5 });
-    await library.execute('DROP TRIGGER fail_write');
+    await freeDiskSpace();
 
     await pressControl('Save again');
 

@@ -6,6 +6,7 @@ import {
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
+import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { serializeBackup } from '../../domain/library/backupFormat';
@@ -89,12 +90,11 @@ describe('importBackup', () => {
   });
 
   it('changes nothing when its last write fails', async () => {
-    await database.execute(`CREATE TRIGGER fail_write BEFORE INSERT ON history_entries
-      BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+    await simulateFullDisk(database, 'history_entries');
 
     const result = importBackup(database, version1File);
 
-    await expect(result).rejects.toMatchObject({ message: 'disk full' });
+    await expect(result).rejects.toMatchObject({ message: 'SQLITE_FULL' });
     expect(await readLibraryContent(database)).toEqual(buildLibraryContent());
   });
 

@@ -4,6 +4,7 @@ import {
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
+import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { TextLengthError } from '../../domain/library/errors';
 import type { JournalEntry } from '../../domain/library/records';
 import type { Database } from '../database';
@@ -66,11 +67,11 @@ describe('saveJournalEntry', () => {
 
   it('rejects and keeps the stored text when the disk is full', async () => {
     await saveEntry({ text: 'Mist' });
-    await database.execute('PRAGMA max_page_count = 1');
+    await simulateFullDisk(database);
 
-    const result = saveEntry({ text: '😀'.repeat(5000) });
+    const result = saveEntry({ text: 'Snow' });
 
-    await expect(result).rejects.toMatchObject({ code: 'SQLITE_FULL' });
+    await expect(result).rejects.toMatchObject({ message: 'SQLITE_FULL' });
     expect(await getJournalEntry(database, id)).toMatchObject({ text: 'Mist' });
   });
 

@@ -1,4 +1,5 @@
 import { createExportContext } from '../../../../test/builders/calendarExportContext';
+import { simulateFullDisk } from '../../../../test/database/simulateFullDisk';
 import { clearStopEventId, setStopEventId } from '../../../storage/library/dayPlanRepository';
 import { exportSelectedStops } from './calendarExport';
 
@@ -16,8 +17,9 @@ async function readStoredEventIds() {
 
 /** Runs an export in which the first event is created, and its id cannot be stored. */
 async function exportWithFullDisk() {
-  jest.spyOn(context.library, 'execute').mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  await expect(exportPlan()).rejects.toThrow();
+  const freeDiskSpace = await simulateFullDisk(context.library);
+  await expect(exportPlan()).rejects.toMatchObject({ message: 'SQLITE_FULL' });
+  await freeDiskSpace();
 }
 
 beforeEach(async () => {

@@ -50,10 +50,16 @@ describe('buildSchedule', () => {
     expect(formatTimeSlots(schedule)).toEqual(['09:00-10:30', '10:30-12:00']);
   });
 
-  it('keeps the time slot of an unavailable place, and measures travel from the place before it', () => {
+  it('keeps the time slot of an unavailable place', () => {
     const schedule = schedulePlan({ stops: buildStops(1, 404, 3) });
 
     expect(formatTimeSlots(schedule)).toEqual(['09:00-10:30', '10:30-12:00', '12:30-14:00']);
+  });
+
+  it('measures travel from the last available place', () => {
+    const { stops } = schedulePlan({ stops: buildStops(1, 404, 3) });
+
+    expect(stops[2].arrivalLeg.distanceKm).toBeCloseTo(20, 1);
   });
 
   it('accepts a plan without stops', () => {

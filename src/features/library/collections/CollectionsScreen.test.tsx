@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCollection } from '../../../../test/builders/libraryBuilders';
 import { doubleTapControl, renderWithLibrary } from '../../../../test/controls/libraryControls';
 import { openLink } from '../../../../test/controls/systemEvents';
+import { simulateFullDisk } from '../../../../test/database/simulateFullDisk';
 import { enterText, pressControl } from '../../../../test/renderApp';
 import { listCollections } from '../../../storage/library/collectionRepository';
 
@@ -46,8 +47,8 @@ describe('Collections', () => {
   });
 
   it('keeps the name and shows an error when the write fails', async () => {
-    const { dialogs, disk } = await renderFormWithName('Lakes');
-    disk.isFull = true;
+    const { dialogs, library } = await renderFormWithName('Lakes');
+    await simulateFullDisk(library);
 
     await pressControl('Save');
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildExhibition, buildWorkIds } from '../../../../test/builders/libraryBuilders';
 import { getListedTitles, renderWithLibrary } from '../../../../test/controls/libraryControls';
+import { simulateFullDisk } from '../../../../test/database/simulateFullDisk';
 import { enterText, pressControl } from '../../../../test/renderApp';
 import { listExhibitions } from '../../../storage/library/exhibitionRepository';
 
@@ -88,8 +89,8 @@ describe('Exhibition', () => {
   });
 
   it('restores the order when the write fails', async () => {
-    const { dialogs, disk } = await renderExhibition();
-    disk.isFull = true;
+    const { dialogs, library } = await renderExhibition();
+    await simulateFullDisk(library);
 
     await pressControl('Reorder: Blatt 2');
     await pressControl('Move up');
