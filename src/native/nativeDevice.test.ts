@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { Linking, Share } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 
 import { createNativeDevice } from './nativeDevice';
 
@@ -39,12 +39,21 @@ it('rejects when the system settings cannot be opened', async () => {
   await expect(device.openSystemSettings()).rejects.toThrow('No current Activity');
 });
 
-it('shares text as the message, which both platforms send', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+it('delivers shared text to the native share sheet', async () => {
+  const deliveredTexts = [];
+  Object.assign(NativeModules, {
+    ShareModule: { share: async ({ message }) => void deliveredTexts.push(message) },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions({ message }, _onFailure, onSuccess) {
+        deliveredTexts.push(message);
+        onSuccess(true);
+      },
+    },
+  });
 
   await device.shareText('Testberg');
 
-  expect(share).toHaveBeenCalledWith({ message: 'Testberg' });
+  expect(deliveredTexts).toEqual(['Testberg']);
 });
 
 describe('acquireWakeLock', () => {
