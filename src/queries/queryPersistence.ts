@@ -8,6 +8,10 @@ import type { Databases } from './databases';
 
 export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
+function serializeStates({ clientState }: PersistedClient): string {
+  return JSON.stringify(clientState.queries.map((query) => query.state));
+}
+
 /** Persists the successful queries that have `meta.isPersisted` in the settings table. */
 export function createPersistOptions({ getLibrary }: Databases): PersistOptions {
   let persistedStatesJson = '[]';
@@ -23,7 +27,7 @@ export function createPersistOptions({ getLibrary }: Databases): PersistOptions 
     persister: {
       // Called on every cache event, including those of queries that are not persisted.
       async persistClient(client) {
-        const statesJson = JSON.stringify(client.clientState.queries.map((query) => query.state));
+        const statesJson = serializeStates(client);
         if (statesJson === persistedStatesJson) return;
         persistedStatesJson = statesJson;
         // The cache holds only status information, so a failed write loses no user data.
@@ -34,7 +38,10 @@ export function createPersistOptions({ getLibrary }: Databases): PersistOptions 
       async restoreClient() {
         const library = await getLibrary().catch(() => null);
         const clientJson = library && (await getSetting(library, 'queryCache'));
-        return clientJson ? (JSON.parse(clientJson) as PersistedClient) : undefined;
+        if (!clientJson) return undefined;
+        const client = JSON.parse(clientJson) as PersistedClient;
+        persistedStatesJson = serializeStates(client);
+        return client;
       },
       removeClient: async () => deleteSetting(await getLibrary(), 'queryCache'),
     },

@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildWork } from '../../test/builders/catalogueBuilders';
-import { EARLIER_TIME } from '../../test/builders/libraryBuilders';
+import {
+  buildCollection,
+  buildExhibition,
+  EARLIER_TIME,
+} from '../../test/builders/libraryBuilders';
+import { renderWithLibrary } from '../../test/controls/libraryControls';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../test/renderApp';
 import { addFavourite } from '../storage/library/favouriteRepository';
@@ -27,6 +32,15 @@ function waitForSavedImages(expectedWorkIds: string[]) {
 
 it('saves at launch the images of the favourites that are not bundled', async () => {
   await renderApp({ services });
+
+  await waitForSavedImages([REMOTE_WORK.id]);
+});
+
+it.each([
+  ['collection', { collections: [buildCollection({ workIds: [REMOTE_WORK.id] })] }],
+  ['exhibition', { exhibitions: [buildExhibition({ workIds: [REMOTE_WORK.id] })] }],
+])('saves the image of a work that is only in a %s', async (_name, records) => {
+  ({ services } = await renderWithLibrary('today', records));
 
   await waitForSavedImages([REMOTE_WORK.id]);
 });

@@ -5,6 +5,7 @@ export function createFakeDevice(languageTags = ['en-GB']) {
   let wakeLockCount = 0;
 
   return {
+    imageRequestHeaders: { 'User-Agent': 'FakeDevice/1.0' },
     getLanguageTags: () => languageTags,
     createUuid: () => randomUUID(),
     openUrl: jest.fn(async (_url: string) => undefined),

@@ -26,6 +26,12 @@ function failImageLoad(workId) {
 }
 
 describe('WorkImage', () => {
+  it('requests a remote image with the User-Agent header', async () => {
+    await renderScreen('work/nb-2', 'Share');
+
+    expect(getWorkImage('nb-2').props.source.headers).toEqual({ 'User-Agent': 'FakeDevice/1.0' });
+  });
+
   it('falls back from the display image to the thumbnail', async () => {
     await renderScreen('work/nb-2', 'Share');
 

@@ -4,7 +4,7 @@ import { interleaveGroups } from '../../domain/interleaveGroups';
 import { buildThemeMask } from '../../domain/search/filterMasks';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
-import { WORK_CONDITIONS } from './search/workSource';
+import { WORK_CONDITIONS } from './search/workFilterSql';
 import { getWorkSummaries } from './workRepository';
 
 const CONNECTION_COUNT = 12;

@@ -126,7 +126,7 @@ describe('openCatalogue recovery', () => {
     expect(await searchTitles(database)).toEqual(['Thun']);
   });
 
-  it('rebuilds a file whose damage shows during an import', async () => {
+  it('rebuilds a file when an import detects corruption', async () => {
     const driver = await installCatalogueWithDamagedTable('works');
 
     const database = await openCatalogue(driver, SECOND_SNAPSHOT);
@@ -135,7 +135,7 @@ describe('openCatalogue recovery', () => {
   });
 
   it.each(['works', 'work_records', 'work_search_data', 'work_search_config'])(
-    'answers a query that finds the table %s damaged',
+    'answers a query that detects corruption in the table %s',
     async (tableName) => {
       const driver = await installCatalogueWithDamagedTable(tableName);
       const database = await openCatalogue(driver, FIRST_SNAPSHOT);
@@ -144,7 +144,7 @@ describe('openCatalogue recovery', () => {
     },
   );
 
-  it('rebuilds once when concurrent queries find the damage', async () => {
+  it('rebuilds once when concurrent queries detect corruption', async () => {
     const driver = await installCatalogueWithDamagedTable('works');
     const deleteDatabase = jest.spyOn(driver, 'deleteDatabase');
     const database = await openCatalogue(driver, FIRST_SNAPSHOT);

@@ -5,7 +5,6 @@ import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
 import { importSnapshotPlaces } from './import/placeImport';
 import { replaceArtists, replaceWorks } from './import/snapshotImport';
 import { createRecoveringDatabase, isCorruptionError } from './recoveringDatabase';
-import { updateIndexedWords } from './search/indexedWords';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
@@ -50,11 +49,8 @@ async function importSnapshotIfChanged(
     await replaceArtists(transaction, snapshot);
   });
   await importSnapshotPlaces(database, snapshot);
-  await database.runTransaction(async (transaction) => {
-    await updateIndexedWords(transaction, 'place_search');
-    // Written last, so that the next launch repeats an interrupted import.
-    await transaction.execute('UPDATE versions SET snapshot_version = ?', [version]);
-  });
+  // Written last, so that the next launch repeats an interrupted import.
+  await database.execute('UPDATE versions SET snapshot_version = ?', [version]);
 }
 
 /** Returns null, with the connection closed, when the file is unreadable or has another schema. */

@@ -9,7 +9,7 @@ export function isCorruptionError(error: unknown): boolean {
 }
 
 /**
- * SQLite detects a damaged page only when it reads it. When a call fails for that reason, the
+ * SQLite detects a corrupt page only when it reads it. When a call fails for that reason, the
  * returned database closes `initialDatabase`, calls `rebuildDatabase` and repeats the call once.
  */
 export function createRecoveringDatabase(

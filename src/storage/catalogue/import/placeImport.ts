@@ -3,6 +3,7 @@ import type { CatalogueSnapshot } from '../../../services/catalogueSnapshot';
 import type { Database } from '../../database';
 import { getPlaceSourceStates } from '../places/placeRepository';
 import { writeCuratedPlaces, writeSourcePlaces } from '../places/placeWrites';
+import { updateIndexedWords } from '../search/indexedWords';
 
 /**
  * Imports the snapshot's places in one transaction. A source whose saved places are newer keeps
@@ -25,5 +26,6 @@ export async function importSnapshotPlaces(
         await writeSourcePlaces(transaction, { sourceId, date, etag: null }, jsonArrays);
       }
     }
+    await updateIndexedWords(transaction, 'place_search');
   });
 }

@@ -4,9 +4,9 @@ import { buildCenturyMask, buildThemeMask, CENTURIES } from '../../../domain/sea
 import type { WorkFilters, WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import { ARTIST_REFERENCE_COLUMNS } from '../artistRepository';
+import { selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
-import { selectWithCorrection } from './typingCorrection';
-import { buildWorkSource } from './workSource';
+import { buildWorkFilterSql } from './workFilterSql';
 
 export type CountedFilterName = 'century' | 'canton' | 'colour' | 'theme';
 
@@ -21,30 +21,30 @@ async function selectWithoutFilter<Row>(
   database: SqlExecutor,
   query: WorkQuery,
   filterName: keyof WorkFilters,
-  buildStatement: (source: SqlFragment) => SqlFragment,
+  buildStatement: (filter: SqlFragment) => SqlFragment,
 ): Promise<Row[]> {
   const filters = { ...query.filters, [filterName]: undefined };
   const { rows } = await selectWithCorrection(database, 'work_search', query.text, (terms) => {
-    const { sql, parameters } = buildStatement(buildWorkSource(terms, { ...query, filters }));
+    const { sql, parameters } = buildStatement(buildWorkFilterSql(terms, { ...query, filters }));
     return database.query<Row>(sql, parameters);
   });
   return rows;
 }
 
-function buildCountStatement(filterName: CountedFilterName, source: SqlFragment): SqlFragment {
+function buildCountStatement(filterName: CountedFilterName, filter: SqlFragment): SqlFragment {
   if (filterName === 'canton' || filterName === 'colour') {
     return {
       sql: `SELECT ${filterName} AS option, count(*) AS workCount
-            ${source.sql} AND option IS NOT NULL GROUP BY option`,
-      parameters: source.parameters,
+            ${filter.sql} AND option IS NOT NULL GROUP BY option`,
+      parameters: filter.parameters,
     };
   }
   return {
     sql: `SELECT key AS option, sum(work_count) AS workCount
           FROM (SELECT ${filterName}_mask AS mask, count(*) AS work_count
-                ${source.sql} AND mask != 0 GROUP BY mask)
+                ${filter.sql} AND mask != 0 GROUP BY mask)
           JOIN json_each(?) ON mask & value GROUP BY option`,
-    parameters: [...source.parameters, JSON.stringify(OPTION_MASKS[filterName])],
+    parameters: [...filter.parameters, JSON.stringify(OPTION_MASKS[filterName])],
   };
 }
 
@@ -58,7 +58,7 @@ export async function countFilterOptions(
     database,
     query,
     filterName,
-    (source) => buildCountStatement(filterName, source),
+    (filter) => buildCountStatement(filterName, filter),
   );
   return Object.fromEntries(rows.map((row) => [row.option, row.workCount]));
 }
@@ -68,13 +68,13 @@ export function listArtistFilterOptions(
   database: SqlExecutor,
   query: WorkQuery,
 ): Promise<ArtistSummary[]> {
-  return selectWithoutFilter(database, query, 'artistId', (source) => ({
+  return selectWithoutFilter(database, query, 'artistId', (filter) => ({
     sql: `SELECT ${ARTIST_REFERENCE_COLUMNS}, workCount
           FROM (SELECT artist_id, count(*) AS workCount FROM work_artists
-                WHERE work_position IN (SELECT position ${source.sql}) GROUP BY artist_id)
+                WHERE work_position IN (SELECT position ${filter.sql}) GROUP BY artist_id)
           CROSS JOIN artists ON artists.id = artist_id
           ORDER BY workCount DESC, artists.position`,
-    parameters: source.parameters,
+    parameters: filter.parameters,
   }));
 }
 

@@ -44,7 +44,7 @@ export async function isKnownName(database: SqlExecutor, word: string): Promise<
   return rows.length > 0;
 }
 
-/** Returns indexed words that `word` could be a typing error of, the most probable first. */
+/** Returns indexed words that `word` could be a misspelling of, the most probable first. */
 export async function listSimilarWords(
   database: SqlExecutor,
   indexName: SearchIndexName,

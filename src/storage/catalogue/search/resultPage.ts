@@ -2,8 +2,8 @@ import type { SearchTerm } from '../../../domain/search/searchTerms';
 import { PAGE_SIZE, type ResultPage } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import type { SearchIndexName } from './searchIndexSchema';
+import { selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
-import { selectWithCorrection } from './typingCorrection';
 
 interface PageRequest {
   indexName: SearchIndexName;

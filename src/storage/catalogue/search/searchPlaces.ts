@@ -1,7 +1,7 @@
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { SqlExecutor } from '../../database';
 import { buildMatchExpression, buildMatchTier } from './matchExpression';
-import { selectWithCorrection } from './typingCorrection';
+import { selectWithCorrection } from './spellingCorrection';
 
 export interface PlaceSearchResult {
   placeIds: string[];

@@ -6,22 +6,22 @@ import { selectWorkSummaries } from '../workRepository';
 import { buildMatchTier } from './matchExpression';
 import { selectPositionPage } from './resultPage';
 import type { SqlFragment } from './sqlFragment';
-import { buildWorkSource } from './workSource';
+import { buildWorkFilterSql } from './workFilterSql';
 
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
-  const source = buildWorkSource(terms, query);
+  const filter = buildWorkFilterSql(terms, query);
   if (terms.length === 0) {
     return {
-      sql: `SELECT position ${source.sql} ORDER BY position`,
-      parameters: source.parameters,
+      sql: `SELECT position ${filter.sql} ORDER BY position`,
+      parameters: filter.parameters,
     };
   }
   // Within a tier, bundled works are first, then titles with as many words as the query.
   const tier = buildMatchTier('work_search', terms);
   return {
-    sql: `SELECT position ${source.sql}
+    sql: `SELECT position ${filter.sql}
           ORDER BY ${tier.sql}, browse_tier, title_word_count != ?, position`,
-    parameters: [...source.parameters, ...tier.parameters, terms.length],
+    parameters: [...filter.parameters, ...tier.parameters, terms.length],
   };
 }
 

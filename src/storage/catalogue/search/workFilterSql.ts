@@ -17,7 +17,7 @@ export const WORK_CONDITIONS = {
 };
 
 /** Returns the FROM and WHERE clauses that select the works matching `terms` and the filters. */
-export function buildWorkSource(
+export function buildWorkFilterSql(
   terms: readonly SearchTerm[],
   { kind, filters }: Omit<WorkQuery, 'text'>,
 ): SqlFragment {
