@@ -51,6 +51,9 @@ export function App({ services, onFirstScreen }: AppProps): ReactNode {
   useEffect(() => {
     void createAppRuntime(services).then(setRuntime);
   }, [services]);
+  useEffect(() => {
+    if (fontError) services.logError('loadFonts', fontError);
+  }, [fontError, services]);
 
   // After a font error the app continues with the system font.
   if (!runtime || !(areFontsLoaded || fontError)) return null;

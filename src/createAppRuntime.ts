@@ -7,7 +7,6 @@ import { getErrorMessage } from './i18n/errorMessages';
 import { createDatabases, type Databases } from './queries/databases';
 import { createQueryClient } from './queries/queryClient';
 import { createPersistOptions, type PersistOptions } from './queries/queryPersistence';
-import type { Device } from './services/device';
 import type { Services } from './services/services';
 import { getSetting } from './storage/library/settingsRepository';
 
@@ -19,21 +18,24 @@ export interface AppRuntime {
   queryClient: QueryClient;
 }
 
-async function readLanguage(databases: Databases, device: Device): Promise<Language> {
+async function readLanguage(
+  databases: Databases,
+  { device, logError }: Services,
+): Promise<Language> {
   // The app starts without its library; the screens that need it explain the failure.
   const storedLanguage = await databases
     .getLibrary()
     .then((library) => getSetting(library, 'language'))
-    .catch(() => null);
+    .catch((error: unknown) => logError('readLanguage', error));
   return selectLanguage(storedLanguage ? [storedLanguage] : device.getLanguageTags());
 }
 
 /** Waits only for the language setting. It does not open the catalogue. */
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
-  const { device, dialogs } = services;
+  const { device, dialogs, logError } = services;
   const databases = createDatabases(services);
-  const i18n = createI18n(await readLanguage(databases, device));
-  const queryClient = createQueryClient((error) => {
+  const i18n = createI18n(await readLanguage(databases, services));
+  const queryClient = createQueryClient(logError, (error) => {
     dialogs.showAlert({
       title: i18n.t('common.errors.saveTitle'),
       message: getErrorMessage(error, 'save', i18n.t),
@@ -41,5 +43,10 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
     });
   });
   onlineManager.setEventListener(device.subscribeToConnectivity);
-  return { databases, i18n, persistOptions: createPersistOptions(databases), queryClient };
+  return {
+    databases,
+    i18n,
+    persistOptions: createPersistOptions(databases, logError),
+    queryClient,
+  };
 }

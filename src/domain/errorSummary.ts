@@ -57,11 +57,10 @@ function listIdentifiers(error: Partial<Error> & { code?: unknown }): string[] {
   return identifiers;
 }
 
-function listStackFrames({ name, message, stack }: Partial<Error>): string[] {
+function listStackFrames({ message, stack = '' }: Partial<Error>): string[] {
   // `stack` starts with `message`, whose lines can have the format of a frame.
-  const header = `${name}: ${message}\n`;
-  if (!stack?.startsWith(header)) return [];
-  return [...stack.slice(header.length).matchAll(STACK_FRAME_PATTERN)]
+  const [, frames = ''] = stack.split(`: ${message}\n`);
+  return [...frames.matchAll(STACK_FRAME_PATTERN)]
     .slice(0, MAX_STACK_FRAMES)
     .map(([, functionName, position]) => `at ${functionName}:${position}`);
 }

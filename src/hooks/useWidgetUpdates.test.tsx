@@ -34,13 +34,12 @@ it('publishes the widget after a language change', async () => {
 });
 
 it('keeps the app usable when publishing fails', async () => {
-  const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const services = createFakeServices();
   const error = new Error('No space left on device');
   services.widget.publishDailyWorks.mockRejectedValue(error);
 
   await renderApp({ services });
 
-  await waitFor(() => expect(logWarning).toHaveBeenCalledWith(expect.any(String), error));
+  await waitFor(() => expect(services.logError).toHaveBeenCalledWith('updateWidget', error));
   expect(screen.getByRole('heading', { name: 'Previous days' })).toBeOnTheScreen();
 });

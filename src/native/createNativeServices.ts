@@ -26,7 +26,7 @@ export function createNativeServices(bundledSnapshot: BundledSnapshot): Services
     calendar: createNativeCalendar(),
     clock: systemClock,
     DateTimePicker: NativeDateTimePicker,
-    device: createNativeDevice(),
+    device: createNativeDevice(logError),
     dialogs: createNativeDialogs(),
     imageStore: createNativeImageStore(),
     location: createNativeLocation(),
@@ -37,7 +37,7 @@ export function createNativeServices(bundledSnapshot: BundledSnapshot): Services
     snapshot,
     speech: createNativeSpeech(),
     sqliteDriver: createNativeSqliteDriver(),
-    tileSource: createSwisstopoTileSource(),
-    widget: createNativeWidgetPublisher(snapshot, systemClock),
+    tileSource: createSwisstopoTileSource(logError),
+    widget: createNativeWidgetPublisher(snapshot, systemClock, logError),
   };
 }

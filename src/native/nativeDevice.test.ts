@@ -17,7 +17,7 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
 }));
 
-const device = createNativeDevice();
+const device = createNativeDevice(jest.fn());
 
 it('names a product and its version in the User-Agent, as Wikimedia requires', () => {
   expect(device.imageRequestHeaders['User-Agent']).toMatch(/^[\w-]+\/\d+\.\d+/);

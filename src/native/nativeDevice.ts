@@ -5,9 +5,12 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Linking, Share } from 'react-native';
 
 import type { Device } from '../services/device';
+import type { LogError } from '../services/errorLog';
 import { buildUserAgent } from '../sources/userAgent';
 
-export function createNativeDevice(): Device {
+export function createNativeDevice(logError: LogError): Device {
+  const logWakeLockError = (error: unknown): void => logError('setWakeLock', error);
+
   return {
     imageRequestHeaders: { 'User-Agent': buildUserAgent() },
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
@@ -20,8 +23,8 @@ export function createNativeDevice(): Device {
     acquireWakeLock() {
       const tag = randomUUID();
       // On Android both calls reject after the Activity is destroyed, which also releases the lock.
-      activateKeepAwakeAsync(tag).catch(() => undefined);
-      return () => void deactivateKeepAwake(tag).catch(() => undefined);
+      activateKeepAwakeAsync(tag).catch(logWakeLockError);
+      return () => void deactivateKeepAwake(tag).catch(logWakeLockError);
     },
     subscribeToConnectivity(listener) {
       // Android emits no event when the app is launched without a network.
@@ -29,7 +32,7 @@ export function createNativeDevice(): Device {
         .then(({ isConnected }) => {
           if (!isConnected) listener(false);
         })
-        .catch(() => undefined);
+        .catch((error: unknown) => logError('getNetworkState', error));
       const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
       return () => subscription.remove();
     },

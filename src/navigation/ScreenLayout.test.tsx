@@ -39,3 +39,11 @@ it('confines a render error to its screen', async () => {
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Explore')).toBeOnTheScreen();
 });
+
+it('logs a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  const { logError } = await renderApp({ services: createFakeServices({ works: [] }) });
+
+  expect(logError).toHaveBeenCalledWith('renderScreen', expect.any(Error));
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../components/states/ErrorState';
+import { useServices } from '../services/services';
 import { ContentColumn } from '../ui/layout/ContentColumn';
 import { spacing } from '../ui/tokens';
 import { usePalette } from '../ui/usePalette';
@@ -24,6 +25,7 @@ interface ScreenLayoutProps {
 
 /** Gives every screen its background, its safe area and its own error boundary. */
 export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactNode {
+  const { logError } = useServices();
   const palette = usePalette();
   // `SafeAreaView` applies its insets only after the first frame, which makes the content jump.
   const insets = useSafeAreaInsets();
@@ -35,7 +37,12 @@ export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactN
   };
   return (
     <View style={[styles.screen, paddingStyle, { backgroundColor: palette.background }]}>
-      <ErrorBoundary FallbackComponent={RenderErrorFallback}>{children}</ErrorBoundary>
+      <ErrorBoundary
+        FallbackComponent={RenderErrorFallback}
+        onError={(error) => logError('renderScreen', error)}
+      >
+        {children}
+      </ErrorBoundary>
     </View>
   );
 }

@@ -23,9 +23,9 @@ function memoizeOpening(openFile: () => Promise<Database>): () => Promise<Databa
   };
 }
 
-export function createDatabases({ sqliteDriver, snapshot }: Services): Databases {
+export function createDatabases({ logError, snapshot, sqliteDriver }: Services): Databases {
   return {
-    getCatalogue: memoizeOpening(() => openCatalogue(sqliteDriver, snapshot)),
+    getCatalogue: memoizeOpening(() => openCatalogue(sqliteDriver, snapshot, logError)),
     getLibrary: memoizeOpening(() => openLibrary(sqliteDriver)),
   };
 }

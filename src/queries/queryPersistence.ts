@@ -3,6 +3,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
+import type { LogError } from '../services/errorLog';
 import { deleteSetting, getSetting, setSetting } from '../storage/library/settingsRepository';
 import type { Databases } from './databases';
 
@@ -13,7 +14,10 @@ function serializeStates({ clientState }: PersistedClient): string {
 }
 
 /** Persists the successful queries that have `meta.isPersisted` in the settings table. */
-export function createPersistOptions({ getLibrary }: Databases): PersistOptions {
+export function createPersistOptions(
+  { getLibrary }: Databases,
+  logError: LogError,
+): PersistOptions {
   let persistedStatesJson = '[]';
 
   return {
@@ -33,11 +37,12 @@ export function createPersistOptions({ getLibrary }: Databases): PersistOptions 
         // The cache holds only status information, so a failed write loses no user data.
         await getLibrary()
           .then((library) => setSetting(library, 'queryCache', JSON.stringify(client)))
-          .catch(() => undefined);
+          .catch((error: unknown) => logError('persistQueries', error));
       },
       async restoreClient() {
-        const library = await getLibrary().catch(() => null);
-        const clientJson = library && (await getSetting(library, 'queryCache'));
+        const clientJson = await getLibrary()
+          .then((library) => getSetting(library, 'queryCache'))
+          .catch((error: unknown) => logError('restoreQueries', error));
         if (!clientJson) return undefined;
         const client = JSON.parse(clientJson) as PersistedClient;
         persistedStatesJson = serializeStates(client);

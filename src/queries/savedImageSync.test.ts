@@ -9,6 +9,7 @@ function createTestSync(requiredWorkIds: string[], savedUris = {}) {
     imageStore: createFakeImageStore(savedUris),
     listRequiredWorkIds: jest.fn(async () => requiredWorkIds),
     getWork: jest.fn(async (id: string) => buildWorkDetail({ id })),
+    logError: jest.fn(),
     onChange: jest.fn(),
   };
   const listRequestedIds = () => options.imageStore.saveImage.mock.calls.map(([id]) => id);
@@ -116,4 +117,23 @@ describe('deletion', () => {
 
     expect(await imageStore.listImages()).toEqual(savedUris);
   });
+});
+
+it('logs a failed download', async () => {
+  const { sync, imageStore, logError } = createTestSync(['nb-1']);
+  imageStore.saveImage.mockRejectedValue(RATE_LIMIT_ERROR);
+
+  await sync.synchronizeImages();
+
+  expect(logError.mock.calls).toEqual([['downloadImage', RATE_LIMIT_ERROR]]);
+});
+
+it('logs a failed read of the required work ids', async () => {
+  const { sync, listRequiredWorkIds, logError } = createTestSync([]);
+  const error = new Error('disk I/O error');
+  listRequiredWorkIds.mockRejectedValue(error);
+
+  await sync.synchronizeImages();
+
+  expect(logError.mock.calls).toEqual([['synchronizeImages', error]]);
 });

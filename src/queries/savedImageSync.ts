@@ -1,11 +1,13 @@
 import { Mutex } from 'async-mutex';
 
 import type { WorkSummary } from '../domain/catalogue/work';
+import type { LogError } from '../services/errorLog';
 import type { ImageStore, SavedImageUris } from '../services/imageStore';
 import { buildCommonsImageUrl } from '../sources/commonsUrls';
 
 interface SavedImageSyncOptions {
   imageStore: ImageStore;
+  logError: LogError;
   /** Returns the ids of the works whose images belong in the store. */
   listRequiredWorkIds(): Promise<string[]>;
   /** Returns null when the catalogue does not have the work. */
@@ -23,7 +25,7 @@ export interface SavedImageSync {
 }
 
 export function createSavedImageSync(options: SavedImageSyncOptions): SavedImageSync {
-  const { imageStore, listRequiredWorkIds, getWork, onChange } = options;
+  const { imageStore, logError, listRequiredWorkIds, getWork, onChange } = options;
   const mutex = new Mutex();
   const unavailableWorkIds = new Set<string>();
   let abortController = new AbortController();
@@ -34,7 +36,8 @@ export function createSavedImageSync(options: SavedImageSyncOptions): SavedImage
       const uri = await imageStore.saveImage(work.id, buildCommonsImageUrl(work, 'display'));
       if (uri === null) unavailableWorkIds.add(work.id);
       return uri;
-    } catch {
+    } catch (error) {
+      logError('downloadImage', error);
       // Further requests would also fail while offline, and would prolong a rate limit.
       areDownloadsPaused = true;
       return null;
@@ -68,7 +71,9 @@ export function createSavedImageSync(options: SavedImageSyncOptions): SavedImage
     abortController = new AbortController();
     const { signal } = abortController;
     // The screens report an unreadable database. Here it only postpones the work to the next call.
-    await mutex.runExclusive(() => reconcileImages(signal)).catch(() => undefined);
+    await mutex
+      .runExclusive(() => reconcileImages(signal))
+      .catch((error: unknown) => logError('synchronizeImages', error));
   }
 
   return {

@@ -46,12 +46,13 @@ function buildWorkIdQueries({
 }
 
 function createLibraryImageSync(
-  { imageStore, snapshot }: Services,
+  { imageStore, logError, snapshot }: Services,
   databases: Databases,
   queryClient: QueryClient,
 ): SavedImageSync {
   return createSavedImageSync({
     imageStore,
+    logError,
     async listRequiredWorkIds() {
       const workIdsBySection = await Promise.all(
         buildWorkIdQueries(databases).map((query) => queryClient.fetchQuery(query)),

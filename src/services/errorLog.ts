@@ -15,6 +15,7 @@ type Operation =
   | 'loadImage'
   | 'locateDevice'
   | 'openCatalogue'
+  | 'openSystemSettings'
   | 'openUrl'
   | 'persistQueries'
   | 'readCatalogue'
@@ -25,6 +26,7 @@ type Operation =
   | 'runMutation'
   | 'runQuery'
   | 'setWakeLock'
+  | 'shareWork'
   | 'speakUtterance'
   | 'synchronizeImages'
   | 'updateWidget';

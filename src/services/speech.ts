@@ -15,7 +15,7 @@ export interface UtteranceListener {
   onDone(): void;
   /** Follows `stop()`, or an interruption by another client of the engine. */
   onStopped(): void;
-  onError(): void;
+  onError(error?: unknown): void;
 }
 
 /** The system's speech engine. */

@@ -7,7 +7,7 @@ describe('createSwisstopoTileSource', () => {
     ['current', 'pixelkarte-grau/default/current/3857/{z}/{x}/{y}.jpeg', 18],
     ['dufour', 'hiks-dufour/default/current/3857/{z}/{x}/{y}.png', 14],
   ])('defines the %s tile set within its coverage', (tileSetId, urlSuffix, maxzoom) => {
-    expect(createSwisstopoTileSource().tileSets[tileSetId]).toEqual({
+    expect(createSwisstopoTileSource(jest.fn()).tileSets[tileSetId]).toEqual({
       type: 'raster',
       tiles: [`https://wmts.geo.admin.ch/1.0.0/ch.swisstopo.${urlSuffix}`],
       tileSize: 256,
@@ -20,7 +20,7 @@ describe('createSwisstopoTileSource', () => {
     const handleRequest = jest.fn((_request, response) => response.end());
     const baseUrl = await startLoopbackServer(handleRequest);
 
-    await createSwisstopoTileSource({ baseUrl }).checkAvailability();
+    await createSwisstopoTileSource(jest.fn(), { baseUrl }).checkAvailability();
 
     const requests = handleRequest.mock.calls.map(([{ url, headers }]) => [
       url,
@@ -42,7 +42,9 @@ describe('createSwisstopoTileSource', () => {
       response.writeHead(status, { 'Content-Type': contentType }).end();
     });
 
-    expect(await createSwisstopoTileSource({ baseUrl }).checkAvailability()).toBe(expected);
+    expect(await createSwisstopoTileSource(jest.fn(), { baseUrl }).checkAvailability()).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -51,8 +53,8 @@ describe('createSwisstopoTileSource', () => {
   ])('reports no tiles when the server %s', async (_, handleRequest) => {
     const baseUrl = await startLoopbackServer(handleRequest);
 
-    expect(await createSwisstopoTileSource({ baseUrl, timeoutMs: 50 }).checkAvailability()).toBe(
-      false,
-    );
+    expect(
+      await createSwisstopoTileSource(jest.fn(), { baseUrl, timeoutMs: 50 }).checkAvailability(),
+    ).toBe(false);
   });
 });

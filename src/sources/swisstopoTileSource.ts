@@ -1,6 +1,7 @@
 import type { RasterSourceSpecification } from '@maplibre/maplibre-react-native';
 
 import type { Bounds } from '../domain/map/bounds';
+import type { LogError } from '../services/errorLog';
 import type { TileSource } from '../services/tileSource';
 import { buildUserAgent } from './userAgent';
 
@@ -19,10 +20,10 @@ function buildTileSet(urlTemplate: string, maxzoom: number): RasterSourceSpecifi
   return { type: 'raster', tiles: [urlTemplate], tileSize: 256, maxzoom, bounds: COVERAGE_BOUNDS };
 }
 
-export function createSwisstopoTileSource({
-  baseUrl = 'https://wmts.geo.admin.ch',
-  timeoutMs = 5000,
-} = {}): TileSource {
+export function createSwisstopoTileSource(
+  logError: LogError,
+  { baseUrl = 'https://wmts.geo.admin.ch', timeoutMs = 5000 } = {},
+): TileSource {
   const currentUrlTemplate = buildUrlTemplate(baseUrl, 'pixelkarte-grau', 'jpeg');
 
   return {
@@ -40,7 +41,8 @@ export function createSwisstopoTileSource({
         });
         // A captive portal responds with an HTML page and status 200.
         return response.ok && response.headers.get('Content-Type')?.startsWith('image/') === true;
-      } catch {
+      } catch (error) {
+        logError('checkTileAvailability', error);
         return false;
       }
     },

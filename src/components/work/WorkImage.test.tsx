@@ -44,8 +44,8 @@ describe('WorkImage', () => {
     await renderScreen('work/nb-2', 'Share');
     const { onError } = getWorkImage('nb-2').props;
 
-    act(() => onError());
-    act(() => onError());
+    act(() => onError({ error: 'Network request failed' }));
+    act(() => onError({ error: 'Network request failed' }));
 
     expect(getWorkImage('nb-2').props.source.uri).toMatch(/\?width=500$/);
   });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import type { ImageSource } from 'expo-image';
+import type { ImageErrorEventData, ImageSource } from 'expo-image';
 import { useEffect, useState } from 'react';
 
 import type { WorkSummary } from '../../domain/catalogue/work';
@@ -27,7 +27,7 @@ interface WorkImageSource {
   /** The source that follows when `source` fails. */
   fallbackSource: ImageSource | number | undefined;
   handleLoad: () => void;
-  handleError: () => void;
+  handleError: (event: ImageErrorEventData) => void;
 }
 
 function isRemote(key: ImageKey | undefined): boolean {
@@ -57,7 +57,7 @@ function useCandidateKeys(work: WorkSummary, rendition: ImageRendition): ImageKe
  * reconnection and when the screen regains the focus.
  */
 export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition): WorkImageSource {
-  const { device } = useServices();
+  const { device, logError } = useServices();
   const navigation = useNavigation();
   const [state, setState] = useState<LoadState>({ workId: work.id, failedKeys: [] });
   // A recycled list cell keeps its state when it receives another work.
@@ -69,12 +69,12 @@ export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition)
   const isDownloading = isRemote(imageKey) && imageKey !== state.loadedKey;
   useEffect(() => {
     if (!isDownloading) return;
-    const timer = setTimeout(
-      () => setState((current) => addFailedKey(current, imageKey)),
-      LOAD_TIMEOUT_MS,
-    );
+    const timer = setTimeout(() => {
+      logError('loadImage', new Error(`Request timed out after ${LOAD_TIMEOUT_MS} ms`));
+      setState((current) => addFailedKey(current, imageKey));
+    }, LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [imageKey, isDownloading]);
+  }, [imageKey, isDownloading, logError]);
 
   useEffect(() => {
     if (imageKey !== undefined) return;
@@ -99,6 +99,9 @@ export function useWorkImageSource(work: WorkSummary, rendition: ImageRendition)
     source: buildSource(imageKey),
     fallbackSource: buildSource(keys.find((key) => key !== imageKey)),
     handleLoad: () => setState((current) => ({ ...current, loadedKey: imageKey })),
-    handleError: () => setState((current) => addFailedKey(current, imageKey)),
+    handleError(event) {
+      logError('loadImage', event.error);
+      setState((current) => addFailedKey(current, imageKey));
+    },
   };
 }

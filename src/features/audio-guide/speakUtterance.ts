@@ -1,4 +1,5 @@
-import type { Speech, Utterance } from '../../services/speech';
+import type { Services } from '../../services/services';
+import type { Utterance } from '../../services/speech';
 import type { UtteranceOutcome } from './model/player';
 import { estimateDurationMs } from './model/seek';
 
@@ -13,12 +14,12 @@ const MAX_DURATION_FACTOR = 3;
  * cancels it: the speech stops and `onEnd` is not called.
  */
 export function speakUtterance(
-  speech: Speech,
+  { logError, speech }: Pick<Services, 'logError' | 'speech'>,
   utterance: Utterance,
   onEnd: (outcome: UtteranceOutcome) => void,
 ): () => void {
   let isActive = true;
-  let timer = setTimeout(() => endUtterance('failed'), ENGINE_TIMEOUT_MS);
+  let timer = setTimeout(handleTimeout, ENGINE_TIMEOUT_MS);
 
   function deactivateUtterance(): void {
     isActive = false;
@@ -29,8 +30,7 @@ export function speakUtterance(
     if (!isActive) return;
     // This comes first, because iOS can answer `stop()` with `onDone`.
     deactivateUtterance();
-    // If `stop()` rejects, the next utterance reports the failure.
-    speech.cancelUtterances().catch(() => undefined);
+    speech.cancelUtterances().catch((error: unknown) => logError('cancelSpeech', error));
   }
 
   function endUtterance(outcome: UtteranceOutcome): void {
@@ -41,11 +41,21 @@ export function speakUtterance(
     onEnd(outcome);
   }
 
+  function handleError(error?: unknown): void {
+    if (!isActive) return;
+    logError('speakUtterance', error);
+    endUtterance('failed');
+  }
+
+  function handleTimeout(): void {
+    handleError(new Error('Speech engine timed out'));
+  }
+
   function handleStart(): void {
     if (!isActive) return;
     const maxDurationMs = MAX_DURATION_FACTOR * estimateDurationMs(utterance.text, utterance.speed);
     clearTimeout(timer);
-    timer = setTimeout(() => endUtterance('failed'), maxDurationMs + ENGINE_TIMEOUT_MS);
+    timer = setTimeout(handleTimeout, maxDurationMs + ENGINE_TIMEOUT_MS);
   }
 
   async function submitUtterance(): Promise<void> {
@@ -55,10 +65,10 @@ export function speakUtterance(
       onStart: handleStart,
       onDone: () => endUtterance('done'),
       onStopped: () => endUtterance('interrupted'),
-      onError: () => endUtterance('failed'),
+      onError: handleError,
     });
   }
 
-  submitUtterance().catch(() => endUtterance('failed'));
+  submitUtterance().catch(handleError);
   return cancelUtterance;
 }

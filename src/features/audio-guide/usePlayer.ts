@@ -17,7 +17,7 @@ export function usePlayer(
   context: PlayerContext,
   isReady: boolean,
 ): [PlayerState, Dispatch<PlayerEvent>] {
-  const { speech } = useServices();
+  const { logError, speech } = useServices();
   const [state, dispatch] = useReducer(
     (currentState: PlayerState, event: PlayerEvent) =>
       reducePlayerState(context, currentState, event),
@@ -40,17 +40,17 @@ export function usePlayer(
       (isEnabled) => {
         if (!isEnabled) dispatch({ type: 'play' });
       },
-      () => undefined,
+      (error: unknown) => logError('checkScreenReader', error),
     );
-  }, [isReady, speech]);
+  }, [isReady, logError, speech]);
 
   useEffect(() => {
     if (!isPlaying || !sentence || voiceId === null) return;
     const utterance = { text: sentence.text, language: sentence.language, voiceId, speed };
-    return speakUtterance(speech, utterance, (outcome) =>
+    return speakUtterance({ logError, speech }, utterance, (outcome) =>
       dispatch({ type: 'utteranceEnded', utteranceId, outcome }),
     );
-  }, [isPlaying, sentence, speech, speed, utteranceId, voiceId]);
+  }, [isPlaying, logError, sentence, speech, speed, utteranceId, voiceId]);
 
   return [state, dispatch];
 }

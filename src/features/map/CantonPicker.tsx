@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CANTON_CODES, type CantonCode } from '../../domain/catalogue/canton';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { sortByLabel } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useServices } from '../../services/services';
 import { Notice } from '../../ui/feedback/Notice';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -20,14 +20,14 @@ interface CantonPickerProps {
 export function CantonPicker({ failure, onSelect }: CantonPickerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { device } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const options = CANTON_CODES.map((canton) => ({
     canton,
     label: t(`vocabulary.cantons.${canton}`),
   }));
   const settingsAction = {
     label: t('common.openSystemSettings'),
-    onPress: () => void device.openSystemSettings(),
+    onPress: openSystemSettings,
   };
 
   return (

@@ -22,7 +22,7 @@ describe('locateDevice', () => {
       location.requestPermission.mockResolvedValue(isGranted);
       location.isEnabled.mockResolvedValue(isEnabled);
 
-      expect(await locateDevice(location)).toEqual({ status });
+      expect(await locateDevice(location, jest.fn())).toEqual({ status });
       expect(location.getPosition).not.toHaveBeenCalled();
     },
   );
@@ -33,7 +33,7 @@ describe('locateDevice', () => {
       const location = createFakeLocation();
       location[methodName].mockRejectedValue(new Error('Play Services are missing'));
 
-      expect(await locateDevice(location)).toEqual({ status: 'unavailable' });
+      expect(await locateDevice(location, jest.fn())).toEqual({ status: 'unavailable' });
     },
   );
 
@@ -43,7 +43,7 @@ describe('locateDevice', () => {
       resolveAfterDelay(LOCATION_TIMEOUT_MS + 1, POSITION),
     );
 
-    const result = locateDevice(location);
+    const result = locateDevice(location, jest.fn());
     await jest.runAllTimersAsync();
 
     expect(await result).toEqual({ status: 'timeout' });
@@ -56,14 +56,14 @@ describe('locateDevice', () => {
       resolveAfterDelay(LOCATION_TIMEOUT_MS - 1, POSITION),
     );
 
-    const result = locateDevice(location);
+    const result = locateDevice(location, jest.fn());
     await jest.runAllTimersAsync();
 
     expect(await result).toEqual({ status: 'success', position: POSITION });
   });
 
   it('clears its timer after a position has arrived', async () => {
-    await locateDevice(createFakeLocation());
+    await locateDevice(createFakeLocation(), jest.fn());
 
     expect(jest.getTimerCount()).toBe(0);
   });

@@ -24,7 +24,7 @@ export function useNearMe(
   places: readonly PlaceSummary[],
   onSuccess: (position: DevicePosition) => void,
 ): NearMe {
-  const { location } = useServices();
+  const { location, logError } = useServices();
   const [position, setPosition] = useState<DevicePosition | null>(null);
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<NearMeFailure>('unavailable');
@@ -38,7 +38,7 @@ export function useNearMe(
   async function requestPosition(): Promise<void> {
     if (isLocating) return;
     setIsLocating(true);
-    const result = await locateDevice(location);
+    const result = await locateDevice(location, logError);
     setIsLocating(false);
     if (result.status !== 'success') return openPicker(result.status);
     setPosition(result.position);

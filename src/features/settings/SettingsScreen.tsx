@@ -11,6 +11,7 @@ import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Section } from '../../ui/layout/Section';
 import { ListRow } from '../../ui/lists/ListRow';
+import { ErrorLogSection } from './ErrorLogSection';
 import { LanguageSection } from './LanguageSection';
 import { OfflineDataSection } from './OfflineDataSection';
 import { PlacesRefreshSection } from './PlacesRefreshSection';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <OfflineDataSection />
       <PlacesRefreshSection />
+      <ErrorLogSection />
     </ScrollScreen>
   );
 }

@@ -37,7 +37,7 @@ export function useLastRefreshQuery(): UseQueryResult<RefreshState> {
 }
 
 export function useRefreshPlacesMutation(): UseMutationResult<RefreshState, Error, void> {
-  const { clock, placesSources } = useServices();
+  const { clock, logError, placesSources } = useServices();
   const { getCatalogue } = useDatabases();
   const queryClient = useQueryClient();
 
@@ -45,6 +45,7 @@ export function useRefreshPlacesMutation(): UseMutationResult<RefreshState, Erro
     async mutationFn() {
       const outcomes = await refreshPlaces(await getCatalogue(), placesSources);
       const failures = outcomes.filter((outcome) => outcome.status === 'failed');
+      for (const failure of failures) logError('refreshPlaces', failure.errorMessage);
       return {
         date: getZurichDate(clock.getCurrentTime()),
         failedSourceIds: failures.map((failure) => failure.sourceId),

@@ -31,14 +31,16 @@ function FavouriteButton({ workId }: { workId: string }): ReactNode {
 export function WorkActions({ work }: { work: WorkSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device } = useServices();
+  const { device, logError } = useServices();
   const workId = work.id;
 
   function shareWork(): void {
     // The Commons page shows the image to a recipient who does not have the app.
     const pageUrl = buildCommonsPageUrl(work.commonsFileName);
     const lines = [formatWorkTitle(work, t), formatWorkByline(work, t), pageUrl];
-    void device.shareText(lines.filter(Boolean).join('\n'));
+    device
+      .shareText(lines.filter(Boolean).join('\n'))
+      .catch((error: unknown) => logError('shareWork', error));
   }
 
   return (

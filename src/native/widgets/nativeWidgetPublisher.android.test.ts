@@ -25,7 +25,7 @@ const WORKS = [
 function createPublisher({ hasImages = true } = {}) {
   const snapshot = createFakeSnapshot({ works: WORKS, artists: [ARTIST], hasImages });
   const clock = createFakeClock('2024-01-01T10:00Z');
-  return { clock, snapshot, publisher: createNativeWidgetPublisher(snapshot, clock) };
+  return { clock, snapshot, publisher: createNativeWidgetPublisher(snapshot, clock, jest.fn()) };
 }
 
 function getDrawnWidget() {
@@ -133,7 +133,6 @@ describe('the headless task', () => {
   it('draws "Open the app" after an error', async () => {
     await createPublisher().publisher.publishDailyWorks('de');
     jest.spyOn(File.prototype, 'text').mockRejectedValueOnce(new Error('I/O error'));
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 
     await runWidgetTask('WIDGET_UPDATE');
 

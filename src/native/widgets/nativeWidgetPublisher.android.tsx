@@ -14,6 +14,7 @@ import { getZurichDate } from '../../domain/time/zurichTime';
 import { createI18n } from '../../i18n/createI18n';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { Clock } from '../../services/clock';
+import type { LogError } from '../../services/errorLog';
 import type { WidgetPublisher } from '../../services/widgetPublisher';
 import { DailyWorkWidget } from './DailyWorkWidget.android';
 import { buildWidgetCaption } from './widgetCaption';
@@ -36,6 +37,7 @@ async function readPublishedLanguage(): Promise<Language> {
 export function createNativeWidgetPublisher(
   { dailyWorks, images }: CatalogueSnapshot,
   clock: Clock,
+  logError: LogError,
 ): WidgetPublisher {
   function getCurrentWork(): WorkDetail {
     return getDailyWork(dailyWorks, getZurichDate(clock.getCurrentTime()));
@@ -59,7 +61,7 @@ export function createNativeWidgetPublisher(
     try {
       renderWidget(buildWidget(getCurrentWork(), await readPublishedLanguage(), widgetInfo));
     } catch (error) {
-      console.warn(`Update of widget ${widgetInfo.widgetId} failed`, error);
+      logError('updateWidget', error);
       renderWidget(buildWidget(null, getDeviceLanguage(), widgetInfo));
     }
   });

@@ -1,5 +1,6 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { Clock } from '../../services/clock';
+import type { LogError } from '../../services/errorLog';
 import type { WidgetPublisher } from '../../services/widgetPublisher';
 
 /**
@@ -11,4 +12,5 @@ import type { WidgetPublisher } from '../../services/widgetPublisher';
 export function createNativeWidgetPublisher(
   snapshot: CatalogueSnapshot,
   clock: Clock,
+  logError: LogError,
 ): WidgetPublisher;

@@ -21,7 +21,7 @@ function createPublisher({ workCount = 30, hasImages = true } = {}) {
     image.thumbnail = registerMockAsset(`thumbnail of ${workId}`);
   }
   const clock = createFakeClock('2024-01-01T10:00Z');
-  return { clock, publisher: createNativeWidgetPublisher(snapshot, clock) };
+  return { clock, publisher: createNativeWidgetPublisher(snapshot, clock, jest.fn()) };
 }
 
 function getTimeline() {

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { buildArtist, buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
 import { corruptTable } from '../../../test/database/corruptTable';
 import { createNodeSqliteDriver } from '../../../test/database/nodeSqliteDriver';
+import { createFakeErrorLog } from '../../../test/fakes/fakeErrorLog';
 import { createFakeSnapshot } from '../../../test/fakes/fakeSnapshot';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
@@ -153,6 +154,26 @@ describe('openCatalogue recovery', () => {
 
     expect(results).toEqual([['Thun'], ['Thun']]);
     expect(deleteDatabase).toHaveBeenCalledTimes(1);
+  });
+
+  it('logs the cause of a rebuild on opening', async () => {
+    const { driver, filePath } = await installCatalogue();
+    writeFileSync(filePath, 'x'.repeat(5000));
+    const { logError, readErrorLog } = createFakeErrorLog();
+
+    await openCatalogue(driver, FIRST_SNAPSHOT, logError);
+
+    expect(readErrorLog()).toEqual([expect.stringContaining('not a database')]);
+  });
+
+  it('logs the corruption that a query detects', async () => {
+    const driver = await installCatalogueWithDamagedTable('works');
+    const { logError, readErrorLog } = createFakeErrorLog();
+    const database = await openCatalogue(driver, FIRST_SNAPSHOT, logError);
+
+    await searchTitles(database);
+
+    expect(readErrorLog()).toEqual([expect.stringContaining('malformed')]);
   });
 
   it('keeps the file after an error that is not corruption', async () => {

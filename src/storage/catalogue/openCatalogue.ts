@@ -1,4 +1,5 @@
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
+import type { LogError } from '../../services/errorLog';
 import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
@@ -57,11 +58,12 @@ async function importSnapshotIfChanged(
 async function openCurrentFile(
   driver: SqliteDriver,
   snapshot: CatalogueSnapshot,
+  onError: (error: unknown) => void,
 ): Promise<Database | null> {
-  const database = await openFile(driver).catch(() => null);
+  const database = await openFile(driver).catch(onError);
   if (!database) return null;
 
-  const schemaVersion = await initializeSchema(database).catch(() => null);
+  const schemaVersion = await initializeSchema(database).catch(onError);
   if (schemaVersion !== SCHEMA_VERSION) {
     await database.close();
     return null;
@@ -71,8 +73,9 @@ async function openCurrentFile(
     return database;
   } catch (error) {
     await database.close();
-    if (isCorruptionError(error)) return null;
-    throw error;
+    if (!isCorruptionError(error)) throw error;
+    onError(error);
+    return null;
   }
 }
 
@@ -93,8 +96,14 @@ async function rebuildFile(driver: SqliteDriver, snapshot: CatalogueSnapshot): P
 export async function openCatalogue(
   driver: SqliteDriver,
   snapshot: CatalogueSnapshot,
+  logError?: LogError,
 ): Promise<Database> {
+  const logRebuildCause = (error: unknown): void => logError?.('readCatalogue', error);
   const database =
-    (await openCurrentFile(driver, snapshot)) ?? (await rebuildFile(driver, snapshot));
-  return createRecoveringDatabase(database, () => rebuildFile(driver, snapshot));
+    (await openCurrentFile(driver, snapshot, logRebuildCause)) ??
+    (await rebuildFile(driver, snapshot));
+  return createRecoveringDatabase(database, (corruptionError) => {
+    logRebuildCause(corruptionError);
+    return rebuildFile(driver, snapshot);
+  });
 }

@@ -14,7 +14,7 @@ export function isCorruptionError(error: unknown): boolean {
  */
 export function createRecoveringDatabase(
   initialDatabase: Database,
-  rebuildDatabase: () => Promise<Database>,
+  rebuildDatabase: (corruptionError: unknown) => Promise<Database>,
 ): Database {
   // Set at most once, so that concurrent failures share a rebuild and a lasting fault cannot loop.
   let rebuiltDatabase: Promise<Database> | null = null;
@@ -27,7 +27,7 @@ export function createRecoveringDatabase(
       return await operation(initialDatabase);
     } catch (error) {
       if (!isCorruptionError(error)) throw error;
-      rebuiltDatabase ??= initialDatabase.close().then(rebuildDatabase);
+      rebuiltDatabase ??= initialDatabase.close().then(() => rebuildDatabase(error));
       return operation(await rebuiltDatabase);
     }
   }

@@ -15,7 +15,7 @@ interface VoiceSample {
 
 export function useVoiceSample(language: Language): VoiceSample {
   const { t } = useTranslation();
-  const { speech } = useServices();
+  const { logError, speech } = useServices();
   const [playingVoiceId, setPlayingVoiceId] = useState<string | null>(null);
   const [failedVoiceId, setFailedVoiceId] = useState<string | null>(null);
   const text = t('audioGuide.voices.sample', { lng: language });
@@ -26,11 +26,11 @@ export function useVoiceSample(language: Language): VoiceSample {
   useEffect(() => {
     if (playingVoiceId === null) return;
     const utterance = { text, language, voiceId: playingVoiceId, speed: 1 };
-    return speakUtterance(speech, utterance, (outcome) => {
+    return speakUtterance({ logError, speech }, utterance, (outcome) => {
       setPlayingVoiceId(null);
       if (outcome === 'failed') setFailedVoiceId(playingVoiceId);
     });
-  }, [language, playingVoiceId, speech, text]);
+  }, [language, logError, playingVoiceId, speech, text]);
 
   return {
     playingVoiceId,

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../../services/services';
+import { useOpenSystemSettings } from '../../../hooks/useOpenSystemSettings';
 import { Notice } from '../../../ui/feedback/Notice';
 import type { CalendarState } from '../usePlanActions';
 import { CalendarPermissionError } from './calendarExport';
@@ -25,10 +25,10 @@ function formatOutcome(outcome: ExportOutcome, t: TFunction): string {
 
 export function CalendarStatus({ outcome, error }: CalendarState): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
 
   if (error instanceof CalendarPermissionError) {
-    const action = { label: t('common.openSystemSettings'), onPress: device.openSystemSettings };
+    const action = { label: t('common.openSystemSettings'), onPress: openSystemSettings };
     return <Notice isError message={t('dayPlanner.calendar.denied')} action={action} />;
   }
   if (error) return <Notice isError message={t('dayPlanner.calendar.failed')} />;
