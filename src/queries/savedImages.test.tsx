@@ -37,9 +37,9 @@ it('saves at launch the images of the favourites that are not bundled', async ()
 });
 
 it.each([
-  ['collection', { collections: [buildCollection({ workIds: [REMOTE_WORK.id] })] }],
-  ['exhibition', { exhibitions: [buildExhibition({ workIds: [REMOTE_WORK.id] })] }],
-])('saves the image of a work that is only in a %s', async (_name, records) => {
+  ['a collection', { collections: [buildCollection({ workIds: [REMOTE_WORK.id] })] }],
+  ['an exhibition', { exhibitions: [buildExhibition({ workIds: [REMOTE_WORK.id] })] }],
+])('saves the image of a work that is only in %s', async (_name, records) => {
   ({ services } = await renderWithLibrary('today', records));
 
   await waitForSavedImages([REMOTE_WORK.id]);
