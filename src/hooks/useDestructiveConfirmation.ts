@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AlertOptions } from '../services/dialogs';
 import { useServices } from '../services/services';
+import { useWriteGuard } from './useWriteGuard';
 
 /**
  * Returns a function that asks before data is deleted. While its dialog is open, a further call
@@ -11,16 +11,12 @@ import { useServices } from '../services/services';
 export function useDestructiveConfirmation(): (options: AlertOptions) => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const isOpenRef = useRef(false);
+  const guardWrite = useWriteGuard();
 
   return async (options) => {
-    if (isOpenRef.current) return false;
-    isOpenRef.current = true;
-    const isConfirmed = await dialogs.requestConfirmation({
-      ...options,
-      cancelLabel: t('common.cancel'),
-    });
-    isOpenRef.current = false;
-    return isConfirmed;
+    const isConfirmed = await guardWrite(() =>
+      dialogs.requestConfirmation({ ...options, cancelLabel: t('common.cancel') }),
+    );
+    return isConfirmed ?? false;
   };
 }

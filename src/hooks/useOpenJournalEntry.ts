@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useNavigationGuard } from './useNavigationGuard';
+
 export type JournalEntryParams = {
   /** An id that is not in the library opens a new entry. */
   entryId: string;
@@ -12,10 +14,9 @@ export type JournalEntryParams = {
 /** Returns a function that opens the journal editor. */
 export function useOpenJournalEntry(): (params: JournalEntryParams) => void {
   const navigation = useNavigation();
+  const guardNavigation = useNavigationGuard();
   return (params) => {
-    // The first tap of a double tap has already taken the focus from this screen.
-    if (!navigation.isFocused()) return;
     // `pop` returns to an open editor of this entry. Two editors would overwrite each other.
-    navigation.navigate('JournalEntry', params, { pop: true });
+    guardNavigation(() => navigation.navigate('JournalEntry', params, { pop: true }));
   };
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useCreateDayPlanMutation } from '../queries/dayPlans';
 import { useServices } from '../services/services';
+import { useNavigationGuard } from './useNavigationGuard';
+import { useWriteGuard } from './useWriteGuard';
 
 interface DayPlanStarter {
   /** Creates a plan and opens it. */
@@ -12,18 +13,19 @@ interface DayPlanStarter {
 
 export function useStartDayPlan(): DayPlanStarter {
   const navigation = useNavigation();
+  const guardNavigation = useNavigationGuard();
   const { device } = useServices();
-  const { mutate: createDayPlan, isPending } = useCreateDayPlanMutation();
-  // Both taps of a double tap use this id, so they create one plan.
-  const [planId, setPlanId] = useState(() => device.createUuid());
-
-  function openDayPlan(): void {
-    setPlanId(device.createUuid());
-    navigation.navigate('DayPlan', { planId });
-  }
+  const { mutateAsync: createDayPlan, isPending } = useCreateDayPlanMutation();
+  const guardWrite = useWriteGuard();
 
   return {
-    startDayPlan: (content) => createDayPlan({ planId, ...content }, { onSuccess: openDayPlan }),
+    startDayPlan(content) {
+      const planId = device.createUuid();
+      void guardWrite(
+        () => createDayPlan({ planId, ...content }),
+        () => guardNavigation(() => navigation.navigate('DayPlan', { planId })),
+      );
+    },
     isPending,
   };
 }

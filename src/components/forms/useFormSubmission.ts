@@ -1,4 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 
 interface SubmitOptions {
   canSave: boolean;
@@ -17,14 +19,11 @@ interface Submission {
 /** Saves a valid form once, even after a double tap. A failure leaves the form as it is. */
 export function useFormSubmission({ canSave, saveInput, onSaved }: SubmitOptions): Submission {
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isSavingRef = useRef(false);
+  const guardWrite = useWriteGuard();
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
-    if (!canSave || isSavingRef.current) return;
-    isSavingRef.current = true;
-    await saveInput().then(onSaved, () => undefined);
-    isSavingRef.current = false;
+    if (canSave) await guardWrite(saveInput, onSaved);
   }
 
   return { isSubmitted, submitForm, resetSubmission: () => setIsSubmitted(false) };

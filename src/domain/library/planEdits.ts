@@ -1,3 +1,4 @@
+import { sortByKeys } from '../sortByKeys';
 import { addDays, getZurichDate, getZurichMinuteOfDay } from '../time/zurichTime';
 import type { DayPlanInput, DayPlanStopInput } from './dayPlan';
 import { COUNT_LIMITS, INTEGER_LIMITS } from './limits';
@@ -63,10 +64,5 @@ export function changeStopDuration(stopId: string, deltaMinutes: number): PlanEd
 
 /** A stop that `orderedStopIds` omits, because it was added since, moves to the end. */
 export function reorderStops(orderedStopIds: string[]): PlanEdit {
-  return ({ stops }) => ({
-    stops: [
-      ...orderedStopIds.flatMap((stopId) => stops.filter((stop) => stop.id === stopId)),
-      ...stops.filter((stop) => !orderedStopIds.includes(stop.id)),
-    ],
-  });
+  return ({ stops }) => ({ stops: sortByKeys(stops, orderedStopIds, (stop) => stop.id) });
 }

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
@@ -10,6 +10,8 @@ import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { appendStop, createStop, isPlanFull } from '../../domain/library/planEdits';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useNavigationGuard } from '../../hooks/useNavigationGuard';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import {
   useCreateDayPlanMutation,
@@ -37,18 +39,22 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const { device, dialogs } = useServices();
-  const { mutate: createPlan } = useCreateDayPlanMutation();
-  const { mutate: updatePlan } = useUpdateDayPlanMutation();
-  // The ids precede the press, so that a double tap creates one plan or one stop.
-  const [newPlanId] = useState(() => device.createUuid());
-  const [newStopId] = useState(() => device.createUuid());
+  const { mutateAsync: createPlan } = useCreateDayPlanMutation();
+  const { mutateAsync: updatePlan } = useUpdateDayPlanMutation();
+  const guardWrite = useWriteGuard();
+  const guardNavigation = useNavigationGuard();
 
-  function openNewPlan(): void {
-    navigation.dispatch(StackActions.replace('DayPlan', { planId: newPlanId }));
+  /** Each write closes this screen, so a tap during the transition must not start another. */
+  function saveAndNavigate(write: () => Promise<void>, navigate: () => void): void {
+    guardNavigation(() => guardWrite(write, () => guardNavigation(navigate)));
   }
 
   function addToNewPlan(): void {
-    createPlan({ planId: newPlanId, title: '', placeIds: [place.id] }, { onSuccess: openNewPlan });
+    const planId = device.createUuid();
+    saveAndNavigate(
+      () => createPlan({ planId, title: '', placeIds: [place.id] }),
+      () => navigation.dispatch(StackActions.replace('DayPlan', { planId })),
+    );
   }
 
   function handleStopAdded(): void {
@@ -57,8 +63,8 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
   }
 
   function addToPlan(planId: string): void {
-    const edit = appendStop(createStop(newStopId, place.id));
-    updatePlan({ planId, edit }, { onSuccess: handleStopAdded });
+    const edit = appendStop(createStop(device.createUuid(), place.id));
+    saveAndNavigate(() => updatePlan({ planId, edit }), handleStopAdded);
   }
 
   function getStatusLabel(plan: DayPlanInput): string | undefined {

@@ -11,6 +11,7 @@ import { PlacePickerSheet } from '../../components/place/PlacePickerSheet';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/library/planEdits';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/controls/IconButton';
 import { EmptyState } from '../../ui/feedback/EmptyState';
@@ -38,19 +39,18 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
     plan.id,
     places,
   );
-  // The id exists while the picker is open, so that a double tap on a place adds one stop.
-  const [newStopId, setNewStopId] = useState<string | null>(null);
+  const guardWrite = useWriteGuard();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const schedule = useMemo(() => buildSchedule(plan, places), [plan, places]);
   const availableStops = getAvailableStops(schedule);
-  const addAction = {
-    label: t('dayPlanner.addStop'),
-    onPress: () => setNewStopId(device.createUuid()),
-  };
+  const addAction = { label: t('dayPlanner.addStop'), onPress: () => setIsPickerOpen(true) };
 
   function addStop(placeId: string): void {
-    if (newStopId !== null) applyEdit(appendStop(createStop(newStopId, placeId)));
-    setNewStopId(null);
+    // The rows stay mounted during the closing animation of the sheet.
+    if (!isPickerOpen) return;
+    void guardWrite(() => saveEdit(appendStop(createStop(device.createUuid(), placeId))));
+    setIsPickerOpen(false);
   }
 
   return (
@@ -114,9 +114,9 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
       />
       <PlacePickerSheet
         title={addAction.label}
-        isOpen={newStopId !== null}
+        isOpen={isPickerOpen}
         onSelect={addStop}
-        onClose={() => setNewStopId(null)}
+        onClose={() => setIsPickerOpen(false)}
       />
     </>
   );

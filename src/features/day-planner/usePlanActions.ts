@@ -1,10 +1,10 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { PlanEdit } from '../../domain/library/planEdits';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useDeleteDayPlanMutation, useUpdateDayPlanMutation } from '../../queries/dayPlans';
 import {
   useDeletePlanEventsMutation,
@@ -37,22 +37,17 @@ export function usePlanActions(planId: string, places: readonly PlaceSummary[]):
   const planDeletion = useDeleteDayPlanMutation();
   const planExport = useExportPlanMutation(planId, places);
   const eventDeletion = useDeletePlanEventsMutation(planId);
-  // `isPending` changes only with the next render, which is too late for a double tap.
-  const isExportingRef = useRef(false);
+  const guardWrite = useWriteGuard();
 
   function saveEdit(edit: PlanEdit): Promise<void> {
-    if (!isExportingRef.current) planExport.reset();
+    if (!planExport.isPending) planExport.reset();
     return planUpdate.mutateAsync({ planId, edit });
   }
 
   function exportPlan(): void {
-    if (isExportingRef.current) return;
-    isExportingRef.current = true;
-    eventDeletion.reset();
-    planExport.mutate(undefined, {
-      onSettled() {
-        isExportingRef.current = false;
-      },
+    void guardWrite(() => {
+      eventDeletion.reset();
+      return planExport.mutateAsync();
     });
   }
 

@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { createAutosaver, type Autosaver, type AutosaveStatus } from './autosaver';
 
 /**
@@ -17,7 +18,7 @@ export function useAutosave<Value>(saveValue: (value: Value) => Promise<unknown>
   const confirmDiscard = useDiscardConfirmation();
   const [status, setStatus] = useState<AutosaveStatus>('saved');
   const [autosaver] = useState(() => createAutosaver(saveValue, setStatus));
-  const isClosingRef = useRef(false);
+  const guardWrite = useWriteGuard();
 
   useEffect(() => {
     // Timers are suspended in the background.
@@ -29,11 +30,9 @@ export function useAutosave<Value>(saveValue: (value: Value) => Promise<unknown>
   }, [autosaver]);
 
   usePreventRemove(status !== 'saved', async ({ data }) => {
-    // A second tap on the back button during the write must not close a second screen.
-    if (isClosingRef.current) return;
-    isClosingRef.current = true;
-    const canClose = (await autosaver.flushChange()) || (await confirmDiscard());
-    isClosingRef.current = false;
+    const canClose = await guardWrite(
+      async () => (await autosaver.flushChange()) || confirmDiscard(),
+    );
     if (canClose) navigation.dispatch(data.action);
   });
 

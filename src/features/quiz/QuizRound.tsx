@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { Button } from '../../ui/controls/Button';
 import { StepProgress } from '../../ui/feedback/StepProgress';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
@@ -22,6 +23,7 @@ interface QuizRoundProps {
 export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): ReactNode {
   const { t } = useTranslation();
   const saveMutation = useSaveResultMutation();
+  const guardWrite = useWriteGuard();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [selectedIndexes, setSelectedIndexes] = useState<number[]>([]);
   const question = questions[questionIndex];
@@ -30,16 +32,15 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
   const position = t('quiz.position', { position: questionIndex + 1, total: questions.length });
   useAnnouncement(question && `${position}. ${t(`quiz.questions.${question.type}`)}`);
 
-  function saveResult(indexes: number[]): void {
-    saveMutation.mutate({ id: roundId, score: calculateScore(questions, indexes) });
+  function saveResult(indexes: number[]): Promise<unknown> {
+    return saveMutation.mutateAsync({ id: roundId, score: calculateScore(questions, indexes) });
   }
 
-  function selectOption(optionIndex: number): void {
+  async function selectOption(optionIndex: number): Promise<void> {
     const nextIndexes = [...selectedIndexes, optionIndex];
-    // Of two taps before the next render, the first one counts.
-    setSelectedIndexes((current) => (current.length > questionIndex ? current : nextIndexes));
+    setSelectedIndexes(nextIndexes);
     // Saving now keeps the result of a user who leaves without opening it.
-    if (isLastQuestion) saveResult(nextIndexes);
+    if (isLastQuestion) await saveResult(nextIndexes);
   }
 
   if (!question) {
@@ -48,7 +49,7 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
         questions={questions}
         selectedIndexes={selectedIndexes}
         saveMutation={saveMutation}
-        onRetrySave={() => saveResult(selectedIndexes)}
+        onRetrySave={() => guardWrite(() => saveResult(selectedIndexes))}
         onRestart={onRestart}
       />
     );
@@ -67,7 +68,7 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
         key={questionIndex}
         question={question}
         selectedIndex={selectedIndex}
-        onSelect={selectOption}
+        onSelect={(optionIndex) => guardWrite(() => selectOption(optionIndex))}
       />
       <ContentColumn style={styles.footer}>
         <Button

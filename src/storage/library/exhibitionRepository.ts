@@ -1,6 +1,7 @@
 import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, parseText } from '../../domain/library/limits';
 import type { Exhibition } from '../../domain/library/records';
+import { sortByKeys } from '../../domain/sortByKeys';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
 
@@ -131,10 +132,7 @@ export function reorderExhibitionWorks(
   now: Date,
 ): Promise<void> {
   return updateExhibition(database, id, now, ({ workIds }) => ({
-    workIds: [
-      ...orderedWorkIds.filter((workId) => workIds.includes(workId)),
-      ...workIds.filter((workId) => !orderedWorkIds.includes(workId)),
-    ],
+    workIds: sortByKeys(workIds, orderedWorkIds, (workId) => workId),
   }));
 }
 

@@ -1,11 +1,6 @@
 import { useState } from 'react';
 
-function sortByKeys<Item>(items: Item[], keys: string[], getKey: (item: Item) => string): Item[] {
-  return [
-    ...keys.flatMap((key) => items.filter((item) => getKey(item) === key)),
-    ...items.filter((item) => !keys.includes(getKey(item))),
-  ];
-}
+import { sortByKeys } from '../../domain/sortByKeys';
 
 /**
  * Returns `items` in their latest order, and a function that sets the order. A new order applies
