@@ -1,13 +1,19 @@
-import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, parseText } from '../../domain/library/limits';
 import type { Collection } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { insertWorkGroup, updateWorkGroup, type WorkGroupTable } from './workGroupTable';
 
 type CollectionRow = Omit<Collection, 'workIds'> & { workIds: string };
 
 const SELECT_COLLECTIONS = `SELECT id, name, work_ids AS workIds, created_at AS createdAt,
   updated_at AS updatedAt FROM collections`;
+
+const TABLE: WorkGroupTable<Collection> = {
+  recordName: 'collection',
+  getRecord: getCollection,
+  upsertRecords: upsertCollections,
+};
 
 function parseRow(row: CollectionRow): Collection {
   return { ...row, workIds: JSON.parse(row.workIds) as string[] };
@@ -36,7 +42,7 @@ export async function getCollection(database: SqlExecutor, id: string): Promise<
   return row ? parseRow(row) : null;
 }
 
-/** Every write passes through here. Rejects with `TextLengthError` or `CapacityError`. */
+/** Rejects with `TextLengthError` or `CapacityError`. */
 export async function upsertCollections(
   database: SqlExecutor,
   collections: Collection[],
@@ -59,25 +65,8 @@ export function createCollection(
   now: Date,
 ): Promise<void> {
   const createdAt = now.toISOString();
-  return database.runTransaction(async (transaction) => {
-    if (await getCollection(transaction, id)) return;
-    await upsertCollections(transaction, [{ id, name, workIds, createdAt, updatedAt: createdAt }]);
-  });
-}
-
-function updateCollection(
-  database: Database,
-  id: string,
-  now: Date,
-  getChanges: (collection: Collection) => Partial<Collection>,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const collection = await getCollection(transaction, id);
-    if (!collection) throw new RecordNotFoundError('collection', id);
-    await upsertCollections(transaction, [
-      { ...collection, ...getChanges(collection), updatedAt: now.toISOString() },
-    ]);
-  });
+  const collection = { id, name, workIds, createdAt, updatedAt: createdAt };
+  return insertWorkGroup(database, TABLE, collection);
 }
 
 export function renameCollection(
@@ -86,7 +75,7 @@ export function renameCollection(
   name: string,
   now: Date,
 ): Promise<void> {
-  return updateCollection(database, id, now, () => ({ name }));
+  return updateWorkGroup(database, TABLE, id, now, () => ({ name }));
 }
 
 export function addWorkToCollection(
@@ -95,7 +84,9 @@ export function addWorkToCollection(
   workId: string,
   now: Date,
 ): Promise<void> {
-  return updateCollection(database, id, now, ({ workIds }) => ({ workIds: [...workIds, workId] }));
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds }) => ({
+    workIds: [...workIds, workId],
+  }));
 }
 
 export function removeWorksFromCollection(
@@ -104,7 +95,7 @@ export function removeWorksFromCollection(
   removedIds: readonly string[],
   now: Date,
 ): Promise<void> {
-  return updateCollection(database, id, now, ({ workIds }) => ({
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds }) => ({
     workIds: workIds.filter((workId) => !removedIds.includes(workId)),
   }));
 }

@@ -1,9 +1,9 @@
-import { RecordNotFoundError } from '../../domain/library/errors';
 import { assertCount, parseText } from '../../domain/library/limits';
 import type { Exhibition } from '../../domain/library/records';
 import { sortByKeys } from '../../domain/sortByKeys';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { insertWorkGroup, updateWorkGroup, type WorkGroupTable } from './workGroupTable';
 
 type ExhibitionRow = Omit<Exhibition, 'workIds'> & { workIds: string };
 
@@ -16,6 +16,12 @@ interface NewExhibition {
 
 const SELECT_EXHIBITIONS = `SELECT id, title, intro, work_ids AS workIds, created_at AS createdAt,
   updated_at AS updatedAt FROM exhibitions`;
+
+const TABLE: WorkGroupTable<Exhibition> = {
+  recordName: 'exhibition',
+  getRecord: getExhibition,
+  upsertRecords: upsertExhibitions,
+};
 
 function parseRow(row: ExhibitionRow): Exhibition {
   return { ...row, workIds: JSON.parse(row.workIds) as string[] };
@@ -49,7 +55,7 @@ export async function getExhibition(database: SqlExecutor, id: string): Promise<
   return row ? parseRow(row) : null;
 }
 
-/** Every write passes through here. Rejects with `TextLengthError` or `CapacityError`. */
+/** Rejects with `TextLengthError` or `CapacityError`. */
 export async function upsertExhibitions(
   database: SqlExecutor,
   exhibitions: Exhibition[],
@@ -72,27 +78,8 @@ export function createExhibition(
   now: Date,
 ): Promise<void> {
   const createdAt = now.toISOString();
-  return database.runTransaction(async (transaction) => {
-    if (await getExhibition(transaction, id)) return;
-    await upsertExhibitions(transaction, [
-      { id, title, intro, workIds, createdAt, updatedAt: createdAt },
-    ]);
-  });
-}
-
-function updateExhibition(
-  database: Database,
-  id: string,
-  now: Date,
-  getChanges: (exhibition: Exhibition) => Partial<Exhibition>,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const exhibition = await getExhibition(transaction, id);
-    if (!exhibition) throw new RecordNotFoundError('exhibition', id);
-    await upsertExhibitions(transaction, [
-      { ...exhibition, ...getChanges(exhibition), updatedAt: now.toISOString() },
-    ]);
-  });
+  const exhibition = { id, title, intro, workIds, createdAt, updatedAt: createdAt };
+  return insertWorkGroup(database, TABLE, exhibition);
 }
 
 export function updateExhibitionTexts(
@@ -101,7 +88,7 @@ export function updateExhibitionTexts(
   { title, intro }: Pick<Exhibition, 'title' | 'intro'>,
   now: Date,
 ): Promise<void> {
-  return updateExhibition(database, id, now, () => ({ title, intro }));
+  return updateWorkGroup(database, TABLE, id, now, () => ({ title, intro }));
 }
 
 export function addWorkToExhibition(
@@ -110,7 +97,9 @@ export function addWorkToExhibition(
   workId: string,
   now: Date,
 ): Promise<void> {
-  return updateExhibition(database, id, now, ({ workIds }) => ({ workIds: [...workIds, workId] }));
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds }) => ({
+    workIds: [...workIds, workId],
+  }));
 }
 
 export function removeWorkFromExhibition(
@@ -119,7 +108,7 @@ export function removeWorkFromExhibition(
   workId: string,
   now: Date,
 ): Promise<void> {
-  return updateExhibition(database, id, now, ({ workIds }) => ({
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds }) => ({
     workIds: workIds.filter((storedId) => storedId !== workId),
   }));
 }
@@ -131,7 +120,7 @@ export function reorderExhibitionWorks(
   orderedWorkIds: readonly string[],
   now: Date,
 ): Promise<void> {
-  return updateExhibition(database, id, now, ({ workIds }) => ({
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds }) => ({
     workIds: sortByKeys(workIds, orderedWorkIds, (workId) => workId),
   }));
 }
