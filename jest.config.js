@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'expo',
   'is-network-error',
   'jest-expo',
+  'p-queue',
   'p-retry',
   'p-timeout',
   'react-error-boundary',
