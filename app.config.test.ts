@@ -66,8 +66,12 @@ describe('iOS', () => {
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
   });
 
-  it.each(['NSSupportsLiveActivities', 'UIBackgroundModes'])('does not declare %s', (key) => {
-    expect(ios.infoPlist).not.toHaveProperty(key);
+  it('does not declare Live Activities', () => {
+    expect(ios.infoPlist).not.toHaveProperty('NSSupportsLiveActivities');
+  });
+
+  it('has audio as its only background mode', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
 
   it('handles the link scheme', () => {
@@ -79,6 +83,7 @@ describe('Android', () => {
   /** Introspection omits the manifests of libraries, which Gradle merges into that of the app. */
   function listLibraryPermissions() {
     return Object.keys(packageJson.dependencies)
+      .filter((name) => !packageJson.expo.autolinking.android.exclude.includes(name))
       .map((name) =>
         path.join(__dirname, 'node_modules', name, 'android/src/main/AndroidManifest.xml'),
       )
@@ -150,6 +155,15 @@ it.each([
   const { modules } = runExpoTool('autolinking', 'resolve', '--platform', platform);
 
   expect(modules.some(({ packageName }) => packageName === 'expo-widgets')).toBe(expectedIsLinked);
+});
+
+it.each([
+  ['apple', true],
+  ['android', false],
+])('links expo-audio on %s: %s', (platform, expectedIsLinked) => {
+  const { modules } = runExpoTool('autolinking', 'resolve', '--platform', platform);
+
+  expect(modules.some(({ packageName }) => packageName === 'expo-audio')).toBe(expectedIsLinked);
 });
 
 // The Node builds of SQLite always have FTS5. On a phone it depends on this option.

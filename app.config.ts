@@ -71,7 +71,12 @@ const config: ExpoConfig = {
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...getUsageDescriptions('en'), CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...getUsageDescriptions('en'),
+      CFBundleAllowMixedLocalizations: true,
+      // For the audio guide. The expo-audio plugin is omitted, because it adds Android permissions.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: bundleIdentifier,
