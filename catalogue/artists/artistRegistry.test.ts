@@ -10,7 +10,15 @@ const FATHER = {
 };
 
 function buildSikartArtist(name: string, birthYear: number | null, deathYear: number | null) {
-  return buildArtist({ id: 'sik-7', sikartId: 7, name, birthYear, deathYear, bio: 'Maler' });
+  const artist = buildArtist({
+    id: 'sik-7',
+    sikartId: 7,
+    name,
+    birthYear,
+    deathYear,
+    bio: 'Maler',
+  });
+  return { ...artist, mergedIds: [], otherNames: [] };
 }
 
 describe('resolveArtistId', () => {

@@ -1,48 +1,106 @@
-import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist';
+import type { ArtistReference } from '../../src/domain/catalogue/artist';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/artists';
-import { formatPersonName } from './personName';
+import { findSamePerson, hasConflictingLifeYears } from './findSamePerson';
+import {
+  createArtist,
+  listIds,
+  mergeArtists,
+  mergeCuratedArtists,
+  type RegisteredArtist,
+} from './mergeArtists';
+import { formatCreatorName, formatPersonName, hasGeneration } from './personName';
+
+/** The maker of a work, as Wikidata records that person. */
+export interface Creator extends Omit<ArtistReference, 'id'> {
+  /** Such as `Q44007`. */
+  wikidataId: string | null;
+  sikartId?: number | null;
+}
 
 export interface ArtistRegistry {
   /** Returns the id for a name in a work's record, and registers an artist for a new name. */
   resolveArtistId(sourceName: string): string;
-  listArtists(): Artist[];
+  /** Merges by either id, else by name and life years, and registers an artist for a new person. */
+  resolveCreatorId(creator: Creator): string;
+  listArtists(): RegisteredArtist[];
 }
 
 /**
- * A record's name resolves only to a curated artist, never directly to SIKART: relatives share
- * names, and only a curated entry has the life years that distinguish them.
+ * A name without life years resolves only to a curated artist, never directly to SIKART, because
+ * relatives share names.
  */
 export function createArtistRegistry(
   curatedArtists: CuratedArtist[],
-  sikartArtists: Artist[],
+  sikartArtists: RegisteredArtist[],
 ): ArtistRegistry {
-  const unmergedSikartArtists = new Set(sikartArtists);
-  const creditedArtists = curatedArtists.map((curatedArtist) => {
-    const sikartArtist = findSikartArtist(curatedArtist, sikartArtists);
-    if (sikartArtist) unmergedSikartArtists.delete(sikartArtist);
-    return createArtist(curatedArtist, sikartArtist);
-  });
+  const artists = mergeCuratedArtists(curatedArtists, sikartArtists);
+  const artistsById = new Map(
+    artists.flatMap((artist) => listIds(artist).map((id) => [id, artist] as const)),
+  );
   const idsByNameKey = indexNames(curatedArtists);
+
+  function registerArtist(reference: ArtistReference): RegisteredArtist {
+    const artist = createArtist(reference);
+    artists.push(artist);
+    artistsById.set(artist.id, artist);
+    return artist;
+  }
+
+  function findCuratedArtist(sourceName: string): RegisteredArtist | undefined {
+    const id = idsByNameKey.get(getNameKey(sourceName));
+    return id === undefined ? undefined : artistsById.get(id);
+  }
+
+  function findArtistByName(creator: Creator): RegisteredArtist | undefined {
+    const curatedArtist = findCuratedArtist(creator.name);
+    if (curatedArtist && !hasConflictingLifeYears(curatedArtist, creator)) return curatedArtist;
+    return findSamePerson(creator, artists);
+  }
 
   return {
     resolveArtistId(sourceName) {
-      const nameKey = getNameKey(sourceName);
-      const knownId = idsByNameKey.get(nameKey);
-      if (knownId) return knownId;
-
-      const id = `nb-artist-${nameKey.replaceAll(' ', '-')}`;
-      const name = formatPersonName(sourceName);
-      creditedArtists.push(createArtist({ id, name, birthYear: null, deathYear: null }));
-      idsByNameKey.set(nameKey, id);
-      return id;
+      const id = buildNameId(sourceName);
+      const artist =
+        findCuratedArtist(sourceName) ??
+        artistsById.get(id) ??
+        registerArtist({
+          id,
+          name: formatPersonName(sourceName),
+          birthYear: null,
+          deathYear: null,
+        });
+      return artist.id;
     },
-    listArtists: () => [...creditedArtists, ...unmergedSikartArtists],
+
+    resolveCreatorId(sourceCreator) {
+      const creator = { ...sourceCreator, name: formatCreatorName(sourceCreator.name) };
+      const id = creator.wikidataId ? `wd-${creator.wikidataId}` : buildNameId(creator.name);
+      const ids = creator.sikartId ? [id, `sik-${creator.sikartId}`] : [id];
+      const artist =
+        ids.map((knownId) => artistsById.get(knownId)).find(Boolean) ??
+        findArtistByName(creator) ??
+        registerArtist({ ...creator, id });
+
+      // SIKART lists all baptismal names, whereas Wikidata has the name in common use.
+      const keepsName = findCuratedArtist(artist.name) === artist || hasGeneration(artist.name);
+      const name = keepsName ? artist.name : creator.name;
+      const record = createArtist({ ...creator, id }, ids, [sourceCreator.name, artist.name]);
+      Object.assign(artist, mergeArtists({ ...artist, name }, record));
+      for (const mergedId of artist.mergedIds) artistsById.set(mergedId, artist);
+      return artist.id;
+    },
+
+    listArtists: () => artists,
   };
 }
 
 function getNameKey(sourceName: string): string {
   return normalizeText(formatPersonName(sourceName));
+}
+
+function buildNameId(sourceName: string): string {
+  return `nb-artist-${getNameKey(sourceName).replaceAll(' ', '-')}`;
 }
 
 function indexNames(curatedArtists: CuratedArtist[]): Map<string, string> {
@@ -56,43 +114,4 @@ function indexNames(curatedArtists: CuratedArtist[]): Map<string, string> {
     }
   }
   return idsByNameKey;
-}
-
-/** The reference's id takes precedence, so the id is independent of the SIKART records. */
-function createArtist(reference: ArtistReference, sikartArtist?: Artist): Artist {
-  return {
-    id: reference.id,
-    sikartId: sikartArtist?.sikartId ?? (Number(reference.id.match(/^sik-(\d+)$/)?.[1]) || null),
-    name: reference.name,
-    birthYear: reference.birthYear ?? sikartArtist?.birthYear ?? null,
-    deathYear: reference.deathYear ?? sikartArtist?.deathYear ?? null,
-    places: sikartArtist?.places ?? [],
-    bio: sikartArtist?.bio ?? '',
-  };
-}
-
-function findSikartArtist(reference: ArtistReference, sikartArtists: Artist[]): Artist | undefined {
-  if (reference.id.startsWith('sik-')) return sikartArtists.find(({ id }) => id === reference.id);
-  const matches = sikartArtists.filter((artist) => isSamePerson(reference, artist));
-  return matches.length === 1 ? matches[0] : undefined;
-}
-
-/** Requires equal birth years and surnames, plus all given names, or one and the death year. */
-function isSamePerson(left: ArtistReference, right: ArtistReference): boolean {
-  if (left.birthYear === null || left.birthYear !== right.birthYear) return false;
-
-  const leftName = splitName(left.name);
-  const rightName = splitName(right.name);
-  if (leftName.surname !== rightName.surname) return false;
-  if (leftName.givenNames.join() === rightName.givenNames.join()) return true;
-  return (
-    left.deathYear !== null &&
-    left.deathYear === right.deathYear &&
-    leftName.givenNames.some((givenName) => rightName.givenNames.includes(givenName))
-  );
-}
-
-function splitName(name: string): { givenNames: string[]; surname: string | undefined } {
-  const words = normalizeText(name.replace(/\(.*\)/, '')).split(' ');
-  return { givenNames: words.slice(0, -1), surname: words.at(-1) };
 }

@@ -33,3 +33,13 @@ export function formatPersonName(sourceName: string): string {
     .trim();
   return generation ? `${name} (${generation})` : name;
 }
+
+/** Gives the English generation of a Wikidata label the form that the other sources use. */
+export function formatCreatorName(label: string): string {
+  return label.replace(/ the elder$/i, ' (der Ältere)').replace(/ the younger$/i, ' (der Jüngere)');
+}
+
+/** `formattedName` is a result of `formatPersonName`. */
+export function hasGeneration(formattedName: string): boolean {
+  return formattedName.endsWith(')');
+}

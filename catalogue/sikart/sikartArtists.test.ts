@@ -35,6 +35,8 @@ it('converts a record', () => {
     deathYear: 1820,
     places: ['Testwil'],
     bio: 'Malerin',
+    mergedIds: [],
+    otherNames: [],
   });
 });
 

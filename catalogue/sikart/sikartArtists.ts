@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Artist } from '../../src/domain/catalogue/artist';
 import { buildSikartUrl } from '../../src/sources/recordUrls';
+import type { RegisteredArtist } from '../artists/mergeArtists';
 import { formatPersonName, isKnownPerson } from '../artists/personName';
 import { parseJson } from '../json';
 import type { Reporter } from '../reporter';
@@ -19,6 +19,7 @@ const recordSchema = type({
   ENDDATUM: 'string | null',
   STARTORT: 'string | null',
   ENDORT: 'string | null',
+  'WIKIDATA?': 'string | null',
 });
 
 type SikartRecord = typeof recordSchema.infer;
@@ -29,10 +30,10 @@ const responseSchema = type({ result: { records: 'unknown[]' } });
 const OPEN_BOUND_PATTERN = /^(nach|après|dopo)\s|^(vor|avant|prima del) \d{4}$/;
 
 /** Reports and skips a record that is invalid or repeats an id. */
-export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): Artist[] {
+export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): RegisteredArtist[] {
   const fileName = SOURCE_FILE_NAMES.sikart;
   const { records } = parseJson(bytes, responseSchema, fileName).result;
-  const artistsById = new Map<number, Artist>();
+  const artistsById = new Map<number, RegisteredArtist>();
   for (const [index, value] of records.entries()) {
     const record = recordSchema(value);
     if (record instanceof type.errors) {
@@ -46,9 +47,10 @@ export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): Artis
   return [...artistsById.values()].filter((artist) => isKnownPerson(artist.name));
 }
 
-function convertRecord(record: SikartRecord): Artist {
+function convertRecord(record: SikartRecord): RegisteredArtist {
   const sourceName = record.NACHNAME_VORNAME ?? '';
   const places = [record.STARTORT, record.ENDORT].map((place) => place?.trim() ?? '');
+  const wikidataId = record.WIKIDATA?.match(/Q\d+$/)?.[0];
   return {
     id: `sik-${record.ID}`,
     // The app builds a person's URL from `sikartId`, and a group's URL may have another form.
@@ -58,10 +60,12 @@ function convertRecord(record: SikartRecord): Artist {
     ...parseLifeYears(record),
     places: [...new Set(places.filter(Boolean))],
     bio: record.VITAZEILE?.trim() ?? '',
+    mergedIds: wikidataId ? [`wd-${wikidataId}`] : [],
+    otherNames: [],
   };
 }
 
-function parseLifeYears(record: SikartRecord): Pick<Artist, 'birthYear' | 'deathYear'> {
+function parseLifeYears(record: SikartRecord): Pick<RegisteredArtist, 'birthYear' | 'deathYear'> {
   const birthYear = record.STARTDATUM_TYP === 'Geburtsdatum' ? parseYear(record.STARTDATUM) : null;
   const deathYear = record.ENDDATUM_TYP === 'Todesdatum' ? parseYear(record.ENDDATUM) : null;
   const isContradictory = birthYear !== null && deathYear !== null && birthYear > deathYear;
