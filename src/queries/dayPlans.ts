@@ -5,7 +5,7 @@ import type {
 } from '@tanstack/react-query';
 
 import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
-import { createStop, getDefaultStart, type PlanEdit } from '../domain/library/planEdits';
+import { createPlan, createStop, type PlanEdit } from '../domain/library/planEdits';
 import { useServices } from '../services/services';
 import { useZurichDate } from '../services/useZurichDate';
 import {
@@ -21,6 +21,7 @@ interface NewDayPlan {
   planId: string;
   title: string;
   placeIds: string[];
+  tourId?: string | null;
 }
 
 interface DayPlanUpdate {
@@ -42,12 +43,14 @@ export function useDayPlanQuery(planId: string): UseQueryResult<DayPlan | null> 
 /** Does nothing when `planId` exists, so a repeated call never overwrites a plan. */
 export function useCreateDayPlanMutation(): UseMutationResult<void, Error, NewDayPlan> {
   const { device } = useServices();
-  return useLibraryMutation('dayPlans', (library, { planId, title, placeIds }: NewDayPlan, now) =>
-    library.runTransaction(async (transaction) => {
-      if (await getDayPlan(transaction, planId)) return;
-      const stops = placeIds.map((placeId) => createStop(device.createUuid(), placeId));
-      await saveDayPlan(transaction, { id: planId, title, stops, ...getDefaultStart(now) }, now);
-    }),
+  return useLibraryMutation(
+    'dayPlans',
+    (library, { planId, title, placeIds, tourId = null }: NewDayPlan, now) =>
+      library.runTransaction(async (transaction) => {
+        if (await getDayPlan(transaction, planId)) return;
+        const stops = placeIds.map((placeId) => createStop(device.createUuid(), placeId));
+        await saveDayPlan(transaction, createPlan({ id: planId, title, stops, tourId }, now), now);
+      }),
   );
 }
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import type { LegDuration } from '../../src/domain/library/dayPlan';
 import type { LibraryContent } from '../../src/domain/library/libraryContent';
 import {
   COUNT_LIMITS,
@@ -7,7 +8,7 @@ import {
   TEXT_LIMITS,
   type TextField,
 } from '../../src/domain/library/limits';
-import { buildWorkIds } from './libraryBuilders';
+import { buildEndpoint, buildWorkIds } from './libraryBuilders';
 
 // Ids and timestamps come from small sets, so that two libraries often conflict and tie.
 const id = fc.constantFrom('a', 'b', 'c', '__proto__');
@@ -59,7 +60,10 @@ const stops = fc
   .tuple(
     createIdListArbitrary(COUNT_LIMITS.dayPlanStops),
     fc.record({
+      kind: fc.constant('place' as const),
       placeId: id,
+      title: fc.constant(''),
+      note: createTextArbitrary('stopNote'),
       durationMin: fc.integer(INTEGER_LIMITS.stopDurationMin),
       selected: fc.boolean(),
     }),
@@ -83,9 +87,15 @@ export const libraryContentArbitrary: fc.Arbitrary<LibraryContent> = fc.record({
       title: createTextArbitrary('exhibitionTitle'),
       intro: createTextArbitrary('exhibitionIntro'),
       workIds: createIdListArbitrary(COUNT_LIMITS.exhibitionWorks),
+      note: createTextArbitrary('exhibitionWorkNote'),
     },
     'id',
     ['createdAt'],
+  ).map((exhibitions) =>
+    exhibitions.map(({ note, ...exhibition }) => ({
+      ...exhibition,
+      workNotes: note === '' ? [] : exhibition.workIds.map((workId) => ({ workId, note })),
+    })),
   ),
   journalEntries: createSectionArbitrary(
     {
@@ -118,6 +128,11 @@ export const libraryContentArbitrary: fc.Arbitrary<LibraryContent> = fc.record({
       date,
       startMinuteOfDay: fc.integer(INTEGER_LIMITS.startMinuteOfDay),
       stops,
+      origin: fc.option(fc.constant(buildEndpoint())),
+      destination: fc.option(fc.constant(buildEndpoint())),
+      legDurations: fc.constant<LegDuration[]>([]),
+      tourId: fc.option(id),
+      eventSearchDates: fc.uniqueArray(date),
     },
     'id',
     ['date', 'createdAt'],

@@ -1,4 +1,8 @@
-import type { DayPlanStopInput, PortableDayPlan } from '../../src/domain/library/dayPlan';
+import type {
+  DayPlanStopInput,
+  PlanEndpoint,
+  PortableDayPlan,
+} from '../../src/domain/library/dayPlan';
 import type { LibraryContent } from '../../src/domain/library/libraryContent';
 import type {
   Collection,
@@ -22,7 +26,15 @@ export function buildCollection(overrides: Partial<Collection> = {}): Collection
 }
 
 export function buildExhibition(overrides: Partial<Exhibition> = {}): Exhibition {
-  return { id: 'exhibition-1', title: 'Ice', intro: '', workIds: [], ...TIMESTAMPS, ...overrides };
+  return {
+    id: 'exhibition-1',
+    title: 'Ice',
+    intro: '',
+    workIds: [],
+    workNotes: [],
+    ...TIMESTAMPS,
+    ...overrides,
+  };
 }
 
 export function buildJournalEntry(overrides: Partial<JournalEntry> = {}): JournalEntry {
@@ -44,7 +56,24 @@ export function buildWishlistItem(overrides: Partial<WishlistItem> = {}): Wishli
 }
 
 export function buildStop(overrides: Partial<DayPlanStopInput> = {}): DayPlanStopInput {
-  return { id: 'stop-1', placeId: 'kgs-1', durationMin: 90, selected: true, ...overrides };
+  return {
+    id: 'stop-1',
+    kind: 'place',
+    placeId: 'kgs-1',
+    title: '',
+    note: '',
+    durationMin: 90,
+    selected: true,
+    ...overrides,
+  };
+}
+
+export function buildBreak(overrides: Partial<DayPlanStopInput> = {}) {
+  return buildStop({ id: 'break-1', kind: 'break', placeId: null, title: 'Lunch', ...overrides });
+}
+
+export function buildEndpoint(overrides: Partial<PlanEndpoint> = {}): PlanEndpoint {
+  return { number: 8500001, name: 'Seedorf, Post', lat: 46.4, lon: 7.5, ...overrides };
 }
 
 export function buildDayPlan(overrides: Partial<PortableDayPlan> = {}): PortableDayPlan {
@@ -54,6 +83,11 @@ export function buildDayPlan(overrides: Partial<PortableDayPlan> = {}): Portable
     date: '2026-05-09',
     startMinuteOfDay: 540,
     stops: [buildStop()],
+    origin: null,
+    destination: null,
+    legDurations: [],
+    tourId: null,
+    eventSearchDates: [],
     ...TIMESTAMPS,
     ...overrides,
   };

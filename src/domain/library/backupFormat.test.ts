@@ -36,7 +36,7 @@ describe('parseBackup', () => {
     ['a PDF', 'unknownFormat', '%PDF-1.7'],
     ['JSON null', 'unknownFormat', 'null'],
     ['the JSON of another app', 'unknownFormat', '{"format":"notes","version":7}'],
-    ['version 2', 'newerVersion', JSON.stringify({ format: backup.format, version: 2 })],
+    ['version 999', 'newerVersion', JSON.stringify({ format: backup.format, version: 999 })],
   ])('rejects %s as %s', (_, reason, text) => {
     expect(() => parseBackup(text)).toThrow(matchBackupError(reason));
   });

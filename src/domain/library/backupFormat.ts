@@ -4,9 +4,9 @@ import { BackupError } from './errors';
 import { LIBRARY_SECTIONS, type LibraryContent } from './libraryContent';
 import { getLibraryContentSchema } from './libraryContentSchema';
 import { MAX_BACKUP_MEGABYTES } from './limits';
+import { BACKUP_VERSION, upgradeBackup } from './upgradeBackup';
 
 const FORMAT_NAME = 'swiss-art-museum-guide-backup';
-const FORMAT_VERSION = 1;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
@@ -55,15 +55,16 @@ export function parseBackup(text: string): LibraryContent {
 
   const header = headerSchema(json);
   if (header instanceof type.errors) throw new BackupError('malformed', header.summary);
-  if (header.version > FORMAT_VERSION) {
+  if (header.version > BACKUP_VERSION) {
     throw new BackupError(
       'newerVersion',
-      `expected version ${FORMAT_VERSION}, got ${header.version}`,
+      `expected version ${BACKUP_VERSION}, got ${header.version}`,
     );
   }
 
-  assertValidContent(header.library);
-  return header.library;
+  const library = upgradeBackup(header.library, header.version);
+  assertValidContent(library);
+  return library;
 }
 
 /** Throws `BackupError` instead of returning a text that an import would reject. */
@@ -71,7 +72,7 @@ export function serializeBackup(library: LibraryContent, exportedAt: Date): stri
   assertValidContent(library);
   const text = JSON.stringify({
     format: FORMAT_NAME,
-    version: FORMAT_VERSION,
+    version: BACKUP_VERSION,
     exportedAt,
     library,
   });

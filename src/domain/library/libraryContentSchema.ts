@@ -1,6 +1,7 @@
 import { type, type Type } from 'arktype';
 
 import { isIsoDate } from '../time/zurichTime';
+import { STOP_KINDS } from './dayPlan';
 import type { LibraryContent } from './libraryContent';
 import {
   COUNT_LIMITS,
@@ -60,6 +61,10 @@ function createLibraryContentSchema(): Type<LibraryContent> {
     title: defineText('exhibitionTitle'),
     intro: defineText('exhibitionIntro'),
     workIds: defineWorkIds('exhibitionWorks'),
+    workNotes: type({ workId: id, note: defineText('exhibitionWorkNote') })
+      .array()
+      .atMostLength(COUNT_LIMITS.exhibitionWorks)
+      .narrow(haveDistinctWorkIds),
   });
 
   const journalEntry = editableRecord.merge({
@@ -77,18 +82,38 @@ function createLibraryContentSchema(): Type<LibraryContent> {
     updatedAt: timestamp,
   });
 
+  const stopTitle = defineText('stopTitle');
   const stop = type({
     id,
-    placeId: id,
+    kind: type.enumerated(...STOP_KINDS),
+    placeId: id.or('null'),
+    title: 'string',
+    note: defineText('stopNote'),
     durationMin: defineInteger('stopDurationMin'),
     selected: 'boolean',
+  }).narrow(({ kind, placeId, title }) =>
+    kind === 'place' ? placeId !== null : placeId === null && stopTitle.allows(title),
+  );
+
+  const endpoint = type({
+    number: 'number.integer',
+    name: id,
+    lat: '-90 <= number <= 90',
+    lon: '-180 <= number <= 180',
   });
+
+  const legDuration = type({ fromId: id, toId: id, durationMin: defineInteger('legDurationMin') });
 
   const dayPlan = editableRecord.merge({
     title: defineText('dayPlanTitle'),
     date,
     startMinuteOfDay: defineInteger('startMinuteOfDay'),
     stops: stop.array().atMostLength(COUNT_LIMITS.dayPlanStops).narrow(haveDistinctIds),
+    origin: endpoint.or('null'),
+    destination: endpoint.or('null'),
+    legDurations: legDuration.array().atMostLength(COUNT_LIMITS.dayPlanStops + 1),
+    tourId: id.or('null'),
+    eventSearchDates: date.array().atMostLength(COUNT_LIMITS.eventSearchDates),
   });
 
   const quizResult = type({ id, score: defineInteger('quizScore'), completedAt: timestamp });

@@ -6,20 +6,25 @@ export const TEXT_LIMITS = {
   collectionName: { min: 1, max: 60 },
   exhibitionTitle: { min: 1, max: 80 },
   exhibitionIntro: { min: 0, max: 1000 },
+  exhibitionWorkNote: { min: 0, max: 500 },
   journalText: { min: 0, max: 5000 },
   wishlistNote: { min: 0, max: 1000 },
   dayPlanTitle: { min: 0, max: 80 },
+  stopTitle: { min: 1, max: 80 },
+  stopNote: { min: 0, max: 500 },
 } as const;
 
 export const COUNT_LIMITS = {
   collectionWorks: 500,
   exhibitionWorks: 30,
   dayPlanStops: 20,
+  eventSearchDates: 10,
   historyEntries: 50,
 } as const;
 
 export const INTEGER_LIMITS = {
   stopDurationMin: { min: 5, max: 720 },
+  legDurationMin: { min: 0, max: 720 },
   startMinuteOfDay: { min: 0, max: 1439 },
   quizScore: { min: 0, max: 10 },
 } as const;

@@ -15,7 +15,15 @@ export const MAX_DURATION_MINUTES = INTEGER_LIMITS.stopDurationMin.max;
 export type PlanEdit = (plan: DayPlanInput) => Partial<Omit<DayPlanInput, 'id'>>;
 
 export function createStop(id: string, placeId: string): DayPlanStopInput {
-  return { id, placeId, durationMin: DEFAULT_DURATION_MINUTES, selected: true };
+  return {
+    id,
+    kind: 'place',
+    placeId,
+    title: '',
+    note: '',
+    durationMin: DEFAULT_DURATION_MINUTES,
+    selected: true,
+  };
 }
 
 /** Returns the next 09:00 in Zurich after `now`. */
@@ -24,6 +32,20 @@ export function getDefaultStart(now: Date): Pick<DayPlanInput, 'date' | 'startMi
   return {
     date: addDays(getZurichDate(now), dayOffset),
     startMinuteOfDay: DEFAULT_START_MINUTE_OF_DAY,
+  };
+}
+
+export function createPlan(
+  fields: Pick<DayPlanInput, 'id' | 'title' | 'stops' | 'tourId'>,
+  now: Date,
+): DayPlanInput {
+  return {
+    ...fields,
+    ...getDefaultStart(now),
+    origin: null,
+    destination: null,
+    legDurations: [],
+    eventSearchDates: [],
   };
 }
 

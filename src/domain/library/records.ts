@@ -17,12 +17,19 @@ export interface Collection {
   updatedAt: IsoTimestamp;
 }
 
+export interface WorkNote {
+  workId: string;
+  note: string;
+}
+
 export interface Exhibition {
   id: string;
   title: string;
   intro: string;
   /** In presentation order, without duplicates. */
   workIds: string[];
+  /** One item for each work that has a note, in the order of `workIds`. */
+  workNotes: WorkNote[];
   createdAt: IsoTimestamp;
   updatedAt: IsoTimestamp;
 }

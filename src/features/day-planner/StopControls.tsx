@@ -53,7 +53,10 @@ export function StopControls({ stop, onEdit }: StopControlsProps): ReactNode {
         />
       </View>
       <ButtonRow>
-        <Button label={t('dayPlanner.showPlace')} onPress={() => openPlace(stop.placeId)} />
+        <Button
+          label={t('dayPlanner.showPlace')}
+          onPress={() => stop.placeId && openPlace(stop.placeId)}
+        />
         <Button label={t('common.remove')} onPress={() => onEdit(removeStop(stop.id))} />
       </ButtonRow>
     </View>

@@ -2,6 +2,7 @@ import { assertCount, parseText } from '../../domain/library/limits';
 import type { Collection } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { ADVANCE_UPDATED_AT } from './updatedAt';
 import { insertWorkGroup, updateWorkGroup, type WorkGroupTable } from './workGroupTable';
 
 type CollectionRow = Omit<Collection, 'workIds'> & { workIds: string };
@@ -53,7 +54,7 @@ export async function upsertCollections(
        value ->> 'updatedAt'
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET name = excluded.name, work_ids = excluded.work_ids,
-       updated_at = max(updated_at, excluded.updated_at)`,
+       ${ADVANCE_UPDATED_AT}`,
     [JSON.stringify(collections.map(validateCollection))],
   );
 }

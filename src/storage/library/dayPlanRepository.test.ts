@@ -1,11 +1,15 @@
 import {
+  buildBreak,
   buildDayPlan,
+  buildEndpoint,
   buildStop,
   EARLIER_TIME,
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { CapacityError, RecordNotFoundError, TextLengthError } from '../../domain/library/errors';
+import { reorderStops } from '../../domain/library/planEdits';
+import { listLegs } from '../../domain/library/planLegs';
 import type { Database } from '../database';
 import {
   clearStopEventId,
@@ -13,7 +17,9 @@ import {
   getDayPlan,
   listDayPlans,
   listDayPlansUpcomingFirst,
+  recordEventSearchDate,
   saveDayPlan,
+  setPlanSavedOffline,
   setStopEventId,
   updateDayPlan,
 } from './dayPlanRepository';
@@ -43,6 +49,54 @@ it('stores a plan that visits one place twice', async () => {
   expect(await listDayPlans(database)).toEqual([plan]);
 });
 
+it('stores breaks, notes, endpoints and the tour', async () => {
+  const plan = buildDayPlan({
+    stops: [buildStop({ note: 'Tickets booked' }), buildBreak()],
+    origin: buildEndpoint(),
+    destination: buildEndpoint({ number: 8500002 }),
+    tourId: 'tour-1',
+  });
+
+  await saveDayPlan(database, plan, EARLIER_TIME);
+
+  expect(await listDayPlans(database)).toEqual([plan]);
+});
+
+it('resets only the durations of the legs that a new order changes', async () => {
+  const stops = buildStops(3);
+  const legDurations = listLegs(buildDayPlan({ stops })).map((leg) => ({
+    ...leg,
+    durationMin: 20,
+  }));
+  await saveDayPlan(database, buildDayPlan({ stops, legDurations }), EARLIER_TIME);
+
+  await updateDayPlan(database, id, reorderStops(['stop-3', 'stop-1', 'stop-2']), LATER_TIME);
+
+  expect((await getDayPlan(database, id))?.legDurations).toEqual([
+    { fromId: 'stop-1', toId: 'stop-2', durationMin: 20 },
+  ]);
+});
+
+it('keeps a plan saved for offline use after an edit', async () => {
+  await saveDayPlan(database, buildDayPlan(), EARLIER_TIME);
+  await setPlanSavedOffline(database, id, true);
+
+  await appendStop('stop-2');
+
+  expect(await getDayPlan(database, id)).toMatchObject({ isSavedOffline: true });
+});
+
+it('records the date of an export before the earlier ones', async () => {
+  const plan = buildDayPlan({ date: '2026-05-23', eventSearchDates: ['2026-05-09'] });
+  await saveDayPlan(database, plan, EARLIER_TIME);
+
+  await recordEventSearchDate(database, plan);
+
+  expect(await listDayPlans(database)).toEqual([
+    { ...plan, eventSearchDates: ['2026-05-23', '2026-05-09'] },
+  ]);
+});
+
 it('stores each of several concurrently appended stops once', async () => {
   await saveDayPlan(database, buildDayPlan({ stops: [] }), EARLIER_TIME);
 
@@ -59,6 +113,9 @@ it.each([
   ['21 stops', { stops: buildStops(21) }, CapacityError],
   ['an over-long title', { title: 'a'.repeat(81) }, TextLengthError],
   ['a duration of 0', { stops: [buildStop({ durationMin: 0 })] }, RangeError],
+  ['an over-long stop note', { stops: [buildStop({ note: 'a'.repeat(501) })] }, TextLengthError],
+  ['a break without a title', { stops: [buildBreak({ title: '' })] }, TextLengthError],
+  ['a place stop without a place', { stops: [buildStop({ placeId: null })] }, RangeError],
   ['a start at 24:00', { startMinuteOfDay: 1440 }, RangeError],
   ['an invalid date', { date: 'Saturday' }, RangeError],
 ])('rejects a plan with %s', async (_, overrides, errorClass) => {

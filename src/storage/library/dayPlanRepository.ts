@@ -1,37 +1,30 @@
 import type {
   DayPlan,
   DayPlanInput,
-  DayPlanStopInput,
   PortableDayPlan,
   StopEvent,
+  WrittenEvent,
 } from '../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../domain/library/errors';
-import { assertCount, assertInteger, assertIsoDate, parseText } from '../../domain/library/limits';
+import { COUNT_LIMITS } from '../../domain/library/limits';
+import { validatePlan } from '../../domain/library/validatePlan';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import type { Database, SqlExecutor } from '../database';
 import type { RowRange } from './rowRange';
+import { ADVANCE_UPDATED_AT } from './updatedAt';
 
-type DayPlanRow = Omit<PortableDayPlan, 'stops'> & { stops: string };
-
-const SELECT_PLANS = `SELECT id, title, date, start_minute_of_day AS startMinuteOfDay, stops,
-  created_at AS createdAt, updated_at AS updatedAt FROM day_plans`;
-
-function parseRow(row: DayPlanRow): PortableDayPlan {
-  return { ...row, stops: JSON.parse(row.stops) as DayPlanStopInput[] };
+interface DayPlanRow {
+  planJson: string;
 }
 
-/** Copies only the stored fields, because callers pass stops with an event id or a start time. */
-function validateStop({ id, placeId, durationMin, selected }: DayPlanStopInput): DayPlanStopInput {
-  assertInteger('stopDurationMin', durationMin);
-  return { id, placeId, durationMin, selected };
-}
+const SELECT_PLANS = `SELECT json_object('id', id, 'title', title, 'date', date,
+  'startMinuteOfDay', start_minute_of_day, 'stops', json(stops), 'origin', json(origin),
+  'destination', json(destination), 'legDurations', json(leg_durations), 'tourId', tour_id,
+  'eventSearchDates', json(event_search_dates), 'createdAt', created_at, 'updatedAt', updated_at
+) AS planJson FROM day_plans`;
 
-function validatePlan(plan: PortableDayPlan): PortableDayPlan {
-  const stopsById = new Map(plan.stops.map((stop) => [stop.id, validateStop(stop)]));
-  assertCount('dayPlanStops', stopsById.size);
-  assertIsoDate(plan.date);
-  assertInteger('startMinuteOfDay', plan.startMinuteOfDay);
-  return { ...plan, title: parseText('dayPlanTitle', plan.title), stops: [...stopsById.values()] };
+function parseRow({ planJson }: DayPlanRow): PortableDayPlan {
+  return JSON.parse(planJson) as PortableDayPlan;
 }
 
 /** Returns the plan with the latest date first. */
@@ -58,24 +51,43 @@ export async function listDayPlansUpcomingFirst(
   return rows.map(parseRow);
 }
 
+async function listStopEvents(database: SqlExecutor, planId: string): Promise<StopEvent[]> {
+  const rows = await database.query<Record<keyof StopEvent, string>>(
+    `SELECT stop_id AS stopId, calendar_event_id AS calendarEventId, written_event AS writtenEvent
+     FROM stop_events WHERE plan_id = ? ORDER BY rowid`,
+    [planId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    writtenEvent: JSON.parse(row.writtenEvent) as WrittenEvent | null,
+  }));
+}
+
+async function isPlanSavedOffline(database: SqlExecutor, id: string): Promise<boolean> {
+  const rows = await database.query('SELECT 1 FROM day_plans WHERE id = ? AND is_saved_offline', [
+    id,
+  ]);
+  return rows.length > 0;
+}
+
 export async function getDayPlan(database: SqlExecutor, id: string): Promise<DayPlan | null> {
   const [row] = await database.query<DayPlanRow>(`${SELECT_PLANS} WHERE id = ?`, [id]);
   if (!row) return null;
   const plan = parseRow(row);
-  const events = await database.query<StopEvent>(
-    `SELECT stop_id AS stopId, calendar_event_id AS calendarEventId
-     FROM stop_events WHERE plan_id = ? ORDER BY rowid`,
-    [id],
-  );
-  const eventIdsByStopId = new Map(events.map((event) => [event.stopId, event.calendarEventId]));
+  const events = await listStopEvents(database, id);
   const stopIds = new Set(plan.stops.map((stop) => stop.id));
   return {
     ...plan,
-    stops: plan.stops.map((stop) => ({
-      ...stop,
-      calendarEventId: eventIdsByStopId.get(stop.id) ?? null,
-    })),
+    stops: plan.stops.map((stop) => {
+      const event = events.find(({ stopId }) => stopId === stop.id);
+      return {
+        ...stop,
+        calendarEventId: event?.calendarEventId ?? null,
+        writtenEvent: event?.writtenEvent ?? null,
+      };
+    }),
     removedStopEvents: events.filter((event) => !stopIds.has(event.stopId)),
+    isSavedOffline: await isPlanSavedOffline(database, id),
   };
 }
 
@@ -88,13 +100,17 @@ export async function upsertDayPlans(
   plans: PortableDayPlan[],
 ): Promise<void> {
   await database.execute(
-    `INSERT INTO day_plans (id, title, date, start_minute_of_day, stops, created_at, updated_at)
+    `INSERT INTO day_plans (id, title, date, start_minute_of_day, stops, origin, destination,
+       leg_durations, tour_id, event_search_dates, created_at, updated_at)
      SELECT value ->> 'id', value ->> 'title', value ->> 'date', value ->> 'startMinuteOfDay',
-       value -> 'stops', value ->> 'createdAt', value ->> 'updatedAt'
+       value -> 'stops', value -> 'origin', value -> 'destination', value -> 'legDurations',
+       value ->> 'tourId', value -> 'eventSearchDates', value ->> 'createdAt', value ->> 'updatedAt'
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET title = excluded.title, date = excluded.date,
        start_minute_of_day = excluded.start_minute_of_day, stops = excluded.stops,
-       updated_at = max(updated_at, excluded.updated_at)`,
+       origin = excluded.origin, destination = excluded.destination,
+       leg_durations = excluded.leg_durations, tour_id = excluded.tour_id,
+       event_search_dates = excluded.event_search_dates, ${ADVANCE_UPDATED_AT}`,
     [JSON.stringify(plans.map(validatePlan))],
   );
 }
@@ -119,16 +135,38 @@ export function updateDayPlan(
   });
 }
 
+export function setPlanSavedOffline(
+  database: SqlExecutor,
+  id: string,
+  isSavedOffline: boolean,
+): Promise<void> {
+  return database.execute('UPDATE day_plans SET is_saved_offline = ? WHERE id = ?', [
+    Number(isSavedOffline),
+    id,
+  ]);
+}
+
+/** Records the plan's date before an export. This is not an edit, so `updatedAt` stays. */
+export function recordEventSearchDate(database: SqlExecutor, plan: DayPlanInput): Promise<void> {
+  const dates = [...new Set([plan.date, ...plan.eventSearchDates])];
+  return database.execute('UPDATE day_plans SET event_search_dates = ? WHERE id = ?', [
+    JSON.stringify(dates.slice(0, COUNT_LIMITS.eventSearchDates)),
+    plan.id,
+  ]);
+}
+
 /** Also accepts a stop that was removed while the calendar was creating its event. */
 export function setStopEventId(
   database: SqlExecutor,
   planId: string,
   stopId: string,
   calendarEventId: string,
+  writtenEvent: WrittenEvent | null = null,
 ): Promise<void> {
   return database.execute(
-    'INSERT OR REPLACE INTO stop_events (plan_id, stop_id, calendar_event_id) VALUES (?, ?, ?)',
-    [planId, stopId, calendarEventId],
+    `INSERT OR REPLACE INTO stop_events (plan_id, stop_id, calendar_event_id, written_event)
+     VALUES (?, ?, ?, ?)`,
+    [planId, stopId, calendarEventId, JSON.stringify(writtenEvent)],
   );
 }
 

@@ -1,21 +1,27 @@
 import { assertCount, parseText } from '../../domain/library/limits';
-import type { Exhibition } from '../../domain/library/records';
+import type { Exhibition, WorkNote } from '../../domain/library/records';
+import { getWorkNote } from '../../domain/library/workNotes';
 import { sortByKeys } from '../../domain/sortByKeys';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { ADVANCE_UPDATED_AT } from './updatedAt';
 import { insertWorkGroup, updateWorkGroup, type WorkGroupTable } from './workGroupTable';
 
-type ExhibitionRow = Omit<Exhibition, 'workIds'> & { workIds: string };
+type ExhibitionRow = Omit<Exhibition, 'workIds' | 'workNotes'> & {
+  workIds: string;
+  workNotes: string;
+};
 
 interface NewExhibition {
   id: string;
   title: string;
   intro?: string;
   workIds?: string[];
+  workNotes?: WorkNote[];
 }
 
-const SELECT_EXHIBITIONS = `SELECT id, title, intro, work_ids AS workIds, created_at AS createdAt,
-  updated_at AS updatedAt FROM exhibitions`;
+const SELECT_EXHIBITIONS = `SELECT id, title, intro, work_ids AS workIds, work_notes AS workNotes,
+  created_at AS createdAt, updated_at AS updatedAt FROM exhibitions`;
 
 const TABLE: WorkGroupTable<Exhibition> = {
   recordName: 'exhibition',
@@ -24,7 +30,11 @@ const TABLE: WorkGroupTable<Exhibition> = {
 };
 
 function parseRow(row: ExhibitionRow): Exhibition {
-  return { ...row, workIds: JSON.parse(row.workIds) as string[] };
+  return {
+    ...row,
+    workIds: JSON.parse(row.workIds) as string[],
+    workNotes: JSON.parse(row.workNotes) as WorkNote[],
+  };
 }
 
 function validateExhibition(exhibition: Exhibition): Exhibition {
@@ -35,6 +45,12 @@ function validateExhibition(exhibition: Exhibition): Exhibition {
     title: parseText('exhibitionTitle', exhibition.title),
     intro: parseText('exhibitionIntro', exhibition.intro),
     workIds,
+    workNotes: workIds
+      .map((workId) => ({
+        workId,
+        note: parseText('exhibitionWorkNote', getWorkNote(exhibition, workId)),
+      }))
+      .filter(({ note }) => note !== ''),
   };
 }
 
@@ -61,12 +77,12 @@ export async function upsertExhibitions(
   exhibitions: Exhibition[],
 ): Promise<void> {
   await database.execute(
-    `INSERT INTO exhibitions (id, title, intro, work_ids, created_at, updated_at)
+    `INSERT INTO exhibitions (id, title, intro, work_ids, work_notes, created_at, updated_at)
      SELECT value ->> 'id', value ->> 'title', value ->> 'intro', value -> 'workIds',
-       value ->> 'createdAt', value ->> 'updatedAt'
+       value -> 'workNotes', value ->> 'createdAt', value ->> 'updatedAt'
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET title = excluded.title, intro = excluded.intro,
-       work_ids = excluded.work_ids, updated_at = max(updated_at, excluded.updated_at)`,
+       work_ids = excluded.work_ids, work_notes = excluded.work_notes, ${ADVANCE_UPDATED_AT}`,
     [JSON.stringify(exhibitions.map(validateExhibition))],
   );
 }
@@ -74,11 +90,11 @@ export async function upsertExhibitions(
 /** Does nothing when an exhibition with this id exists. */
 export function createExhibition(
   database: Database,
-  { id, title, intro = '', workIds = [] }: NewExhibition,
+  { id, title, intro = '', workIds = [], workNotes = [] }: NewExhibition,
   now: Date,
 ): Promise<void> {
   const createdAt = now.toISOString();
-  const exhibition = { id, title, intro, workIds, createdAt, updatedAt: createdAt };
+  const exhibition = { id, title, intro, workIds, workNotes, createdAt, updatedAt: createdAt };
   return insertWorkGroup(database, TABLE, exhibition);
 }
 
@@ -89,6 +105,31 @@ export function updateExhibitionTexts(
   now: Date,
 ): Promise<void> {
   return updateWorkGroup(database, TABLE, id, now, () => ({ title, intro }));
+}
+
+/** An empty `note` removes the work's note. */
+export function setExhibitionWorkNote(
+  database: Database,
+  id: string,
+  workNote: WorkNote,
+  now: Date,
+): Promise<void> {
+  return updateWorkGroup(database, TABLE, id, now, ({ workNotes }) => ({
+    workNotes: [...workNotes.filter(({ workId }) => workId !== workNote.workId), workNote],
+  }));
+}
+
+/** Reverses `removeWorkFromExhibition`: inserts the work at `index`, with its note. */
+export function restoreExhibitionWork(
+  database: Database,
+  id: string,
+  { workId, note, index }: WorkNote & { index: number },
+  now: Date,
+): Promise<void> {
+  return updateWorkGroup(database, TABLE, id, now, ({ workIds, workNotes }) => ({
+    workIds: [...workIds.slice(0, index), workId, ...workIds.slice(index)],
+    workNotes: [...workNotes, { workId, note }],
+  }));
 }
 
 export function addWorkToExhibition(

@@ -2,6 +2,7 @@ import { assertIsoDate, parseText, replaceLoneSurrogates } from '../../domain/li
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { ADVANCE_UPDATED_AT } from './updatedAt';
 
 const SELECT_ENTRIES = `SELECT id, date, work_id AS workId, place_id AS placeId, text,
   draft_text AS draftText, created_at AS createdAt, updated_at AS updatedAt FROM journal_entries`;
@@ -58,7 +59,7 @@ export async function upsertJournalEntries(
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET date = excluded.date, work_id = excluded.work_id,
        place_id = excluded.place_id, text = excluded.text, draft_text = excluded.draft_text,
-       updated_at = max(updated_at, excluded.updated_at)`,
+       ${ADVANCE_UPDATED_AT}`,
     [JSON.stringify(entries.map(validateEntry))],
   );
 }

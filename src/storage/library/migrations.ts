@@ -95,6 +95,44 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
       PRIMARY KEY (plan_id, stop_id)
     ) STRICT`,
   ],
+  [
+    "ALTER TABLE exhibitions ADD COLUMN work_notes TEXT NOT NULL DEFAULT '[]'",
+
+    // `origin` and `destination` are JSON objects or JSON null.
+    "ALTER TABLE day_plans ADD COLUMN origin TEXT NOT NULL DEFAULT 'null'",
+    "ALTER TABLE day_plans ADD COLUMN destination TEXT NOT NULL DEFAULT 'null'",
+    "ALTER TABLE day_plans ADD COLUMN leg_durations TEXT NOT NULL DEFAULT '[]'",
+    'ALTER TABLE day_plans ADD COLUMN tour_id TEXT',
+    "ALTER TABLE day_plans ADD COLUMN event_search_dates TEXT NOT NULL DEFAULT '[]'",
+    'ALTER TABLE day_plans ADD COLUMN is_saved_offline INTEGER NOT NULL DEFAULT 0',
+    `UPDATE day_plans SET stops = (
+      SELECT json_group_array(json_insert(value, '$.kind', 'place', '$.title', '', '$.note', ''))
+      FROM json_each(stops)
+    )`,
+    `UPDATE day_plans SET event_search_dates = json_array(date)
+      WHERE id IN (SELECT plan_id FROM stop_events)`,
+
+    "ALTER TABLE stop_events ADD COLUMN written_event TEXT NOT NULL DEFAULT 'null'",
+
+    `CREATE TABLE drafts (
+      key TEXT PRIMARY KEY,
+      texts TEXT NOT NULL
+    ) STRICT`,
+
+    // `id` is not unique here: an entry can be emptied, rewritten and then deleted.
+    `CREATE TABLE journal_trash (
+      trash_id INTEGER PRIMARY KEY,
+      id TEXT NOT NULL,
+      date TEXT NOT NULL,
+      work_id TEXT,
+      place_id TEXT,
+      created_at TEXT NOT NULL,
+      updated_at TEXT NOT NULL,
+      deleted_at TEXT NOT NULL,
+      text TEXT NOT NULL,
+      draft_text TEXT
+    ) STRICT`,
+  ],
 ];
 
 /** Applies each migration after `currentVersion` in its own transaction. */

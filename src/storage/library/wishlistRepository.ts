@@ -3,6 +3,7 @@ import { parseText } from '../../domain/library/limits';
 import type { WishlistItem } from '../../domain/library/records';
 import type { Database, SqlExecutor } from '../database';
 import { ALL_ROWS } from './rowRange';
+import { ADVANCE_UPDATED_AT } from './updatedAt';
 
 const SELECT_ITEMS = `SELECT place_id AS placeId, note, added_at AS addedAt,
   updated_at AS updatedAt FROM wishlist_items`;
@@ -42,7 +43,7 @@ export async function upsertWishlistItems(
      SELECT value ->> 'placeId', value ->> 'note', value ->> 'addedAt', value ->> 'updatedAt'
      FROM jsonb_each(?) ORDER BY key
      ON CONFLICT DO UPDATE SET note = excluded.note,
-       updated_at = max(updated_at, excluded.updated_at)`,
+       ${ADVANCE_UPDATED_AT}`,
     [JSON.stringify(items.map(validateItem))],
   );
 }
