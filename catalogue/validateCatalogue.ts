@@ -16,7 +16,8 @@ export function validateCatalogue(
 ): void {
   const ids = new Set<string>();
   const problems: string[] = [];
-  for (const { id } of [...works, ...artists, ...places]) {
+  const recordIds = [...works, ...artists, ...places].map((record) => record.id);
+  for (const id of [...recordIds, ...artists.flatMap((artist) => artist.mergedIds)]) {
     if (ids.has(id)) problems.push(`Duplicate id ${id}`);
     ids.add(id);
   }

@@ -10,15 +10,7 @@ const FATHER = {
 };
 
 function buildSikartArtist(name: string, birthYear: number | null, deathYear: number | null) {
-  const artist = buildArtist({
-    id: 'sik-7',
-    sikartId: 7,
-    name,
-    birthYear,
-    deathYear,
-    bio: 'Maler',
-  });
-  return { ...artist, mergedIds: [], otherNames: [] };
+  return buildArtist({ id: 'sik-7', sikartId: 7, name, birthYear, deathYear, bio: 'Maler' });
 }
 
 describe('resolveArtistId', () => {
@@ -42,6 +34,68 @@ describe('resolveArtistId', () => {
     registry.resolveArtistId('Marie Helene Exemple');
 
     expect(registry.listArtists()).toMatchObject([{ name: 'Marie-Hélène Exemple' }]);
+  });
+});
+
+describe('resolveCreatorId', () => {
+  const creator = { wikidataId: 'Q5', name: 'Hans Muster', birthYear: 1750, deathYear: 1820 };
+
+  it.each([
+    ['its SIKART id', { sikartId: 7 }, { name: 'Jean Exemple' }],
+    ['its Wikidata id', {}, { name: 'Jean Exemple', mergedIds: ['wd-Q5'] }],
+    ['one given name and both life years', {}, { name: 'Peter Hans Muster' }],
+    ['the name and the only life year', {}, { birthYear: null }],
+    ['a spelling variant', { name: 'Caspar Müller' }, { name: 'Kaspar Mueller' }],
+  ])('merges a creator with a SIKART artist by %s', (_evidence, creatorFields, artistFields) => {
+    const sikartArtist = { ...buildSikartArtist('Hans Muster', 1750, 1820), ...artistFields };
+    const registry = createArtistRegistry([], [sikartArtist]);
+
+    registry.resolveCreatorId({ ...creator, ...creatorFields });
+
+    expect(registry.listArtists()).toMatchObject([{ id: 'sik-7', mergedIds: ['wd-Q5'] }]);
+  });
+
+  it('keeps a relative with the same name apart', () => {
+    const registry = createArtistRegistry([{ ...FATHER, name: 'Hans Muster' }], []);
+
+    const id = registry.resolveCreatorId({ ...creator, birthYear: 1780, deathYear: 1820 });
+
+    expect(id).toBe('wd-Q5');
+  });
+
+  it('does not merge a creator without life years with a SIKART artist', () => {
+    const registry = createArtistRegistry([], [buildSikartArtist('Hans Muster', 1750, 1820)]);
+
+    const id = registry.resolveCreatorId({ ...creator, birthYear: null, deathYear: null });
+
+    expect(id).toBe('wd-Q5');
+  });
+
+  it('replaces the baptismal names of a SIKART artist and keeps them searchable', () => {
+    const registry = createArtistRegistry([], [buildSikartArtist('Peter Hans Muster', 1750, 1820)]);
+
+    registry.resolveCreatorId(creator);
+
+    expect(registry.listArtists()).toMatchObject([
+      { name: 'Hans Muster', otherNames: ['Peter Hans Muster'] },
+    ]);
+  });
+
+  it('keeps a curated name', () => {
+    const registry = createArtistRegistry([FATHER], []);
+
+    registry.resolveCreatorId(creator);
+
+    expect(registry.listArtists()).toMatchObject([{ name: FATHER.name }]);
+  });
+
+  it('registers a new creator once, with the generation in the form of the other sources', () => {
+    const registry = createArtistRegistry([], []);
+
+    registry.resolveCreatorId({ ...creator, name: 'Hans Muster the Younger' });
+    registry.resolveCreatorId({ ...creator, name: 'Hans Muster the Younger' });
+
+    expect(registry.listArtists()).toMatchObject([{ name: 'Hans Muster (der Jüngere)' }]);
   });
 });
 

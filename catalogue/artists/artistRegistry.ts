@@ -1,4 +1,4 @@
-import type { ArtistReference } from '../../src/domain/catalogue/artist';
+import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/artists';
 import { findSamePerson, hasConflictingLifeYears } from './findSamePerson';
@@ -7,7 +7,6 @@ import {
   listIds,
   mergeArtists,
   mergeCuratedArtists,
-  type RegisteredArtist,
 } from './mergeArtists';
 import { formatCreatorName, formatPersonName, hasGeneration } from './personName';
 
@@ -23,7 +22,7 @@ export interface ArtistRegistry {
   resolveArtistId(sourceName: string): string;
   /** Merges by either id, else by name and life years, and registers an artist for a new person. */
   resolveCreatorId(creator: Creator): string;
-  listArtists(): RegisteredArtist[];
+  listArtists(): Artist[];
 }
 
 /**
@@ -32,7 +31,7 @@ export interface ArtistRegistry {
  */
 export function createArtistRegistry(
   curatedArtists: CuratedArtist[],
-  sikartArtists: RegisteredArtist[],
+  sikartArtists: Artist[],
 ): ArtistRegistry {
   const artists = mergeCuratedArtists(curatedArtists, sikartArtists);
   const artistsById = new Map(
@@ -40,19 +39,19 @@ export function createArtistRegistry(
   );
   const idsByNameKey = indexNames(curatedArtists);
 
-  function registerArtist(reference: ArtistReference): RegisteredArtist {
+  function registerArtist(reference: ArtistReference): Artist {
     const artist = createArtist(reference);
     artists.push(artist);
     artistsById.set(artist.id, artist);
     return artist;
   }
 
-  function findCuratedArtist(sourceName: string): RegisteredArtist | undefined {
+  function findCuratedArtist(sourceName: string): Artist | undefined {
     const id = idsByNameKey.get(getNameKey(sourceName));
     return id === undefined ? undefined : artistsById.get(id);
   }
 
-  function findArtistByName(creator: Creator): RegisteredArtist | undefined {
+  function findArtistByName(creator: Creator): Artist | undefined {
     const curatedArtist = findCuratedArtist(creator.name);
     if (curatedArtist && !hasConflictingLifeYears(curatedArtist, creator)) return curatedArtist;
     return findSamePerson(creator, artists);
@@ -85,7 +84,8 @@ export function createArtistRegistry(
       // SIKART lists all baptismal names, whereas Wikidata has the name in common use.
       const keepsName = findCuratedArtist(artist.name) === artist || hasGeneration(artist.name);
       const name = keepsName ? artist.name : creator.name;
-      const record = createArtist({ ...creator, id }, ids, [sourceCreator.name, artist.name]);
+      const newIds = ids.filter((creatorId) => !artistsById.has(creatorId));
+      const record = createArtist({ ...creator, id: artist.id }, newIds, [sourceCreator.name, artist.name]);
       Object.assign(artist, mergeArtists({ ...artist, name }, record));
       for (const mergedId of artist.mergedIds) artistsById.set(mergedId, artist);
       return artist.id;

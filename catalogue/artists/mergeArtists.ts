@@ -4,14 +4,7 @@ import type { CuratedArtist } from '../curated/artists';
 import { findSamePerson } from './findSamePerson';
 import { formatPersonName } from './personName';
 
-export interface RegisteredArtist extends Artist {
-  /** The ids of the other records of this person. Each resolves to this artist. */
-  mergedIds: string[];
-  /** The person's names in the sources, where they differ from `name`. */
-  otherNames: string[];
-}
-
-export function listIds({ id, mergedIds }: RegisteredArtist): string[] {
+export function listIds({ id, mergedIds }: Artist): string[] {
   return [id, ...mergedIds];
 }
 
@@ -19,7 +12,7 @@ export function createArtist(
   { id, name, birthYear, deathYear }: ArtistReference,
   mergedIds: string[] = [],
   otherNames: string[] = [],
-): RegisteredArtist {
+): Artist {
   const sikartNumber = [id, ...mergedIds].find((knownId) => knownId.startsWith('sik-'))?.slice(4);
   const sikartId = sikartNumber ? Number(sikartNumber) : null;
   return { id, sikartId, name, birthYear, deathYear, places: [], bio: '', mergedIds, otherNames };
@@ -27,9 +20,9 @@ export function createArtist(
 
 /** Keeps the id and name of `artist`, and fills its empty fields from `duplicate`. */
 export function mergeArtists(
-  artist: RegisteredArtist,
-  duplicate: RegisteredArtist,
-): RegisteredArtist {
+  artist: Artist,
+  duplicate: Artist,
+): Artist {
   const ids = new Set([...artist.mergedIds, ...listIds(duplicate)]);
   const names = [...artist.otherNames, duplicate.name, ...duplicate.otherNames];
   const namesByKey = new Map(names.map((name) => [normalizeText(name), name]));
@@ -41,7 +34,8 @@ export function mergeArtists(
     birthYear: artist.birthYear ?? duplicate.birthYear,
     deathYear: artist.deathYear ?? duplicate.deathYear,
     places: artist.places.length > 0 ? artist.places : duplicate.places,
-    bio: artist.bio || duplicate.bio,
+    // A SIKART summary can consist of the pseudonym that `artist` is named by.
+    bio: artist.bio || (formatPersonName(duplicate.bio) === artist.name ? '' : duplicate.bio),
     mergedIds: [...ids],
     otherNames: [...namesByKey.values()],
   };
@@ -50,8 +44,8 @@ export function mergeArtists(
 /** A curated id takes precedence, so it is independent of the SIKART records. */
 export function mergeCuratedArtists(
   curatedArtists: CuratedArtist[],
-  sikartArtists: RegisteredArtist[],
-): RegisteredArtist[] {
+  sikartArtists: Artist[],
+): Artist[] {
   const mergedArtists = curatedArtists.map(({ mergedIds, aliases, ...reference }) => {
     const artist = createArtist(reference, mergedIds, aliases?.map(formatPersonName));
     return findSikartRecords(artist, sikartArtists).reduce(mergeArtists, artist);
@@ -61,9 +55,9 @@ export function mergeCuratedArtists(
 }
 
 function findSikartRecords(
-  artist: RegisteredArtist,
-  sikartArtists: RegisteredArtist[],
-): RegisteredArtist[] {
+  artist: Artist,
+  sikartArtists: Artist[],
+): Artist[] {
   const ids = listIds(artist);
   const records = sikartArtists.filter((record) => listIds(record).some((id) => ids.includes(id)));
   if (records.length > 0 || artist.sikartId !== null) return records;

@@ -43,3 +43,8 @@ export function formatCreatorName(label: string): string {
 export function hasGeneration(formattedName: string): boolean {
   return formattedName.endsWith(')');
 }
+
+/** Returns the last word before any generation. `name` has the given names first. */
+export function getSurname(name: string): string {
+  return formatCreatorName(name).replace(/ \(.*\)$/, '').replace(/^.* /, '');
+}

@@ -2,6 +2,7 @@ import type { Place } from '../../src/domain/catalogue/place';
 import { THEME_IDS, type ThemeId } from '../../src/domain/catalogue/theme';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { ThemeRules } from '../curated/themes';
+import { isSingleBuildingView } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
 
@@ -30,7 +31,10 @@ export function assignThemes(
   depictedPlace?: Place,
 ): ThemeId[] {
   // "Thun, von Norden" has no keyword. Van Berchem photographed single buildings.
-  const isTownView = depictedPlace?.category === 'townscape' && record.source !== 'vanBerchem';
+  const isTownView =
+    depictedPlace?.category === 'townscape' &&
+    record.source !== 'vanBerchem' &&
+    !isSingleBuildingView(record.title);
   const title = normalizeText(getSubject(record));
   const text = normalizeText(record.catalogueText);
   return themePatterns

@@ -45,6 +45,7 @@ const places = [
   buildPlace({ ...BERN, id: 'isos-bern', category: 'townscape', name: 'Bern' }),
   buildPlace({ ...THUN, id: 'kgs-thun', name: 'Schloss Thun' }),
   buildPlace({ ...THUN, id: 'kgs-schadau', name: 'Schloss Schadau' }),
+  buildPlace({ id: 'kgs-lungern', category: 'monastery', name: 'Kloster Lungern', canton: 'OW', lat: 46, lon: 8 }),
   buildPlace({ id: 'kgs-chillon', name: 'Château de Chillon', canton: 'VD' }),
   buildPlace({ id: 'kgs-5507', name: 'Castello Visconteo', canton: 'TI' }),
   buildPlace({ id: 'isos-sils', category: 'townscape', name: 'Sils im Domleschg', canton: 'GR' }),
@@ -83,6 +84,7 @@ describe('the canton of a work', () => {
     ['a foreign shelf mark', { title: 'Thun', shelfMark: 'GS-GRAF-ANSI-DE-1' }],
     ['a homonym abroad', { source: 'schwarzenbach', title: 'USA, Bern: Farm' }],
     ['a village name that is a common noun', { title: 'Hütten am Ufer' }],
+    ['a hamlet name at an unknown location', { title: 'Ruine Weide', depictedLocation: 'Fernort' }],
     ['a hamlet name in running text', { title: 'Kühe auf der Weide' }],
     ['a shelf mark that only begins like an album', { shelfMark: 'GS-GUGE-83-70' }],
   ])('is null for %s', (_reason, fields) => {
@@ -99,10 +101,15 @@ describe('the canton of a work', () => {
 });
 
 describe('the place of a work', () => {
+  it('is the central monastery in an overall view of a settlement without a townscape', () => {
+    expect(classifyWork(buildRecord({ title: 'Lungern, von Norden' })).placeId).toBe('kgs-lungern');
+  });
+
   it.each([
     ['Chillon', 'kgs-chillon'],
     ['Le château de Chillon au soir', 'kgs-chillon'],
     ['Thun, Schloss', 'kgs-thun'],
+    ['Thun, Pfarrhaus und Schlosskirche', 'kgs-thun'],
     ['Thun, Schloss Thun', 'kgs-thun'],
     ['Thun, Schloss Schadau', 'kgs-schadau'],
     ['Locarno, Castello', 'kgs-5507'],
@@ -140,3 +147,10 @@ describe('the place of a work', () => {
     expect(classifyWork(buildRecord(fields)).placeId).toBeNull();
   });
 });
+
+it.each(['Thun, Rathaus', "L'Hôtel de ville de Thoune", 'La maison de la ville'])(
+  'does not give the single building "%s" the theme towns',
+  (title) => {
+    expect(classifyWork(buildRecord({ title })).themes).not.toContain('towns');
+  },
+);

@@ -29,8 +29,12 @@ export function createWorkClassifier(
   const themePatterns = compileThemeRules(themeRules);
 
   return (record) => {
-    const titleMentions = findMentions(record.title, toponymIndex);
     const fieldMentions = findMentions(record.depictedLocation, toponymIndex);
+    // A location outside the gazetteer is often abroad, where a hamlet's name is a homonym.
+    const isUnknownLocation = record.depictedLocation !== '' && fieldMentions.length === 0;
+    const titleMentions = findMentions(record.title, toponymIndex).filter(
+      ({ hasLowProminence }) => !(isUnknownLocation && hasLowProminence),
+    );
     const canton = isTakenAbroad(record)
       ? null
       : assignCanton(record.shelfMark, [...titleMentions, ...fieldMentions], toponymRules.series);

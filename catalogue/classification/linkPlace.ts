@@ -2,7 +2,7 @@ import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
 import { type Coordinates, getDistanceKm } from '../../src/domain/map/coordinates';
 import type { ToponymRules } from '../curated/toponymRules';
-import { containsBuildingType, containsOtherCastle } from './buildingWords';
+import { containsBuildingType, containsOtherCastle, isOverallView } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
@@ -13,6 +13,7 @@ import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 /** A place further than this from a settlement in the title is a homonym. */
 const MAX_DISTANCE_KM = 12;
 const TOWNSCAPE_RADIUS_KM = 3;
+const SETTLEMENT_CORE_RADIUS_KM = 1;
 
 interface PlaceIndex {
   placesByKey: ReadonlyMap<string, Place[]>;
@@ -69,11 +70,29 @@ export function linkPlace(
   if (firstMention === undefined || !isTopographicView(record, index.outlyingSightPattern)) {
     return undefined;
   }
-  return findCandidates(firstMention).find(
+  const candidates = findCandidates(firstMention).filter(
     (place) =>
-      place.category === 'townscape' &&
       !containsOtherCastle(record.title, place) &&
       !laterMentions.some((mention) => containsOtherSettlement(mention, place)),
+  );
+  return (
+    candidates.find(({ category }) => category === 'townscape') ??
+    findCentralLandmark(record, firstMention, candidates)
+  );
+}
+
+/** An overall view of a settlement includes the castle or monastery at its centre. */
+function findCentralLandmark(
+  { source, title }: ClassifiableRecord,
+  settlement: Mention,
+  candidates: Place[],
+): Place | undefined {
+  const centre = findSettlementCentre(settlement);
+  // Van Berchem's overall views are of single buildings.
+  if (centre === undefined || source === 'vanBerchem' || !isOverallView(title)) return undefined;
+  return candidates.find(
+    (place) =>
+      place.category !== 'museum' && getDistanceKm(centre, place) <= SETTLEMENT_CORE_RADIUS_KM,
   );
 }
 

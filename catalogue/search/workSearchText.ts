@@ -13,6 +13,7 @@ import deVocabulary from '../../src/i18n/locales/de/vocabulary.json';
 import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
 import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
 import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
+import { getSurname } from '../artists/personName';
 import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
@@ -52,6 +53,7 @@ export function getWorkSearchFields(
     names: [work.title],
     personNames: artists.map((artist) => artist.name),
     aliases: [
+      ...artists.flatMap((artist) => artist.otherNames.map(getSurname)),
       ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
       HOLDING_COLLECTIONS[work.source].searchAlias ?? '',
     ],

@@ -90,3 +90,37 @@ describe.each([
     ]);
   });
 });
+
+it.each([
+  ['Muster, Nanette', 'Nanette Muster'],
+  ['Mustère, Anna (Annette)', 'Anna Mustère'],
+])('reads the summary "%s" as the common name', (summary, expectedName) => {
+  expect(parseRecord({ VITAZEILE: summary })).toMatchObject({
+    name: expectedName,
+    otherNames: ['Anna Muster'],
+    bio: '',
+  });
+});
+
+it('keeps a summary of two occupations', () => {
+  expect(parseRecord({ VITAZEILE: 'Malerin, Grafikerin' }).bio).toBe('Malerin, Grafikerin');
+});
+
+it('merges two records with the same name and day of birth', () => {
+  const records = [buildRecord(), buildRecord({ ID: 8, NACHNAME_VORNAME: 'Mustér, Anna' })];
+
+  expect(parseRecords(records)).toMatchObject([{ id: 'sik-7', mergedIds: ['sik-8'] }]);
+});
+
+it('merges two records with the same Wikidata id', () => {
+  const WIKIDATA = 'http://www.wikidata.org/entity/Q5';
+  const records = [buildRecord({ WIKIDATA }), buildRecord({ ID: 8, STARTDATUM: null, WIKIDATA })];
+
+  expect(parseRecords(records)).toMatchObject([{ id: 'sik-7', mergedIds: ['wd-Q5', 'sik-8'] }]);
+});
+
+it('keeps two persons with the same name and year of birth apart', () => {
+  const records = [buildRecord(), buildRecord({ ID: 8, STARTDATUM: '5.6.1750' })];
+
+  expect(parseRecords(records)).toHaveLength(2);
+});

@@ -1,11 +1,14 @@
 import { type } from 'arktype';
 
+import type { Artist } from '../../src/domain/catalogue/artist';
+import { normalizeText } from '../../src/domain/search/normalizeText';
 import { buildSikartUrl } from '../../src/sources/recordUrls';
-import type { RegisteredArtist } from '../artists/mergeArtists';
+import { mergeArtists } from '../artists/mergeArtists';
 import { formatPersonName, isKnownPerson } from '../artists/personName';
 import { parseJson } from '../json';
 import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
+import { createCommonNameDetector } from './commonName';
 
 const recordSchema = type({
   ID: 'number.integer',
@@ -29,26 +32,54 @@ const responseSchema = type({ result: { records: 'unknown[]' } });
 /** `vor 1528` and `nach 1600` do not give the year. `vor 13.10.1528` does. */
 const OPEN_BOUND_PATTERN = /^(nach|après|dopo)\s|^(vor|avant|prima del) \d{4}$/;
 
+const FULL_DATE_PATTERN = /^\d+\.\d+\.\d{4}$/;
+
+/** Merges the records that have the same name and day of birth, or the same Wikidata id. */
+export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): Artist[] {
+  const records = parseRecords(bytes, reporter);
+  const isCommonName = createCommonNameDetector(records.map(getRecordName));
+  const artistsByPersonKey = new Map<string, Artist>();
+  for (const record of records) {
+    const recordedArtist = convertRecord(record);
+    const { name, bio } = recordedArtist;
+    const artist = isCommonName(bio, getRecordName(record))
+      ? { ...recordedArtist, name: formatPersonName(bio), otherNames: [name], bio: '' }
+      : recordedArtist;
+
+    const birthDay = record.STARTDATUM?.match(FULL_DATE_PATTERN)?.[0];
+    const birthKey = birthDay ? `${normalizeText(artist.name)} ${birthDay}` : artist.id;
+    const personKeys = [birthKey, ...artist.mergedIds];
+    const knownArtist = personKeys.map((key) => artistsByPersonKey.get(key)).find(Boolean);
+    if (knownArtist) Object.assign(knownArtist, mergeArtists(knownArtist, artist));
+    for (const key of personKeys) artistsByPersonKey.set(key, knownArtist ?? artist);
+  }
+  return [...new Set(artistsByPersonKey.values())].filter(({ name }) => isKnownPerson(name));
+}
+
 /** Reports and skips a record that is invalid or repeats an id. */
-export function parseSikartArtists(bytes: Uint8Array, reporter: Reporter): RegisteredArtist[] {
+function parseRecords(bytes: Uint8Array, reporter: Reporter): SikartRecord[] {
   const fileName = SOURCE_FILE_NAMES.sikart;
   const { records } = parseJson(bytes, responseSchema, fileName).result;
-  const artistsById = new Map<number, RegisteredArtist>();
+  const recordsById = new Map<number, SikartRecord>();
   for (const [index, value] of records.entries()) {
     const record = recordSchema(value);
     if (record instanceof type.errors) {
       reporter.logMessage(`Skipped record ${index} of ${fileName}: ${record.summary}`);
-    } else if (artistsById.has(record.ID)) {
+    } else if (recordsById.has(record.ID)) {
       reporter.logMessage(`Skipped record ${index} of ${fileName}: duplicate ID ${record.ID}`);
     } else {
-      artistsById.set(record.ID, convertRecord(record));
+      recordsById.set(record.ID, record);
     }
   }
-  return [...artistsById.values()].filter((artist) => isKnownPerson(artist.name));
+  return [...recordsById.values()];
 }
 
-function convertRecord(record: SikartRecord): RegisteredArtist {
-  const sourceName = record.NACHNAME_VORNAME ?? '';
+function getRecordName(record: SikartRecord): string {
+  return record.NACHNAME_VORNAME ?? '';
+}
+
+function convertRecord(record: SikartRecord): Artist {
+  const sourceName = getRecordName(record);
   const places = [record.STARTORT, record.ENDORT].map((place) => place?.trim() ?? '');
   const wikidataId = record.WIKIDATA?.match(/Q\d+$/)?.[0];
   return {
@@ -65,7 +96,7 @@ function convertRecord(record: SikartRecord): RegisteredArtist {
   };
 }
 
-function parseLifeYears(record: SikartRecord): Pick<RegisteredArtist, 'birthYear' | 'deathYear'> {
+function parseLifeYears(record: SikartRecord): Pick<Artist, 'birthYear' | 'deathYear'> {
   const birthYear = record.STARTDATUM_TYP === 'Geburtsdatum' ? parseYear(record.STARTDATUM) : null;
   const deathYear = record.ENDDATUM_TYP === 'Todesdatum' ? parseYear(record.ENDDATUM) : null;
   const isContradictory = birthYear !== null && deathYear !== null && birthYear > deathYear;

@@ -48,6 +48,8 @@ export function buildArtist(overrides: Partial<Artist> = {}): Artist {
     deathYear: null,
     places: [],
     bio: '',
+    mergedIds: [],
+    otherNames: [],
     sikartId: null,
     ...overrides,
   };

@@ -1,8 +1,12 @@
 export interface Artist {
-  /** `sik-<SIKART id>`, or `nb-artist-<name slug>` for a person who is not in SIKART. */
+  /** `sik-<SIKART id>`, `wd-<Wikidata id>` or `nb-artist-<name slug>`. */
   id: string;
-  /** Given name first. */
+  /** The ids of the other records of this person. Each resolves to this artist. */
+  mergedIds: string[];
+  /** The name in common use, given name first. */
   name: string;
+  /** The person's names in the sources, where they differ from `name`. They are searchable. */
+  otherNames: string[];
   birthYear: number | null;
   /** Null means "not recorded". It does not imply that the person is alive. */
   deathYear: number | null;

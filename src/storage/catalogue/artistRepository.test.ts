@@ -10,6 +10,13 @@ describe('getArtist', () => {
     expect(await getArtist(database, artist.id)).toEqual(artist);
   });
 
+  it('resolves the id of a merged record', async () => {
+    const artist = buildArtist({ mergedIds: ['wd-Q5'] });
+    const database = await openTestCatalogue({ artists: [artist] });
+
+    expect(await getArtist(database, 'wd-Q5')).toEqual(artist);
+  });
+
   it('returns null for an unknown id', async () => {
     const database = await openTestCatalogue({ artists: [buildArtist()] });
 

@@ -33,6 +33,10 @@ export const CATALOGUE_SCHEMA_STATEMENTS = [
     work_count INTEGER NOT NULL,
     record BLOB NOT NULL
   )`,
+  `CREATE TABLE merged_artist_ids (
+    merged_id TEXT PRIMARY KEY,
+    artist_id TEXT NOT NULL
+  ) WITHOUT ROWID`,
   ...PLACE_SCHEMA_STATEMENTS,
   ...SEARCH_INDEX_STATEMENTS,
 ];

@@ -45,6 +45,7 @@ export async function replaceArtists(
   snapshot: CatalogueSnapshot,
 ): Promise<void> {
   await transaction.execute('DELETE FROM artists');
+  await transaction.execute('DELETE FROM merged_artist_ids');
   await transaction.execute("INSERT INTO artist_search (artist_search) VALUES ('delete-all')");
 
   for (const fileName of snapshot.manifest.artistFileNames) {
@@ -56,6 +57,10 @@ export async function replaceArtists(
       [await snapshot.readFile(fileName)],
     );
   }
+  await transaction.execute(
+    `INSERT INTO merged_artist_ids (merged_id, artist_id)
+     SELECT value, artists.id FROM artists, jsonb_each(record, '$.mergedIds')`,
+  );
   await transaction.execute(
     `INSERT INTO artist_search (rowid, name, aliases, context)
      SELECT position, ${SEARCH_TEXT_COLUMNS} FROM artists`,
