@@ -2,12 +2,7 @@ import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist'
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/artists';
 import { findSamePerson, hasConflictingLifeYears } from './findSamePerson';
-import {
-  createArtist,
-  listIds,
-  mergeArtists,
-  mergeCuratedArtists,
-} from './mergeArtists';
+import { createArtist, listIds, mergeArtists, mergeCuratedArtists } from './mergeArtists';
 import { formatCreatorName, formatPersonName, hasGeneration } from './personName';
 
 /** The maker of a work, as Wikidata records that person. */
@@ -85,7 +80,10 @@ export function createArtistRegistry(
       const keepsName = findCuratedArtist(artist.name) === artist || hasGeneration(artist.name);
       const name = keepsName ? artist.name : creator.name;
       const newIds = ids.filter((creatorId) => !artistsById.has(creatorId));
-      const record = createArtist({ ...creator, id: artist.id }, newIds, [sourceCreator.name, artist.name]);
+      const record = createArtist({ ...creator, id: artist.id }, newIds, [
+        sourceCreator.name,
+        artist.name,
+      ]);
       Object.assign(artist, mergeArtists({ ...artist, name }, record));
       for (const mergedId of artist.mergedIds) artistsById.set(mergedId, artist);
       return artist.id;

@@ -19,10 +19,7 @@ export function createArtist(
 }
 
 /** Keeps the id and name of `artist`, and fills its empty fields from `duplicate`. */
-export function mergeArtists(
-  artist: Artist,
-  duplicate: Artist,
-): Artist {
+export function mergeArtists(artist: Artist, duplicate: Artist): Artist {
   const ids = new Set([...artist.mergedIds, ...listIds(duplicate)]);
   const names = [...artist.otherNames, duplicate.name, ...duplicate.otherNames];
   const namesByKey = new Map(names.map((name) => [normalizeText(name), name]));
@@ -54,10 +51,7 @@ export function mergeCuratedArtists(
   return [...mergedArtists, ...sikartArtists.filter(({ id }) => !curatedIds.has(id))];
 }
 
-function findSikartRecords(
-  artist: Artist,
-  sikartArtists: Artist[],
-): Artist[] {
+function findSikartRecords(artist: Artist, sikartArtists: Artist[]): Artist[] {
   const ids = listIds(artist);
   const records = sikartArtists.filter((record) => listIds(record).some((id) => ids.includes(id)));
   if (records.length > 0 || artist.sikartId !== null) return records;

@@ -46,5 +46,7 @@ export function hasGeneration(formattedName: string): boolean {
 
 /** Returns the last word before any generation. `name` has the given names first. */
 export function getSurname(name: string): string {
-  return formatCreatorName(name).replace(/ \(.*\)$/, '').replace(/^.* /, '');
+  return formatCreatorName(name)
+    .replace(/ \(.*\)$/, '')
+    .replace(/^.* /, '');
 }

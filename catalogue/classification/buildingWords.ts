@@ -3,7 +3,8 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 
 /** "Thun" is the town, and "Thun, Schloss" is the castle. */
 const BUILDING_WORD_PATTERNS: Partial<Record<PlaceCategory, RegExp>> = {
-  castle: /\b(\w*schloss(es|ruine|kirche|kapelle)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
+  castle:
+    /\b(\w*schloss(es|ruine|kirche|kapelle)?|burg(ruine)?|ruinen?|festung|chateau|donjon|castello|castle)\b/,
   monastery:
     /\b(\w*klosters?|klosterkirche|abtei|karth?ause?|stiftskirche|abbaye|abbatiale|couvent|prieure|convento)\b/,
 };
@@ -16,7 +17,7 @@ const BUILDING_OUT_OF_VIEW_PATTERN =
 const CASTLE_NAME_PATTERN = /,.* (?:Schloss|Ruine|Château) (?:des? |du |d')?(\p{Lu}\p{L}+)/u;
 
 const SINGLE_BUILDING_PATTERN =
-  /\b(\w*(haus|kirche|kapelle|spital|saal|brunnen)|munster|kathedrale|inneres?|innenansicht|hotel|maison|eglise|cathedrale|interieur)\b/;
+  /\b(\w*(haus|kirche|kapelle|spital|saal)|munster|kathedrale|innenansicht|hotel|maison|eglise|cathedrale)\b/;
 
 const OVERALL_VIEW_PATTERN =
   /\b(\w*gesamtansicht|\w*teilansicht|umgebung|von (nord|sud|ost|west)\w*|vue (generale|d ensemble)|panorama)\b/;

@@ -45,7 +45,14 @@ const places = [
   buildPlace({ ...BERN, id: 'isos-bern', category: 'townscape', name: 'Bern' }),
   buildPlace({ ...THUN, id: 'kgs-thun', name: 'Schloss Thun' }),
   buildPlace({ ...THUN, id: 'kgs-schadau', name: 'Schloss Schadau' }),
-  buildPlace({ id: 'kgs-lungern', category: 'monastery', name: 'Kloster Lungern', canton: 'OW', lat: 46, lon: 8 }),
+  buildPlace({
+    id: 'kgs-lungern',
+    category: 'monastery',
+    name: 'Kloster Lungern',
+    canton: 'OW',
+    lat: 46,
+    lon: 8,
+  }),
   buildPlace({ id: 'kgs-chillon', name: 'Château de Chillon', canton: 'VD' }),
   buildPlace({ id: 'kgs-5507', name: 'Castello Visconteo', canton: 'TI' }),
   buildPlace({ id: 'isos-sils', category: 'townscape', name: 'Sils im Domleschg', canton: 'GR' }),
@@ -102,7 +109,9 @@ describe('the canton of a work', () => {
 
 describe('the place of a work', () => {
   it('is the central monastery in an overall view of a settlement without a townscape', () => {
-    expect(classifyWork(buildRecord({ title: 'Lungern, von Norden' })).placeId).toBe('kgs-lungern');
+    expect(classifyWork(buildRecord({ title: 'Lungern, mit Umgebung' })).placeId).toBe(
+      'kgs-lungern',
+    );
   });
 
   it.each([

@@ -33,7 +33,8 @@ export function createWorkClassifier(
     // A location outside the gazetteer is often abroad, where a hamlet's name is a homonym.
     const isUnknownLocation = record.depictedLocation !== '' && fieldMentions.length === 0;
     const titleMentions = findMentions(record.title, toponymIndex).filter(
-      ({ hasLowProminence }) => !(isUnknownLocation && hasLowProminence),
+      ({ role, hasLowProminence }) =>
+        !(isUnknownLocation && role === 'subject' && hasLowProminence),
     );
     const canton = isTakenAbroad(record)
       ? null

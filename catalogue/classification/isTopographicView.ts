@@ -12,7 +12,7 @@ const COUNTRYSIDE_PATTERN = compileTerms([
 const IMPRINT_PATTERN = compileTerms(['inv zu-finden se-vend chez verlag titelblatt']);
 
 /** "Chur und Umgebung" includes the town. */
-const WITH_SURROUNDINGS = 'und umgebung';
+const WITH_SURROUNDINGS_PATTERN = /\b(und|mit) umgebung/;
 
 const VIEW_PATTERN = compileTerms([
   '*ansicht von-nord* von-sud* von-ost* von-west* von-der vom aufgenommen gezeichnet vogelschau* vue view panorama',
@@ -35,7 +35,7 @@ export function isTopographicView(
   outlyingSightPattern: RegExp,
 ): boolean {
   const title = normalizeText(record.title);
-  if (COUNTRYSIDE_PATTERN.test(title.replace(WITH_SURROUNDINGS, ''))) return false;
+  if (COUNTRYSIDE_PATTERN.test(title.replace(WITH_SURROUNDINGS_PATTERN, ''))) return false;
   if (outlyingSightPattern.test(title) || IMPRINT_PATTERN.test(title)) return false;
   if (VIEW_PATTERN.test(title)) return true;
   // Schwarzenbach's Swiss photographs mostly show friends and family.

@@ -72,7 +72,11 @@ function buildArtistRecords({ works, artists }: CatalogueRecords): SnapshotArtis
     .map((artist) => ({
       ...artist,
       workCount: workCounts.get(artist.id) ?? 0,
-      ...buildSearchText({ names: [artist.name], aliases: artist.otherNames, context: artist.places }),
+      ...buildSearchText({
+        names: [artist.name],
+        aliases: artist.otherNames,
+        context: artist.places,
+      }),
     }))
     .sort(
       (first, second) =>

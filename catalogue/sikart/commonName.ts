@@ -1,9 +1,11 @@
+import { normalizeText } from '../../src/domain/search/normalizeText';
+
 /** `Muster, Hans Peter (der Ältere)`, which is also the form of `Maler, Grafiker`. */
 const INVERTED_NAME_PATTERN =
-  /^(van )?\p{Lu}[\p{L}-]+( \p{Lu}\p{L}+)?,( \p{Lu}[\p{L}-]+)+( \(.*\))?( von)?$/u;
+  /^(van )?\p{Lu}[\p{L}-]+( \p{Lu}\p{L}+)?,( \p{Lu}[\p{L}-]+| \(.*?\))+( von)?$/u;
 
 function getSurname(invertedName: string): string | undefined {
-  return invertedName.split(',')[0];
+  return normalizeText(invertedName.replace(/,.*/, '')).split(' ').at(-1);
 }
 
 function getFirstGivenName(invertedName: string): string | undefined {
