@@ -1,7 +1,7 @@
-import type { SqliteDriver, SqlValue } from '../src/services/sqlite';
+import type { SqliteConnection, SqliteDriver, SqlValue } from '../src/services/sqlite';
 
 interface WorkerRequest {
-  command: 'open' | 'execute' | 'close' | 'delete';
+  command: 'open' | 'openInMemory' | 'execute' | 'close' | 'findFile' | 'delete';
   fileName: string;
   sql?: string;
   parameters?: SqlValue[];
@@ -32,17 +32,24 @@ export function createPreviewSqliteDriver(): SqliteDriver {
     return rows;
   }
 
+  async function openConnection(
+    command: 'open' | 'openInMemory',
+    fileName: string,
+  ): Promise<SqliteConnection> {
+    await sendRequest({ command, fileName });
+    return {
+      execute: (sql, parameters) => sendRequest({ command: 'execute', fileName, sql, parameters }),
+      async close() {
+        await sendRequest({ command: 'close', fileName });
+      },
+    };
+  }
+
   return {
-    async openConnection(fileName) {
-      await sendRequest({ command: 'open', fileName });
-      return {
-        execute: (sql, parameters) =>
-          sendRequest({ command: 'execute', fileName, sql, parameters }),
-        async close() {
-          await sendRequest({ command: 'close', fileName });
-        },
-      };
-    },
+    openConnection: (fileName) => openConnection('open', fileName),
+    openMemoryConnection: () => openConnection('openInMemory', crypto.randomUUID()),
+    hasDatabase: async (fileName) =>
+      (await sendRequest({ command: 'findFile', fileName })).length > 0,
     async deleteDatabase(fileName) {
       await sendRequest({ command: 'delete', fileName });
     },

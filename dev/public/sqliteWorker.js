@@ -14,16 +14,20 @@ const databases = new Map();
 const commandHandlers = {
   open: (pool, { fileName }) =>
     void databases.set(fileName, new pool.OpfsSAHPoolDb(`/${fileName}`)),
+  openInMemory: (_pool, { fileName }, sqlite) =>
+    void databases.set(fileName, new sqlite.oo1.DB(':memory:')),
   execute: (_pool, { fileName, sql, parameters }) =>
     databases.get(fileName).selectObjects(sql, parameters.length > 0 ? parameters : undefined),
   close: (_pool, { fileName }) => databases.get(fileName).close(),
+  findFile: (pool, { fileName }) => pool.getFileNames().filter((name) => name === `/${fileName}`),
   delete: (pool, { fileName }) => void pool.unlink(`/${fileName}`),
 };
 
 self.onmessage = async ({ data: { requestId, ...request } }) => {
   try {
-    const pool = await (await sqlitePromise).installOpfsSAHPoolVfs(POOL_OPTIONS);
-    self.postMessage({ requestId, rows: commandHandlers[request.command](pool, request) });
+    const sqlite = await sqlitePromise;
+    const pool = await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
+    self.postMessage({ requestId, rows: commandHandlers[request.command](pool, request, sqlite) });
   } catch (error) {
     self.postMessage({ requestId, errorMessage: error.message });
   }

@@ -13,7 +13,6 @@ const ALLOWED_PHRASES = [
   'no such column',
   'no such table',
   'not a database',
-  'quick_check',
   'readonly database',
   'syntax error',
   'unable to open',

@@ -24,6 +24,7 @@ import { LookCloselyScreen } from '../features/look-closely/LookCloselyScreen';
 import { PlaceScreen } from '../features/place/PlaceScreen';
 import { PlaceWorksScreen } from '../features/place/PlaceWorksScreen';
 import { QuizScreen } from '../features/quiz/QuizScreen';
+import { RecoverySheet } from '../features/recovery/RecoverySheet';
 import { CreditsScreen } from '../features/settings/CreditsScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
 import { TourScreen } from '../features/tours/TourScreen';
@@ -49,7 +50,16 @@ export const RootStack = createNativeStackNavigator({
   }),
   screens: {
     // The tab bar and the tab screens apply the safe area themselves.
-    Tabs: { screen: Tabs, layout: ({ children }) => children, options: { headerShown: false } },
+    Tabs: {
+      screen: Tabs,
+      layout: ({ children }) => (
+        <>
+          {children}
+          <RecoverySheet />
+        </>
+      ),
+      options: { headerShown: false },
+    },
     Work: { screen: WorkScreen, linking: 'work/:workId' },
     WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
     Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },

@@ -10,6 +10,9 @@ export interface SqliteConnection {
 export interface SqliteDriver {
   /** Opens the database file, creating it when it does not exist. */
   openConnection(fileName: string): Promise<SqliteConnection>;
+  /** Opens an empty database that has no file. */
+  openMemoryConnection(): Promise<SqliteConnection>;
+  hasDatabase(fileName: string): Promise<boolean>;
   /** Deletes a database file that has no open connection. */
   deleteDatabase(fileName: string): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { isStorageError } from '../domain/sqliteErrors';
 import type { SqliteConnection, SqliteDriver, SqlValue } from '../services/sqlite';
 
 export interface SqlExecutor {
@@ -20,7 +21,13 @@ export interface Database extends SqlExecutor {
 
 const CONNECTION_PRAGMAS = ['busy_timeout = 5000', 'foreign_keys = ON', 'journal_mode = WAL'];
 
-function createDatabase(connection: SqliteConnection): Database {
+/** A second attempt distinguishes a transient I/O error from a full disk. */
+const SHARED_OPEN_ATTEMPT_COUNT = 2;
+
+function createDatabase(
+  connection: SqliteConnection,
+  transactionMode: 'DEFERRED' | 'IMMEDIATE',
+): Database {
   // All callers share one connection. Without the mutex, a statement issued during another
   // caller's transaction would read its uncommitted rows and be rolled back with it.
   const mutex = new Mutex();
@@ -38,7 +45,7 @@ function createDatabase(connection: SqliteConnection): Database {
     execute: (sql, parameters) => mutex.runExclusive(() => executor.execute(sql, parameters)),
     runTransaction: (operation) =>
       mutex.runExclusive(async () => {
-        await executor.execute('BEGIN IMMEDIATE');
+        await executor.execute(`BEGIN ${transactionMode}`);
         try {
           const result = await operation(executor);
           await executor.execute('COMMIT');
@@ -54,6 +61,34 @@ function createDatabase(connection: SqliteConnection): Database {
 }
 
 /**
+ * Reading a file in WAL mode allocates its `-shm` file, which fails on a full disk. An exclusive
+ * connection needs no such file. It locks out all others, so it is only the fallback.
+ */
+export async function openReadableConnection(
+  driver: SqliteDriver,
+  fileName: string,
+): Promise<SqliteConnection> {
+  for (let attemptIndex = 0; attemptIndex < SHARED_OPEN_ATTEMPT_COUNT; attemptIndex += 1) {
+    const connection = await driver.openConnection(fileName);
+    const hasStorageError = await connection
+      .execute('PRAGMA user_version', [])
+      .then(() => false, isStorageError);
+    if (!hasStorageError) return connection;
+    await connection.close();
+  }
+  const connection = await driver.openConnection(fileName);
+  await connection.execute('PRAGMA locking_mode = EXCLUSIVE', []);
+  return connection;
+}
+
+export async function openMemoryDatabase(driver: SqliteDriver): Promise<Database> {
+  // With `query_only`, BEGIN IMMEDIATE would also reject a transaction that only reads.
+  const database = createDatabase(await driver.openMemoryConnection(), 'DEFERRED');
+  await database.execute('PRAGMA foreign_keys = ON');
+  return database;
+}
+
+/**
  * Opens `fileName`. Rejects, with the connection closed, when it is not a SQLite database.
  * `initialPragmas` run before the switch to WAL, as `page_size` requires.
  */
@@ -62,7 +97,7 @@ export async function openDatabase(
   fileName: string,
   initialPragmas: readonly string[] = [],
 ): Promise<Database> {
-  const database = createDatabase(await driver.openConnection(fileName));
+  const database = createDatabase(await openReadableConnection(driver, fileName), 'IMMEDIATE');
   try {
     for (const pragma of [...initialPragmas, ...CONNECTION_PRAGMAS]) {
       await database.execute(`PRAGMA ${pragma}`);

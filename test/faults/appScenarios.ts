@@ -1,3 +1,6 @@
+import { copyFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/catalogue/place';
 import { serializeBackup } from '../../src/domain/library/backupFormat';
 import type { Databases } from '../../src/queries/databases';
@@ -18,7 +21,7 @@ import { addFavourite, removeFavourites } from '../../src/storage/library/favour
 import { recordView } from '../../src/storage/library/historyRepository';
 import { saveJournalEntry } from '../../src/storage/library/journalRepository';
 import { LIBRARY_MIGRATIONS } from '../../src/storage/library/migrations';
-import { openLibrary } from '../../src/storage/library/openLibrary';
+import { LIBRARY_FILE_NAME, openLibrary } from '../../src/storage/library/openLibrary';
 import { saveQuizResult } from '../../src/storage/library/quizRepository';
 import { setSetting } from '../../src/storage/library/settingsRepository';
 import { addWishlistItem } from '../../src/storage/library/wishlistRepository';
@@ -31,6 +34,7 @@ import {
   buildLibraryContent,
   LATER_TIME,
 } from '../builders/libraryBuilders';
+import { corruptTable } from '../database/corruptTable';
 import { buildPickedFile } from '../fakes/fakeBackupFiles';
 import { createFakePlacesSource } from '../fakes/fakePlacesSource';
 import { buildRecords, createVersionedSnapshot, type Scenario } from './scenario';
@@ -60,6 +64,15 @@ const TABLE_REBUILD_MIGRATION = [
   'DROP TABLE journal_entries',
   'ALTER TABLE new_journal_entries RENAME TO journal_entries',
 ];
+
+/** Relative to the working directory, because the child process runs from a bundle elsewhere. */
+const VERSION_1_DATABASE_PATH = 'test/fixtures/version-1/library.db';
+
+function copyVersion1Library(directory: string) {
+  const filePath = path.join(directory, LIBRARY_FILE_NAME);
+  copyFileSync(VERSION_1_DATABASE_PATH, filePath);
+  return filePath;
+}
 
 async function fillLibrary(library: Database) {
   for (const write of LIBRARY_WRITES) await write(library);
@@ -112,6 +125,20 @@ export const APP_SCENARIOS: Record<string, Scenario> = {
       const previousLibrary = await openLibrary(driver);
       await fillLibrary(previousLibrary);
       await previousLibrary.close();
+    },
+    steps: [({ getLibrary }) => getLibrary()],
+  },
+  'the migration of a version-1 library': {
+    async setUp({ getCatalogue }, _driver, directory) {
+      await getCatalogue();
+      copyVersion1Library(directory);
+    },
+    steps: [({ getLibrary }) => getLibrary()],
+  },
+  'the recovery of a corrupt library': {
+    async setUp({ getCatalogue }, _driver, directory) {
+      await getCatalogue();
+      corruptTable(copyVersion1Library(directory), 'journal_entries_by_date');
     },
     steps: [({ getLibrary }) => getLibrary()],
   },

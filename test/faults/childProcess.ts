@@ -57,7 +57,7 @@ async function runScenario() {
 
   const scenario = getScenario(scenarioName);
   const databases = createScenarioDatabases(scenario, driver);
-  await scenario.setUp(databases, driver);
+  await scenario.setUp(databases, driver, directory);
   isSetUp = true;
   for (const runStep of scenario.steps) {
     await runStep(databases);

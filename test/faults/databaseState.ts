@@ -57,9 +57,10 @@ export async function readStateAfterRestart(scenarioName: string, directory: str
 /** Runs the scenario without a kill. The state at index n is what the app sees after n steps. */
 export async function recordReferenceStates(scenarioName: string) {
   const scenario = getScenario(scenarioName);
-  const driver = createNodeSqliteDriver(createTemporaryDirectory());
+  const directory = createTemporaryDirectory();
+  const driver = createNodeSqliteDriver(directory);
   const databases = createScenarioDatabases(scenario, driver);
-  await scenario.setUp(databases, driver);
+  await scenario.setUp(databases, driver, directory);
   const states = [await readState(databases)];
   for (const runStep of scenario.steps) {
     await runStep(databases);

@@ -12,7 +12,7 @@ export interface Scenario {
   /** Replaces the app's own library migrations. */
   migrations?: readonly Migration[];
   /** Runs before the first kill point. */
-  setUp(databases: Databases, driver: SqliteDriver): Promise<unknown>;
+  setUp(databases: Databases, driver: SqliteDriver, directory: string): Promise<unknown>;
   /** Each step must be atomic, and is acknowledged when it resolves. */
   steps: ((databases: Databases) => Promise<unknown>)[];
 }

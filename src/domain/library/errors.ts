@@ -1,4 +1,4 @@
-export type LibraryUnavailableReason = 'unreadable' | 'newerVersion';
+export type LibraryUnavailableReason = 'unreadable' | 'storage' | 'newerVersion';
 
 /** `library.db` cannot be used. The file is neither repaired nor replaced. */
 export class LibraryUnavailableError extends Error {

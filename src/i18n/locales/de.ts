@@ -13,6 +13,7 @@ import lookClosely from './de/lookClosely.json';
 import map from './de/map.json';
 import place from './de/place.json';
 import quiz from './de/quiz.json';
+import recovery from './de/recovery.json';
 import refresh from './de/refresh.json';
 import settings from './de/settings.json';
 import today from './de/today.json';
@@ -38,6 +39,7 @@ export const de = {
   map,
   place,
   quiz,
+  recovery,
   refresh,
   settings,
   today,

@@ -13,6 +13,7 @@ import lookClosely from './en/lookClosely.json';
 import map from './en/map.json';
 import place from './en/place.json';
 import quiz from './en/quiz.json';
+import recovery from './en/recovery.json';
 import refresh from './en/refresh.json';
 import settings from './en/settings.json';
 import today from './en/today.json';
@@ -38,6 +39,7 @@ export const en = {
   map,
   place,
   quiz,
+  recovery,
   refresh,
   settings,
   today,

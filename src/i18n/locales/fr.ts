@@ -13,6 +13,7 @@ import lookClosely from './fr/lookClosely.json';
 import map from './fr/map.json';
 import place from './fr/place.json';
 import quiz from './fr/quiz.json';
+import recovery from './fr/recovery.json';
 import refresh from './fr/refresh.json';
 import settings from './fr/settings.json';
 import today from './fr/today.json';
@@ -38,6 +39,7 @@ export const fr = {
   map,
   place,
   quiz,
+  recovery,
   refresh,
   settings,
   today,

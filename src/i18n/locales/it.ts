@@ -13,6 +13,7 @@ import lookClosely from './it/lookClosely.json';
 import map from './it/map.json';
 import place from './it/place.json';
 import quiz from './it/quiz.json';
+import recovery from './it/recovery.json';
 import refresh from './it/refresh.json';
 import settings from './it/settings.json';
 import today from './it/today.json';
@@ -38,6 +39,7 @@ export const it = {
   map,
   place,
   quiz,
+  recovery,
   refresh,
   settings,
   today,

@@ -1,3 +1,4 @@
+import { isCorruptionError, isStorageError } from '../../domain/sqliteErrors';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { LogError } from '../../services/errorLog';
 import type { SqliteDriver } from '../../services/sqlite';
@@ -5,7 +6,7 @@ import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
 import { importSnapshotPlaces } from './import/placeImport';
 import { replaceArtists, replaceWorks } from './import/snapshotImport';
-import { createRecoveringDatabase, isCorruptionError } from './recoveringDatabase';
+import { createRecoveringDatabase } from './recoveringDatabase';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
@@ -14,6 +15,8 @@ const SCHEMA_VERSION = CATALOGUE_SCHEMA_STATEMENTS.join(';');
 
 /** Large pages take fewer writes to import, and the cache holds everything that a search reads. */
 const CATALOGUE_PRAGMAS = ['page_size = 32768', 'cache_size = -8000'];
+
+const SCHEMA_MISMATCH_PATTERN = /no such (column|table)/;
 
 function openFile(driver: SqliteDriver): Promise<Database> {
   return openDatabase(driver, CATALOGUE_FILE_NAME, CATALOGUE_PRAGMAS);
@@ -54,26 +57,29 @@ async function importSnapshotIfChanged(
   await database.execute('UPDATE versions SET snapshot_version = ?', [version]);
 }
 
-/** Returns null, with the connection closed, when the file is unreadable or has another schema. */
+async function hasCompleteImport(database: Database): Promise<boolean> {
+  const rows = await database.query('SELECT 1 FROM versions WHERE snapshot_version IS NOT NULL');
+  return rows.length > 0;
+}
+
+/** Returns null, with the connection closed, when the file is corrupt or has another schema. */
 async function openCurrentFile(
   driver: SqliteDriver,
-  snapshot: CatalogueSnapshot,
+  updateContent: (database: Database) => Promise<void>,
   onError: (error: unknown) => void,
 ): Promise<Database | null> {
-  const database = await openFile(driver).catch(onError);
-  if (!database) return null;
-
-  const schemaVersion = await initializeSchema(database).catch(onError);
-  if (schemaVersion !== SCHEMA_VERSION) {
-    await database.close();
-    return null;
-  }
+  let database: Database | undefined;
   try {
-    await importSnapshotIfChanged(database, snapshot);
+    database = await openFile(driver);
+    if ((await initializeSchema(database)) !== SCHEMA_VERSION) {
+      await database.close();
+      return null;
+    }
+    await updateContent(database);
     return database;
   } catch (error) {
-    await database.close();
-    if (!isCorruptionError(error)) throw error;
+    await database?.close();
+    if (!isCorruptionError(error) && !SCHEMA_MISMATCH_PATTERN.test(String(error))) throw error;
     onError(error);
     return null;
   }
@@ -98,12 +104,30 @@ export async function openCatalogue(
   snapshot: CatalogueSnapshot,
   logError?: LogError,
 ): Promise<Database> {
-  const logRebuildCause = (error: unknown): void => logError?.('readCatalogue', error);
+  const onError = (error: unknown): void => logError?.('readCatalogue', error);
+  const importSnapshot = (database: Database): Promise<void> =>
+    importSnapshotIfChanged(database, snapshot);
+
+  /** The previous snapshot stays in use when the storage refuses the import of a new one. */
+  async function importOrKeepSnapshot(database: Database): Promise<void> {
+    try {
+      await importSnapshot(database);
+    } catch (error) {
+      if (!isStorageError(error) || !(await hasCompleteImport(database))) throw error;
+    }
+  }
+
+  function retryAfterStorageError(error: unknown): Promise<Database | null> {
+    if (!isStorageError(error)) throw error;
+    onError(error);
+    return openCurrentFile(driver, importOrKeepSnapshot, onError);
+  }
+
   const database =
-    (await openCurrentFile(driver, snapshot, logRebuildCause)) ??
+    (await openCurrentFile(driver, importSnapshot, onError).catch(retryAfterStorageError)) ??
     (await rebuildFile(driver, snapshot));
   return createRecoveringDatabase(database, (corruptionError) => {
-    logRebuildCause(corruptionError);
+    onError(corruptionError);
     return rebuildFile(driver, snapshot);
   });
 }

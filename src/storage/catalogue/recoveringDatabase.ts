@@ -1,42 +1,41 @@
+import { isCorruptionError } from '../../domain/sqliteErrors';
 import type { Database } from '../database';
-
-/** op-sqlite passes on SQLite's error message, but not its result code. */
-const CORRUPTION_MESSAGE_PATTERN =
-  /malformed|corrupt|not a database|vtable constructor failed|invalid fts5 file format|fts5: missing row/i;
-
-export function isCorruptionError(error: unknown): boolean {
-  return CORRUPTION_MESSAGE_PATTERN.test(String(error));
-}
+import { delegateStatements, memoizeOpening } from '../delegation';
 
 /**
  * SQLite detects a corrupt page only when it reads it. When a call fails for that reason, the
  * returned database closes `initialDatabase`, calls `rebuildDatabase` and repeats the call once.
+ * After a failed rebuild, the next call starts another.
  */
 export function createRecoveringDatabase(
   initialDatabase: Database,
   rebuildDatabase: (corruptionError: unknown) => Promise<Database>,
 ): Database {
+  let openDatabase: Database | null = initialDatabase;
   // Set at most once, so that concurrent failures share a rebuild and a lasting fault cannot loop.
-  let rebuiltDatabase: Promise<Database> | null = null;
+  let getRebuiltDatabase: (() => Promise<Database>) | null = null;
+
+  async function closeDatabase(): Promise<void> {
+    await openDatabase?.close();
+    openDatabase = null;
+  }
 
   async function runWithRecovery<Result>(
     operation: (database: Database) => Promise<Result>,
   ): Promise<Result> {
-    if (rebuiltDatabase) return operation(await rebuiltDatabase);
+    if (getRebuiltDatabase) return operation(await getRebuiltDatabase());
     try {
       return await operation(initialDatabase);
     } catch (error) {
       if (!isCorruptionError(error)) throw error;
-      rebuiltDatabase ??= initialDatabase.close().then(() => rebuildDatabase(error));
-      return operation(await rebuiltDatabase);
+      getRebuiltDatabase ??= memoizeOpening(async () => {
+        await closeDatabase();
+        openDatabase = await rebuildDatabase(error);
+        return openDatabase;
+      });
+      return operation(await getRebuiltDatabase());
     }
   }
 
-  return {
-    query: (sql, parameters) => runWithRecovery((database) => database.query(sql, parameters)),
-    execute: (sql, parameters) => runWithRecovery((database) => database.execute(sql, parameters)),
-    runTransaction: (operation) =>
-      runWithRecovery((database) => database.runTransaction(operation)),
-    close: async () => (await (rebuiltDatabase ?? initialDatabase)).close(),
-  };
+  return { ...delegateStatements(runWithRecovery), close: closeDatabase };
 }

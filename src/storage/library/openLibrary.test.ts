@@ -44,21 +44,24 @@ it('flushes every commit to the drive', async () => {
 });
 
 it.each([
-  ['a text file', 'unreadable', Buffer.from('This is not a database.'.repeat(50))],
-  ['a truncated file', 'unreadable', version1Bytes.subarray(0, 3 * PAGE_SIZE)],
-  [
-    'a corrupt page',
-    'unreadable',
-    Buffer.from(version1Bytes).fill(0xff, 3 * PAGE_SIZE, 4 * PAGE_SIZE),
-  ],
-  ['an unrelated database', 'unreadable', buildDatabaseBytes('CREATE TABLE notes (text)')],
-  ['version 999', 'newerVersion', buildDatabaseBytes('PRAGMA user_version = 999')],
-])('rejects %s as %s without changing a byte', async (_, reason, fileBytes) => {
+  ['a text file', Buffer.from('This is not a database.'.repeat(50))],
+  ['a truncated file', version1Bytes.subarray(0, 3 * PAGE_SIZE)],
+  ['a corrupt page', Buffer.from(version1Bytes).fill(0xff, 3 * PAGE_SIZE, 4 * PAGE_SIZE)],
+  ['an unrelated database', buildDatabaseBytes('CREATE TABLE notes (text)')],
+])('recovers from %s without changing a byte of it', async (_, fileBytes) => {
   const directory = createLibraryDirectory(fileBytes);
 
-  const result = openTestLibrary(directory);
+  await setSetting(await openTestLibrary(directory), 'language', 'it');
 
-  await expect(result).rejects.toMatchObject({ name: 'LibraryUnavailableError', reason });
+  expect(readFileSync(path.join(directory, LIBRARY_FILE_NAME)).equals(fileBytes)).toBe(true);
+});
+
+it('rejects a file of a newer version without changing a byte of it', async () => {
+  const fileBytes = buildDatabaseBytes('PRAGMA user_version = 999');
+  const directory = createLibraryDirectory(fileBytes);
+
+  await expect(openTestLibrary(directory)).rejects.toMatchObject({ reason: 'newerVersion' });
+
   expect(readFileSync(path.join(directory, LIBRARY_FILE_NAME)).equals(fileBytes)).toBe(true);
 });
 

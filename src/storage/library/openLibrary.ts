@@ -1,73 +1,78 @@
 import { LibraryUnavailableError } from '../../domain/library/errors';
-import type { SqliteConnection, SqliteDriver } from '../../services/sqlite';
-import { type Database, openDatabase } from '../database';
-import { applyMigrations, LIBRARY_MIGRATIONS } from './migrations';
+import { isStorageError } from '../../domain/sqliteErrors';
+import type { SqliteDriver } from '../../services/sqlite';
+import { type Database, openDatabase, openMemoryDatabase } from '../database';
+import { applyMigrations, LIBRARY_MIGRATIONS, type Migration } from './migrations';
+import { copyRows } from './opening/copyRows';
+import { createFallbackDatabase } from './opening/fallbackDatabase';
+import { getLibraryFileName, inspectCurrentFile, releaseFile } from './opening/libraryFile';
+import { saveRecoveryReport } from './opening/recoveryReport';
 
-export const LIBRARY_FILE_NAME = 'library.db';
+export const LIBRARY_FILE_NAME = getLibraryFileName(1);
 
-interface FileStatus {
-  version: number;
-  schemaObjectCount: number;
-  integrity: string;
+async function openWritableFile(
+  driver: SqliteDriver,
+  migrations: readonly Migration[],
+): Promise<Database> {
+  const file = await inspectCurrentFile(driver, migrations);
+  await releaseFile(driver, file);
+  const generation = file.isCorrupt ? file.generation + 1 : file.generation;
+  const database = await openDatabase(driver, getLibraryFileName(generation));
+  try {
+    // A commit must survive a power loss. On iOS, plain fsync does not flush the drive's cache.
+    await database.execute('PRAGMA synchronous = FULL');
+    await database.execute('PRAGMA fullfsync = ON');
+    if (file.isCorrupt) {
+      // One transaction: an interruption leaves the new file empty, and the next launch repeats it.
+      await database.runTransaction(async (transaction) =>
+        saveRecoveryReport(transaction, await copyRows(file, transaction, migrations)),
+      );
+    }
+    await applyMigrations(database, migrations, file.version);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }
 
-const SELECT_FILE_STATUS = `SELECT
-  (SELECT user_version FROM pragma_user_version) AS version,
-  (SELECT count(*) FROM sqlite_schema) AS schemaObjectCount,
-  (SELECT quick_check FROM pragma_quick_check) AS integrity`;
+/** Recovers and migrates in memory, which needs no free storage. */
+async function openReadOnlyCopy(
+  driver: SqliteDriver,
+  migrations: readonly Migration[],
+): Promise<Database> {
+  const file = await inspectCurrentFile(driver, migrations);
+  const database = await openMemoryDatabase(driver);
+  try {
+    await copyRows(file, database, migrations);
+    await applyMigrations(database, migrations, file.version);
+    await database.execute('PRAGMA query_only = ON');
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  } finally {
+    await releaseFile(driver, file);
+  }
+}
 
 /**
- * The connection to a rejected file stays open for the next attempt. Closing it would copy the
- * write-ahead log into that file and delete the log, even one that SQLite could not read.
+ * Opens, creates, upgrades or recovers the library. While the storage refuses the writes which
+ * that takes, the result can still be read. Rejects only with `LibraryUnavailableError`.
  */
-const statusConnections = new WeakMap<SqliteDriver, SqliteConnection>();
-
-function assertUsableFile(
-  { version, schemaObjectCount, integrity }: FileStatus,
-  maxVersion: number,
-): void {
-  if (version > maxVersion) {
-    const detail = `user_version is ${version}, expected at most ${maxVersion}`;
-    throw new LibraryUnavailableError('newerVersion', detail);
-  }
-  if (version < 1 && schemaObjectCount > 0) {
-    const detail = `user_version is ${version}, but the schema has ${schemaObjectCount} objects`;
-    throw new LibraryUnavailableError('unreadable', detail);
-  }
-  if (integrity !== 'ok') {
-    throw new LibraryUnavailableError('unreadable', `quick_check returned ${integrity}`);
-  }
-}
-
-/** Uses a connection of its own, because `openDatabase` writes the journal mode to the file. */
-async function readUsableVersion(driver: SqliteDriver, maxVersion: number): Promise<number> {
-  const connection =
-    statusConnections.get(driver) ?? (await driver.openConnection(LIBRARY_FILE_NAME));
-  statusConnections.set(driver, connection);
-  const [status] = (await connection.execute(SELECT_FILE_STATUS, [])) as [FileStatus];
-  assertUsableFile(status, maxVersion);
-  statusConnections.delete(driver);
-  await connection.close();
-  return status.version;
-}
-
-/** Opens, creates or upgrades `library.db`. Rejects only with `LibraryUnavailableError`. */
 export async function openLibrary(
   driver: SqliteDriver,
   migrations = LIBRARY_MIGRATIONS,
 ): Promise<Database> {
-  let database: Database | undefined;
+  const openFile = (): Promise<Database> => openWritableFile(driver, migrations);
   try {
-    const version = await readUsableVersion(driver, migrations.length);
-    database = await openDatabase(driver, LIBRARY_FILE_NAME);
-    // A commit must survive a power loss. On iOS, plain fsync does not flush the drive's cache.
-    await database.execute('PRAGMA synchronous = FULL');
-    await database.execute('PRAGMA fullfsync = ON');
-    await applyMigrations(database, migrations, version);
-    return database;
+    return await openFile().catch(async (error: unknown) => {
+      if (!isStorageError(error)) throw error;
+      return createFallbackDatabase(await openReadOnlyCopy(driver, migrations), openFile);
+    });
   } catch (error) {
-    await database?.close();
     if (error instanceof LibraryUnavailableError) throw error;
-    throw new LibraryUnavailableError('unreadable', String(error));
+    const reason = isStorageError(error) ? 'storage' : 'unreadable';
+    throw new LibraryUnavailableError(reason, String(error));
   }
 }
