@@ -1,3 +1,5 @@
+import './src/native/abortSignalPolyfill';
+
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';

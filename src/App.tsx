@@ -11,6 +11,7 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { createAppRuntime, type AppRuntime } from './createAppRuntime';
 import { AppNavigation } from './navigation/AppNavigation';
 import { DatabasesContext } from './queries/databases';
+import { ImageRuntimeContext } from './queries/images/imageRuntime';
 import { ServicesContext, type Services } from './services/services';
 import { fontSources } from './ui/fontSources';
 import { palettes } from './ui/tokens';
@@ -58,13 +59,15 @@ export function App({ services, onFirstScreen }: AppProps): ReactNode {
   // After a font error the app continues with the system font.
   if (!runtime || !(areFontsLoaded || fontError)) return null;
 
-  const { databases, i18n, persistOptions, queryClient } = runtime;
+  const { databases, i18n, imageRuntime, persistOptions, queryClient } = runtime;
   return (
     <ServicesContext value={services}>
       <DatabasesContext value={databases}>
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <I18nextProvider i18n={i18n}>
-            <AppContent onFirstScreen={onFirstScreen} />
+            <ImageRuntimeContext value={imageRuntime}>
+              <AppContent onFirstScreen={onFirstScreen} />
+            </ImageRuntimeContext>
           </I18nextProvider>
         </PersistQueryClientProvider>
       </DatabasesContext>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useWidgetUpdates } from './hooks/useWidgetUpdates';
 import { useDatabases } from './queries/databases';
-import { useSavedImageSync } from './queries/savedImages';
+import { useSavedImageSync } from './queries/images/useSavedImageSync';
 import { useServices } from './services/services';
 
 /** Work that starts after the first screen has rendered. */

@@ -5,6 +5,7 @@ import { selectLanguage, type Language } from './domain/language';
 import { createI18n } from './i18n/createI18n';
 import { getErrorMessage } from './i18n/errorMessages';
 import { createDatabases, type Databases } from './queries/databases';
+import { createImageRuntime, type ImageRuntime } from './queries/images/imageRuntime';
 import { createQueryClient } from './queries/queryClient';
 import { createPersistOptions, type PersistOptions } from './queries/queryPersistence';
 import type { Services } from './services/services';
@@ -14,6 +15,7 @@ import { getSetting } from './storage/library/settingsRepository';
 export interface AppRuntime {
   databases: Databases;
   i18n: i18n;
+  imageRuntime: ImageRuntime;
   persistOptions: PersistOptions;
   queryClient: QueryClient;
 }
@@ -46,6 +48,7 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   return {
     databases,
     i18n,
+    imageRuntime: createImageRuntime(services, databases, queryClient, i18n),
     persistOptions: createPersistOptions(databases, logError),
     queryClient,
   };

@@ -84,6 +84,16 @@ describe('subscribeToConnectivity', () => {
     expect(listener).toHaveBeenCalledWith(expectedIsOnline);
   });
 
+  it('ignores an event that does not change the connectivity', () => {
+    const listener = jest.fn();
+    device.subscribeToConnectivity(listener);
+    const [emitNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall;
+
+    for (const isConnected of [true, true, false, false, true]) emitNetworkState({ isConnected });
+
+    expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+  });
+
   it('reports a launch without a network, for which Android emits no event', async () => {
     jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
 

@@ -27,13 +27,21 @@ export function createNativeDevice(logError: LogError): Device {
       return () => void deactivateKeepAwake(tag).catch(logWakeLockError);
     },
     subscribeToConnectivity(listener) {
+      let wasOnline: boolean | undefined;
+      // Android emits an event for each change of a capability, such as the signal strength.
+      function reportState(isOnline: boolean): void {
+        if (isOnline !== wasOnline) listener(isOnline);
+        wasOnline = isOnline;
+      }
       // Android emits no event when the app is launched without a network.
       getNetworkStateAsync()
         .then(({ isConnected }) => {
-          if (!isConnected) listener(false);
+          if (!isConnected && wasOnline === undefined) reportState(false);
         })
         .catch((error: unknown) => logError('getNetworkState', error));
-      const subscription = addNetworkStateListener((state) => listener(state.isConnected === true));
+      const subscription = addNetworkStateListener((state) =>
+        reportState(state.isConnected === true),
+      );
       return () => subscription.remove();
     },
   };

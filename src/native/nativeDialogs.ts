@@ -10,14 +10,18 @@ export function createNativeDialogs(): Dialogs {
     showAlert({ title, message, confirmLabel }) {
       Alert.alert(title, message, [{ text: confirmLabel }]);
     },
-    requestConfirmation: ({ title, message, confirmLabel, cancelLabel }) =>
+    requestConfirmation: ({ title, message, confirmLabel, cancelLabel, isDestructive = true }) =>
       new Promise((resolve) => {
         Alert.alert(
           title,
           message,
           [
             { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-            { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+            {
+              text: confirmLabel,
+              style: isDestructive ? 'destructive' : 'default',
+              onPress: () => resolve(true),
+            },
           ],
           { cancelable: true, onDismiss: () => resolve(false) },
         );

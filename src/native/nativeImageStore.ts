@@ -1,25 +1,21 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { ImageStore } from '../services/imageStore';
-import { UNAVAILABLE_IMAGE_STATUSES } from '../sources/commonsUrls';
+import { fetchRetryAfterMs } from '../sources/images/httpStatus';
 import { buildUserAgent } from '../sources/userAgent';
 
 const FILE_EXTENSION = '.jpg';
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const ENCODING_OPTIONS = { base64: true, compress: 0.8, format: SaveFormat.JPEG };
 
-/**
- * expo-file-system reports the HTTP status only in the error message, with a colon on Android and
- * without one on iOS.
- */
-const HTTP_STATUS_PATTERN = /response has status:? (\d+)/;
+function getImageFile(directory: Directory, imageId: string): File {
+  return new File(directory, encodeURIComponent(imageId) + FILE_EXTENSION);
+}
 
 export function createNativeImageStore(): ImageStore {
   const directory = new Directory(Paths.document, 'saved-images');
-
-  function getImageFile(parentDirectory: Directory, workId: string): File {
-    return new File(parentDirectory, encodeURIComponent(workId) + FILE_EXTENSION);
-  }
+  const headers = { 'User-Agent': buildUserAgent() };
 
   return {
     async listImages() {
@@ -32,30 +28,24 @@ export function createNativeImageStore(): ImageStore {
       );
     },
 
-    async saveImage(workId, url) {
+    getTotalBytes: async () => (directory.exists ? (directory.size ?? 0) : 0),
+
+    async saveImage(imageId, url, signal) {
       // Android streams into the destination, so an interrupted download leaves a partial file.
-      const temporaryFile = getImageFile(Paths.cache, workId);
-      try {
-        await File.downloadFileAsync(url, temporaryFile, {
-          headers: { 'User-Agent': buildUserAgent() },
-          idempotent: true,
-          signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
-        });
-      } catch (error) {
-        const status = Number(HTTP_STATUS_PATTERN.exec(String(error))?.[1]);
-        if (UNAVAILABLE_IMAGE_STATUSES.includes(status)) return null;
-        throw error;
-      }
+      const temporaryFile = getImageFile(Paths.cache, imageId);
+      await File.downloadFileAsync(url, temporaryFile, { headers, idempotent: true, signal });
       directory.create({ idempotent: true });
-      const file = getImageFile(directory, workId);
+      const file = getImageFile(directory, imageId);
       await temporaryFile.move(file, { overwrite: true });
       return file.uri;
     },
 
-    async deleteImage(workId) {
-      const file = getImageFile(directory, workId);
+    async deleteImage(imageId) {
+      const file = getImageFile(directory, imageId);
       if (file.exists) file.delete();
     },
+
+    isImageCached: async (url) => Boolean(await Image.getCachePathAsync(url)),
 
     async clearCache() {
       const results = await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
@@ -63,5 +53,17 @@ export function createNativeImageStore(): ImageStore {
         throw new Error(`clearMemoryCache and clearDiskCache returned ${results.join(' and ')}`);
       }
     },
+
+    async encodeImage(location, maxSide) {
+      // The manipulator's own loader sends no headers and cannot read an Android resource.
+      const source = typeof location === 'number' ? location : { uri: location, headers };
+      const decodedImage = await Image.loadAsync(source, { maxWidth: maxSide, maxHeight: maxSide });
+      const renderedImage = await ImageManipulator.manipulate(decodedImage).renderAsync();
+      const { base64, uri } = await renderedImage.saveAsync(ENCODING_OPTIONS);
+      new File(uri).delete();
+      return `data:image/jpeg;base64,${base64}`;
+    },
+
+    fetchRetryAfterMs: (url) => fetchRetryAfterMs(url, headers),
   };
 }

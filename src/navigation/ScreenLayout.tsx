@@ -3,6 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenImages } from '../components/image/ScreenImages';
 import { ErrorState } from '../components/states/ErrorState';
 import { useServices } from '../services/services';
 import { ContentColumn } from '../ui/layout/ContentColumn';
@@ -41,7 +42,7 @@ export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactN
         FallbackComponent={RenderErrorFallback}
         onError={(error) => logError('renderScreen', error)}
       >
-        {children}
+        <ScreenImages>{children}</ScreenImages>
       </ErrorBoundary>
     </View>
   );

@@ -9,7 +9,7 @@ type Operation =
   | 'cancelSpeech'
   | 'checkScreenReader'
   | 'checkTileAvailability'
-  | 'downloadImage'
+  | 'encodeImage'
   | 'getNetworkState'
   | 'loadFonts'
   | 'loadImage'

@@ -41,5 +41,6 @@ export const WorkCard = memo(function WorkCard({ work, caption }: WorkCardProps)
 });
 
 const styles = StyleSheet.create({
-  image: { aspectRatio: DEFAULT_ASPECT_RATIO, marginBottom: spacing.xs },
+  // Without `width`, Yoga subtracts the margin before it applies `aspectRatio`.
+  image: { aspectRatio: DEFAULT_ASPECT_RATIO, marginBottom: spacing.xs, width: '100%' },
 });

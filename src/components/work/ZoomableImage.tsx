@@ -27,8 +27,13 @@ const PAN_BUTTONS = [
   { direction: 'right', icon: ArrowRight, offset: { x: -BUTTON_PAN_DISTANCE, y: 0 } },
 ] as const;
 
+interface ZoomableImageProps {
+  work: WorkSummary;
+  onAvailabilityChange?: (isAvailable: boolean) => void;
+}
+
 /** Fills its parent. Zooms and pans by gesture, and with buttons. */
-export function ZoomableImage({ work }: { work: WorkSummary }): ReactNode {
+export function ZoomableImage({ work, onAvailabilityChange }: ZoomableImageProps): ReactNode {
   const { t } = useTranslation();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
@@ -62,6 +67,7 @@ export function ZoomableImage({ work }: { work: WorkSummary }): ReactNode {
             rendition="zoom"
             accessibilityLabel={useImageLabel(work)}
             onLoad={setAspectRatio}
+            onAvailabilityChange={onAvailabilityChange}
             style={fitContainer(aspectRatio, viewportSize)}
           />
         </ResumableZoom>

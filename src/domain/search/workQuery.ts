@@ -20,6 +20,8 @@ export interface WorkQuery {
   /** Any string. One without letters or digits matches every work. */
   text: string;
   filters: WorkFilters;
+  /** Works that precede the others. Ignored when `text` has a search term. */
+  leadingWorkIds?: string[];
 }
 
 export interface ResultPage<Item> {

@@ -8,6 +8,7 @@ import { WorkGrid } from '../../components/work/WorkGrid';
 import type { Artist } from '../../domain/catalogue/artist';
 import { useArtistQuery } from '../../queries/artists';
 import { loadNextPage } from '../../queries/catalogueQuery';
+import { useLeadingWorkIds } from '../../queries/images/offlineOrder';
 import { useWorkSearchQuery } from '../../queries/works';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { Section } from '../../ui/layout/Section';
@@ -15,7 +16,12 @@ import { ArtistProfile } from './ArtistProfile';
 
 function ArtistContent({ artist }: { artist: Artist }): ReactNode {
   const { t } = useTranslation();
-  const worksQuery = useWorkSearchQuery({ text: '', filters: { artistId: artist.id } });
+  const leadingWorkIds = useLeadingWorkIds();
+  const worksQuery = useWorkSearchQuery({
+    text: '',
+    filters: { artistId: artist.id },
+    leadingWorkIds,
+  });
   return (
     <QueryContent query={worksQuery}>
       {({ items, totalCount }) => (

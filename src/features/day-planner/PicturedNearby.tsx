@@ -7,6 +7,7 @@ import { WorkCarousel } from '../../components/work/WorkCarousel';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
+import { useOfflineOrder } from '../../queries/images/offlineOrder';
 import { useServices } from '../../services/services';
 import { listPlaces } from '../../storage/catalogue/places/placeRepository';
 import { Section } from '../../ui/layout/Section';
@@ -31,12 +32,13 @@ export function PicturedNearby({ stopPlaces }: { stopPlaces: PlaceSummary[] }): 
   // A fixed order keeps the query key, and so the pictures, unchanged when stops are reordered.
   const sortedPlaces = [...stopPlaces].sort((first, second) => first.lon - second.lon);
   const worksQuery = useNearbyWorksQuery(sortedPlaces);
+  const works = useOfflineOrder(worksQuery.data);
   if (worksQuery.isPending || worksQuery.data?.length === 0) return null;
 
   return (
     <Section title={t('dayPlanner.picturedNearby')}>
       <QueryContent query={worksQuery}>
-        {(works) => <WorkCarousel items={works.map((work) => ({ work }))} />}
+        {() => <WorkCarousel items={works.map((work) => ({ work }))} />}
       </QueryContent>
     </Section>
   );

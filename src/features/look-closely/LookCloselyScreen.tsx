@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { QueryContent } from '../../components/states/QueryContent';
@@ -12,6 +12,7 @@ const PANEL_HEIGHT = 300;
 
 export function LookCloselyScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
   const workQuery = useWorkQuery(route.params.workId);
+  const [hasImage, setHasImage] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
   // The panel's size is independent of its text, so that a new prompt does not move the image.
@@ -23,9 +24,9 @@ export function LookCloselyScreen({ route }: StaticScreenProps<{ workId: string 
     <QueryContent query={workQuery}>
       {(work) => (
         <View key={work.id} style={[styles.screen, isLandscape && styles.row]}>
-          <ZoomableImage work={work} />
+          <ZoomableImage work={work} onAvailabilityChange={setHasImage} />
           <View style={panelStyle}>
-            <PromptPanel work={work} />
+            <PromptPanel work={work} hasImage={hasImage} />
           </View>
         </View>
       )}

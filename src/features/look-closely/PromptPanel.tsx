@@ -16,11 +16,11 @@ import { TimerControls } from './TimerControls';
 import { PROMPT_DURATION_SECONDS, usePromptTimer } from './usePromptTimer';
 
 /** Holds the timer's state, so that a tick renders this panel and not the image beside it. */
-export function PromptPanel({ work }: { work: Work }): ReactNode {
+export function PromptPanel({ work, hasImage }: { work: Work; hasImage: boolean }): ReactNode {
   const { t } = useTranslation();
   const detailPrompt = useGuideTextsQuery().data?.works[work.id]?.lookingPrompt;
   const prompts = listPrompts(work, detailPrompt, t);
-  const timer = usePromptTimer(prompts.length);
+  const timer = usePromptTimer(prompts.length, hasImage);
   const prompt = prompts[timer.promptIndex];
   const progressLabel = t('lookClosely.position', {
     position: timer.promptIndex + 1,

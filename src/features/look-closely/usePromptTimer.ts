@@ -12,7 +12,7 @@ export interface PromptTimer {
   /** The time spent on the current prompt. */
   elapsedSeconds: number;
   isPaused: boolean;
-  /** Also false in the background, under another screen and after the last prompt. */
+  /** Also false without the image, in the background, under another screen and after the last prompt. */
   isRunning: boolean;
   togglePause: () => void;
   /** A paused timer stays paused, so that the prompts can be read without a time limit. */
@@ -20,12 +20,12 @@ export interface PromptTimer {
   restartTimer: () => void;
 }
 
-export function usePromptTimer(promptCount: number): PromptTimer {
+export function usePromptTimer(promptCount: number, hasImage: boolean): PromptTimer {
   const isScreenActive = useIsScreenActive();
   const [totalSeconds, setTotalSeconds] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const promptIndex = Math.floor(totalSeconds / PROMPT_DURATION_SECONDS);
-  const isRunning = isScreenActive && !isPaused && promptIndex < promptCount;
+  const isRunning = hasImage && isScreenActive && !isPaused && promptIndex < promptCount;
 
   // `promptIndex` restarts the interval, so that the first tick after a skip is not early.
   useEffect(() => {

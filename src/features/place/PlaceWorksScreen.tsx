@@ -5,24 +5,28 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '../../components/states/QueryContent';
 import { WorkGrid } from '../../components/work/WorkGrid';
 import type { Place } from '../../domain/catalogue/place';
+import { useOfflineOrder } from '../../queries/images/offlineOrder';
 import { usePlaceQuery } from '../../queries/places';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { useWorksByPlacesQuery } from '../../queries/works';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 
 function PlaceWorks({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const worksQuery = useWorksByPlacesQuery([place.id]);
+  const works = useOfflineOrder(worksQuery.data);
+  const orderLabel = t(useIsOnline() ? 'place.oldestFirst' : 'images.offlineOrder');
 
   return (
     <QueryContent query={worksQuery}>
-      {(works) => (
+      {() => (
         <WorkGrid
           data={works}
           ListHeaderComponent={
             <ScreenTitle
               variant="title"
               title={place.name}
-              subtitle={`${t('common.workCount', { count: works.length })}, ${t('place.oldestFirst')}`}
+              subtitle={`${t('common.workCount', { count: works.length })}, ${orderLabel}`}
             />
           }
         />

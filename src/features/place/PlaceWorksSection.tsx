@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
 import { WorkCarousel } from '../../components/work/WorkCarousel';
+import { useOfflineOrder } from '../../queries/images/offlineOrder';
 import { useWorksByPlacesQuery } from '../../queries/works';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Section } from '../../ui/layout/Section';
@@ -15,12 +16,13 @@ export function PlaceWorksSection({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const worksQuery = useWorksByPlacesQuery([placeId]);
+  const works = useOfflineOrder(worksQuery.data);
   if (worksQuery.isPending || worksQuery.data?.length === 0) return null;
 
   return (
     <Section title={t('place.picturedHere')}>
       <QueryContent query={worksQuery}>
-        {(works) => (
+        {() => (
           <>
             <WorkCarousel
               items={works.slice(0, MAX_CAROUSEL_WORK_COUNT).map((work) => ({ work }))}

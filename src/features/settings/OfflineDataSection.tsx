@@ -1,32 +1,25 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import { useSavedImageCount } from '../../queries/savedImages';
+import { useSavedImageTotals } from '../../queries/images/savedImages';
 import { useServices } from '../../services/services';
-import { Button } from '../../ui/controls/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
 import { useCatalogueCountsQuery } from './useCatalogueCountsQuery';
 
 const COUNT_NAMES = ['artworkCount', 'photoCount', 'artistCount', 'placeCount'] as const;
 
 export function OfflineDataSection(): ReactNode {
   const { t } = useTranslation();
-  const { dialogs, imageStore, snapshot } = useServices();
+  const { snapshot } = useServices();
   const countsQuery = useCatalogueCountsQuery();
-  const imageCount = Object.keys(snapshot.images).length + useSavedImageCount();
-  const clearCacheMutation = useMutation({
-    mutationFn: () => imageStore.clearCache(),
-    onSuccess: () => dialogs.showToast(t('settings.cacheCleared')),
-  });
+  const imageCount = Object.keys(snapshot.images).length + useSavedImageTotals().imageCount;
 
   return (
-    <Section title={t('settings.offlineData')} footnote={t('settings.cacheNote')}>
+    <Section title={t('settings.offlineData')}>
       {snapshot.manifest.missingSources.length > 0 && (
         <Notice message={t('settings.incompleteCatalogue')} />
       )}
@@ -40,16 +33,6 @@ export function OfflineDataSection(): ReactNode {
           </View>
         )}
       </QueryContent>
-      <Button
-        label={t('settings.clearCache')}
-        isBusy={clearCacheMutation.isPending}
-        onPress={clearCacheMutation.mutate}
-        style={styles.button}
-      />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginTop: spacing.sm },
-});

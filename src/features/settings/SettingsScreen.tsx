@@ -15,6 +15,7 @@ import { ErrorLogSection } from './ErrorLogSection';
 import { LanguageSection } from './LanguageSection';
 import { OfflineDataSection } from './OfflineDataSection';
 import { PlacesRefreshSection } from './PlacesRefreshSection';
+import { SavedImagesSection } from './SavedImagesSection';
 
 const SUBSCREENS = [
   { screen: 'VoiceSettings', icon: Headphones },
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactNode {
         ))}
       </Section>
       <OfflineDataSection />
+      <SavedImagesSection />
       <PlacesRefreshSection />
       <ErrorLogSection />
     </ScrollScreen>

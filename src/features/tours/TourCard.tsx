@@ -41,5 +41,5 @@ export function TourCard({ tour }: { tour: Tour }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingBottom: spacing.lg, paddingTop: spacing.xs },
-  cover: { marginBottom: spacing.xs },
+  cover: { marginBottom: spacing.xs, width: '100%' },
 });

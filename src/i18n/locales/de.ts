@@ -7,6 +7,7 @@ import compare from './de/compare.json';
 import dayPlanner from './de/dayPlanner.json';
 import exhibitions from './de/exhibitions.json';
 import explore from './de/explore.json';
+import images from './de/images.json';
 import journal from './de/journal.json';
 import library from './de/library.json';
 import lookClosely from './de/lookClosely.json';
@@ -33,6 +34,7 @@ export const de = {
   dayPlanner,
   exhibitions,
   explore,
+  images,
   journal,
   library,
   lookClosely,

@@ -7,6 +7,7 @@ import compare from './en/compare.json';
 import dayPlanner from './en/dayPlanner.json';
 import exhibitions from './en/exhibitions.json';
 import explore from './en/explore.json';
+import images from './en/images.json';
 import journal from './en/journal.json';
 import library from './en/library.json';
 import lookClosely from './en/lookClosely.json';
@@ -33,6 +34,7 @@ export const en = {
   dayPlanner,
   exhibitions,
   explore,
+  images,
   journal,
   library,
   lookClosely,

@@ -7,6 +7,7 @@ import compare from './fr/compare.json';
 import dayPlanner from './fr/dayPlanner.json';
 import exhibitions from './fr/exhibitions.json';
 import explore from './fr/explore.json';
+import images from './fr/images.json';
 import journal from './fr/journal.json';
 import library from './fr/library.json';
 import lookClosely from './fr/lookClosely.json';
@@ -33,6 +34,7 @@ export const fr = {
   dayPlanner,
   exhibitions,
   explore,
+  images,
   journal,
   library,
   lookClosely,

@@ -7,6 +7,7 @@ import compare from './it/compare.json';
 import dayPlanner from './it/dayPlanner.json';
 import exhibitions from './it/exhibitions.json';
 import explore from './it/explore.json';
+import images from './it/images.json';
 import journal from './it/journal.json';
 import library from './it/library.json';
 import lookClosely from './it/lookClosely.json';
@@ -33,6 +34,7 @@ export const it = {
   dayPlanner,
   exhibitions,
   explore,
+  images,
   journal,
   library,
   lookClosely,

@@ -1,7 +1,8 @@
 import type { Language } from '../../domain/language';
 import type { SqlExecutor } from '../database';
 
-export type SettingKey = 'language' | 'queryCache' | 'recoveredRowCounts' | `voiceId.${Language}`;
+export type SettingKey =
+  'language' | 'queryCache' | 'recoveredRowCounts' | 'skippedImageIds' | `voiceId.${Language}`;
 
 export async function getSetting(database: SqlExecutor, key: SettingKey): Promise<string | null> {
   const [row] = await database.query<{ value: string }>(

@@ -10,6 +10,13 @@ import { buildWorkFilterSql } from './workFilterSql';
 
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
   const filter = buildWorkFilterSql(terms, query);
+  if (terms.length === 0 && query.leadingWorkIds?.length) {
+    return {
+      sql: `SELECT position ${filter.sql}
+            ORDER BY works.id NOT IN (SELECT value FROM json_each(?)), position`,
+      parameters: [...filter.parameters, JSON.stringify(query.leadingWorkIds)],
+    };
+  }
   if (terms.length === 0) {
     return {
       sql: `SELECT position ${filter.sql} ORDER BY position`,

@@ -1,16 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildWork } from '../../test/builders/catalogueBuilders';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
 import {
   buildCollection,
   buildExhibition,
   EARLIER_TIME,
-} from '../../test/builders/libraryBuilders';
-import { renderWithLibrary } from '../../test/controls/libraryControls';
-import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { pressControl, renderApp } from '../../test/renderApp';
-import { addFavourite } from '../storage/library/favouriteRepository';
-import { openLibrary } from '../storage/library/openLibrary';
+} from '../../../test/builders/libraryBuilders';
+import { renderWithLibrary } from '../../../test/controls/libraryControls';
+import { setAppState } from '../../../test/controls/systemEvents';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { addFavourite } from '../../storage/library/favouriteRepository';
+import { openLibrary } from '../../storage/library/openLibrary';
 
 const BUNDLED_WORK = buildWork({ id: 'nb-1', bundled: true });
 const REMOTE_WORK = buildWork({ id: 'nb-2' });
@@ -59,6 +60,7 @@ it('retries a failed download after reconnection', async () => {
   await renderApp({ services });
   await waitFor(() => expect(services.imageStore.saveImage).toHaveBeenCalled());
 
+  await act(async () => services.device.setOnline(false));
   await act(async () => services.device.setOnline(true));
 
   await waitForSavedImages([REMOTE_WORK.id]);
@@ -68,4 +70,41 @@ it('counts saved and bundled images in Settings', async () => {
   await renderApp({ services, link: 'settings' });
 
   expect(await screen.findByText(/2 stored images/)).toBeOnTheScreen();
+});
+
+it('retries a failed download when the app returns to the foreground', async () => {
+  services.imageStore.saveImage.mockRejectedValueOnce(new Error('Unable to resolve host'));
+  await renderApp({ services });
+  await waitFor(() => expect(services.imageStore.saveImage).toHaveBeenCalled());
+
+  await setAppState('background');
+  await setAppState('active');
+
+  await waitForSavedImages([REMOTE_WORK.id]);
+});
+
+it('shows the size of the saved images in Settings', async () => {
+  await renderApp({ services, link: 'settings' });
+
+  expect(await screen.findByText(/^1 image, 2\sMB$/)).toBeOnTheScreen();
+});
+
+describe('after "Remove saved images" and a restart', () => {
+  beforeEach(async () => {
+    await renderApp({ services, link: 'settings' });
+    await pressControl('Remove saved images');
+    await screen.findByText(/1 image missing/);
+    await renderApp({ services, link: 'settings' });
+    await screen.findByText(/1 image missing/);
+  });
+
+  it('has no saved image', async () => {
+    expect(await services.imageStore.listImages()).toEqual({});
+  });
+
+  it('downloads the images again on request', async () => {
+    await pressControl('Download missing images');
+
+    await waitForSavedImages([REMOTE_WORK.id]);
+  });
 });
