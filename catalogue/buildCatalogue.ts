@@ -6,6 +6,7 @@ import type { SnapshotManifest } from '../src/domain/catalogue/snapshot';
 import type { Tour } from '../src/domain/catalogue/tour';
 import type { Work, WorkDetail } from '../src/domain/catalogue/work';
 import type { Language } from '../src/domain/language';
+import { annotateWorks } from './annotations/annotateWorks';
 import { createArtistRegistry } from './artists/artistRegistry';
 import { createWorkClassifier } from './classification/classifyWork';
 import type { CuratedContent } from './curated/curatedContent';
@@ -53,7 +54,7 @@ export async function buildCatalogue(
   const sikartResponse = files.get(SOURCE_FILE_NAMES.sikart);
   const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse, reporter) : [];
   const artistRegistry = createArtistRegistry(content.artists, sikartArtists);
-  const works = buildWorks({
+  const recordedWorks = buildWorks({
     records: readNationalLibraryRecords(files),
     content,
     resolveArtistId: artistRegistry.resolveArtistId,
@@ -61,6 +62,7 @@ export async function buildCatalogue(
     placeIds: new Set(places.map((place) => place.id)),
   });
   const artists = artistRegistry.listArtists();
+  const works = annotateWorks(recordedWorks, artists);
 
   const dailyWorkIds = content.dailyWorks.map((work) => work.id);
   const dailyWorks = works

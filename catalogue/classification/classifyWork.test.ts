@@ -163,3 +163,12 @@ it.each(['Thun, Rathaus', "L'Hôtel de ville de Thoune", 'La maison de la ville'
     expect(classifyWork(buildRecord({ title })).themes).not.toContain('towns');
   },
 );
+
+it.each([
+  ['Altdorf, Kirche', { name: 'Altdorf (UR)', lat: 46, lon: 8 }],
+  ['Altdorf, Tracht', undefined],
+  ['Mühle bei Altdorf', undefined],
+  ['Thun', undefined],
+])('gives "%s" the settlement %j', (title, expectedSettlement) => {
+  expect(classifyWork(buildRecord({ title })).settlement).toEqual(expectedSettlement);
+});

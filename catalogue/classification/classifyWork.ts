@@ -7,13 +7,13 @@ import { assignThemes, compileThemeRules } from './assignThemes';
 import type { ClassifiableRecord } from './classifiableRecord';
 import { findMentions } from './findMentions';
 import { buildSights, findSight } from './findSight';
-import { buildPlaceIndex, linkPlace } from './linkPlace';
+import { buildPlaceIndex, findDepictedSettlement, linkPlace } from './linkPlace';
 import { buildToponymIndex } from './toponymIndex';
 
 /** An excavation or an archive shares its name with a town but is not what a view of it shows. */
 const DEPICTABLE_CATEGORIES: PlaceCategory[] = ['townscape', 'castle', 'monastery', 'museum'];
 
-type Classification = Pick<Work, 'canton' | 'themes' | 'placeId'>;
+type Classification = Pick<Work, 'canton' | 'themes' | 'placeId' | 'settlement'>;
 
 export function createWorkClassifier(
   gazetteer: Gazetteer,
@@ -50,6 +50,9 @@ export function createWorkClassifier(
       canton,
       themes: assignThemes(record, themePatterns, place),
       placeId: place?.id ?? null,
+      settlement: place
+        ? undefined
+        : findDepictedSettlement(record, canton, titleMentions, placeIndex),
     };
   };
 }

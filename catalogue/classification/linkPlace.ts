@@ -1,3 +1,4 @@
+import type { Settlement } from '../../src/domain/catalogue/annotations/workAnnotations';
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
 import { type Coordinates, getDistanceKm } from '../../src/domain/map/coordinates';
@@ -46,7 +47,7 @@ export function linkPlace(
     .filter(({ role }) => role === 'subject' || role === 'surroundings')
     .map((mention) => restrictToCanton(mention, canton))
     .filter(({ referents }) => referents.length > 0);
-  const settlementCentres = mentions.flatMap((mention) => findSettlementCentre(mention) ?? []);
+  const settlementCentres = mentions.flatMap((mention) => findSettlement(mention) ?? []);
   const findCandidates = (mention: Mention): Place[] =>
     findPlacesByName(mention, index).filter(
       (place) =>
@@ -55,7 +56,7 @@ export function linkPlace(
     );
 
   const namedBuilding = mentions
-    .filter((mention) => findSettlementCentre(mention) === undefined)
+    .filter((mention) => findSettlement(mention) === undefined)
     .flatMap(findCandidates)
     .find(({ category }) => category !== 'townscape');
   if (namedBuilding !== undefined) return namedBuilding;
@@ -81,13 +82,32 @@ export function linkPlace(
   );
 }
 
+/** Returns the settlement that a topographic view is titled with. */
+export function findDepictedSettlement(
+  record: ClassifiableRecord,
+  canton: CantonCode,
+  titleMentions: Mention[],
+  index: PlaceIndex,
+): Settlement | undefined {
+  const [firstMention, ...laterMentions] = titleMentions;
+  if (firstMention?.role !== 'subject' || index.ambiguousKeys.has(firstMention.key))
+    return undefined;
+  if (!isTopographicView(record, index.outlyingSightPattern)) return undefined;
+
+  const settlement = findSettlement(restrictToCanton(firstMention, canton));
+  return settlement &&
+    !laterMentions.some((mention) => containsOtherSettlement(mention, settlement))
+    ? { ...settlement, name: `${settlement.name.replace(/ \(.*\)$/, '')} (${canton})` }
+    : undefined;
+}
+
 /** An overall view of a settlement includes the castle or monastery at its centre. */
 function findCentralLandmark(
   { source, title }: ClassifiableRecord,
   settlement: Mention,
   candidates: Place[],
 ): Place | undefined {
-  const centre = findSettlementCentre(settlement);
+  const centre = findSettlement(settlement);
   // Van Berchem's overall views are of single buildings.
   if (centre === undefined || source === 'vanBerchem' || !isOverallView(title)) return undefined;
   return candidates.find(
@@ -97,7 +117,7 @@ function findCentralLandmark(
 }
 
 /** "Genève, Arare" shows the hamlet and not the city. */
-function containsOtherSettlement({ role, referents }: Mention, townscape: Place): boolean {
+function containsOtherSettlement({ role, referents }: Mention, townscape: Coordinates): boolean {
   return (
     role === 'subject' &&
     referents.every(
@@ -114,9 +134,11 @@ function restrictToCanton(mention: Mention, canton: CantonCode): Mention {
 }
 
 /** Returns undefined unless the mention's most prominent referent is a prominent settlement. */
-function findSettlementCentre({ referents, hasLowProminence }: Mention): Coordinates | undefined {
-  if (hasLowProminence) return undefined;
-  return referents.toSorted((a, b) => b.prominence - a.prominence)[0]?.settlementCentre;
+function findSettlement({ referents, hasLowProminence }: Mention): Settlement | undefined {
+  const [referent] = referents.toSorted((a, b) => b.prominence - a.prominence);
+  if (hasLowProminence || !referent?.settlementCentre) return undefined;
+  const { lat, lon } = referent.settlementCentre;
+  return { name: referent.name, lat, lon };
 }
 
 function findPlacesByName({ key, role, referents }: Mention, index: PlaceIndex): Place[] {

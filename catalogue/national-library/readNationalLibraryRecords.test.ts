@@ -46,6 +46,7 @@ function buildPhotoFile(overrides = {}) {
     title: 'Testland: Markt',
     date: 'Mai 1931 bis Juni 1932',
     date_normalised: '1931-05/1932-06',
+    travel: '',
     photographer: 'Muster, Anna (1900-1940)',
     characteristics: 'schwarz-weiss',
     comments_1: 'Ort unklar | Ein Marktstand',
@@ -141,6 +142,30 @@ describe('a Gugelmann record', () => {
 describe('a Schwarzenbach photograph', () => {
   it.each(['url_emanuscripta', 'url_wikimedia'])('is excluded without %s', (column) => {
     expect(readRecords({ schwarzenbach: buildPhotoFile({ [column]: '' }) })).toEqual([]);
+  });
+
+  it('takes the title from its file name when the cell holds a field label', () => {
+    const url_wikimedia =
+      'https://commons.test/wiki/File%3ACH-NB_-_Hafen_-_Annemarie_Schwarzenbach_-_SLA-Test.jpg';
+
+    const [record] = readRecords({
+      schwarzenbach: buildPhotoFile({ title: 'ID ', url_wikimedia }),
+    });
+
+    expect(record.title).toBe('Hafen');
+  });
+
+  it.each([
+    ['Moskaureise', 'moscow', undefined],
+    ['Zweite USA-Reise?', 'secondUsa', true],
+    ['USA/unklar', undefined, undefined],
+  ])('reads the travel cell "%s" as %s', (travel, expectedJourney, expectedUncertainty) => {
+    const [record] = readRecords({ schwarzenbach: buildPhotoFile({ travel }) });
+
+    expect([record.journey, record.isJourneyUncertain]).toEqual([
+      expectedJourney,
+      expectedUncertainty,
+    ]);
   });
 
   it.each(['captions_1', 'captions_2'])('takes its rights statement from %s', (column) => {

@@ -4,6 +4,7 @@ import { parseCsv } from '../csv';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { parsePartialDates } from '../works/partialDate';
 import type { SourceWorkRecord } from '../works/sourceWorkRecord';
+import { parseJourney } from './parseJourney';
 import { decodeFileName } from './scanFileName';
 import { createScanRecord, parseWorkId } from './scanRecord';
 
@@ -12,6 +13,7 @@ const COLUMNS = [
   'title',
   'date',
   'date_normalised',
+  'travel',
   'photographer',
   'characteristics',
   'comments_1',
@@ -28,20 +30,28 @@ const VALUE_SEPARATOR = '¦';
 export function parseSchwarzenbachPhotos(bytes: Uint8Array): SourceWorkRecord[] {
   return parseCsv(bytes, COLUMNS, SOURCE_FILE_NAMES.schwarzenbach)
     .filter((row) => row.url_emanuscripta && row.url_wikimedia)
-    .map((row) => ({
-      ...createScanRecord(
-        parseWorkId(row.url_helveticarchives),
-        decodeFileName(row.url_wikimedia).replace(/^.*?\/File:/, ''),
-      ),
-      date: parsePhotoDate(row.date, row.date_normalised),
-      title: formatTitle(row.title),
-      shelfMark: row.id_sla,
-      artistNames: row.photographer.split(VALUE_SEPARATOR).filter(isKnownPerson),
-      technique: row.characteristics,
-      isBlackAndWhite: row.characteristics.includes('schwarz-weiss'),
-      rights: findRightsStatement([row.captions_1, row.captions_2]),
-      catalogueText: formatDescription(row.comments_1),
-    }));
+    .map(convertRow);
+}
+
+function convertRow(row: Record<(typeof COLUMNS)[number], string>): SourceWorkRecord {
+  const scanRecord = createScanRecord(
+    parseWorkId(row.url_helveticarchives),
+    decodeFileName(row.url_wikimedia).replace(/^.*?\/File:/, ''),
+  );
+  const title = formatTitle(row.title);
+  return {
+    ...scanRecord,
+    ...parseJourney(row.travel),
+    date: parsePhotoDate(row.date, row.date_normalised),
+    // A cell without a lower-case letter is empty or holds a field label, such as `ID`.
+    title: /\p{Ll}/u.test(title) ? title : scanRecord.title,
+    shelfMark: row.id_sla,
+    artistNames: row.photographer.split(VALUE_SEPARATOR).filter(isKnownPerson),
+    technique: row.characteristics,
+    isBlackAndWhite: row.characteristics.includes('schwarz-weiss'),
+    rights: findRightsStatement([row.captions_1, row.captions_2]),
+    catalogueText: formatDescription(row.comments_1),
+  };
 }
 
 /** Removes the location that Swiss titles repeat at the end, and a colon without a subject. */

@@ -10,7 +10,9 @@ interface WorkInputs {
   records: SourceWorkRecord[];
   content: Pick<CuratedContent, 'dailyWorks' | 'imageMetrics' | 'commonsRecords'>;
   resolveArtistId: ArtistRegistry['resolveArtistId'];
-  classifyWork(record: SourceWorkRecord): Pick<Work, 'canton' | 'themes' | 'placeId'>;
+  classifyWork(
+    record: SourceWorkRecord,
+  ): Pick<Work, 'canton' | 'themes' | 'placeId' | 'settlement'>;
   placeIds: ReadonlySet<string>;
 }
 

@@ -5,10 +5,11 @@ import { formatLifeDates, formatWorkTitle, formatWorkDate } from './workLabels';
 const { t } = createI18n('en');
 
 describe('formatWorkTitle', () => {
-  it('labels an untitled work by its holding collection, canton and shelf mark', () => {
-    const work = buildWorkDetail({ title: '', canton: 'GE', shelfMark: 'GS-TEST-7' });
-
-    expect(formatWorkTitle(work, t)).toBe('Gugelmann Collection, Geneva, GS-TEST-7');
+  it.each([
+    ['GE', 'Untitled view, canton of Geneva'],
+    [null, 'Untitled, Gugelmann Collection'],
+  ])('labels an untitled work of canton %s as "%s"', (canton, expectedLabel) => {
+    expect(formatWorkTitle(buildWorkDetail({ title: '', canton }), t)).toBe(expectedLabel);
   });
 });
 

@@ -5,13 +5,12 @@ import { HOLDING_COLLECTIONS } from '../domain/catalogue/holdingCollection';
 import type { WorkSummary } from '../domain/catalogue/work';
 import type { PartialDate, WorkDate } from '../domain/catalogue/workDate';
 
-/** Returns the title, or the holding collection, canton and shelf mark of an untitled work. */
+/** Returns the title, or a label with the canton or holding collection of an untitled work. */
 export function formatWorkTitle(work: WorkSummary, t: TFunction): string {
   if (work.title) return work.title;
-  const cantonName = work.canton && t(`vocabulary.cantons.${work.canton}`);
-  return [t(HOLDING_COLLECTIONS[work.source].nameKey), cantonName, work.shelfMark]
-    .filter(Boolean)
-    .join(', ');
+  return work.canton
+    ? t('work.untitled.view', { canton: t(`audioGuide.script.cantons.${work.canton}`) })
+    : t('work.untitled.work', { holdingCollection: t(HOLDING_COLLECTIONS[work.source].nameKey) });
 }
 
 function formatPartialDate({ year, month, day }: PartialDate, t: TFunction): string {

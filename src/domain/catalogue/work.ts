@@ -1,3 +1,4 @@
+import type { WorkAnnotations } from './annotations/workAnnotations';
 import type { ArtistReference } from './artist';
 import type { CantonCode } from './canton';
 import type { ColourId } from './colour';
@@ -11,7 +12,7 @@ export type HoldingCollectionId =
   'gugelmann' | 'swissViews' | 'vanBerchem' | 'spelterini' | 'schwarzenbach';
 
 /** A catalogue record. A text field that the sources do not record is an empty string. */
-export interface Work {
+export interface Work extends WorkAnnotations {
   /** The publisher's id with a prefix, such as `nb-<HelveticArchives id>`. */
   id: string;
   kind: WorkKind;

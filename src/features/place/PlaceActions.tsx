@@ -10,9 +10,9 @@ import type { PlaceSummary } from '../../domain/catalogue/place';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
+import { buildDirectionsUrl } from '../../sources/directionsUrl';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
-import { buildDirectionsUrl } from './directionsUrl';
 
 function WishlistButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();

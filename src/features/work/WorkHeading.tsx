@@ -8,6 +8,7 @@ import { formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { PosthumousNote } from './RecordNotes';
 
 export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
           {formatWorkDate(work.date, t) || t('work.undated')}
         </Text>
       </View>
+      <PosthumousNote work={work} />
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { layout } from '../../ui/tokens';
 import { CatalogueEntry } from './CatalogueEntry';
 import { Classification } from './Classification';
 import { Connections } from './Connections';
+import { SettlementBanner } from './SettlementBanner';
 import { VisitPlaceBanner } from './VisitPlaceBanner';
 import { WorkActions } from './WorkActions';
 import { WorkHeading } from './WorkHeading';
@@ -51,6 +52,7 @@ function WorkContent({ work }: { work: WorkDetail }): ReactNode {
       <View style={styles.actions}>
         <GuideButtons workId={work.id} primaryScreen="AudioGuide" />
         {work.placeId && <VisitPlaceBanner placeId={work.placeId} />}
+        {work.settlement && <SettlementBanner settlement={work.settlement} />}
       </View>
       <CatalogueEntry work={work} />
       <ModelWrittenSection title={t('work.inThePicture')} text={imageDescription} />

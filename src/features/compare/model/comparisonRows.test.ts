@@ -44,7 +44,12 @@ describe('buildComparisonRows', () => {
 
   it.each([
     ['artist', { artists: [PAINTER, ENGRAVER] }, { artists: [ENGRAVER] }, 'Beat Stecher'],
-    ['technique', { technique: 'Sepia; Aquarell' }, { technique: 'Aquarell' }, 'Aquarell'],
+    [
+      'technique',
+      { techniques: [{ id: 'sepia' }, { id: 'etching', qualifier: 'coloured' }] },
+      { techniques: [{ id: 'etching' }] },
+      'Etching',
+    ],
     ['themes', { themes: ['lakes', 'boats'] }, { themes: ['boats'] }, 'Boats and harbours'],
   ])('puts the shared value of the %s row first', (field, leftFields, rightFields, label) => {
     const [leftCell] = getCells(compareWorks(leftFields, rightFields), field);

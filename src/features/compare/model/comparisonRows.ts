@@ -45,7 +45,9 @@ function listValues(work: WorkDetail, field: Field, t: TFunction): FieldValue[] 
     case 'date':
       return createValues([formatWorkDate(work.date, t)]);
     case 'technique':
-      return createValues(work.technique.split('; '));
+      return createValues(
+        work.techniques?.map(({ id }) => t(`vocabulary.techniques.${id}`)) ?? [work.technique],
+      );
     case 'dimensions':
       return createValues([work.dimensions]);
     case 'holdingCollection':

@@ -1,4 +1,4 @@
-import { buildPlace } from '../../../test/builders/catalogueBuilders';
+import { buildPlace } from '../../test/builders/catalogueBuilders';
 import { buildDirectionsUrl } from './directionsUrl';
 
 describe('buildDirectionsUrl', () => {

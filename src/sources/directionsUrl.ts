@@ -1,9 +1,12 @@
 import type { PlatformOSType } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Coordinates } from '../domain/map/coordinates';
 
 /** Returns a link for the maps app that the user has chosen on Android, or else for Apple Maps. */
-export function buildDirectionsUrl(place: PlaceSummary, platform: PlatformOSType): string {
+export function buildDirectionsUrl(
+  place: Coordinates & { name: string },
+  platform: PlatformOSType,
+): string {
   const point = `${place.lat},${place.lon}`;
   if (platform !== 'android') return `https://maps.apple.com/?daddr=${point}`;
   // Parentheses delimit the label.
