@@ -4,6 +4,7 @@ import type { Artist } from '../src/domain/catalogue/artist';
 import type { GuideTexts } from '../src/domain/catalogue/guideTexts';
 import type { SnapshotManifest } from '../src/domain/catalogue/snapshot';
 import type { Tour } from '../src/domain/catalogue/tour';
+import type { SnapshotTransportStop } from '../src/domain/catalogue/transportStop';
 import type { Work, WorkDetail } from '../src/domain/catalogue/work';
 import type { Language } from '../src/domain/language';
 import { annotateWorks } from './annotations/annotateWorks';
@@ -21,12 +22,14 @@ import { parseSikartArtists } from './sikart/sikartArtists';
 import type { LoadedSources } from './sources/loadSources';
 import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
 import { buildTours } from './tours/buildTours';
+import { buildSnapshotTransportStops, readTransportStops } from './transport/transportStops';
 import { buildWorks } from './works/buildWorks';
 
 export interface Catalogue extends SnapshotRecords {
   dailyWorks: WorkDetail[];
   placeSourceDates: SnapshotManifest['placeSourceDates'];
   tours: Tour[];
+  transportStops: SnapshotTransportStop[];
   outlines: FeatureCollection;
   guideTexts: Record<Language, GuideTexts>;
 }
@@ -39,15 +42,9 @@ export async function buildCatalogue(
 ): Promise<Catalogue> {
   const gazetteerArchive = files.get(SOURCE_FILE_NAMES.gazetteer);
   const gazetteer = gazetteerArchive ? parseGazetteer(gazetteerArchive) : EMPTY_GAZETTEER;
+  const transportStops = readTransportStops(files);
   const { places, sourceDates } = await buildPlaces(
-    {
-      archives: {
-        kgs: files.get(SOURCE_FILE_NAMES.kgs) ?? null,
-        isos: files.get(SOURCE_FILE_NAMES.isos) ?? null,
-      },
-      content,
-      isMirror,
-    },
+    { files, isMirror, content, transportStops },
     reporter,
   );
 
@@ -81,6 +78,7 @@ export async function buildCatalogue(
     dailyWorks,
     placeSourceDates: sourceDates,
     tours: buildTours(content.tours, places, dailyWorkIds),
+    transportStops: buildSnapshotTransportStops(transportStops),
     outlines: buildOutlines(),
     guideTexts: buildGuideTexts(content.guide),
   };

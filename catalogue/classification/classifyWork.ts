@@ -1,4 +1,8 @@
-import type { Place, PlaceCategory } from '../../src/domain/catalogue/place';
+import {
+  isPlaceFromSource,
+  type Place,
+  type PlaceCategory,
+} from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { Gazetteer } from '../geonames/gazetteer';
@@ -10,7 +14,7 @@ import { buildSights, findSight } from './findSight';
 import { buildPlaceIndex, findDepictedSettlement, linkPlace } from './linkPlace';
 import { buildToponymIndex } from './toponymIndex';
 
-/** An excavation or an archive shares its name with a town but is not what a view of it shows. */
+/** An excavation, an archive or an unlisted museum shares its name with a town, but no view shows it. */
 const DEPICTABLE_CATEGORIES: PlaceCategory[] = ['townscape', 'castle', 'monastery', 'museum'];
 
 type Classification = Pick<Work, 'canton' | 'themes' | 'placeId' | 'settlement'>;
@@ -20,8 +24,8 @@ export function createWorkClassifier(
   places: Place[],
   { themeRules, toponymRules }: Pick<CuratedContent, 'themeRules' | 'toponymRules'>,
 ): (record: ClassifiableRecord) => Classification {
-  const depictablePlaces = places.filter(({ category }) =>
-    DEPICTABLE_CATEGORIES.includes(category),
+  const depictablePlaces = places.filter(
+    (place) => DEPICTABLE_CATEGORIES.includes(place.category) && !isPlaceFromSource(place, 'osm'),
   );
   const toponymIndex = buildToponymIndex(gazetteer, depictablePlaces, toponymRules);
   const placeIndex = buildPlaceIndex(depictablePlaces, toponymRules);

@@ -4,6 +4,7 @@ import { type CommonsRecord, readCommonsRecords } from './commonsRecords';
 import { type CuratedDailyWork, readDailyWorks } from './dailyWorks';
 import { type GuideContent, readGuideContent } from './guideContent';
 import { type ImageMetrics, readImageMetrics } from './imageMetrics';
+import { type PlaceContent, readPlaceContent } from './placeContent';
 import { readPlaceOverrides } from './placeOverrides';
 import { readSources, type Source } from './sources';
 import {
@@ -22,6 +23,7 @@ export interface CuratedContent {
   imageMetrics: Record<string, ImageMetrics>;
   commonsRecords: Record<string, CommonsRecord>;
   placeOverrides: PlaceOverride[];
+  places: PlaceContent;
   tours: TourContent[];
   guide: GuideContent;
   themeRules: ThemeRules;
@@ -38,6 +40,7 @@ export function readCuratedContent(contentDirectory: string): CuratedContent {
     imageMetrics: readImageMetrics(contentDirectory),
     commonsRecords: readCommonsRecords(contentDirectory),
     placeOverrides: readPlaceOverrides(contentDirectory),
+    places: readPlaceContent(contentDirectory),
     tours: readTours(contentDirectory),
     guide: readGuideContent(contentDirectory),
     themeRules: readThemeRules(contentDirectory),

@@ -18,12 +18,16 @@ const workTextSchema = type({
 const workFileSchema = buildLocalizedSchema(workTextSchema);
 const artistTextSchema = sentenceSchema.array().exactlyLength(2);
 const artistsFileSchema = type({ '[string]': buildLocalizedSchema(artistTextSchema) });
+const placeFileSchema = buildLocalizedSchema(
+  sentenceSchema.array().atLeastLength(2).atMostLength(6),
+).and({ 'historicalDictionaryId?': /^\d{6}$/ });
 const techniquesFileSchema = type({ '[string]': buildLocalizedSchema(sentenceSchema) });
 
-/** The texts in all languages, by work id, artist id and German technique term. */
+/** The texts in all languages, by work id, artist id, place id and German technique term. */
 export interface GuideContent {
   works: Record<string, typeof workFileSchema.infer>;
   artists: typeof artistsFileSchema.infer;
+  places: Record<string, typeof placeFileSchema.infer>;
   techniques: typeof techniquesFileSchema.infer;
 }
 
@@ -36,6 +40,12 @@ export function readGuideContent(contentDirectory: string): GuideContent {
   return {
     works,
     artists: readJsonFile(path.join(guideDirectory, 'artists.json'), artistsFileSchema),
+    places: Object.fromEntries(
+      listJsonFilePaths(path.join(guideDirectory, 'places')).map((filePath) => [
+        path.basename(filePath, '.json'),
+        readJsonFile(filePath, placeFileSchema),
+      ]),
+    ),
     techniques: readJsonFile(path.join(guideDirectory, 'techniques.json'), techniquesFileSchema),
   };
 }

@@ -2,27 +2,15 @@ import path from 'node:path';
 
 import { type } from 'arktype';
 
-import { CANTON_CODES } from '../../src/domain/catalogue/canton';
 import { type Place, PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import { listJsonFilePaths, readJsonFile } from '../json';
 import { buildLocalizedSchema } from './localizedSchema';
-
-/** The date of the KGS file that the stops' facts were checked against. */
-export const TOUR_STOPS_DATE = '2026-09-26';
+import { createRequiredPlace, requiredPlaceSchema } from './placeContent';
 
 const localizedTextSchema = buildLocalizedSchema(type('string > 0'));
 
 const stopSchema = type({
-  place: {
-    id: /^(?:kgs|isos)-\d+$/,
-    category: type.enumerated(...PLACE_CATEGORIES),
-    name: 'string > 0',
-    municipality: 'string > 0',
-    canton: type.enumerated(...CANTON_CODES),
-    lat: 'number',
-    lon: 'number',
-    isApproximate: 'boolean',
-  },
+  place: requiredPlaceSchema,
   text: localizedTextSchema,
 });
 
@@ -48,10 +36,5 @@ export function readTours(contentDirectory: string): TourContent[] {
 export function listTourStops(tours: TourContent[]): Place[] {
   const stops = tours.flatMap((tour) => tour.stops);
   const placesById = new Map(stops.map(({ place }) => [place.id, place]));
-  return [...placesById.values()].map((place) => ({
-    ...place,
-    description: '',
-    updatedAt: TOUR_STOPS_DATE,
-    curation: 'tour-stop',
-  }));
+  return [...placesById.values()].map(createRequiredPlace);
 }

@@ -16,6 +16,12 @@ function selectGuideTexts(content: GuideContent, language: Language): GuideTexts
   return {
     works: selectTranslations(content.works, language),
     artists: selectTranslations(content.artists, language),
+    places: Object.fromEntries(
+      Object.entries(content.places).map(([placeId, text]) => [
+        placeId,
+        { sentences: text[language], historicalDictionaryId: text.historicalDictionaryId ?? null },
+      ]),
+    ),
     techniques: selectTranslations(content.techniques, language),
   };
 }

@@ -4,6 +4,7 @@ import {
   SNAPSHOT_FILE_EXTENSION,
   type SnapshotManifest,
   TOURS_FILE_NAME,
+  TRANSPORT_STOPS_FILE_NAME,
 } from '../../src/domain/catalogue/snapshot';
 import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
 import { getYearBounds } from '../../src/domain/catalogue/workDate';
@@ -32,6 +33,7 @@ export function buildSnapshotFiles(
     ...artistFiles,
     ...placeFiles,
     [TOURS_FILE_NAME]: JSON.stringify(catalogue.tours),
+    [TRANSPORT_STOPS_FILE_NAME]: JSON.stringify(catalogue.transportStops),
     [OUTLINES_FILE_NAME]: JSON.stringify(catalogue.outlines),
   };
   for (const language of LANGUAGES) {

@@ -4,6 +4,7 @@ import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventory
 import { readCuratedContent } from '../curated/curatedContent';
 import { listTourStops } from '../curated/tourContent';
 import { CONTENT_DIRECTORY } from '../directories';
+import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 import { buildPlaces } from './buildPlaces';
 
 const EINSIEDELN_NUMBER = 4774;
@@ -19,20 +20,28 @@ const ARCHIVES = {
 
 const content = readCuratedContent(CONTENT_DIRECTORY);
 
-async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
-  const { places } = await buildPlaces(
-    { archives: ARCHIVES, content, isMirror },
-    createFakeReporter(),
+function buildFromSources(
+  sources: Partial<Record<'isos' | 'kgs' | 'openStreetMap', Uint8Array>>,
+  inputs: Partial<Parameters<typeof buildPlaces>[0]> = {},
+  reporter = createFakeReporter(),
+) {
+  const files = new Map(
+    Object.entries(sources).map(([key, bytes]) => [
+      SOURCE_FILE_NAMES[key as keyof typeof sources],
+      bytes,
+    ]),
   );
+  return buildPlaces({ files, content, isMirror: false, transportStops: [], ...inputs }, reporter);
+}
+
+async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
+  const { places } = await buildFromSources(ARCHIVES, { isMirror });
   return places.find((place) => place.id === placeId);
 }
 
 describe('buildPlaces', () => {
   it('returns the date of each inventory', async () => {
-    const { sourceDates } = await buildPlaces(
-      { archives: ARCHIVES, content, isMirror: false },
-      createFakeReporter(),
-    );
+    const { sourceDates } = await buildFromSources(ARCHIVES);
 
     expect(sourceDates).toEqual({ kgs: '2026-12-01', isos: '2026-11-15' });
   });
@@ -62,7 +71,7 @@ describe('buildPlaces', () => {
     const isos = buildIsosArchive([...sites, { siteNumber: 100, name: '' }]);
     const reporter = createFakeReporter();
 
-    await buildPlaces({ archives: { kgs: null, isos }, content, isMirror: false }, reporter);
+    await buildFromSources({ isos }, {}, reporter);
 
     expect(reporter.messages).toEqual([expect.stringContaining('Skipped record isos-100')]);
   });
@@ -70,16 +79,11 @@ describe('buildPlaces', () => {
   it('names a truncated archive', async () => {
     const archives = { ...ARCHIVES, kgs: ARCHIVES.kgs.subarray(0, -30) };
 
-    await expect(
-      buildPlaces({ archives, content, isMirror: false }, createFakeReporter()),
-    ).rejects.toThrow('kgs-inventory.xtf.zip is invalid');
+    await expect(buildFromSources(archives)).rejects.toThrow('kgs-inventory.xtf.zip is invalid');
   });
 
   it('has places in all six categories without any archive', async () => {
-    const { places } = await buildPlaces(
-      { archives: { kgs: null, isos: null }, content, isMirror: false },
-      createFakeReporter(),
-    );
+    const { places } = await buildFromSources({});
 
     expect(new Set(places.map((place) => place.category))).toEqual(new Set(PLACE_CATEGORIES));
   });

@@ -10,6 +10,8 @@ export const SOURCE_FILE_NAMES = {
   sikart: 'sikart-artists.json',
   kgs: 'kgs-inventory.xtf.zip',
   isos: 'isos-inventory.xtf.zip',
+  openStreetMap: 'osm-museums-castles.json',
+  transportStops: 'public-transport-stops.csv',
   gazetteer: 'geonames-ch.zip',
 } as const;
 

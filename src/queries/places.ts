@@ -1,7 +1,13 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Place, PlaceSummary } from '../domain/catalogue/place';
-import { getPlace, getPlacesByIds, listPlaces } from '../storage/catalogue/places/placeRepository';
+import type { IsoDate } from '../domain/time/zurichTime';
+import {
+  getPlace,
+  getPlacesByIds,
+  listOpenPlaceIds,
+  listPlaces,
+} from '../storage/catalogue/places/placeRepository';
 import { searchPlaces, type PlaceSearchResult } from '../storage/catalogue/search/searchPlaces';
 import { useCatalogueQuery } from './catalogueQuery';
 
@@ -11,6 +17,13 @@ export function usePlaceQuery(placeId: string): UseQueryResult<Place | null> {
 
 export function useAllPlacesQuery(): UseQueryResult<PlaceSummary[]> {
   return useCatalogueQuery(['allPlaces'], listPlaces);
+}
+
+/** Omits the places whose hours on `date` are unknown. */
+export function useOpenPlaceIdsQuery(date: IsoDate): UseQueryResult<string[]> {
+  return useCatalogueQuery(['openPlaceIds', date], (catalogue) =>
+    listOpenPlaceIds(catalogue, date),
+  );
 }
 
 /** Omits unknown ids. The old result stays, as placeholder data, while new ids load. */

@@ -4,6 +4,8 @@ import type { PlaceInventory } from '../domain/catalogue/placeInventory';
 export interface FetchPlacesOptions {
   /** The ETag of the saved places, or null to fetch unconditionally. */
   etag: string | null;
+  /** The longest wait for the response's headers, and for each part of its body. */
+  idleTimeoutMs: number;
   signal: AbortSignal;
 }
 
@@ -12,6 +14,6 @@ export type FetchPlacesResult =
 
 export interface PlacesSource {
   id: PlaceSourceId;
-  /** Rejects when the request fails, `signal` aborts it, or the file cannot be parsed. */
+  /** Rejects when the request fails or times out, `signal` aborts it, or the file cannot be parsed. */
   fetchPlaces(options: FetchPlacesOptions): Promise<FetchPlacesResult>;
 }

@@ -1,5 +1,7 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
-import type { Place } from '../../src/domain/catalogue/place';
+import type { OpeningHours, OpenInterval } from '../../src/domain/catalogue/openingHours';
+import { createPlace, type Place } from '../../src/domain/catalogue/place';
+import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
 
 export function buildWork(overrides: Partial<Work> = {}): Work {
@@ -56,9 +58,9 @@ export function buildArtist(overrides: Partial<Artist> = {}): Artist {
 }
 
 export function buildPlace(overrides: Partial<Place> = {}): Place {
-  return {
+  const place = createPlace({
     id: 'kgs-1',
-    category: 'castle',
+    category: overrides.category ?? 'castle',
     name: 'Schloss Testberg',
     municipality: 'Testwil',
     canton: 'BE',
@@ -67,6 +69,19 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     isApproximate: false,
     description: '',
     updatedAt: '2026-09-01',
-    ...overrides,
+  });
+  return { ...place, ...overrides };
+}
+
+/** Closed on Mondays and open during `intervals` on other days, from 2024 to 2028. */
+export function buildOpeningHours(intervals: OpenInterval[] = [[600, 1020]]): OpeningHours {
+  return {
+    dataDate: '2024-01-01',
+    dayPatterns: [[], intervals],
+    weekRuns: [[261, [0, 1, 1, 1, 1, 1, 1]]],
   };
+}
+
+export function buildTransportStop(overrides: Partial<TransportStop> = {}): TransportStop {
+  return { number: 8500001, name: 'Testwil', mode: 'train', lat: 46.761, lon: 7.63, ...overrides };
 }

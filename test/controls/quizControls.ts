@@ -32,7 +32,7 @@ export function createQuizServices(questionType = 'canton', { hasImages = true }
     });
   });
   const workTexts = Object.fromEntries(works.map((work) => [work.id, GUIDE_TEXT]));
-  const guideTexts = { en: { works: workTexts, artists: {}, techniques: {} } };
+  const guideTexts = { en: { works: workTexts, artists: {}, places: {}, techniques: {} } };
   return createFakeServices({ works, artists: ARTISTS, guideTexts, hasImages });
 }
 

@@ -6,7 +6,7 @@ import { SEARCH_INDEX_STATEMENTS } from '../../src/storage/catalogue/search/sear
 import { type Database, openDatabase } from '../../src/storage/database';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
 
-export function addSearchText(place: Place) {
+function addSearchText(place: Place) {
   return { ...place, ...buildPlaceSearchText(place) };
 }
 

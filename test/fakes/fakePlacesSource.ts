@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import type { PlaceSourceId } from '../../src/domain/catalogue/place';
 import type { PlaceRecord } from '../../src/domain/catalogue/placeInventory';
 import type { FetchPlacesOptions, PlacesSource } from '../../src/services/placesSource';
@@ -20,12 +22,10 @@ export function createFakePlacesSource(id: PlaceSourceId) {
     simulateFailure(error = new Error('Request failed with HTTP status 500')) {
       handleRequest = () => Promise.reject(error);
     },
-    /** Leaves each request pending until its signal aborts. */
+    /** Sends no data, so each request rejects after its `idleTimeoutMs`. */
     simulateTimeout() {
-      handleRequest = ({ signal }) =>
-        new Promise((_resolve, reject) => {
-          signal.addEventListener('abort', () => reject(new Error('Request was cancelled')));
-        });
+      handleRequest = ({ idleTimeoutMs }) =>
+        pTimeout(new Promise<never>(() => undefined), { milliseconds: idleTimeoutMs });
     },
   };
 }

@@ -1,5 +1,6 @@
 import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
+import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
 import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
@@ -8,14 +9,16 @@ import {
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
+  TRANSPORT_STOPS_FILE_NAME,
 } from '../../src/domain/catalogue/snapshot';
 import type { Tour } from '../../src/domain/catalogue/tour';
+import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work } from '../../src/domain/catalogue/work';
 import { type Language, LANGUAGES } from '../../src/domain/language';
 import type { CatalogueSnapshot } from '../../src/services/catalogueSnapshot';
 import { buildPlace, buildWorkDetail } from '../builders/catalogueBuilders';
 
-const EMPTY_GUIDE_TEXTS: GuideTexts = { works: {}, artists: {}, techniques: {} };
+const EMPTY_GUIDE_TEXTS: GuideTexts = { works: {}, artists: {}, places: {}, techniques: {} };
 
 export interface FakeSnapshotOptions {
   /** Those with `bundled: true` are the daily works. */
@@ -24,6 +27,7 @@ export interface FakeSnapshotOptions {
   /** The date of each inventory is the `updatedAt` of its first place. */
   places?: Place[];
   tours?: Tour[];
+  transportStops?: TransportStop[];
   guideTexts?: Partial<Record<Language, GuideTexts>>;
   version?: string;
   hasImages?: boolean;
@@ -56,6 +60,7 @@ export function createFakeSnapshot({
   artists = [],
   places = [],
   tours = [],
+  transportStops = [],
   guideTexts = {},
   version = 'test-version',
   hasImages = true,
@@ -76,6 +81,7 @@ export function createFakeSnapshot({
     ['artists-0.snapshot', records.artists],
     ['places-0.snapshot', records.places],
     [TOURS_FILE_NAME, tours],
+    [TRANSPORT_STOPS_FILE_NAME, buildSnapshotTransportStops(transportStops)],
     [OUTLINES_FILE_NAME, { type: 'FeatureCollection', features: [] }],
   ]);
   for (const language of LANGUAGES) {

@@ -4,6 +4,8 @@ export interface GuideTexts {
   works: Record<string, { description: string[]; lookingPrompt: string }>;
   /** Two sentences, by the id of an artist of a daily work. */
   artists: Record<string, string[]>;
+  /** By place id. `historicalDictionaryId` is an article of the Historical Dictionary of Switzerland. */
+  places: Record<string, { sentences: string[]; historicalDictionaryId: string | null }>;
   /** By the catalogue's German term, such as `Umrissradierung`. */
   techniques: Record<string, string>;
 }

@@ -7,6 +7,7 @@ import type { WorkDetail } from './work';
 export const SNAPSHOT_FILE_EXTENSION = 'snapshot';
 
 export const TOURS_FILE_NAME = `tours.${SNAPSHOT_FILE_EXTENSION}`;
+export const TRANSPORT_STOPS_FILE_NAME = `transport-stops.${SNAPSHOT_FILE_EXTENSION}`;
 export const OUTLINES_FILE_NAME = `outlines.${SNAPSHOT_FILE_EXTENSION}`;
 
 export function getGuideTextsFileName(language: Language): string {

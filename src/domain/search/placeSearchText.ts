@@ -28,9 +28,15 @@ const CATEGORY_NAMES: Partial<Record<PlaceCategory, string>> = {
 };
 
 /** Shared by the build and the refresh, so bundled and refreshed places are indexed identically. */
-export function buildPlaceSearchText({ name, municipality, canton, category }: Place): SearchText {
+export function buildPlaceSearchText(place: Place): SearchText {
+  const { name, alternativeNames, municipality, canton, categories } = place;
   return buildSearchText({
     names: [name],
-    context: [municipality, CANTON_NAMES[canton] ?? '', CATEGORY_NAMES[category] ?? ''],
+    aliases: alternativeNames,
+    context: [
+      municipality,
+      CANTON_NAMES[canton] ?? '',
+      ...categories.map((category) => CATEGORY_NAMES[category] ?? ''),
+    ],
   });
 }

@@ -125,7 +125,12 @@ describe('AudioGuideScreen', () => {
   });
 
   it('marks the model-written sentences', async () => {
-    const en = { works: {}, artists: {}, techniques: { Aquatinta: 'Aquatint gives tones.' } };
+    const en = {
+      works: {},
+      artists: {},
+      places: {},
+      techniques: { Aquatinta: 'Aquatint gives tones.' },
+    };
 
     await startGuide(createFakeServices({ guideTexts: { en } }));
 

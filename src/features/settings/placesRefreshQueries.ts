@@ -15,6 +15,7 @@ import { queryKeys } from '../../queries/queryKeys';
 import { useServices } from '../../services/services';
 import { refreshPlaces } from '../../storage/catalogue/places/placeRefresh';
 import { getPlaceSourceStates } from '../../storage/catalogue/places/placeRepository';
+import { importTransportStops } from '../../storage/catalogue/places/transportStopRepository';
 
 /** A failure is data here, because only successful queries are persisted. */
 interface RefreshState {
@@ -37,13 +38,16 @@ export function useLastRefreshQuery(): UseQueryResult<RefreshState> {
 }
 
 export function useRefreshPlacesMutation(): UseMutationResult<RefreshState, Error, void> {
-  const { clock, logError, placesSources } = useServices();
+  const { clock, logError, placesSources, snapshot } = useServices();
   const { getCatalogue } = useDatabases();
   const queryClient = useQueryClient();
 
   return useMutation({
     async mutationFn() {
-      const outcomes = await refreshPlaces(await getCatalogue(), placesSources);
+      const catalogue = await getCatalogue();
+      // The refresh finds the nearest stop of each new place.
+      await importTransportStops(catalogue, snapshot);
+      const outcomes = await refreshPlaces(catalogue, placesSources);
       const failures = outcomes.filter((outcome) => outcome.status === 'failed');
       for (const failure of failures) logError('refreshPlaces', failure.errorMessage);
       return {

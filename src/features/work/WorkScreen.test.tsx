@@ -79,7 +79,10 @@ describe('Work detail', () => {
   it('labels the image with its model-written description', async () => {
     const works = { 'nb-2': { description: ['A lake.', 'Two boats.'], lookingPrompt: 'Look.' } };
 
-    await renderWork({}, { guideTexts: { en: { works, artists: {}, techniques: {} } } });
+    await renderWork(
+      {},
+      { guideTexts: { en: { works, artists: {}, places: {}, techniques: {} } } },
+    );
 
     expect(await screen.findByRole('button', { name: 'A lake. Two boats.' })).toBeOnTheScreen();
   });

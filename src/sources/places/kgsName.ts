@@ -1,3 +1,5 @@
+import { qualifyGenericName } from './genericName';
+
 // KGS has no name field. Its description is either a building with a list of annexes ("Schloss mit
 // Park") or a toponym with a list of finds ("Testberg, römischer Gutshof / Gräberfeld").
 
@@ -10,12 +12,6 @@ const BUILDING_DESCRIPTION = /^[^,]+(?::|,? (?:mit|avec|con|puis)) /;
 const ALTERNATIVE_SEPARATOR = / [/&-] |, /;
 const ANNEX_SEPARATOR =
   /[,:] | [/&-] | (?:mit|avec|con|cun|puis) | (?:et|und) (?:arsenal|dépendances|fontaine|park|ses|umgebung)\b/i;
-
-/** An optional adjective and a building type, without a proper name. */
-const GENERIC_GERMAN_NAME =
-  /^(?:(?:Alte|Ehemalige|Historische|Naturhistorische|Neue|Obere|Untere)[rs]? )?(?:Burg|Kunsthalle|Kunsthaus|Kunstmuseum|Museum|Schloss|Schlössli|Staatsarchiv|Stadtarchiv|Stiftsbezirk|Weiherschloss|Wohnturm|\S+(?:abtei|kloster|priorat))$/;
-const GENERIC_FRENCH_NAME =
-  /^(?:Abbaye|Château|Manoir|Prieuré|Tour|Couvent des Capucins|Musée(?: d['’]art et d['’]histoire| des Beaux-Arts| romain)?)$/;
 
 /** Each rule matches a site's finds; the first match gives the name. */
 const SITE_NAME_RULES: [finds: RegExp, formatName: (toponym: string) => string][] = [
@@ -48,17 +44,9 @@ function buildSiteName(toponyms: string, finds: string): string {
   return `${toponym}, ${getTextBefore(findsOfOnePeriod, ANNEX_SEPARATOR)}`;
 }
 
-function formatFrenchGenitive(municipality: string): string {
-  if (municipality.startsWith('Le ')) return `du ${municipality.slice('Le '.length)}`;
-  if (municipality.startsWith('Les ')) return `des ${municipality.slice('Les '.length)}`;
-  return /^[AEÉIOUY]/.test(municipality) ? `d'${municipality}` : `de ${municipality}`;
-}
-
 function buildBuildingName(rawDescription: string, municipality: string): string {
   const name = getTextBefore(rawDescription, ANNEX_SEPARATOR).replace(/^Sogenannte[rs]? /, '');
-  if (GENERIC_GERMAN_NAME.test(name)) return `${name} ${municipality}`;
-  if (GENERIC_FRENCH_NAME.test(name)) return `${name} ${formatFrenchGenitive(municipality)}`;
-  return name;
+  return qualifyGenericName(name, municipality);
 }
 
 /** Shortens `rawDescription` to a name that identifies the object in a list. */

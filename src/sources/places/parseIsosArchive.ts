@@ -19,12 +19,18 @@ const SETTLEMENT_LABELS = new Map<string, Record<RegionLanguage, string>>([
   ['spezialfall', { de: 'Spezialfall', fr: 'Cas particulier', it: 'Caso particolare' }],
 ]);
 
+function restoreLeadingArticle(name: string): string {
+  return name.replace(/^(.+), (L[ae]|Les)$/, '$2 $1').replace(/^(.+), (L['’])$/, '$2$1');
+}
+
 /** Turns "Pommerats, Les (Saignelégier)" into "Les Pommerats". */
 function buildSiteName(rawName: string): string {
-  return rawName
-    .replace(/ \(.*/, '')
-    .replace(/^(.+), (L[ae]|Les)$/, '$2 $1')
-    .replace(/^(.+), (L['’])$/, '$2$1');
+  return restoreLeadingArticle(rawName.replace(/ \(.*/, ''));
+}
+
+/** The field can repeat the site's name. No municipality's name has a comma. */
+function buildMunicipality(rawName: string): string {
+  return restoreLeadingArticle(rawName).replace(/, .*/, '');
 }
 
 /** `name` also occurs inside other children, so only direct children are searched. */
@@ -42,7 +48,7 @@ function readSite(site: XmlElement): PlaceRecord {
     id: `isos-${findText(site, 'id')}`,
     category: 'townscape',
     name: buildSiteName(rawName),
-    municipality: findText(findChild(site, 'gemeinde'), 'Text'),
+    municipality: buildMunicipality(findText(findChild(site, 'gemeinde'), 'Text')),
     canton,
     ...coordinates,
     description: `${rawName}\n${label}`.trim(),

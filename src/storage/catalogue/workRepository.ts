@@ -5,6 +5,7 @@ import type { SnapshotWork } from '../../domain/search/snapshotRecords';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
+import { buildPlaceIdsQuery } from './places/placeIdSql';
 
 export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
   'id',
@@ -88,7 +89,7 @@ export function listWorksByPlaces(
   return selectWorkSummaries(
     database,
     `FROM works JOIN work_records USING (position)
-     WHERE place_id IN (SELECT value FROM json_each(?))
+     WHERE place_id IN (${buildPlaceIdsQuery('json_each(?)')})
      ORDER BY record ->> '$.date.year' NULLS LAST, position`,
     [JSON.stringify(placeIds)],
   );

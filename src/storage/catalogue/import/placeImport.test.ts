@@ -1,16 +1,11 @@
 import { buildPlace } from '../../../../test/builders/catalogueBuilders';
 import {
-  addSearchText,
   buildPlaceSnapshot,
   findIndexedPlaceIds,
   openPlaceDatabase,
 } from '../../../../test/database/placeDatabase';
-import {
-  getPlace,
-  getPlaceSourceStates,
-  listPlaces,
-  replacePlaces,
-} from '../places/placeRepository';
+import { getPlace, getPlaceSourceStates, listPlaces } from '../places/placeRepository';
+import { replacePlaces } from '../places/placeUpdate';
 import { importSnapshotPlaces } from './placeImport';
 
 const REFRESHED_CASTLE = buildPlace({ name: 'Wolkenstein', lat: 47, updatedAt: '2026-12-01' });
@@ -20,7 +15,7 @@ const NEWER_DATE = '2027-01-01';
 async function openRefreshedDatabase() {
   const database = await openPlaceDatabase([buildPlace()]);
   const version = { sourceId: 'kgs', date: '2026-12-01', etag: '"v2"' } as const;
-  await replacePlaces(database, version, [addSearchText(REFRESHED_CASTLE)]);
+  await replacePlaces(database, version, [REFRESHED_CASTLE]);
   return database;
 }
 
@@ -73,11 +68,23 @@ describe('importSnapshotPlaces', () => {
 
     it('adds the stops of new tours', async () => {
       const database = await openRefreshedDatabase();
-      const tourStop = buildPlace({ id: 'kgs-2', curation: 'tour-stop' });
+      const tourStop = buildPlace({ id: 'kgs-2', curation: 'required' });
 
       await importSnapshotPlaces(database, buildPlaceSnapshot([tourStop], OLDER_DATE));
 
       expect(await getPlace(database, tourStop.id)).toEqual(tourStop);
+    });
+
+    it('applies new visitor information to the newer places', async () => {
+      const database = await openRefreshedDatabase();
+      const website = 'https://example.ch/';
+
+      await importSnapshotPlaces(
+        database,
+        buildPlaceSnapshot([buildPlace({ website })], OLDER_DATE),
+      );
+
+      expect(await getPlace(database, 'kgs-1')).toEqual({ ...REFRESHED_CASTLE, website });
     });
 
     it('applies a new override without changing the newer coordinates', async () => {

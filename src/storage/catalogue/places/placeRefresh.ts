@@ -1,20 +1,16 @@
-import type { PlaceSourceId } from '../../../domain/catalogue/place';
-import {
-  addMissingTourStops,
-  convertInventoryToPlaces,
-} from '../../../domain/catalogue/placeInventory';
-import { buildPlaceSearchText } from '../../../domain/search/placeSearchText';
-import { mapInTimeSlices } from '../../../domain/time/mapInTimeSlices';
+import pTimeout from 'p-timeout';
+
+import type { Place, PlaceSourceId } from '../../../domain/catalogue/place';
+import { convertInventoryToPlaces } from '../../../domain/catalogue/placeInventory';
 import type { FetchPlacesResult, PlacesSource } from '../../../services/placesSource';
 import type { Database } from '../../database';
-import {
-  getPlacesByIds,
-  getPlaceSourceStates,
-  listCuratedPlaces,
-  replacePlaces,
-} from './placeRepository';
+import { getPlaceSourceStates, listSourcePlaces } from './placeRepository';
+import { replacePlaces, updatePlaces } from './placeUpdate';
+import { findNearestStop } from './transportStopRepository';
 
-const REFRESH_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
+/** Bounds a transfer that is never idle but very slow. */
+const TOTAL_TIMEOUT_MS = 600_000;
 
 export type PlaceRefreshOutcome =
   | { sourceId: PlaceSourceId; status: 'updated' | 'not-modified' }
@@ -23,18 +19,16 @@ export type PlaceRefreshOutcome =
 async function fetchWithTimeout(
   source: PlacesSource,
   etag: string | null,
-  timeoutMs: number,
+  idleTimeoutMs: number,
 ): Promise<FetchPlacesResult> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    return await source.fetchPlaces({ etag, signal: controller.signal });
+    const result = source.fetchPlaces({ etag, idleTimeoutMs, signal: controller.signal });
+    return await pTimeout(result, { milliseconds: TOTAL_TIMEOUT_MS });
   } catch (error) {
-    // Expo's fetch rejects an aborted request with a generic error.
-    if (controller.signal.aborted) throw new Error(`Request timed out after ${timeoutMs} ms`);
+    // Stops the transfer of a rejected body, which would otherwise continue natively.
+    controller.abort();
     throw error;
-  } finally {
-    clearTimeout(timer);
   }
 }
 
@@ -46,35 +40,45 @@ function assertPlausibleCount(placeCount: number, savedPlaceCount: number): void
   }
 }
 
+/** Finds the nearest stop of each place that is not in `savedPlaces` at the same position. */
+async function updateNearestStops(
+  database: Database,
+  places: Place[],
+  savedPlaces: Place[],
+): Promise<Place[]> {
+  const savedPlacesById = new Map(savedPlaces.map((place) => [place.id, place]));
+  const updatedPlaces: Place[] = [];
+  for (const place of places) {
+    const savedPlace = savedPlacesById.get(place.id);
+    const isUnmoved = savedPlace?.lat === place.lat && savedPlace.lon === place.lon;
+    updatedPlaces.push(
+      isUnmoved ? place : { ...place, nearestStop: await findNearestStop(database, place) },
+    );
+  }
+  return updatedPlaces;
+}
+
 async function refreshSource(
   database: Database,
   source: PlacesSource,
-  timeoutMs: number,
+  idleTimeoutMs: number,
 ): Promise<'updated' | 'not-modified'> {
   const states = await getPlaceSourceStates(database);
   const savedState = states.find((state) => state.sourceId === source.id);
-  const result = await fetchWithTimeout(source, savedState?.etag ?? null, timeoutMs);
+  const result = await fetchWithTimeout(source, savedState?.etag ?? null, idleTimeoutMs);
   if (result.status === 'not-modified') return 'not-modified';
 
-  const curatedPlaces = await listCuratedPlaces(database, source.id);
-  const { places, invalidRecords } = await convertInventoryToPlaces(
-    source.id,
-    result,
-    curatedPlaces,
-  );
-  assertPlausibleCount(places.length, savedState?.placeCount ?? 0);
+  const savedPlaces = await listSourcePlaces(database, source.id);
+  const curatedPlaces = savedPlaces.filter((place) => place.curation !== undefined);
+  const inventory = await convertInventoryToPlaces(source.id, result, curatedPlaces);
+  assertPlausibleCount(inventory.places.length, savedState?.placeCount ?? 0);
 
   // An invalid record keeps its saved place, to which the user's library can refer.
-  const invalidIds = invalidRecords.map((record) => record.id);
-  places.push(...(await getPlacesByIds(database, invalidIds)));
-
-  const tourStops = curatedPlaces.filter((place) => place.curation === 'tour-stop');
-  const indexedPlaces = await mapInTimeSlices(addMissingTourStops(places, tourStops), (place) => ({
-    ...place,
-    ...buildPlaceSearchText(place),
-  }));
+  const invalidIds = new Set(inventory.invalidRecords.map((record) => record.id));
+  const retainedPlaces = savedPlaces.filter((place) => invalidIds.has(place.id));
+  const places = await updatePlaces(savedPlaces, [...inventory.places, ...retainedPlaces]);
   const version = { sourceId: source.id, date: result.date, etag: result.etag };
-  await replacePlaces(database, version, indexedPlaces);
+  await replacePlaces(database, version, await updateNearestStops(database, places, savedPlaces));
   return 'updated';
 }
 
@@ -85,12 +89,15 @@ async function refreshSource(
 export function refreshPlaces(
   database: Database,
   sources: readonly PlacesSource[],
-  timeoutMs = REFRESH_TIMEOUT_MS,
+  idleTimeoutMs = IDLE_TIMEOUT_MS,
 ): Promise<PlaceRefreshOutcome[]> {
   return Promise.all(
     sources.map(async (source): Promise<PlaceRefreshOutcome> => {
       try {
-        return { sourceId: source.id, status: await refreshSource(database, source, timeoutMs) };
+        return {
+          sourceId: source.id,
+          status: await refreshSource(database, source, idleTimeoutMs),
+        };
       } catch (error) {
         return { sourceId: source.id, status: 'failed', errorMessage: String(error) };
       }

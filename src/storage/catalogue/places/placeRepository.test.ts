@@ -1,17 +1,14 @@
-import { buildPlace } from '../../../../test/builders/catalogueBuilders';
-import {
-  addSearchText,
-  findIndexedPlaceIds,
-  openPlaceDatabase,
-} from '../../../../test/database/placeDatabase';
+import { buildOpeningHours, buildPlace } from '../../../../test/builders/catalogueBuilders';
+import { findIndexedPlaceIds, openPlaceDatabase } from '../../../../test/database/placeDatabase';
 import { listSimilarWords } from '../search/indexedWords';
 import {
   getPlace,
   getPlacesByIds,
   getPlaceSourceStates,
+  listOpenPlaceIds,
   listPlaces,
-  replacePlaces,
 } from './placeRepository';
+import { replacePlaces } from './placeUpdate';
 
 const CASTLE = buildPlace({ id: 'kgs-1', name: 'Zinnenburg' });
 const VILLAGE = buildPlace({
@@ -20,7 +17,7 @@ const VILLAGE = buildPlace({
   category: 'townscape',
   isApproximate: true,
 });
-const NEW_CASTLE = addSearchText(buildPlace({ id: 'kgs-2', name: 'Wolkenstein' }));
+const NEW_CASTLE = buildPlace({ id: 'kgs-2', name: 'Wolkenstein' });
 const NEW_VERSION = { sourceId: 'kgs', date: '2026-12-01', etag: '"v2"' } as const;
 
 describe('place queries', () => {
@@ -48,6 +45,34 @@ describe('place queries', () => {
     const places = await getPlacesByIds(database, [VILLAGE.id, 'kgs-9', CASTLE.id]);
 
     expect(places).toEqual([VILLAGE, CASTLE]);
+  });
+
+  it('returns a place under the merged id by which it was requested', async () => {
+    const database = await openPlaceDatabase([{ ...CASTLE, mergedIds: ['osm-n1'] }]);
+
+    expect(await getPlace(database, 'osm-n1')).toEqual({
+      ...CASTLE,
+      id: 'osm-n1',
+      mergedIds: [CASTLE.id],
+    });
+  });
+
+  it('lists every category of a place', async () => {
+    const database = await openPlaceDatabase([{ ...CASTLE, categories: ['castle', 'museum'] }]);
+
+    expect(await listPlaces(database)).toMatchObject([{ categories: ['castle', 'museum'] }]);
+  });
+
+  it.each([
+    ['2027-01-04', []],
+    ['2027-01-05', [CASTLE.id]],
+  ])('lists the places that are known to be open on %s', async (date, expectedIds) => {
+    const database = await openPlaceDatabase([
+      { ...CASTLE, openingHours: buildOpeningHours() },
+      VILLAGE,
+    ]);
+
+    expect(await listOpenPlaceIds(database, date)).toEqual(expectedIds);
   });
 });
 

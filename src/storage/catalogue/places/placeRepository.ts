@@ -1,43 +1,54 @@
-import type {
-  Place,
-  PlaceSourceId,
-  PlaceSourceState,
-  PlaceSummary,
+import { getDayHours, type OpeningHours } from '../../../domain/catalogue/openingHours';
+import {
+  listPlaceIds,
+  type Place,
+  type PlaceCategory,
+  type PlaceSourceId,
+  type PlaceSourceState,
+  type PlaceSummary,
 } from '../../../domain/catalogue/place';
-import type { SnapshotPlace } from '../../../domain/search/snapshotRecords';
-import type { Database, SqlExecutor } from '../../database';
-import { updateIndexedWords } from '../search/indexedWords';
-import { type PlaceSourceVersion, writeSourcePlaces } from './placeWrites';
+import { mapInTimeSlices } from '../../../domain/time/mapInTimeSlices';
+import type { IsoDate } from '../../../domain/time/zurichTime';
+import type { SqlExecutor } from '../../database';
+import { buildSourceCondition } from './placeWrites';
 
-interface PlaceRow extends Omit<Place, 'curation' | 'isApproximate'> {
-  curation: Place['curation'] | null;
-  isApproximate: number;
-}
-
-const SUMMARY_COLUMNS = 'places.id, category, name, municipality, canton, lat, lon';
-const PLACE_COLUMNS = `${SUMMARY_COLUMNS}, is_approximate AS isApproximate, description,
-  updated_at AS updatedAt, curation`;
-
-function convertPlaceRow({ curation, ...row }: PlaceRow): Place {
-  return { ...row, isApproximate: row.isApproximate === 1, ...(curation && { curation }) };
+interface SummaryRow extends Omit<PlaceSummary, 'categories' | 'isArtMuseum'> {
+  categories: string;
+  isArtMuseum: number;
 }
 
 /** Returns all places, ordered by name without regard to case or accents. */
-export function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  return database.query(`SELECT ${SUMMARY_COLUMNS} FROM places ORDER BY sort_key, id`);
+export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
+  const rows = await database.query<SummaryRow>(
+    `SELECT id, category, categories, name, municipality, canton, lat, lon,
+       is_art_museum AS isArtMuseum, prominence
+     FROM places ORDER BY sort_key, id`,
+  );
+  return rows.map((row) => ({
+    ...row,
+    categories: JSON.parse(row.categories) as PlaceCategory[],
+    isArtMuseum: row.isArtMuseum === 1,
+  }));
 }
 
-/** Returns the places in the order of `placeIds`, omitting unknown ids. */
+/**
+ * Returns the places in the order of `placeIds`, omitting unknown ids. A place that is requested by
+ * a merged id has that as its `id`, so that callers can match it with their reference.
+ */
 export async function getPlacesByIds(
   database: SqlExecutor,
   placeIds: readonly string[],
 ): Promise<Place[]> {
-  const rows = await database.query<PlaceRow>(
-    `SELECT ${PLACE_COLUMNS} FROM json_each(?) AS requested
-     JOIN places ON places.id = requested.value ORDER BY requested.key`,
+  const rows = await database.query<{ id: string; record: string }>(
+    `SELECT place_ids.id, json(record) AS record FROM json_each(?) AS requested
+     JOIN place_ids ON place_ids.id = requested.value
+     JOIN places ON places.id = place_ids.place_id ORDER BY requested.key`,
     [JSON.stringify(placeIds)],
   );
-  return rows.map(convertPlaceRow);
+  return rows.map(({ id, record }) => {
+    const place = JSON.parse(record) as Place;
+    return { ...place, id, mergedIds: listPlaceIds(place).filter((otherId) => otherId !== id) };
+  });
 }
 
 export async function getPlace(database: SqlExecutor, placeId: string): Promise<Place | null> {
@@ -45,15 +56,27 @@ export async function getPlace(database: SqlExecutor, placeId: string): Promise<
   return place ?? null;
 }
 
-export async function listCuratedPlaces(
+/** Returns the places that are known to be open at some time of `date`. */
+export async function listOpenPlaceIds(database: SqlExecutor, date: IsoDate): Promise<string[]> {
+  const rows = await database.query<{ id: string; schedule: string }>(
+    'SELECT id, opening_hours AS schedule FROM places WHERE opening_hours IS NOT NULL',
+  );
+  return rows
+    .filter(
+      ({ schedule }) => getDayHours(JSON.parse(schedule) as OpeningHours, date).status === 'open',
+    )
+    .map((row) => row.id);
+}
+
+/** Returns the places that a refresh of `sourceId` replaces. */
+export async function listSourcePlaces(
   database: SqlExecutor,
   sourceId: PlaceSourceId,
 ): Promise<Place[]> {
-  const rows = await database.query<PlaceRow>(
-    `SELECT ${PLACE_COLUMNS} FROM places WHERE curation IS NOT NULL AND id LIKE ? || '-%'`,
-    [sourceId],
+  const rows = await database.query<{ record: string }>(
+    `SELECT json(record) AS record FROM places WHERE ${buildSourceCondition('id', sourceId)}`,
   );
-  return rows.map(convertPlaceRow);
+  return mapInTimeSlices(rows, (row) => JSON.parse(row.record) as Place);
 }
 
 /** Returns the state of each source that has been imported or refreshed, ordered by source id. */
@@ -63,17 +86,4 @@ export function getPlaceSourceStates(database: SqlExecutor): Promise<PlaceSource
        (SELECT count(*) FROM places WHERE places.id LIKE place_sources.id || '-%') AS placeCount
      FROM place_sources ORDER BY id`,
   );
-}
-
-/** Replaces one source's places together with its date and ETag, in one transaction. */
-export function replacePlaces(
-  database: Database,
-  version: PlaceSourceVersion,
-  places: readonly SnapshotPlace[],
-): Promise<void> {
-  const jsonArray = JSON.stringify(places);
-  return database.runTransaction(async (transaction) => {
-    await writeSourcePlaces(transaction, version, [jsonArray]);
-    await updateIndexedWords(transaction, 'place_search');
-  });
 }

@@ -2,6 +2,7 @@ import { buildCenturyMask, buildThemeMask } from '../../../domain/search/filterM
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlValue } from '../../../services/sqlite';
+import { buildPlaceIdsQuery } from '../places/placeIdSql';
 import { buildMatchExpression } from './matchExpression';
 import type { SqlFragment } from './sqlFragment';
 
@@ -13,7 +14,7 @@ export const WORK_CONDITIONS = {
   canton: 'works.canton = ?',
   colour: 'works.colour = ?',
   theme: 'works.theme_mask & ?',
-  place: 'works.place_id = ?',
+  place: `works.place_id IN (${buildPlaceIdsQuery('(SELECT ? AS value)')})`,
 };
 
 /** Returns the FROM and WHERE clauses that select the works matching `terms` and the filters. */
