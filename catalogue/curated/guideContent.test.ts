@@ -9,12 +9,21 @@ const WORK_TEXT = {
   lookingPrompt: 'Who is rowing?',
 };
 const WORK_FILE = { de: WORK_TEXT, en: WORK_TEXT, fr: WORK_TEXT, it: WORK_TEXT };
+const PLACE_TEXT = ['A castle stands by the lake.', 'Look for the cellar.'];
+const PLACE_FILE = {
+  historicalDictionaryId: '000001',
+  de: PLACE_TEXT,
+  en: PLACE_TEXT,
+  fr: PLACE_TEXT,
+  it: PLACE_TEXT,
+};
 
 function createContentDirectory(workFile) {
   const contentDirectory = createTemporaryDirectory();
   writeSortedJsonFile(path.join(contentDirectory, 'guide/works/nb-1.json'), workFile);
   writeSortedJsonFile(path.join(contentDirectory, 'guide/artists.json'), {});
   writeSortedJsonFile(path.join(contentDirectory, 'guide/techniques.json'), {});
+  writeSortedJsonFile(path.join(contentDirectory, 'guide/places/kgs-1.json'), PLACE_FILE);
   return contentDirectory;
 }
 
@@ -25,6 +34,12 @@ describe('readGuideContent', () => {
     const content = readGuideContent(contentDirectory);
 
     expect(content.works).toEqual({ 'nb-1': WORK_FILE });
+  });
+
+  it('reads the file of a place', () => {
+    const content = readGuideContent(createContentDirectory(WORK_FILE));
+
+    expect(content.places).toEqual({ 'kgs-1': PLACE_FILE });
   });
 
   it('names the file and the language of a missing translation', () => {

@@ -93,7 +93,11 @@ describe('importSnapshotPlaces', () => {
 
       await importSnapshotPlaces(database, buildPlaceSnapshot([buildPlace(override)], OLDER_DATE));
 
-      expect(await getPlace(database, 'kgs-1')).toEqual({ ...REFRESHED_CASTLE, ...override, categories: ['museum'] });
+      expect(await getPlace(database, 'kgs-1')).toEqual({
+        ...REFRESHED_CASTLE,
+        ...override,
+        categories: ['museum'],
+      });
     });
   });
 });
