@@ -19,7 +19,7 @@ const TIMESTAMP = EARLIER_TIME.toISOString();
 
 const BACKUP = {
   format: 'swiss-art-museum-guide-backup',
-  version: 1,
+  version: 2,
   exportedAt: TIMESTAMP,
   library: buildLibraryContent({
     favourites: WORK_IDS.map((workId) => ({ workId, createdAt: TIMESTAMP })),
@@ -74,6 +74,7 @@ const SCREENS: Screen[] = [
   { path: 'library/exhibitions/exhibition-1/preview' },
   { path: 'library/journal' },
   { path: 'library/journal/entry-1' },
+  { path: 'library/journal-trash' },
   { path: 'library/wishlist' },
   { path: 'settings/voice' },
   { path: 'settings/backup' },

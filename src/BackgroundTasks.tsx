@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useWidgetUpdates } from './hooks/useWidgetUpdates';
 import { useDatabases } from './queries/databases';
 import { useSavedImageSync } from './queries/images/useSavedImageSync';
+import { useRetentionCleanup } from './queries/retention';
 import { useServices } from './services/services';
 
 /** Work that starts after the first screen has rendered. */
@@ -14,6 +15,7 @@ export function BackgroundTasks(): null {
     getCatalogue().catch((error: unknown) => logError('openCatalogue', error));
   }, [getCatalogue, logError]);
   useSavedImageSync();
+  useRetentionCleanup();
   useWidgetUpdates();
   return null;
 }

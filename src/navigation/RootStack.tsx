@@ -12,6 +12,7 @@ import { DayPlanScreen } from '../features/day-planner/DayPlanScreen';
 import { DayPlansScreen } from '../features/day-planner/DayPlansScreen';
 import { JournalEntryScreen } from '../features/journal/JournalEntryScreen';
 import { JournalScreen } from '../features/journal/JournalScreen';
+import { JournalTrashScreen } from '../features/journal/trash/JournalTrashScreen';
 import { AddWorkScreen } from '../features/library/add-work/AddWorkScreen';
 import { CollectionScreen } from '../features/library/collections/CollectionScreen';
 import { CollectionsScreen } from '../features/library/collections/CollectionsScreen';
@@ -101,6 +102,7 @@ export const RootStack = createNativeStackNavigator({
       // One route per `entryId`, so that two entries never share editor state.
       getId: ({ params }: { params?: { entryId?: string } }) => params?.entryId,
     },
+    JournalTrash: { screen: JournalTrashScreen, linking: 'library/journal-trash' },
     Wishlist: { screen: WishlistScreen, linking: 'library/wishlist' },
 
     VoiceSettings: { screen: VoiceSettingsScreen, linking: 'settings/voice' },

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenImages } from '../components/image/ScreenImages';
 import { ErrorState } from '../components/states/ErrorState';
+import { UndoProvider } from '../components/undo/UndoProvider';
 import { useServices } from '../services/services';
 import { ContentColumn } from '../ui/layout/ContentColumn';
 import { spacing } from '../ui/tokens';
@@ -42,7 +43,9 @@ export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactN
         FallbackComponent={RenderErrorFallback}
         onError={(error) => logError('renderScreen', error)}
       >
-        <ScreenImages>{children}</ScreenImages>
+        <ScreenImages>
+          <UndoProvider>{children}</UndoProvider>
+        </ScreenImages>
       </ErrorBoundary>
     </View>
   );

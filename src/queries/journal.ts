@@ -16,6 +16,7 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from '../storage/library/journalRepository';
+import { copyEntryToTrash, moveEntryToTrash } from '../storage/library/journalTrashRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 
 export type JournalSubject = { workId: string } | { placeId: string };
@@ -24,8 +25,10 @@ type SubjectKey = 'placeId' | 'workId';
 
 export interface JournalEntryChange {
   entry: JournalEntryInput;
-  /** True for a new entry whose edits have all been undone. It is not stored. */
+  /** A blank entry is not stored. */
   isBlank: boolean;
+  /** Earlier texts of the entry, for the trash. */
+  erasedTexts: string[];
 }
 
 /** The loaded pages as one list, newest first. While disabled, a write causes no refetch. */
@@ -66,8 +69,13 @@ function saveEntryOrDraft(library: Database, entry: JournalEntryInput, now: Date
 export function useSaveJournalEntryMutation(): UseMutationResult<void, Error, JournalEntryChange> {
   return useLibraryMutation(
     'journalEntries',
-    (library, { entry, isBlank }: JournalEntryChange, now) =>
-      isBlank ? deleteJournalEntry(library, entry.id) : saveEntryOrDraft(library, entry, now),
+    async (library, { entry, isBlank, erasedTexts }: JournalEntryChange, now) => {
+      // The copies come first, so that a failure in between loses no text.
+      for (const text of erasedTexts) await copyEntryToTrash(library, { ...entry, text }, now);
+      await (isBlank
+        ? deleteJournalEntry(library, entry.id)
+        : saveEntryOrDraft(library, entry, now));
+    },
     { suppressesErrorAlert: true },
   );
 }
@@ -85,5 +93,5 @@ export function useUnlinkJournalSubjectMutation(
 }
 
 export function useDeleteJournalEntryMutation(): UseMutationResult<void, Error, string> {
-  return useLibraryMutation('journalEntries', deleteJournalEntry);
+  return useLibraryMutation('journalEntries', moveEntryToTrash);
 }

@@ -6,7 +6,7 @@ import type { LibrarySection } from '../domain/library/libraryContent';
 export type QueryId = readonly [name: string, ...parameters: unknown[]];
 
 /** The unit of invalidation in `library.db`. Every write also invalidates `summary`. */
-export type LibraryScope = LibrarySection | 'settings' | 'summary';
+export type LibraryScope = LibrarySection | 'drafts' | 'settings' | 'summary';
 
 /** The fixed second element prevents a record id from colliding with another query's name. */
 export type LibraryQueryId = readonly [

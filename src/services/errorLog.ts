@@ -9,6 +9,7 @@ type Operation =
   | 'cancelSpeech'
   | 'checkScreenReader'
   | 'checkTileAvailability'
+  | 'deleteExpiredRows'
   | 'encodeImage'
   | 'getNetworkState'
   | 'loadFonts'

@@ -1,19 +1,23 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { validateText, type TextField } from '../../domain/library/limits';
+import { Notice } from '../../ui/feedback/Notice';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Sheet } from '../../ui/layout/Sheet';
 import { spacing } from '../../ui/tokens';
 import { LimitedTextField } from './LimitedTextField';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useDraft } from './useDraft';
 import { useFormSubmission } from './useFormSubmission';
 
 interface TextFormSheetProps<Field extends TextField> {
   title: string;
   isOpen: boolean;
+  /** Identifies the form and its record across launches, such as `wishlistNote/<placeId>`. */
+  draftKey: string;
   fields: { field: Field; label: string; multiline?: boolean }[];
   initialTexts: Record<Field, string>;
   /** When it rejects, the sheet stays open with its input. */
@@ -21,10 +25,14 @@ interface TextFormSheetProps<Field extends TextField> {
   onClose: () => void;
 }
 
-/** A form of limited text fields. Closing it with unsaved input requires confirmation. */
+/**
+ * A form of limited text fields. Closing it with unsaved input requires confirmation, and after a
+ * killed process it reopens with that input.
+ */
 export function TextFormSheet<Field extends TextField>({
   title,
   isOpen,
+  draftKey,
   fields,
   initialTexts,
   onSave,
@@ -33,29 +41,40 @@ export function TextFormSheet<Field extends TextField>({
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const firstInputRef = useRef<TextInput>(null);
-  const [editedTexts, setEditedTexts] = useState<Record<Field, string> | null>(null);
+  const acceptsInputRef = useRef(isOpen);
+  const draft = useDraft(draftKey);
   const [wasOpen, setWasOpen] = useState(isOpen);
-  const texts = editedTexts ?? initialTexts;
+  const texts: Record<Field, string> = { ...initialTexts, ...draft.texts };
   const hasChanges = fields.some(({ field }) => texts[field].trim() !== initialTexts[field]);
   const areTextsValid = fields.every(({ field }) => !validateText(field, texts[field]).violation);
   const { isSubmitted, submitForm, resetSubmission } = useFormSubmission({
     canSave: isOpen && areTextsValid,
     saveInput: () => onSave(texts),
-    onSaved: onClose,
+    onSaved: closeForm,
   });
-  useDiscardGuard(isOpen && hasChanges);
+  useDiscardGuard(isOpen && hasChanges, draft.discardTexts);
 
-  // Resets on opening, because on iOS the fields still emit events while the sheet is closing.
+  // On iOS the fields still emit events while the sheet is closing.
+  useEffect(() => {
+    acceptsInputRef.current = isOpen;
+  }, [isOpen]);
+
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
-    if (isOpen) {
-      setEditedTexts(null);
-      resetSubmission();
-    }
+    if (isOpen) resetSubmission();
+  }
+
+  function changeText(field: Field, text: string): void {
+    if (acceptsInputRef.current) draft.setTexts({ ...draft.texts, [field]: text });
+  }
+
+  function closeForm(): void {
+    draft.discardTexts();
+    onClose();
   }
 
   async function requestClose(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onClose();
+    if (!hasChanges || (await confirmDiscard())) closeForm();
   }
 
   return (
@@ -69,6 +88,7 @@ export function TextFormSheet<Field extends TextField>({
     >
       <ScrollScreen>
         <View style={styles.form}>
+          {draft.isRestored && hasChanges && <Notice message={t('library.draftRestored')} />}
           {fields.map(({ field, label, multiline }, index) => (
             <LimitedTextField
               key={field}
@@ -80,7 +100,7 @@ export function TextFormSheet<Field extends TextField>({
               // The input grows instead, and the sheet scrolls to keep the caret above the keyboard.
               scrollEnabled={!multiline}
               value={texts[field]}
-              onChangeText={(text) => setEditedTexts({ ...texts, [field]: text })}
+              onChangeText={(text) => changeText(field, text)}
               onSubmitEditing={fields.length === 1 && !multiline ? submitForm : undefined}
             />
           ))}

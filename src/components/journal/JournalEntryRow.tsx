@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getExcerpt } from '../../domain/library/excerpt';
 import type { JournalEntry } from '../../domain/library/records';
 import { useOpenJournalEntry } from '../../hooks/useOpenJournalEntry';
 import { formatDate } from '../../i18n/format';
@@ -10,13 +11,6 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
-
-/** Fills three lines on a tablet, and limits the text that is laid out and announced. */
-const EXCERPT_PATTERN = /^[\s\S]{0,320}/u;
-
-function getExcerpt(text: string): string {
-  return EXCERPT_PATTERN.exec(text.trim())?.[0].replace(/\s+/g, ' ') ?? '';
-}
 
 interface JournalEntryRowProps {
   entry: JournalEntry;

@@ -8,9 +8,9 @@ import {
   type CountField,
   INTEGER_LIMITS,
   type IntegerField,
+  isWithinTextLimit,
   replaceLoneSurrogates,
   type TextField,
-  validateText,
 } from './limits';
 
 function areDistinct(keys: string[]): boolean {
@@ -31,7 +31,7 @@ function defineId(): Type<string> {
 }
 
 function defineText(field: TextField): Type<string> {
-  return type('string').narrow((text) => validateText(field, text).violation === null);
+  return type('string').narrow((text) => isWithinTextLimit(field, text));
 }
 
 function defineInteger(field: IntegerField): Type<number> {

@@ -13,8 +13,18 @@ describe('validateText', () => {
     expect(validateText(field, 'a'.repeat(maxLength + 1)).violation).toBe('tooLong');
   });
 
-  it('reports a required text of only whitespace as empty', () => {
-    expect(validateText('collectionName', ' \n\u00A0').violation).toBe('empty');
+  it.each([
+    ['whitespace', ' \n\u00A0'],
+    ['a zero-width space', '\u200B'],
+    ['a joiner and a variation selector', '\u200D\uFE0F'],
+    ['a soft hyphen', '\u00AD'],
+    ['a Hangul filler', '\u3164'],
+  ])('reports a required text of only %s as empty', (_, text) => {
+    expect(validateText('collectionName', text).violation).toBe('empty');
+  });
+
+  it('accepts a name of one emoji sequence', () => {
+    expect(validateText('collectionName', '👩‍🎨').violation).toBeNull();
   });
 
   it('counts the code points of any trimmed text', () => {

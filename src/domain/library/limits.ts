@@ -41,6 +41,8 @@ export interface TextValidation {
   violation: 'empty' | 'tooLong' | null;
 }
 
+/** Excludes spaces, controls, format characters, combining marks, Hangul fillers and blank Braille. */
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u3164\uFFA0\u2800]/u;
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 const SURROGATE_PAIR_OR_LONE_SURROGATE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 
@@ -52,8 +54,15 @@ function countCodePoints(text: string): number {
 export function validateText(field: TextField, text: string): TextValidation {
   const { min, max: maxLength } = TEXT_LIMITS[field];
   const length = countCodePoints(text.trim());
-  if (length < min) return { length, maxLength, violation: 'empty' };
+  if (min > 0 && !VISIBLE_CHARACTER.test(text)) return { length, maxLength, violation: 'empty' };
   return { length, maxLength, violation: length > maxLength ? 'tooLong' : null };
+}
+
+/** Unlike a form, storage accepts a name of invisible characters, which version 1 could store. */
+export function isWithinTextLimit(field: TextField, text: string): boolean {
+  const { min, max } = TEXT_LIMITS[field];
+  const length = countCodePoints(text.trim());
+  return length >= min && length <= max;
 }
 
 /** UTF-8 cannot encode a lone surrogate, and SQLite bindings differ in what they substitute. */
@@ -65,8 +74,9 @@ export function replaceLoneSurrogates(text: string): string {
 
 /** Returns `text` as it is stored, or throws `TextLengthError`. */
 export function parseText(field: TextField, text: string): string {
-  const { length, violation } = validateText(field, text);
-  if (violation) throw new TextLengthError(field, length, TEXT_LIMITS[field]);
+  if (!isWithinTextLimit(field, text)) {
+    throw new TextLengthError(field, countCodePoints(text.trim()), TEXT_LIMITS[field]);
+  }
   return replaceLoneSurrogates(text.trim());
 }
 

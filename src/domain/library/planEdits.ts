@@ -62,6 +62,26 @@ export function removeStop(stopId: string): PlanEdit {
   return ({ stops }) => ({ stops: stops.filter((stop) => stop.id !== stopId) });
 }
 
+/** Inserts `stop` at its index in `previousPlan`, with the durations of its legs. */
+function restoreStop(previousPlan: DayPlanInput, stop: DayPlanStopInput): PlanEdit {
+  const index = previousPlan.stops.indexOf(stop);
+  return ({ stops, legDurations }) => ({
+    stops: [...stops.slice(0, index), stop, ...stops.slice(index)],
+    legDurations: [...legDurations, ...previousPlan.legDurations],
+  });
+}
+
+/** Returns an edit for each stop with a note or title that is not among `remainingStops`. */
+export function listStopRestorations(
+  previousPlan: DayPlanInput,
+  remainingStops: DayPlanStopInput[],
+): PlanEdit[] {
+  return previousPlan.stops
+    .filter((stop) => stop.note !== '' || stop.title !== '')
+    .filter((stop) => !remainingStops.some(({ id }) => id === stop.id))
+    .map((stop) => restoreStop(previousPlan, stop));
+}
+
 function updateStop(
   stopId: string,
   getChanges: (stop: DayPlanStopInput) => Partial<DayPlanStopInput>,

@@ -50,6 +50,13 @@ export interface JournalEntry extends JournalEntryInput {
   updatedAt: IsoTimestamp;
 }
 
+/** A deleted or emptied journal entry. Its `text` can exceed the limit. */
+export interface TrashedJournalEntry extends JournalEntryInput {
+  trashId: number;
+  createdAt: IsoTimestamp;
+  deletedAt: IsoTimestamp;
+}
+
 export interface WishlistItem {
   placeId: string;
   /** An empty string when there is no note. */

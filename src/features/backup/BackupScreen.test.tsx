@@ -108,7 +108,7 @@ describe('import', () => {
     ['not a backup from this app', buildPickedFile('{}')],
     [
       'newer version',
-      buildPickedFile(VERSION_1_BACKUP_TEXT.replace('"version": 1', '"version": 2')),
+      buildPickedFile(VERSION_1_BACKUP_TEXT.replace('"version": 1', '"version": 999')),
     ],
     ['larger than 50 MB', { ...buildPickedFile(''), sizeBytes: 50_000_001 }],
   ])('names the cause "%s"', async (cause, file) => {

@@ -107,6 +107,7 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
       <TextFormSheet
         title={t('dayPlanner.rename')}
         isOpen={isRenaming}
+        draftKey={`dayPlanTitle/${plan.id}`}
         fields={[{ field: 'dayPlanTitle', label: t('dayPlanner.titleLabel') }]}
         initialTexts={{ dayPlanTitle: plan.title }}
         onSave={({ dayPlanTitle }) => saveEdit(() => ({ title: dayPlanTitle }))}

@@ -5,12 +5,13 @@ import type { PlanEdit } from '../../domain/library/planEdits';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
-import { useDeleteDayPlanMutation, useUpdateDayPlanMutation } from '../../queries/dayPlans';
+import { useDeleteDayPlanMutation } from '../../queries/dayPlans';
 import {
   useDeletePlanEventsMutation,
   useExportPlanMutation,
   type ExportOutcome,
 } from './calendar/calendarMutations';
+import { useUndoablePlanEdit } from './useUndoablePlanEdit';
 
 export interface CalendarState {
   isBusy: boolean;
@@ -33,7 +34,7 @@ export function usePlanActions(planId: string, places: readonly PlaceSummary[]):
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useDestructiveConfirmation();
-  const planUpdate = useUpdateDayPlanMutation();
+  const saveUndoableEdit = useUndoablePlanEdit(planId);
   const planDeletion = useDeleteDayPlanMutation();
   const planExport = useExportPlanMutation(planId, places);
   const eventDeletion = useDeletePlanEventsMutation(planId);
@@ -41,7 +42,7 @@ export function usePlanActions(planId: string, places: readonly PlaceSummary[]):
 
   function saveEdit(edit: PlanEdit): Promise<void> {
     if (!planExport.isPending) planExport.reset();
-    return planUpdate.mutateAsync({ planId, edit });
+    return saveUndoableEdit(edit);
   }
 
   function exportPlan(): void {

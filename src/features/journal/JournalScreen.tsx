@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { JournalListRow } from './JournalListRow';
+import { TrashLink } from './trash/TrashLink';
 
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {
   return <JournalListRow entry={item} />;
@@ -47,7 +48,12 @@ export function JournalScreen(): ReactNode {
             renderItem={renderEntry}
             onEndReached={() => loadNextPage(journalQuery)}
             onEndReachedThreshold={2}
-            ListHeaderComponent={<ScreenTitle title={t('journal.title')} />}
+            ListHeaderComponent={
+              <>
+                <ScreenTitle title={t('journal.title')} />
+                <TrashLink />
+              </>
+            }
             ListEmptyComponent={
               <EmptyState
                 icon={NotebookPen}

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAutosave } from '../../components/forms/useAutosave';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
+import { RETENTION_DAYS } from '../../domain/library/retention';
+import { getDeviceDate } from '../../domain/time/deviceDate';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
@@ -11,8 +14,9 @@ import {
   useSaveJournalEntryMutation,
   type JournalEntryChange,
 } from '../../queries/journal';
-import { useZurichDate } from '../../services/useZurichDate';
-import { useAutosave } from './useAutosave';
+import { useServices } from '../../services/services';
+import { applyEntryChanges, createEditorState, isEntryBlank } from './model/editorState';
+import { useSaveBeforeClose } from './useSaveBeforeClose';
 
 interface JournalEditor {
   entry: JournalEntryInput;
@@ -33,15 +37,6 @@ function buildNewEntry(params: JournalEntryParams, date: IsoDate): JournalEntryI
   return { id: entryId, date, workId, placeId, text: '' };
 }
 
-function hasSameContent(first: JournalEntryInput, second: JournalEntryInput): boolean {
-  return (
-    first.text.trim() === second.text.trim() &&
-    first.date === second.date &&
-    first.workId === second.workId &&
-    first.placeId === second.placeId
-  );
-}
-
 /** Holds the editor's copy of an entry, and saves each change. */
 export function useJournalEditor(
   params: JournalEntryParams,
@@ -49,28 +44,29 @@ export function useJournalEditor(
 ): JournalEditor {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const today = useZurichDate();
+  const { clock } = useServices();
   const requestConfirmation = useDestructiveConfirmation();
   const saveMutation = useSaveJournalEntryMutation();
   const deleteMutation = useDeleteJournalEntryMutation();
   const { autosaver, status } = useAutosave<JournalEntryChange>(saveMutation.mutateAsync);
-  const [isNew] = useState(storedEntry === null);
-  const [initialEntry] = useState(() =>
-    storedEntry ? getEditableFields(storedEntry) : buildNewEntry(params, today),
+  const [state, setState] = useState(() =>
+    storedEntry
+      ? createEditorState(getEditableFields(storedEntry), false)
+      : createEditorState(buildNewEntry(params, getDeviceDate(clock.getCurrentTime())), true),
   );
-  const [entry, setEntry] = useState(initialEntry);
+  const { entry } = state;
+  useSaveBeforeClose(status !== 'saved', autosaver.flushChange);
 
   function updateEntry(changes: Partial<JournalEntryInput>): void {
-    const updatedEntry = { ...entry, ...changes };
-    const isBlank = isNew && hasSameContent(updatedEntry, initialEntry);
-    setEntry(updatedEntry);
-    autosaver.scheduleSave({ entry: updatedEntry, isBlank });
+    const nextState = applyEntryChanges(state, changes);
+    setState(nextState);
+    autosaver.scheduleSave({ ...nextState, isBlank: isEntryBlank(nextState) });
   }
 
   async function deleteEntry(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('journal.deleteTitle'),
-      message: t('journal.deleteMessage'),
+      message: t('journal.deleteMessage', { dayCount: RETENTION_DAYS }),
       confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;

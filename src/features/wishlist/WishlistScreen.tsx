@@ -60,6 +60,7 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
       <TextFormSheet
         title={placesById.get(editor.placeId)?.name ?? t('wishlist.editNote')}
         isOpen={editor.isOpen}
+        draftKey={`wishlistNote/${editor.placeId}`}
         fields={[{ field: 'wishlistNote', label: t('wishlist.note'), multiline: true }]}
         initialTexts={{ wishlistNote: editor.note }}
         onSave={(texts) => setNote({ placeId: editor.placeId, note: texts.wishlistNote })}

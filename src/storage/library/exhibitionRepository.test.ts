@@ -17,6 +17,7 @@ import {
   listExhibitions,
   removeWorkFromExhibition,
   reorderExhibitionWorks,
+  setExhibitionWorkNote,
   updateExhibitionTexts,
 } from './exhibitionRepository';
 
@@ -107,4 +108,32 @@ it('behaves as an ordered set of at most 30 works under any additions and remova
     }),
     { seed: 1 },
   );
+});
+
+describe('the note of a work', () => {
+  const setNote = (note: string) =>
+    setExhibitionWorkNote(database, id, { workId: 'nb-1', note }, LATER_TIME);
+
+  beforeEach(async () => {
+    await createExhibitionWithWorks(2);
+    await setNote('Mist');
+  });
+
+  it('is replaced by a new note', async () => {
+    await setNote('Snow');
+
+    expect((await getExhibition(database, id))?.workNotes).toEqual([
+      { workId: 'nb-1', note: 'Snow' },
+    ]);
+  });
+
+  it('is deleted with its work', async () => {
+    await removeWorkFromExhibition(database, id, 'nb-1', LATER_TIME);
+
+    expect((await getExhibition(database, id))?.workNotes).toEqual([]);
+  });
+
+  it('is rejected past 500 code points', async () => {
+    await expect(setNote('a'.repeat(501))).rejects.toThrow(TextLengthError);
+  });
 });

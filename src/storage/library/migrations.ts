@@ -116,6 +116,7 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
 
     `CREATE TABLE drafts (
       key TEXT PRIMARY KEY,
+      updated_at TEXT NOT NULL,
       texts TEXT NOT NULL
     ) STRICT`,
 
@@ -127,10 +128,9 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
       work_id TEXT,
       place_id TEXT,
       created_at TEXT NOT NULL,
-      updated_at TEXT NOT NULL,
       deleted_at TEXT NOT NULL,
       text TEXT NOT NULL,
-      draft_text TEXT
+      UNIQUE (id, text)
     ) STRICT`,
   ],
 ];

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
@@ -26,6 +26,7 @@ import {
   useSetExhibitionMembershipMutation,
 } from '../exhibitions/exhibitionQueries';
 import { MembershipSection } from './MembershipSection';
+import { useNameDraft } from './useNameDraft';
 
 interface AddWorkFormProps {
   work: WorkSummary;
@@ -47,9 +48,15 @@ function AddWorkForm({
   const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
   const { mutate: setCollectionMembership } = useSetCollectionMembershipMutation();
   const { mutate: setExhibitionMembership } = useSetExhibitionMembershipMutation();
-  const [collectionName, setCollectionName] = useState<string | null>(null);
-  const [exhibitionTitle, setExhibitionTitle] = useState<string | null>(null);
-  useDiscardGuard([collectionName, exhibitionTitle].some((name) => name?.trim()));
+  const [collectionName, setCollectionName] = useNameDraft(`newCollection/${work.id}`);
+  const [exhibitionTitle, setExhibitionTitle] = useNameDraft(`newExhibition/${work.id}`);
+  useDiscardGuard(
+    [collectionName, exhibitionTitle].some((name) => name?.trim()),
+    () => {
+      setCollectionName(null);
+      setExhibitionTitle(null);
+    },
+  );
 
   return (
     <ScrollScreen>

@@ -6,6 +6,7 @@ import { TextFormSheet } from '../../../components/forms/TextFormSheet';
 interface CollectionNameSheetProps {
   title: string;
   isOpen: boolean;
+  draftKey: string;
   initialName: string;
   onSave: (name: string) => Promise<unknown>;
   onClose: () => void;

@@ -76,6 +76,7 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
       <CollectionNameSheet
         title={t('collections.rename')}
         isOpen={openSheet === 'name'}
+        draftKey={`collectionName/${id}`}
         initialName={name}
         onSave={renameCollection}
         onClose={closeSheet}

@@ -33,6 +33,7 @@ export function CollectionsScreen(): ReactNode {
       <CollectionNameSheet
         title={t('collections.create')}
         isOpen={isSheetOpen}
+        draftKey="newCollection"
         initialName=""
         onSave={(name) => createCollection({ name, workIds: [] })}
         onClose={() => setIsSheetOpen(false)}

@@ -78,6 +78,7 @@ function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode 
       <ExhibitionTextsSheet
         title={t('exhibitions.editTexts')}
         isOpen={isEditingTexts}
+        draftKey={`exhibitionTexts/${id}`}
         initialTexts={{ title, intro }}
         onSave={updateTexts}
         onClose={() => setIsEditingTexts(false)}

@@ -7,6 +7,7 @@ import type { ExhibitionTexts } from './exhibitionQueries';
 interface ExhibitionTextsSheetProps {
   title: string;
   isOpen: boolean;
+  draftKey: string;
   initialTexts: ExhibitionTexts;
   onSave: (texts: ExhibitionTexts) => Promise<unknown>;
   onClose: () => void;

@@ -33,6 +33,7 @@ export function ExhibitionsScreen(): ReactNode {
       <ExhibitionTextsSheet
         title={t('exhibitions.create')}
         isOpen={isSheetOpen}
+        draftKey="newExhibition"
         initialTexts={{ title: '', intro: '' }}
         onSave={(texts) => createExhibition({ ...texts, workIds: [] })}
         onClose={() => setIsSheetOpen(false)}

@@ -22,6 +22,7 @@ import {
   updateExhibitionTexts,
 } from '../../../storage/library/exhibitionRepository';
 import type { MembershipChange } from '../membershipChange';
+import { useOfferWorkUndo } from './useOfferWorkUndo';
 
 export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
 
@@ -50,16 +51,20 @@ export function useUpdateExhibitionTextsMutation(
   );
 }
 
+/** Offers to undo the removal of a work that has a note. */
 export function useSetExhibitionMembershipMutation(): UseMutationResult<
   void,
   Error,
   MembershipChange
 > {
-  return useLibraryMutation('exhibitions', (library, change: MembershipChange, now) =>
-    change.isMember
-      ? addWorkToExhibition(library, change.groupId, change.workId, now)
-      : removeWorkFromExhibition(library, change.groupId, change.workId, now),
-  );
+  const offerWorkUndo = useOfferWorkUndo();
+  return useLibraryMutation('exhibitions', async (library, change: MembershipChange, now) => {
+    const { groupId, workId, isMember } = change;
+    if (isMember) return addWorkToExhibition(library, groupId, workId, now);
+    const exhibition = await getExhibition(library, groupId);
+    await removeWorkFromExhibition(library, groupId, workId, now);
+    if (exhibition) offerWorkUndo(exhibition, workId);
+  });
 }
 
 export function useReorderExhibitionMutation(id: string): UseMutationResult<void, Error, string[]> {
