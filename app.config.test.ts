@@ -128,6 +128,13 @@ describe('Android', () => {
     expect(application.$[name]).toBe('false');
   });
 
+  it.each(['density', 'fontScale', 'fontWeightAdjustment', 'locale', 'orientation', 'uiMode'])(
+    'keeps the Activity, and with it the speech engine, after a change of %s',
+    (change) => {
+      expect(application.activity[0].$['android:configChanges'].split('|')).toContain(change);
+    },
+  );
+
   it('declares the widget', () => {
     expect(application.receiver).toMatchObject([{ $: { 'android:name': '.widget.DailyWork' } }]);
   });

@@ -116,6 +116,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/app/splash-dark.png', backgroundColor: palettes.dark.background },
       },
     ],
+    './plugins/withActivityConfigChanges',
     './plugins/withoutPushCapabilities',
     ['expo-widgets', iosWidgetOptions],
     ['./plugins/withAndroidStrings', getNativeStrings('en').android],

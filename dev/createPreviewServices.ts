@@ -30,6 +30,7 @@ export function createPreviewServices(bundledSnapshot: BundledSnapshot): Service
   const snapshot = createCatalogueSnapshot(bundledSnapshot, fetchAssetText);
   return {
     ...createPreviewErrorLog(systemClock),
+    backgroundAudio: null,
     backupFiles: createPreviewBackupFiles(),
     calendar: createPreviewCalendar(),
     clock: systemClock,

@@ -25,6 +25,7 @@ async function listVoices(): Promise<Voice[]> {
     name,
     languageTag: lang,
     isEnhanced: false,
+    isLocal: true,
   }));
   const silentVoices = LANGUAGES.filter(
     (language) => !localVoices.some((voice) => parseLanguageTag(voice.languageTag) === language),
@@ -33,6 +34,7 @@ async function listVoices(): Promise<Voice[]> {
     name: 'Silent preview voice',
     languageTag: language,
     isEnhanced: false,
+    isLocal: true,
   }));
   return [...localVoices, ...silentVoices];
 }

@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { createAppRuntime, type AppRuntime } from './createAppRuntime';
+import { PlayerProvider } from './features/audio-guide/player/PlayerProvider';
 import { AppNavigation } from './navigation/AppNavigation';
 import { DatabasesContext } from './queries/databases';
 import { ImageRuntimeContext } from './queries/images/imageRuntime';
@@ -38,7 +39,9 @@ function AppContent({ onFirstScreen }: Pick<AppProps, 'onFirstScreen'>): ReactNo
       <KeyboardProvider preload={false}>
         <PaletteContext value={palette}>
           <StatusBar style="auto" />
-          <AppNavigation onReady={handleFirstScreen} />
+          <PlayerProvider>
+            <AppNavigation onReady={handleFirstScreen} />
+          </PlayerProvider>
           {hasFirstScreen && <BackgroundTasks />}
         </PaletteContext>
       </KeyboardProvider>

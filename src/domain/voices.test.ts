@@ -1,5 +1,5 @@
 import { buildVoice } from '../../test/fakes/fakeSpeech';
-import { findWorkingVoice, selectVoices } from './voices';
+import { findWorkingVoice, listUsableVoices, selectVoices } from './voices';
 
 describe('selectVoices', () => {
   it.each(['de', 'de-CH', 'DE_de'])('matches the tag %s by its primary subtag', (languageTag) => {
@@ -16,7 +16,7 @@ describe('selectVoices', () => {
   );
 
   it.each([
-    [{ id: 'en-gb-x-gba-local' }, { id: 'en-GB-language', isEnhanced: true }],
+    [{ id: 'en-gb-x-gba-local' }, { id: 'a', isEnhanced: true, isLocal: false }],
     [{ id: 'b', isEnhanced: true }, { id: 'a' }],
     [
       { id: 'b', languageTag: 'en-GB' },
@@ -24,10 +24,19 @@ describe('selectVoices', () => {
     ],
     [{ id: 'com.apple.voice.compact.en-GB.Daniel' }, { id: 'com.apple.eloquence.en-GB.Eddy' }],
   ])('ranks %j above %j', (preferred, other) => {
-    expect(selectVoices([buildVoice(other), buildVoice(preferred)], {}).en).toMatchObject([
+    expect(listUsableVoices([buildVoice(other), buildVoice(preferred)], 'en')).toMatchObject([
       preferred,
       other,
     ]);
+  });
+
+  it.each([
+    ['omits a voice that is not known to be local', null, ['local']],
+    ['includes only the chosen one of those voices', 'b', ['b', 'local']],
+  ])('%s', (_, storedId, expectedIds) => {
+    const voices = ['a', 'b', 'local'].map((id) => buildVoice({ id, isLocal: id === 'local' }));
+
+    expect(selectVoices(voices, { en: storedId }).en.map(({ id }) => id)).toEqual(expectedIds);
   });
 
   it.each([

@@ -7,9 +7,11 @@ export interface Voice {
   /** BCP 47, such as `de-CH`. */
   languageTag: string;
   isEnhanced: boolean;
+  /** True when the voice is known to synthesize on the device. */
+  isLocal: boolean;
 }
 
-/** The usable voices of each language, most preferred first. */
+/** The voices that may speak each language, most preferred first. */
 export type VoicesByLanguage = Record<Language, Voice[]>;
 
 /** The regions that have a label, most preferred first. */
@@ -24,7 +26,6 @@ type VoiceRegion = (typeof VOICE_REGIONS)[number];
 const NETWORK_VOICE_ID = /network/i;
 /** Apple's sound effects, such as Bells and Zarvox, are listed as English voices. */
 const NOVELTY_VOICE_ID = /^com\.apple\.speech\.synthesis\.voice\./;
-const OFFLINE_VOICE_ID = /-local$/;
 /** Google's `-language` is an alias that the engine resolves; Eloquence voices sound robotic. */
 const LAST_RESORT_VOICE_ID = /-language$|\.eloquence\./;
 
@@ -35,11 +36,6 @@ export function getVoiceRegion(voice: Voice): VoiceRegion | null {
   return VOICE_REGIONS.find((region) => subtags.includes(region)) ?? null;
 }
 
-function getIdRank(voice: Voice): number {
-  if (OFFLINE_VOICE_ID.test(voice.id)) return 0;
-  return LAST_RESORT_VOICE_ID.test(voice.id) ? 2 : 1;
-}
-
 function getRegionRank(voice: Voice): number {
   const region = getVoiceRegion(voice);
   return region ? VOICE_REGIONS.indexOf(region) : VOICE_REGIONS.length;
@@ -48,7 +44,8 @@ function getRegionRank(voice: Voice): number {
 /** Sorts the voice that is the better default first. */
 export function compareVoices(first: Voice, second: Voice): number {
   return (
-    getIdRank(first) - getIdRank(second) ||
+    Number(second.isLocal) - Number(first.isLocal) ||
+    Number(LAST_RESORT_VOICE_ID.test(first.id)) - Number(LAST_RESORT_VOICE_ID.test(second.id)) ||
     Number(second.isEnhanced) - Number(first.isEnhanced) ||
     getRegionRank(first) - getRegionRank(second) ||
     // Android returns a set, whose order can change between calls.
@@ -56,15 +53,18 @@ export function compareVoices(first: Voice, second: Voice): number {
   );
 }
 
-/** Returns the voices that may read `language`, best first. */
-function listUsableVoices(voices: readonly Voice[], language: Language): Voice[] {
+/** Returns the voices that the user can choose for `language`, best first. */
+export function listUsableVoices(voices: readonly Voice[], language: Language): Voice[] {
   return voices
     .filter((voice) => parseLanguageTag(voice.languageTag) === language)
     .filter((voice) => !NETWORK_VOICE_ID.test(voice.id) && !NOVELTY_VOICE_ID.test(voice.id))
     .sort(compareVoices);
 }
 
-/** Puts the user's choice first in each language. An id that is no longer usable is ignored. */
+/**
+ * Returns the user's choice, followed by the local voices: no other voice is ever a default or a
+ * fallback. An id that is no longer usable is ignored.
+ */
 export function selectVoices(
   voices: readonly Voice[],
   storedVoiceIds: Partial<Record<Language, string | null>>,
@@ -73,7 +73,7 @@ export function selectVoices(
     const usableVoices = listUsableVoices(voices, language);
     return [
       ...usableVoices.filter((voice) => voice.id === storedVoiceIds[language]),
-      ...usableVoices.filter((voice) => voice.id !== storedVoiceIds[language]),
+      ...usableVoices.filter((voice) => voice.isLocal && voice.id !== storedVoiceIds[language]),
     ];
   }
   return {

@@ -28,6 +28,8 @@ jest.mock('@op-engineering/op-sqlite', () =>
   jest.requireActual('../../test/mocks/opSqliteNodeBuild'),
 );
 
+jest.mock('expo-audio', () => jest.requireActual('../../test/mocks/mockExpoAudio').expoAudioMock);
+
 const hideSplashScreen = jest.fn();
 
 // The native modules whose mocks in jest-expo are missing or incomplete.

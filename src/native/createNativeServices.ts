@@ -4,6 +4,7 @@ import { systemClock } from '../services/clock';
 import type { Services } from '../services/services';
 import { createPlacesSources } from '../sources/places/createPlacesSources';
 import { createSwisstopoTileSource } from '../sources/swisstopoTileSource';
+import { createNativeBackgroundAudio } from './background-audio/nativeBackgroundAudio';
 import { createNativeBackupFiles } from './nativeBackupFiles';
 import { createNativeCalendar } from './nativeCalendar';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -22,6 +23,7 @@ export function createNativeServices(bundledSnapshot: BundledSnapshot): Services
   const snapshot = createCatalogueSnapshot(bundledSnapshot, readAssetText);
   const { logError, readErrorLog } = createNativeErrorLog(systemClock);
   return {
+    backgroundAudio: createNativeBackgroundAudio(),
     backupFiles: createNativeBackupFiles(),
     calendar: createNativeCalendar(),
     clock: systemClock,

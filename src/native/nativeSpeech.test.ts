@@ -8,9 +8,9 @@ jest.mock(
   () => jest.requireActual('../../test/mocks/mockExpoSpeech').expoSpeechMock,
 );
 
-function getSpeechOptions({ speed = 1, listener = {} }) {
+function getSpeechOptions({ speed = 1, usesAudioSession = false, listener = {} }) {
   createNativeSpeech().enqueueUtterance(
-    { text: 'Hallo.', language: 'de', voiceId: 'voice-1', speed },
+    { text: 'Hallo.', language: 'de', voiceId: 'voice-1', speed, usesAudioSession },
     listener,
   );
   return expoSpeechMock.speak.mock.lastCall[1];
@@ -23,8 +23,10 @@ describe('createNativeSpeech', () => {
     expect(getSpeechOptions({})).toMatchObject({ language: 'de', voice: 'voice-1' });
   });
 
-  it('does not use the audio session of the app', () => {
-    expect(getSpeechOptions({}).useApplicationAudioSession).toBe(false);
+  it.each([true, false])('passes usesAudioSession %s', (usesAudioSession) => {
+    expect(getSpeechOptions({ usesAudioSession }).useApplicationAudioSession).toBe(
+      usesAudioSession,
+    );
   });
 
   it('forwards every callback', () => {
@@ -54,7 +56,25 @@ describe('createNativeSpeech', () => {
       name: Platform.OS === 'ios' ? 'Daniel' : '',
       languageTag: 'en-GB',
       isEnhanced: false,
+      isLocal: true,
     });
+  });
+
+  it.each([
+    ['en-us-x-sfg#male_1-local', true],
+    ['en-US-SMTf00', true],
+    ['en-us-x-sfg-network', false],
+    ['en-US-language', false],
+    ['en-US-default', false],
+    ['vendor-local', false],
+  ])('reports whether %s is local: %s on Android, true on iOS', async (identifier, isLocal) => {
+    expoSpeechMock.getAvailableVoicesAsync.mockResolvedValueOnce([
+      { ...NATIVE_VOICES.british, identifier },
+    ]);
+
+    const [voice] = await createNativeSpeech().listVoices();
+
+    expect(voice.isLocal).toBe(isLocal || Platform.OS === 'ios');
   });
 
   it.each([{ quality: 'Enhanced' }, { identifier: 'com.apple.voice.premium.en-GB.Serena' }])(

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { UnavailableState } from '../components/states/UnavailableState';
 import { ArtistScreen } from '../features/artist/ArtistScreen';
 import { AudioGuideScreen } from '../features/audio-guide/AudioGuideScreen';
+import { GuideLinkScreen } from '../features/audio-guide/GuideLinkScreen';
 import { VoiceSettingsScreen } from '../features/audio-guide/voices/VoiceSettingsScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { CompareScreen } from '../features/compare/CompareScreen';
@@ -64,7 +65,8 @@ export const RootStack = createNativeStackNavigator({
     Work: { screen: WorkScreen, linking: 'work/:workId' },
     WorkZoom: { screen: WorkZoomScreen, linking: 'work/:workId/zoom', ...galleryScreenConfig },
     Artist: { screen: ArtistScreen, linking: 'artist/:artistId' },
-    AudioGuide: { screen: AudioGuideScreen, linking: 'work/:workId/guide' },
+    AudioGuide: { screen: AudioGuideScreen, linking: 'guide' },
+    GuideLink: { screen: GuideLinkScreen, linking: ':kind(work|place)/:id/guide' },
     LookClosely: {
       screen: LookCloselyScreen,
       linking: 'work/:workId/look-closely',

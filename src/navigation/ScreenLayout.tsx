@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenImages } from '../components/image/ScreenImages';
 import { ErrorState } from '../components/states/ErrorState';
 import { UndoProvider } from '../components/undo/UndoProvider';
+import { PlayerBar } from '../features/audio-guide/PlayerBar';
 import { useServices } from '../services/services';
 import { ContentColumn } from '../ui/layout/ContentColumn';
 import { spacing } from '../ui/tokens';
@@ -47,6 +48,7 @@ export function ScreenLayout({ insetEdge, children }: ScreenLayoutProps): ReactN
           <UndoProvider>{children}</UndoProvider>
         </ScreenImages>
       </ErrorBoundary>
+      <PlayerBar />
     </View>
   );
 }

@@ -7,16 +7,20 @@ import { useServices } from '../services/services';
 import { queryKeys } from './queryKeys';
 
 /** Parses a snapshot file. The catalogue build has validated it, so the caller states its type. */
-export function useSnapshotFileQuery<Content>(fileName: string): UseQueryResult<Content> {
+export function useSnapshotFileQuery<Content>(
+  fileName: string,
+  options?: { enabled: boolean },
+): UseQueryResult<Content> {
   const { snapshot } = useServices();
   return useQuery({
     queryKey: queryKeys.service('snapshot', fileName),
     queryFn: async () => JSON.parse(await snapshot.readFile(fileName)) as Content,
+    ...options,
   });
 }
 
-export function useGuideTextsQuery(): UseQueryResult<GuideTexts> {
-  return useSnapshotFileQuery(getGuideTextsFileName(useLanguage()));
+export function useGuideTextsQuery(options?: { enabled: boolean }): UseQueryResult<GuideTexts> {
+  return useSnapshotFileQuery(getGuideTextsFileName(useLanguage()), options);
 }
 
 /** Returns the model-written description of a daily work's image, in the app's language. */

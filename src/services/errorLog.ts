@@ -30,6 +30,7 @@ type Operation =
   | 'shareWork'
   | 'speakUtterance'
   | 'synchronizeImages'
+  | 'updateAudioSession'
   | 'updateWidget';
 
 /** Stores `operation` and the result of `summarizeError(error)` on the device. Never throws. */

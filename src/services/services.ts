@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType } from 'react';
 
+import type { BackgroundAudio } from './backgroundAudio';
 import type { BackupFiles } from './backupFiles';
 import type { CalendarService } from './calendar';
 import type { CatalogueSnapshot } from './catalogueSnapshot';
@@ -19,6 +20,8 @@ import type { WidgetPublisher } from './widgetPublisher';
 
 /** Everything that differs between the phone, the browser preview and tests. */
 export interface Services extends ErrorLog {
+  /** Null where speech cannot continue in the background. */
+  backgroundAudio: BackgroundAudio | null;
   backupFiles: BackupFiles;
   calendar: CalendarService;
   clock: Clock;

@@ -7,6 +7,8 @@ export interface Utterance {
   voiceId: string;
   /** A multiple of the voice's normal speed. */
   speed: number;
+  /** True to speak in the session of `BackgroundAudio`. */
+  usesAudioSession: boolean;
 }
 
 /** Some failures call none of these, and `onDone` can follow `stop()`. */

@@ -22,6 +22,7 @@ import { createFakeWidgetPublisher } from './fakeWidgetPublisher';
 export function createFakeServices(catalogue: FakeSnapshotOptions = {}) {
   return {
     ...createFakeErrorLog(),
+    backgroundAudio: null,
     backupFiles: createFakeBackupFiles(),
     calendar: createFakeCalendar(),
     clock: createFakeClock(),

@@ -2,7 +2,14 @@ import type { Voice } from '../../src/domain/voices';
 import type { Utterance, UtteranceListener } from '../../src/services/speech';
 
 export function buildVoice(overrides: Partial<Voice> = {}): Voice {
-  return { id: 'voice-en', name: 'Daniel', languageTag: 'en-GB', isEnhanced: false, ...overrides };
+  return {
+    id: 'voice-en',
+    name: 'Daniel',
+    languageTag: 'en-GB',
+    isEnhanced: false,
+    isLocal: true,
+    ...overrides,
+  };
 }
 
 export const SAMPLE_VOICES = {

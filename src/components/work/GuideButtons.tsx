@@ -3,6 +3,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStartPlaylist } from '../../hooks/useStartPlaylist';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 
@@ -20,6 +21,11 @@ interface GuideButtonsProps {
 export function GuideButtons({ workId, primaryScreen }: GuideButtonsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startPlaylist = useStartPlaylist();
+  const actions = {
+    AudioGuide: () => startPlaylist({ items: [{ kind: 'work', id: workId }] }),
+    LookClosely: () => navigation.navigate('LookClosely', { workId }),
+  };
   const guides = GUIDES[0].screen === primaryScreen ? GUIDES : [...GUIDES].reverse();
   return (
     <ButtonRow>
@@ -29,7 +35,7 @@ export function GuideButtons({ workId, primaryScreen }: GuideButtonsProps): Reac
           label={t(labelKey)}
           icon={icon}
           variant={screen === primaryScreen ? 'primary' : 'secondary'}
-          onPress={() => navigation.navigate(screen, { workId })}
+          onPress={actions[screen]}
         />
       ))}
     </ButtonRow>

@@ -1,55 +1,30 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { HeaderActions } from '../../components/HeaderActions';
-import { QueryContent } from '../../components/states/QueryContent';
-import { ZoomableImage } from '../../components/work/ZoomableImage';
-import { useLanguage } from '../../i18n/useLanguage';
-import { useGuideTextsQuery } from '../../queries/snapshotFiles';
-import { useWorkQuery } from '../../queries/works';
-import { GuideHeader } from './GuideHeader';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useWakeLock } from '../../hooks/useWakeLock';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { GuidePlayer } from './GuidePlayer';
-import { VoiceSettingsButton } from './voices/VoiceSettingsButton';
+import { usePlayer } from './player/usePlayer';
 
-export function AudioGuideScreen({ route }: StaticScreenProps<{ workId: string }>): ReactNode {
-  const language = useLanguage();
-  const workQuery = useWorkQuery(route.params.workId);
-  const textsQuery = useGuideTextsQuery();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  // A sentence index is valid for one script only, so another script gets a new player.
-  const playerKey = `${route.params.workId}/${language}`;
+export function AudioGuideScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { position, isPlaying } = usePlayer();
+  useWakeLock(useIsFocused() && isPlaying);
 
+  if (position) return <GuidePlayer position={position} />;
   return (
-    <QueryContent query={workQuery}>
-      {(work) => (
-        <View style={[styles.fill, isLandscape && styles.row]}>
-          {isLandscape ? (
-            <>
-              <HeaderActions>
-                <VoiceSettingsButton />
-              </HeaderActions>
-              <ZoomableImage work={work} />
-            </>
-          ) : (
-            <GuideHeader work={work} />
-          )}
-          <View style={isLandscape ? styles.sidePanel : styles.fill}>
-            <QueryContent query={textsQuery}>
-              {(texts) => (
-                <GuidePlayer key={playerKey} work={work} texts={texts} language={language} />
-              )}
-            </QueryContent>
-          </View>
-        </View>
-      )}
-    </QueryContent>
+    <ContentColumn>
+      <EmptyState
+        icon={Headphones}
+        title={t('audioGuide.emptyTitle')}
+        message={t('audioGuide.emptyMessage')}
+        action={{ label: t('common.tabs.Explore'), onPress: () => openTab('Explore') }}
+      />
+    </ContentColumn>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  sidePanel: { width: '58%' },
-});

@@ -1,63 +1,52 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { GuideTexts } from '../../domain/catalogue/guideTexts';
-import type { WorkDetail } from '../../domain/catalogue/work';
-import { LANGUAGES, type Language } from '../../domain/language';
-import { findWorkingVoice } from '../../domain/voices';
+import { HeaderActions } from '../../components/HeaderActions';
+import { QueryContent } from '../../components/states/QueryContent';
+import { ZoomableImage } from '../../components/work/ZoomableImage';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
-import { buildGuideScript } from './model/script/buildGuideScript';
+import { GuideHeading } from './GuideHeading';
+import { GuidePicture } from './GuidePicture';
+import { GuideTranscript } from './GuideTranscript';
+import type { PlaylistPosition } from './model/playlistPosition';
+import { usePlayer } from './player/usePlayer';
 import { PlayerControls } from './PlayerControls';
 import { PlayerProgress } from './PlayerProgress';
-import { Transcript } from './Transcript';
-import { usePlayer } from './usePlayer';
-import { VoiceNotice } from './voices/VoiceNotice';
-import { useVoices } from './voices/voiceQueries';
+import { VoiceSettingsButton } from './voices/VoiceSettingsButton';
 
-interface GuidePlayerProps {
-  work: WorkDetail;
-  texts: GuideTexts;
-  language: Language;
-}
+/** A constant element, so that the native header is not updated with each sentence. */
+const HEADER_ACTIONS = <VoiceSettingsButton />;
 
-export function GuidePlayer({ work, texts, language }: GuidePlayerProps): ReactNode {
-  const { t } = useTranslation();
-  const script = useMemo(
-    () => buildGuideScript(work, { language, texts, t }),
-    [language, t, texts, work],
-  );
-  const { voices, isLoaded, reloadVoices } = useVoices();
-  const [state, dispatch] = usePlayer({ script, voices }, isLoaded);
-  const seekSentence = useCallback(
-    (sentenceIndex: number) => dispatch({ type: 'seek', sentenceIndex }),
-    [dispatch],
-  );
-
-  const hasVoice = voices[language].length > 0;
-  const hasFailed = state.status === 'failed';
-  const languagesWithoutVoice = LANGUAGES.filter(
-    (candidate) => !findWorkingVoice(voices[candidate], state.failedVoiceIds),
-  );
-
-  function renderNotice(): ReactNode {
-    if (isLoaded && !hasVoice) return <VoiceNotice problem="noVoice" onRetry={reloadVoices} />;
-    if (!hasFailed) return null;
-    return <VoiceNotice problem="failed" onRetry={() => dispatch({ type: 'play' })} />;
-  }
+export function GuidePlayer({ position }: { position: PlaylistPosition }): ReactNode {
+  const { guideQuery } = usePlayer();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const subject = guideQuery.data?.subject;
+  const hasSideImage = isLandscape && subject?.kind === 'work';
 
   return (
-    <>
-      <Transcript
-        sentences={script.sentences}
-        currentIndex={state.sentenceIndex}
-        skippedLanguages={hasVoice && !hasFailed ? languagesWithoutVoice : []}
-        notice={renderNotice()}
-        onSeek={seekSentence}
-      />
-      <ContentColumn>
-        <PlayerProgress state={state} sentenceCount={script.sentences.length} />
-        <PlayerControls state={state} isDisabled={!hasVoice} dispatch={dispatch} />
-      </ContentColumn>
-    </>
+    <View style={[styles.fill, hasSideImage && styles.row]}>
+      <HeaderActions>{HEADER_ACTIONS}</HeaderActions>
+      {hasSideImage && <ZoomableImage key={subject.work.id} work={subject.work} />}
+      {!isLandscape && <GuidePicture subject={subject} />}
+      <View style={hasSideImage ? styles.sidePanel : styles.fill}>
+        <GuideHeading guide={guideQuery.data} position={position} />
+        <View style={styles.fill}>
+          <QueryContent query={guideQuery}>
+            {({ script }) => <GuideTranscript key={position.itemIndex} script={script} />}
+          </QueryContent>
+        </View>
+        <ContentColumn>
+          <PlayerProgress />
+          <PlayerControls />
+        </ContentColumn>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sidePanel: { width: '58%' },
+});

@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { Dispatch, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,35 +11,26 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import type { PlayerEvent, PlayerState } from './model/player';
 import { SKIP_SECONDS, type SkipDirection } from './model/seek';
-
-const PLAY_BUTTON_LABEL_KEYS = {
-  paused: 'audioGuide.play',
-  playing: 'audioGuide.pause',
-  finished: 'audioGuide.replay',
-  failed: 'audioGuide.play',
-} as const;
+import { usePlayer } from './player/usePlayer';
+import { getPlayButtonLabel } from './playerLabels';
 
 /** At a larger scale, `0.75×` does not fit beside the buttons on a 320 pt screen. */
 const MAX_SPEED_FONT_SCALE = 1.3;
 
-interface ControlProps {
+interface SkipButtonProps {
+  direction: SkipDirection;
   isDisabled: boolean;
-  dispatch: Dispatch<PlayerEvent>;
 }
 
-function SkipButton({
-  direction,
-  isDisabled,
-  dispatch,
-}: ControlProps & { direction: SkipDirection }): ReactNode {
+function SkipButton({ direction, isDisabled }: SkipButtonProps): ReactNode {
+  const { skipSentences } = usePlayer();
   const { t } = useTranslation();
   return (
     <Touchable
       aria-label={t(`audioGuide.skip.${direction}`, { seconds: SKIP_SECONDS })}
       disabled={isDisabled}
-      onPress={() => dispatch({ type: 'skip', direction })}
+      onPress={() => skipSentences(direction)}
       style={[styles.centred, styles.skipButton]}
     >
       <Icon icon={direction === 'forward' ? RotateCw : RotateCcw} size={36} />
@@ -52,35 +43,34 @@ function SkipButton({
   );
 }
 
-export function PlayerControls({
-  state,
-  isDisabled,
-  dispatch,
-}: ControlProps & { state: PlayerState }): ReactNode {
+export function PlayerControls(): ReactNode {
   const { t } = useTranslation();
-  const speedText = `${formatNumber(state.speed, useLanguage())}×`;
-  const isPlaying = state.status === 'playing';
+  const language = useLanguage();
+  const { guideQuery, voicesResult, state, isPlaying, speed, play, pause, cycleSpeed } =
+    usePlayer();
+  const speedText = `${formatNumber(speed, language)}×`;
+  const isDisabled = !guideQuery.data || voicesResult.voices[language].length === 0;
 
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={t('audioGuide.speed', { speed: speedText })}
         disabled={isDisabled}
-        onPress={() => dispatch({ type: 'cycleSpeed' })}
+        onPress={cycleSpeed}
         style={styles.sideColumn}
       >
         <Text variant="heading" maxFontSizeMultiplier={MAX_SPEED_FONT_SCALE}>
           {speedText}
         </Text>
       </Touchable>
-      <SkipButton direction="backward" isDisabled={isDisabled} dispatch={dispatch} />
+      <SkipButton direction="backward" isDisabled={isDisabled} />
       <PlayPauseButton
-        label={t(PLAY_BUTTON_LABEL_KEYS[state.status])}
+        label={getPlayButtonLabel(state, t)}
         isPlaying={isPlaying}
         isDisabled={isDisabled}
-        onPress={() => dispatch({ type: isPlaying ? 'pause' : 'play' })}
+        onPress={isPlaying ? pause : play}
       />
-      <SkipButton direction="forward" isDisabled={isDisabled} dispatch={dispatch} />
+      <SkipButton direction="forward" isDisabled={isDisabled} />
       <View style={styles.sideColumn} />
     </View>
   );

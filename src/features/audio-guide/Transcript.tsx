@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Language } from '../../domain/language';
@@ -17,6 +17,7 @@ interface TranscriptProps {
   skippedLanguages: Language[];
   /** Shown above the sentences, and scrolled into view instead of the current one. */
   notice: ReactNode;
+  hasSilentModeHint: boolean;
   onSeek: (sentenceIndex: number) => void;
 }
 
@@ -25,6 +26,7 @@ export function Transcript({
   currentIndex,
   skippedLanguages,
   notice,
+  hasSilentModeHint,
   onSeek,
 }: TranscriptProps): ReactNode {
   const { t } = useTranslation();
@@ -57,7 +59,7 @@ export function Transcript({
     >
       <ContentColumn>{notice}</ContentColumn>
       <ContentColumn style={styles.sentences}>
-        {Platform.OS === 'ios' && !hasNotice && (
+        {hasSilentModeHint && !hasNotice && (
           <Text variant="caption" colour="textSecondary">
             {t('audioGuide.silentModeHint')}
           </Text>

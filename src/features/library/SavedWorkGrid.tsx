@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayAllButton } from '../../components/PlayAllButton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { UnavailableRow } from '../../components/states/UnavailableRow';
 import { WorkCard } from '../../components/work/WorkCard';
@@ -16,6 +17,8 @@ import { RemoveWorksForm } from './RemoveWorksForm';
 interface SavedWorkGridProps {
   workIds: string[];
   title: ReactNode;
+  /** Adds "Play all". */
+  playlistTitle?: string;
   emptyState: ReactNode;
   /** A mutation's `mutateAsync`: its identity is stable, and it reports its own failure. */
   onRemove: (workIds: string[]) => Promise<unknown>;
@@ -25,6 +28,7 @@ interface SavedWorkGridProps {
 export function SavedWorkGrid({
   workIds,
   title,
+  playlistTitle,
   emptyState,
   onRemove,
 }: SavedWorkGridProps): ReactNode {
@@ -51,6 +55,13 @@ export function SavedWorkGrid({
           <Text colour="textSecondary">{t('common.workCount', { count: workIds.length })}</Text>
           <TextLink label={t('library.removeWorks')} onPress={() => setIsSheetOpen(true)} />
         </View>
+      )}
+      {playlistTitle !== undefined && (
+        <PlayAllButton
+          playlist={{ title: playlistTitle, items: workIds.map((id) => ({ kind: 'work', id })) }}
+          variant="primary"
+          style={styles.playButton}
+        />
       )}
     </>
   );
@@ -82,6 +93,7 @@ export function SavedWorkGrid({
 }
 
 const styles = StyleSheet.create({
+  playButton: { marginBottom: spacing.md },
   summary: {
     alignItems: 'center',
     columnGap: spacing.sm,

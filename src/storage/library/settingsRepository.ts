@@ -2,7 +2,12 @@ import type { Language } from '../../domain/language';
 import type { SqlExecutor } from '../database';
 
 export type SettingKey =
-  'language' | 'queryCache' | 'recoveredRowCounts' | 'skippedImageIds' | `voiceId.${Language}`;
+  | 'guideSpeed'
+  | 'language'
+  | 'queryCache'
+  | 'recoveredRowCounts'
+  | 'skippedImageIds'
+  | `voiceId.${Language}`;
 
 export async function getSetting(database: SqlExecutor, key: SettingKey): Promise<string | null> {
   const [row] = await database.query<{ value: string }>(

@@ -4,7 +4,7 @@ export interface GuideSentence {
   text: string;
   language: Language;
   /** A `leadIn` is a template sentence that introduces the catalogue text after it. */
-  kind: 'template' | 'leadIn' | 'catalogue' | 'modelWritten';
+  kind: 'template' | 'leadIn' | 'catalogue' | 'modelWritten' | 'userWritten';
 }
 
 export interface GuideScript {

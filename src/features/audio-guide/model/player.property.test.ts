@@ -20,6 +20,7 @@ const contextArbitrary = fc.record({
     language: fc.constant('en'),
     sentences: fc.array(sentenceArbitrary, { minLength: 1 }),
   }),
+  speed: fc.constantFrom(0.75, 1, 1.5),
   voices: fc
     .array(languageArbitrary)
     .map((tags) =>
@@ -31,9 +32,13 @@ const contextArbitrary = fc.record({
 const outcomeArbitrary = fc.constantFrom('done', 'interrupted', 'failed');
 
 const eventArbitrary = fc.oneof(
-  fc.record({ type: fc.constantFrom('play', 'pause', 'cycleSpeed') }),
+  fc.record({ type: fc.constantFrom('play', 'pause') }),
   fc.record({ type: fc.constant('seek'), sentenceIndex: fc.nat(12) }),
-  fc.record({ type: fc.constant('skip'), direction: fc.constantFrom('backward', 'forward') }),
+  fc.record({
+    type: fc.constant('skip'),
+    direction: fc.constantFrom('backward', 'forward'),
+    elapsedMs: fc.nat(30_000),
+  }),
   fc.record({ type: fc.constant('utteranceEnded'), outcome: outcomeArbitrary }),
 );
 

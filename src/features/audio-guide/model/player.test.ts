@@ -1,6 +1,6 @@
 import { buildVoice, SAMPLE_VOICES } from '../../../../test/fakes/fakeSpeech';
 import { selectVoices } from '../../../domain/voices';
-import { INITIAL_PLAYER_STATE, reducePlayerState } from './player';
+import { estimateRemainingMs, INITIAL_PLAYER_STATE, reducePlayerState } from './player';
 
 /** 5 s at normal speed. */
 const TEXT = 'x'.repeat(75);
@@ -18,9 +18,9 @@ const SCRIPT = {
 
 const PLAY = { type: 'play' };
 const PAUSE = { type: 'pause' };
-const CYCLE_SPEED = { type: 'cycleSpeed' };
-const FORWARD = { type: 'skip', direction: 'forward' };
-const BACKWARD = { type: 'skip', direction: 'backward' };
+const NEXT_SCRIPT = { type: 'scriptChanged', shouldPlay: true };
+const FORWARD = { type: 'skip', direction: 'forward', elapsedMs: 0 };
+const BACKWARD = { type: 'skip', direction: 'backward', elapsedMs: 0 };
 const DONE = { type: 'utteranceEnded', outcome: 'done' };
 const FAILED = { type: 'utteranceEnded', outcome: 'failed' };
 const INTERRUPTED = { type: 'utteranceEnded', outcome: 'interrupted' };
@@ -28,7 +28,7 @@ const buildSeek = (sentenceIndex) => ({ type: 'seek', sentenceIndex });
 
 /** An event without `utteranceId` refers to the current utterance. */
 function applyEvents(events, voices = Object.values(SAMPLE_VOICES), script = SCRIPT) {
-  const context = { script, voices: selectVoices(voices, {}) };
+  const context = { script, voices: selectVoices(voices, {}), speed: 1 };
   return events.reduce(
     (state, event) =>
       reducePlayerState(context, state, { utteranceId: state.utteranceId, ...event }),
@@ -53,7 +53,8 @@ describe('reducePlayerState', () => {
     ['restarts when played after the end', [buildSeek(4), DONE, PLAY], 'playing', 0],
     ['skips 15 s forward', [PLAY, FORWARD], 'playing', 3],
     ['skips 15 s backward', [buildSeek(4), BACKWARD], 'playing', 1],
-    ['skips further at a higher speed', [PLAY, CYCLE_SPEED, FORWARD], 'playing', 4],
+    ['waits at the start of another script', [buildSeek(3), NEXT_SCRIPT], 'loading', 0],
+    ['pauses while another script loads', [NEXT_SCRIPT, PAUSE], 'paused', 0],
     ['stays paused on a skip', [FORWARD], 'paused', 3],
     ['finishes on a skip past the last sentence', [buildSeek(4), FORWARD], 'finished', 4],
     ['fails when the last voice of the guide language fails', [PLAY, FAILED], 'failed', 0],
@@ -63,17 +64,14 @@ describe('reducePlayerState', () => {
     expect(applyEvents(events)).toMatchObject({ status, sentenceIndex });
   });
 
-  it.each([
-    [1, 1.25],
-    [2, 1.5],
-    [3, 0.75],
-    [4, 1],
-  ])('after %d speed changes has speed %d', (changeCount, expectedSpeed) => {
-    expect(applyEvents(Array(changeCount).fill(CYCLE_SPEED)).speed).toBe(expectedSpeed);
+  it('restarts the first sentence on a backward skip', () => {
+    expect(applyEvents([PLAY, BACKWARD])).toMatchObject({ sentenceIndex: 0, utteranceId: 2 });
   });
 
-  it.each([CYCLE_SPEED, BACKWARD])('restarts the first sentence on %j', (event) => {
-    expect(applyEvents([PLAY, event])).toMatchObject({ sentenceIndex: 0, utteranceId: 2 });
+  it('defers a seek while the context loads', () => {
+    const state = reducePlayerState({ isLoading: true }, INITIAL_PLAYER_STATE, buildSeek(3));
+
+    expect(state).toMatchObject({ status: 'loading', sentenceIndex: 3 });
   });
 
   it('skips a quotation without a voice together with its lead-in', () => {
@@ -100,5 +98,19 @@ describe('reducePlayerState', () => {
 
   it('does not play without a voice for the guide language', () => {
     expect(applyEvents([PLAY], [SAMPLE_VOICES.de]).status).toBe('paused');
+  });
+});
+
+describe('estimateRemainingMs', () => {
+  it.each([
+    ['counts from the current sentence', 1, Object.values(SAMPLE_VOICES), 20_000],
+    ['is shorter at a higher speed', 1.25, Object.values(SAMPLE_VOICES), 16_000],
+    ['omits the sentences that playback skips', 1, [SAMPLE_VOICES.en], 10_000],
+  ])('%s', (_, speed, voices, expectedMs) => {
+    const context = { script: SCRIPT, voices: selectVoices(voices, {}), speed };
+
+    expect(estimateRemainingMs(context, { ...INITIAL_PLAYER_STATE, sentenceIndex: 1 })).toBe(
+      expectedMs,
+    );
   });
 });

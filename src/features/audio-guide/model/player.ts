@@ -2,21 +2,20 @@ import { findWorkingVoice, type Voice, type VoicesByLanguage } from '../../../do
 import type { GuideScript, GuideSentence } from './guideScript';
 import { estimateDurationMs, findSkipTarget, type SkipDirection } from './seek';
 
-const SPEEDS = [0.75, 1, 1.25, 1.5] as const;
-
-type Speed = (typeof SPEEDS)[number];
-
 export type UtteranceOutcome = 'done' | 'interrupted' | 'failed';
 
-export interface PlayerContext {
+export interface PlaybackContext {
   script: GuideScript;
   voices: VoicesByLanguage;
+  speed: number;
+  /** True until the other fields have their values. */
+  isLoading?: boolean;
 }
 
 export interface PlayerState {
-  status: 'paused' | 'playing' | 'finished' | 'failed';
+  /** `loading` means that playback was requested and waits for its context. */
+  status: 'loading' | 'paused' | 'playing' | 'finished' | 'failed';
   sentenceIndex: number;
-  speed: Speed;
   /** Increments with each utterance, so that the end of an earlier one can be ignored. */
   utteranceId: number;
   /** The voice of the latest utterance. */
@@ -28,14 +27,14 @@ export type PlayerEvent =
   | { type: 'play' }
   | { type: 'pause' }
   | { type: 'seek'; sentenceIndex: number }
-  | { type: 'skip'; direction: SkipDirection }
-  | { type: 'cycleSpeed' }
+  /** `elapsedMs` is the time since the start of the current sentence. */
+  | { type: 'skip'; direction: SkipDirection; elapsedMs: number }
+  | { type: 'scriptChanged'; shouldPlay: boolean }
   | { type: 'utteranceEnded'; utteranceId: number; outcome: UtteranceOutcome };
 
 export const INITIAL_PLAYER_STATE: PlayerState = {
   status: 'paused',
   sentenceIndex: 0,
-  speed: 1,
   utteranceId: 0,
   voiceId: null,
   failedVoiceIds: [],
@@ -50,7 +49,7 @@ function getQuotation({ sentences }: GuideScript, leadInIndex: number): GuideSen
 
 /** Returns null for a sentence that playback skips. A lead-in is skipped with its quotation. */
 function findSentenceVoice(
-  { script, voices }: PlayerContext,
+  { script, voices }: PlaybackContext,
   state: PlayerState,
   index: number,
 ): Voice | null {
@@ -64,11 +63,12 @@ function findSentenceVoice(
 
 /** Starts the first sentence from `startIndex` on that has a voice. */
 function playFromSentence(
-  context: PlayerContext,
+  context: PlaybackContext,
   state: PlayerState,
   startIndex: number,
 ): PlayerState {
-  const { script, voices } = context;
+  const { script, voices, isLoading } = context;
+  if (isLoading) return { ...state, status: 'loading', sentenceIndex: startIndex };
   const guideVoices = voices[script.language];
   if (guideVoices.length === 0) return { ...state, status: 'paused' };
   if (!findWorkingVoice(guideVoices, state.failedVoiceIds)) return { ...state, status: 'failed' };
@@ -84,39 +84,46 @@ function playFromSentence(
 }
 
 /** After a failure, the user's next request tries every voice again. */
-function requestPlayback(context: PlayerContext, state: PlayerState, index: number): PlayerState {
-  const failedVoiceIds = state.status === 'failed' ? [] : state.failedVoiceIds;
-  return playFromSentence(context, { ...state, failedVoiceIds }, index);
+function getExcludedVoiceIds(state: PlayerState): string[] {
+  return state.status === 'failed' ? [] : state.failedVoiceIds;
+}
+
+function requestPlayback(context: PlaybackContext, state: PlayerState, index: number): PlayerState {
+  return playFromSentence(context, { ...state, failedVoiceIds: getExcludedVoiceIds(state) }, index);
+}
+
+/** A sentence that playback skips has the duration 0. */
+function estimateDurationsMs(context: PlaybackContext, state: PlayerState): number[] {
+  return context.script.sentences.map(({ text }, index) =>
+    findSentenceVoice(context, state, index) ? estimateDurationMs(text, context.speed) : 0,
+  );
+}
+
+/** Counts from the start of the current sentence. */
+export function estimateRemainingMs(context: PlaybackContext, state: PlayerState): number {
+  if (state.status === 'finished') return 0;
+  return estimateDurationsMs(context, state)
+    .slice(state.sentenceIndex)
+    .reduce((sum, durationMs) => sum + durationMs, 0);
 }
 
 function skipSentences(
-  context: PlayerContext,
+  context: PlaybackContext,
   state: PlayerState,
   direction: SkipDirection,
+  elapsedMs: number,
 ): PlayerState {
   if (state.status === 'failed') return state;
-  const durationsMs = context.script.sentences.map(({ text }, index) =>
-    findSentenceVoice(context, state, index) ? estimateDurationMs(text, state.speed) : 0,
-  );
-  const targetIndex = findSkipTarget(durationsMs, state.sentenceIndex, direction);
-  if (direction === 'forward' && targetIndex === state.sentenceIndex) {
-    return { ...state, status: 'finished' };
-  }
+  const durationsMs = estimateDurationsMs(context, state);
+  const targetIndex = findSkipTarget(durationsMs, state.sentenceIndex, elapsedMs, direction);
+  if (targetIndex === durationsMs.length) return { ...state, status: 'finished' };
   return state.status === 'playing'
     ? playFromSentence(context, state, targetIndex)
     : { ...state, status: 'paused', sentenceIndex: targetIndex };
 }
 
-function cycleSpeed(context: PlayerContext, state: PlayerState): PlayerState {
-  const nextState = { ...state, speed: SPEEDS[SPEEDS.indexOf(state.speed) + 1] ?? SPEEDS[0] };
-  // An utterance keeps its speed, so the sentence starts again.
-  return state.status === 'playing'
-    ? playFromSentence(context, nextState, state.sentenceIndex)
-    : nextState;
-}
-
 function endUtterance(
-  context: PlayerContext,
+  context: PlaybackContext,
   state: PlayerState,
   outcome: UtteranceOutcome,
 ): PlayerState {
@@ -133,7 +140,7 @@ function endUtterance(
 }
 
 export function reducePlayerState(
-  context: PlayerContext,
+  context: PlaybackContext,
   state: PlayerState,
   event: PlayerEvent,
 ): PlayerState {
@@ -143,13 +150,19 @@ export function reducePlayerState(
       if (isPlaying) return state;
       return requestPlayback(context, state, state.status === 'finished' ? 0 : state.sentenceIndex);
     case 'pause':
-      return isPlaying ? { ...state, status: 'paused' } : state;
+      return isPlaying || state.status === 'loading' ? { ...state, status: 'paused' } : state;
     case 'seek':
       return requestPlayback(context, state, event.sentenceIndex);
     case 'skip':
-      return skipSentences(context, state, event.direction);
-    case 'cycleSpeed':
-      return cycleSpeed(context, state);
+      return skipSentences(context, state, event.direction, event.elapsedMs);
+    case 'scriptChanged':
+      return {
+        ...state,
+        status: event.shouldPlay ? 'loading' : 'paused',
+        sentenceIndex: 0,
+        // A running playlist does not wait for the same failed voice in each item.
+        failedVoiceIds: event.shouldPlay ? getExcludedVoiceIds(state) : [],
+      };
     case 'utteranceEnded':
       if (!isPlaying || event.utteranceId !== state.utteranceId) return state;
       return endUtterance(context, state, event.outcome);

@@ -17,11 +17,23 @@ describe('findSkipTarget', () => {
     ['selects the nearest sentence start', [6, 7, 9, 5], 0, 'forward', 2],
     ['moves at least one sentence', [60, 5], 0, 'forward', 1],
     ['stops at the first sentence', [2, 2, 2], 2, 'backward', 0],
-    ['stays at the last sentence', [5, 5], 1, 'forward', 1],
+    ['moves past the last sentence', [5, 5], 1, 'forward', 2],
     ['passes over a sentence of duration 0', [15, 0, 5], 0, 'forward', 2],
   ])('%s', (_, durationsSeconds, currentIndex, direction, expectedIndex) => {
     const durationsMs = durationsSeconds.map((seconds) => seconds * 1000);
 
-    expect(findSkipTarget(durationsMs, currentIndex, direction)).toBe(expectedIndex);
+    expect(findSkipTarget(durationsMs, currentIndex, 0, direction)).toBe(expectedIndex);
+  });
+
+  it.each([
+    ['passes a sentence that starts in 1 s', [13, 7, 7, 7], 0, 12, 'forward', 3],
+    ['restarts a sentence that began 14 s ago', [18, 15], 1, 14, 'backward', 1],
+    ['limits the position to the end of the sentence', [5, 5, 5, 5, 5, 5], 0, 60, 'forward', 4],
+  ])('%s', (_, durationsSeconds, currentIndex, elapsedSeconds, direction, expectedIndex) => {
+    const durationsMs = durationsSeconds.map((seconds) => seconds * 1000);
+
+    expect(findSkipTarget(durationsMs, currentIndex, elapsedSeconds * 1000, direction)).toBe(
+      expectedIndex,
+    );
   });
 });

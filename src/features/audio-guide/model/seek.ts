@@ -10,24 +10,28 @@ export function estimateDurationMs(text: string, speed: number): number {
 }
 
 /**
- * Returns the index of the sentence whose start is nearest to `SKIP_SECONDS` from the start of
- * `currentIndex`. It moves at least one sentence, and never to one whose duration is 0. The result
- * is `currentIndex` when `direction` has no such sentence.
+ * Returns the index of the sentence whose start is nearest to `SKIP_SECONDS` from the playback
+ * position, which is `elapsedMs` into sentence `currentIndex`. It never selects a sentence of
+ * duration 0. Forward from the last sentence, the result is `durationsMs.length`.
  */
 export function findSkipTarget(
   durationsMs: readonly number[],
   currentIndex: number,
+  elapsedMs: number,
   direction: SkipDirection,
 ): number {
-  const sign = direction === 'forward' ? 1 : -1;
+  const isForward = direction === 'forward';
   const getStartMs = (index: number): number =>
     durationsMs.slice(0, index).reduce((sum, durationMs) => sum + durationMs, 0);
-  const targetMs = getStartMs(currentIndex) + sign * SKIP_SECONDS * 1000;
+  // A slow voice can exceed the estimated duration.
+  const positionMs = Math.min(getStartMs(currentIndex) + elapsedMs, getStartMs(currentIndex + 1));
+  const targetMs = positionMs + (isForward ? 1 : -1) * SKIP_SECONDS * 1000;
   const getErrorMs = (index: number): number => Math.abs(getStartMs(index) - targetMs);
 
-  const [nearestIndex = currentIndex] = durationsMs
+  const [nearestIndex] = durationsMs
     .map((_, index) => index)
-    .filter((index) => durationsMs[index] !== 0 && Math.sign(index - currentIndex) === sign)
+    .filter((index) => durationsMs[index] !== 0)
+    .filter((index) => (isForward ? index > currentIndex : index <= currentIndex))
     .sort((first, second) => getErrorMs(first) - getErrorMs(second));
-  return nearestIndex;
+  return nearestIndex ?? (isForward ? durationsMs.length : currentIndex);
 }

@@ -83,3 +83,56 @@ describe('VoiceSettingsScreen', () => {
     expect(await screen.findByText(/No offline voice.*To download a voice/)).toBeOnTheScreen();
   });
 });
+
+it('pauses the guide for a sample', async () => {
+  const { speech } = await renderApp({ link: 'work/nb-1/guide' });
+  await waitFor(() => expect(speech.enqueueUtterance).toHaveBeenCalled());
+  await pressControl('Audio guide voice');
+
+  await pressControl('Play sample: Daniel');
+
+  expect(screen.getByRole('button', { name: 'Audio guide: Play' })).toBeOnTheScreen();
+  expect(speech.getQueuedUtterances()).toMatchObject([{ text: expect.stringMatching(/^Welcome/) }]);
+});
+
+describe('a voice that is not known to be local', () => {
+  async function selectVoice({ isConfirmed }) {
+    const services = createFakeServices();
+    services.speech.listVoices.mockResolvedValue([buildVoice({ isLocal: false })]);
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+    await renderApp({ services, link: 'work/nb-1/guide' });
+    await pressControl('Choose a voice');
+    await pressControl(/^Daniel.*May use the internet/, 'radio');
+    await screen.findByRole('radio', {
+      name: isConfirmed ? /^Daniel/ : /^No voice/,
+      checked: true,
+    });
+    return services;
+  }
+
+  it('stays silent when the user declines the warning', async () => {
+    const { speech } = await selectVoice({ isConfirmed: false });
+
+    await pressControl('Audio guide: Play');
+
+    expect(speech.enqueueUtterance).not.toHaveBeenCalled();
+  });
+
+  it('speaks when the user accepts the warning', async () => {
+    const { speech } = await selectVoice({ isConfirmed: true });
+
+    await pressControl('Audio guide: Play');
+
+    expect(speech.getQueuedUtterances()).toHaveLength(1);
+  });
+
+  it('stays silent after the choice is withdrawn', async () => {
+    const { speech } = await selectVoice({ isConfirmed: true });
+    await pressControl(/^No voice/, 'radio');
+    await screen.findByRole('radio', { name: /^No voice/, checked: true });
+
+    await pressControl('Audio guide: Play');
+
+    expect(speech.enqueueUtterance).not.toHaveBeenCalled();
+  });
+});

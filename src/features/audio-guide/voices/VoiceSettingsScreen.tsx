@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LANGUAGES } from '../../../domain/language';
+import { listUsableVoices } from '../../../domain/voices';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { SegmentedTabs } from '../../../ui/controls/SegmentedTabs';
 import { LoadingState } from '../../../ui/feedback/LoadingState';
@@ -18,11 +19,13 @@ export function VoiceSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const appLanguage = useLanguage();
   const [selectedLanguage, setSelectedLanguage] = useState(appLanguage);
-  const { voices, isLoaded, reloadVoices } = useVoices();
+  const { voices, installedVoices, isLoaded, reloadVoices } = useVoices();
+  // The order ignores the user's choice, so that a row keeps its position and its number.
+  const usableVoices = listUsableVoices(installedVoices, selectedLanguage);
 
   function renderVoices(): ReactNode {
     if (!isLoaded) return <LoadingState />;
-    if (voices[selectedLanguage].length === 0) {
+    if (usableVoices.length === 0) {
       return <VoiceNotice problem="noVoice" onRetry={reloadVoices} />;
     }
     return (
@@ -30,7 +33,8 @@ export function VoiceSettingsScreen(): ReactNode {
         <VoiceList
           key={selectedLanguage}
           language={selectedLanguage}
-          voices={voices[selectedLanguage]}
+          voices={usableVoices}
+          selectedVoiceId={voices[selectedLanguage][0]?.id}
         />
         <Text variant="caption" colour="textSecondary" style={styles.footnote}>
           {t(INSTALL_VOICE_KEY)}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Language } from '../../../domain/language';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useServices } from '../../../services/services';
-import { speakUtterance } from '../speakUtterance';
+import { speakUtterance } from '../player/speakUtterance';
+import { usePlayer } from '../player/usePlayer';
 
 interface VoiceSample {
   playingVoiceId: string | null;
@@ -20,12 +21,20 @@ export function useVoiceSample(language: Language): VoiceSample {
   const [failedVoiceId, setFailedVoiceId] = useState<string | null>(null);
   const text = t('audioGuide.voices.sample', { lng: language });
 
+  // The engine has one queue, so a sample and the guide stop each other.
+  const player = usePlayer();
   const isScreenActive = useIsScreenActive();
-  if (playingVoiceId !== null && !isScreenActive) setPlayingVoiceId(null);
+  if (playingVoiceId !== null && (!isScreenActive || player.isPlaying)) setPlayingVoiceId(null);
 
   useEffect(() => {
     if (playingVoiceId === null) return;
-    const utterance = { text, language, voiceId: playingVoiceId, speed: 1 };
+    const utterance = {
+      text,
+      language,
+      voiceId: playingVoiceId,
+      speed: 1,
+      usesAudioSession: false,
+    };
     return speakUtterance({ logError, speech }, utterance, (outcome) => {
       setPlayingVoiceId(null);
       if (outcome === 'failed') setFailedVoiceId(playingVoiceId);
@@ -36,6 +45,7 @@ export function useVoiceSample(language: Language): VoiceSample {
     playingVoiceId,
     failedVoiceId,
     playSample(voiceId) {
+      player.pause();
       setFailedVoiceId(null);
       setPlayingVoiceId(voiceId);
     },

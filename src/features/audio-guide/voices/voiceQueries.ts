@@ -3,25 +3,28 @@ import pTimeout from 'p-timeout';
 import { useMemo } from 'react';
 
 import { LANGUAGES, type Language } from '../../../domain/language';
-import { selectVoices, type VoicesByLanguage } from '../../../domain/voices';
+import { selectVoices, type Voice, type VoicesByLanguage } from '../../../domain/voices';
 import { useLibraryMutation, useLibraryQuery } from '../../../queries/libraryQuery';
 import { queryKeys } from '../../../queries/queryKeys';
 import { useServices } from '../../../services/services';
 import type { Database } from '../../../storage/database';
-import { getSetting, setSetting } from '../../../storage/library/settingsRepository';
+import { deleteSetting, getSetting, setSetting } from '../../../storage/library/settingsRepository';
 import { useIsAppActive } from '../../../ui/useIsAppActive';
-import { ENGINE_TIMEOUT_MS } from '../speakUtterance';
+import { ENGINE_TIMEOUT_MS } from '../player/speakUtterance';
 
-interface VoicesResult {
+export interface VoicesResult {
   /** Empty while loading, and when the engine fails. */
   voices: VoicesByLanguage;
+  /** Includes the voices that speak only after the user has chosen them. */
+  installedVoices: Voice[];
   isLoaded: boolean;
   reloadVoices: () => void;
 }
 
 interface VoiceChoice {
   language: Language;
-  voiceId: string;
+  /** Null withdraws the choice. */
+  voiceId: string | null;
 }
 
 async function getStoredVoiceIds(library: Database): Promise<Record<string, string | null>> {
@@ -32,7 +35,7 @@ async function getStoredVoiceIds(library: Database): Promise<Record<string, stri
 }
 
 /** The usable voices, with the user's choice first. An unreadable library leaves the defaults. */
-export function useVoices(): VoicesResult {
+export function useVoices(isEnabled = true): VoicesResult {
   const { speech } = useServices();
   const isAppActive = useIsAppActive();
   const installedQuery = useQuery({
@@ -40,17 +43,20 @@ export function useVoices(): VoicesResult {
     queryFn: () => pTimeout(speech.listVoices(), { milliseconds: ENGINE_TIMEOUT_MS }),
     // Voices are installed and removed in the system settings, so the list is read again on each
     // mount and on each return to the foreground.
-    enabled: isAppActive,
+    enabled: isEnabled && isAppActive,
     gcTime: 0,
     staleTime: 0,
   });
-  const storedQuery = useLibraryQuery(['settings', 'record', 'voiceIds'], getStoredVoiceIds);
+  const storedQuery = useLibraryQuery(['settings', 'record', 'voiceIds'], getStoredVoiceIds, {
+    enabled: isEnabled,
+  });
   const voices = useMemo(
     () => selectVoices(installedQuery.data ?? [], storedQuery.data ?? {}),
     [installedQuery.data, storedQuery.data],
   );
   return {
     voices,
+    installedVoices: installedQuery.data ?? [],
     isLoaded: installedQuery.isFetched && storedQuery.isFetched,
     reloadVoices: () => void installedQuery.refetch(),
   };
@@ -58,6 +64,8 @@ export function useVoices(): VoicesResult {
 
 export function useSaveVoiceMutation(): UseMutationResult<void, Error, VoiceChoice> {
   return useLibraryMutation('settings', (library, { language, voiceId }: VoiceChoice) =>
-    setSetting(library, `voiceId.${language}`, voiceId),
+    voiceId === null
+      ? deleteSetting(library, `voiceId.${language}`)
+      : setSetting(library, `voiceId.${language}`, voiceId),
   );
 }

@@ -63,6 +63,7 @@ function CollectionContent({ id, name, workIds }: Collection): ReactNode {
       <SavedWorkGrid
         workIds={workIds}
         title={<ScreenTitle title={name} variant="title" />}
+        playlistTitle={name}
         emptyState={
           <EmptyState
             icon={Folder}

@@ -21,6 +21,7 @@ export function FavouritesScreen(): ReactNode {
         <SavedWorkGrid
           workIds={favourites.map((favourite) => favourite.workId)}
           title={<ScreenTitle title={t('library.favourites.title')} />}
+          playlistTitle={t('library.favourites.title')}
           emptyState={
             <NoWorksState
               icon={Heart}

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { GuideTexts } from '../../../../domain/catalogue/guideTexts';
 import type { Language } from '../../../../domain/language';
-import type { GuideSentence } from '../guideScript';
+import type { GuideScript, GuideSentence } from '../guideScript';
 
 /** `texts` and `t` are in `language`. */
 export interface ScriptContext {
@@ -13,6 +13,15 @@ export interface ScriptContext {
 
 /** A string is a template sentence in the guide's language. */
 export type ScriptPart = GuideSentence | string;
+
+export function joinScriptParts(language: Language, parts: ScriptPart[]): GuideScript {
+  return {
+    language,
+    sentences: parts.map((part) =>
+      typeof part === 'string' ? { text: part, language, kind: 'template' } : part,
+    ),
+  };
+}
 
 export function markModelWritten(sentences: string[], language: Language): GuideSentence[] {
   return sentences.map((text) => ({ text, language, kind: 'modelWritten' }));

@@ -1,7 +1,7 @@
-import type { Services } from '../../services/services';
-import type { Utterance } from '../../services/speech';
-import type { UtteranceOutcome } from './model/player';
-import { estimateDurationMs } from './model/seek';
+import type { Services } from '../../../services/services';
+import type { Utterance } from '../../../services/speech';
+import type { UtteranceOutcome } from '../model/player';
+import { estimateDurationMs } from '../model/seek';
 
 /** Some failures of the engine produce neither a callback nor a rejection. */
 export const ENGINE_TIMEOUT_MS = 8000;

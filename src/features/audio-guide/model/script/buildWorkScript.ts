@@ -4,9 +4,10 @@ import type { GuideScript } from '../guideScript';
 import { describeAttribution, describePrincipalArtist } from './artistSentences';
 import { quoteCatalogueText, quoteTitle } from './catalogueSentences';
 import { describeDimensions, describeTechnique } from './materialSentences';
+import { SINGLE_GUIDE } from './playlistSentences';
 import {
-  formatList,
   introduceQuotation,
+  joinScriptParts,
   markModelWritten,
   type ScriptContext,
   type ScriptPart,
@@ -34,23 +35,10 @@ function quoteDescription(work: WorkDetail, { language, t }: ScriptContext): Scr
   return introduceQuotation(leadIn, quoteCatalogueText(work.catalogueText), language);
 }
 
-/** The catalogue build derives the canton and the themes, so neither is stated as a fact. */
-function describeSubject({ canton, themes }: WorkDetail, { t }: ScriptContext): string[] {
-  const sentences: string[] = [];
-  if (canton) {
-    sentences.push(
-      t('audioGuide.script.canton', { canton: t(`audioGuide.script.cantons.${canton}`) }),
-    );
-  }
-  if (themes.length > 0) {
-    const labels = themes.map((theme) =>
-      t('audioGuide.script.quoted', { text: t(`vocabulary.themes.${theme}`) }),
-    );
-    sentences.push(
-      t('audioGuide.script.themes', { count: themes.length, themes: formatList(labels, t) }),
-    );
-  }
-  return sentences;
+/** The catalogue build derives the canton, so it is not stated as a fact. */
+function describeCanton({ canton }: WorkDetail, { t }: ScriptContext): string[] {
+  if (!canton) return [];
+  return [t('audioGuide.script.canton', { canton: t(`audioGuide.script.cantons.${canton}`) })];
 }
 
 function describeLocation(work: WorkDetail, { t }: ScriptContext): string[] {
@@ -60,32 +48,34 @@ function describeLocation(work: WorkDetail, { t }: ScriptContext): string[] {
   return [t('audioGuide.script.location', phrases)];
 }
 
-/** The looking prompt is last, so that no further speech interrupts the listener who follows it. */
 function buildClosing(work: WorkDetail, { language, texts, t }: ScriptContext): ScriptPart[] {
   const lookingPrompt = texts.works[work.id]?.lookingPrompt;
-  const closing = t('audioGuide.script.closing');
-  return lookingPrompt
-    ? [closing, ...markModelWritten([lookingPrompt], language)]
-    : [closing, t('audioGuide.script.invitation')];
+  if (!lookingPrompt) return [];
+  return [t('audioGuide.script.closing'), ...markModelWritten([lookingPrompt], language)];
 }
 
-export function buildGuideScript(work: WorkDetail, context: ScriptContext): GuideScript {
-  const { language } = context;
-  const parts = [
-    ...introduceWork(work, context),
+export function buildWorkScript(
+  work: WorkDetail,
+  context: ScriptContext,
+  { introduction, itemText, hasNextItem } = SINGLE_GUIDE,
+): GuideScript {
+  // A story's paragraph replaces the details, which it would repeat. A user's note precedes them.
+  const hasDetails = itemText[0]?.kind !== 'modelWritten';
+  const details = [
     ...describeImage(work, context),
-    ...describeTechnique(work, context),
-    ...describePrincipalArtist(work, context),
     ...quoteDescription(work, context),
-    ...describeSubject(work, context),
+    ...describeCanton(work, context),
+    ...describeTechnique(work, context),
     ...describeDimensions(work, context),
-    ...describeLocation(work, context),
-    ...buildClosing(work, context),
   ];
-  return {
-    language,
-    sentences: parts.map((part) =>
-      typeof part === 'string' ? { text: part, language, kind: 'template' } : part,
-    ),
-  };
+  return joinScriptParts(context.language, [
+    ...introduction,
+    ...introduceWork(work, context),
+    ...itemText,
+    ...(hasDetails ? details : []),
+    ...describeLocation(work, context),
+    ...(hasDetails ? describePrincipalArtist(work, context) : []),
+    // The next item would interrupt the listener who follows the looking prompt.
+    ...(hasNextItem ? [] : buildClosing(work, context)),
+  ]);
 }

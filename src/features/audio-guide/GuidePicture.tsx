@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
+import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
+import { useImageLabel } from '../../components/work/useImageLabel';
+import { WorkImage } from '../../components/work/WorkImage';
+import type { WorkSummary } from '../../domain/catalogue/work';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/Icon';
+import { usePalette } from '../../ui/usePalette';
+import type { GuideSubject } from './model/guide';
+
+const MIN_HEIGHT_FRACTION = 0.2;
+const MAX_HEIGHT_FRACTION = 0.4;
+/** For the header, the heading, the controls and five lines of transcript at a font scale of 1. */
+const RESERVED_HEIGHT = 520;
+
+function ZoomButton({ work, height }: { work: WorkSummary; height: number }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const aspectRatio = useImageAspectRatio(work);
+  const width = Math.min(useWindowDimensions().width, height * aspectRatio);
+  return (
+    <Touchable
+      aria-label={useImageLabel(work)}
+      accessibilityHint={t('audioGuide.enlargeImage')}
+      onPress={() => navigation.navigate('WorkZoom', { workId: work.id })}
+    >
+      <WorkImage work={work} rendition="display" style={{ aspectRatio, width }} />
+    </Touchable>
+  );
+}
+
+/** Has the same height for every item, and while `subject` loads. */
+export function GuidePicture({ subject }: { subject: GuideSubject | undefined }): ReactNode {
+  const palette = usePalette();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = Math.max(
+    windowHeight * MIN_HEIGHT_FRACTION,
+    Math.min(windowHeight * MAX_HEIGHT_FRACTION, windowHeight - RESERVED_HEIGHT * fontScale),
+  );
+  return (
+    <View style={[styles.frame, { backgroundColor: palette.surface, height }]}>
+      {subject?.kind === 'work' && <ZoomButton work={subject.work} height={height} />}
+      {subject?.kind === 'place' && (
+        <Icon
+          icon={PLACE_CATEGORY_ICONS[subject.place.category]}
+          size={48}
+          colour="textSecondary"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+});
