@@ -39,3 +39,38 @@ test('keeps the current sentence in view after a rotation', async ({ page }) => 
 
   await expect(page.getByText('The original is kept')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('continues on the zoom screen, and reopens from the bar', async ({ page }) => {
+  await page.getByRole('button', { name: 'Enlarge the picture' }).click();
+  await expect(page.getByRole('button', { name: 'Audio guide: Pause' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Open the audio guide' }).click();
+
+  await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+});
+
+test('lays the bar out below the zoom controls', async ({ page }) => {
+  await page.getByRole('button', { name: 'Enlarge the picture' }).click();
+
+  const control = await page.getByRole('button', { name: 'Zoom in' }).boundingBox();
+  const bar = await page.getByRole('button', { name: 'Open the audio guide' }).boundingBox();
+
+  expect(control.y + control.height).toBeLessThanOrEqual(bar.y);
+});
+
+test('lays the bar out above the tabs', async ({ page }) => {
+  await page.goBack();
+
+  const tab = await page.getByRole('tab', { name: 'Library' }).boundingBox();
+  const bar = await page.getByRole('button', { name: 'Open the audio guide' }).boundingBox();
+
+  expect(bar.y + bar.height).toBeLessThanOrEqual(tab.y);
+});
+
+test('removes the bar on Close', async ({ page }) => {
+  await page.goBack();
+
+  await page.getByRole('button', { name: 'Close the audio guide' }).click();
+
+  await expect(page.getByRole('button', { name: 'Open the audio guide' })).toBeHidden();
+});

@@ -148,7 +148,7 @@ describe('AudioGuideScreen', () => {
     const { speech } = await startGuide();
     speech.cancelUtterances.mockClear();
 
-    await act(async () => fireEvent.press(screen.getByHintText('Enlarge the picture')));
+    await pressControl('Enlarge the picture');
 
     expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
     expect(speech.cancelUtterances).not.toHaveBeenCalled();

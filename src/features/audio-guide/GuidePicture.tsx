@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CatalogueImage } from '../../components/image/CatalogueImage';
 import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
 import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
-import { useImageLabel } from '../../components/work/useImageLabel';
 import { WorkImage } from '../../components/work/WorkImage';
+import type { Place } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import type { GuideSubject } from './model/guide';
 
@@ -25,12 +28,32 @@ function ZoomButton({ work, height }: { work: WorkSummary; height: number }): Re
   const width = Math.min(useWindowDimensions().width, height * aspectRatio);
   return (
     <Touchable
-      aria-label={useImageLabel(work)}
-      accessibilityHint={t('audioGuide.enlargeImage')}
+      aria-label={t('audioGuide.enlargeImage')}
       onPress={() => navigation.navigate('WorkZoom', { workId: work.id })}
     >
       <WorkImage work={work} rendition="display" style={{ aspectRatio, width }} />
     </Touchable>
+  );
+}
+
+function PlacePicture({ place: { id, category, photograph } }: { place: Place }): ReactNode {
+  const { t } = useTranslation();
+  if (!photograph)
+    return <Icon icon={PLACE_CATEGORY_ICONS[category]} size={48} colour="textSecondary" />;
+  const { commonsFileName, author, licence } = photograph;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <CatalogueImage
+        image={{ id, commonsFileName }}
+        rendition="display"
+        contentFit="cover"
+        isCompact
+        style={styles.photograph}
+      />
+      <Text variant="caption" colour="textSecondary" style={styles.credit}>
+        {t('audioGuide.photographCredit', { author, licence })}
+      </Text>
+    </View>
   );
 }
 
@@ -45,17 +68,13 @@ export function GuidePicture({ subject }: { subject: GuideSubject | undefined })
   return (
     <View style={[styles.frame, { backgroundColor: palette.surface, height }]}>
       {subject?.kind === 'work' && <ZoomButton work={subject.work} height={height} />}
-      {subject?.kind === 'place' && (
-        <Icon
-          icon={PLACE_CATEGORY_ICONS[subject.place.category]}
-          size={48}
-          colour="textSecondary"
-        />
-      )}
+      {subject?.kind === 'place' && <PlacePicture place={subject.place} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
+  photograph: { flex: 1 },
+  credit: { paddingHorizontal: layout.margin },
 });

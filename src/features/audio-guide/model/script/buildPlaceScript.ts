@@ -1,22 +1,48 @@
-import type { Place } from '../../../../domain/catalogue/place';
+import {
+  isPlaceFromSource,
+  listPlaceIds,
+  PLACE_SOURCE_IDS,
+  type Place,
+} from '../../../../domain/catalogue/place';
+import { getRegionLanguage } from '../../../../domain/map/regionLanguage';
 import type { GuideScript } from '../guideScript';
-import { quoteTitle } from './catalogueSentences';
+import { quoteName } from './catalogueSentences';
 import { SINGLE_GUIDE } from './playlistSentences';
-import { introduceQuotation, joinScriptParts, type ScriptContext } from './scriptContext';
+import {
+  introduceQuotation,
+  joinScriptParts,
+  markModelWritten,
+  type ScriptContext,
+} from './scriptContext';
+
+function describeLocation({ canton, municipality }: Place, { t }: ScriptContext): string {
+  return t(`audioGuide.script.placeLocation.${municipality ? 'municipality' : 'canton'}`, {
+    municipality: municipality.replace(/ \([A-Z]{2}\)$/, ''),
+    canton: t(`audioGuide.script.cantons.${canton}`),
+  });
+}
+
+function describeInventories(place: Place, { t }: ScriptContext): string[] {
+  return PLACE_SOURCE_IDS.filter((sourceId) =>
+    listPlaceIds(place).some((id) => isPlaceFromSource({ id }, sourceId)),
+  ).map((sourceId) => t(`audioGuide.script.inventories.${sourceId}`));
+}
 
 export function buildPlaceScript(
   place: Place,
-  { language, t }: ScriptContext,
+  context: ScriptContext,
   { introduction, itemText } = SINGLE_GUIDE,
 ): GuideScript {
-  const name = quoteTitle({ title: place.name, canton: place.canton }, language);
+  const { language, texts, t } = context;
+  const name = quoteName(place.name, getRegionLanguage(place.canton, place.lon));
+  const placeText = listPlaceIds(place)
+    .map((id) => texts.places[id])
+    .find(Boolean);
+  const description = [...itemText, ...markModelWritten(placeText?.sentences ?? [], language)];
   return joinScriptParts(language, [
     ...introduction,
-    ...introduceQuotation(t('audioGuide.script.leadIn.place'), name, language),
-    t('audioGuide.script.placeLocation', {
-      municipality: place.municipality,
-      canton: t(`audioGuide.script.cantons.${place.canton}`),
-    }),
-    ...itemText,
+    ...introduceQuotation(t(`audioGuide.script.leadIn.place.${place.category}`), name, language),
+    describeLocation(place, context),
+    ...(description.length > 0 ? description : describeInventories(place, context)),
   ]);
 }

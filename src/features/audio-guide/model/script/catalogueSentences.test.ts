@@ -50,6 +50,12 @@ describe('quoteCatalogueText', () => {
     expect(sentences.map((sentence) => sentence.language)).toEqual(['fr', 'de', 'en']);
   });
 
+  it('does not split after an abbreviated adjective', () => {
+    expect(getTexts(quoteCatalogueText('Zug gegen die franz. Armee'))).toEqual([
+      'Zug gegen die französische Armee.',
+    ]);
+  });
+
   it('splits the descriptions on an index card', () => {
     expect(getTexts(quoteCatalogueText('Karteikarte: Ein Zelt / Zwei Pferde'))).toEqual([
       'Ein Zelt.',

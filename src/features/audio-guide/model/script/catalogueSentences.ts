@@ -29,6 +29,10 @@ function buildSentences(sentence: string, language: Language): GuideSentence[] {
     .map((text) => ({ text, language, kind: 'catalogue' }));
 }
 
+export function quoteName(name: string, defaultLanguage: Language): GuideSentence[] {
+  return buildSentences(name, detectLanguage(name, defaultLanguage));
+}
+
 /** Of a title in two languages, quotes the one in `guideLanguage`, or else the first. */
 export function quoteTitle(
   { title, canton }: Pick<Work, 'title' | 'canton'>,

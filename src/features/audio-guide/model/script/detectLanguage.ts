@@ -13,18 +13,23 @@ const MARKER_WORDS: Record<Language, string> = {
     lake mosque palace tomb tower valley view`,
   fr: `à au aux avec côté dans de depuis des du elle en est et l la le les par pres près prise sur
     un une vers vue vüe vûe cascade chapelle chateau château chute costume eglise église environs
-    glacier hospice lac maison partielle ensemble pont vallée ville`,
+    abbaye glacier hospice lac maison moulin partielle ensemble pierre pont porte
+    vallée ville`,
   it: `al alla con da dal dalla degli dei del della delle di e il in la nel presso sul sulla un una
-    verso castello chiesa lago ponte veduta`,
+    verso cascata castello chiesa isola isole lago monte ponte valle veduta`,
 };
 
 /** Spellings that suggest a language in a word that is no marker, such as a name. */
 const SPELLING_PATTERNS: Record<Language, RegExp> = {
-  de: /[äöüß]|sch|cht|ei[mnst]|tz|(see|berg|burg|horn|bach|dorf|tal|thal|wil|ung|en)$/,
+  de: /[äöüß]|sch|cht|ei[mnst]|tz|(see|berg|burg|horn|bach|dorf|tal|thal|w[iy]l|ung|en)$/,
   en: /^wh|ing$/,
   fr: /[àâçéèêîôû]|eau|(ux|ier|ette)$/,
-  it: /cci|ggi|zz|[lnr]o$/,
+  // Italian words have no k, w or y.
+  it: /^(?!.*[kwy]).*(cci|ggi|zz|[lnr]o$)/,
 };
+
+/** The code of a US state, as in `Birmingham/AL`, can spell a marker word. */
+const STATE_CODE = /\/[A-Z]{2}\b/g;
 
 const MARKER_WORD_SCORE = 3;
 
@@ -39,7 +44,11 @@ function scoreWord(word: string, language: Language): number {
 
 /** Returns `defaultLanguage` unless `text` has more evidence for another language. */
 export function detectLanguage(text: string, defaultLanguage: Language): Language {
-  const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
+  const words =
+    text
+      .replace(STATE_CODE, '')
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
   const scores = { de: 0, en: 0, fr: 0, it: 0 };
   for (const word of words) {
     for (const language of LANGUAGES) scores[language] += scoreWord(word, language);

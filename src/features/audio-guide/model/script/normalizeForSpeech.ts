@@ -14,7 +14,29 @@ const NOTATION_REPLACEMENTS: Replacement[] = [
   [/(\D)\/(\D)/g, '$1, $2'],
 ];
 
-/** `d.` and `sog.` are absent because their full forms depend on gender and case. */
+/** `d.` is any definite article. The preposition gives its case, and the noun's ending its gender. */
+const GERMAN_ARTICLE_REPLACEMENTS: Replacement[] = [
+  [/ d\. ?Ä\./g, ' der Ältere'],
+  [/ d\. ?J\./g, ' der Jüngere'],
+  [/ i\. ?(?=d\. )/g, ' in '],
+  [/\b(an|auf|bei|in|mit|von) +d\.(?= \S+(e|el|ung)\b)/g, '$1 der'],
+  [/\b(an|auf|bei|mit|von) +d\./g, '$1 dem'],
+  [/\b(gegen|oder|und) +d\.(?= \S+(e|el|ung|häuser)\b)/g, '$1 die'],
+  [/\bgegen +d\.(?= \S+en\b)/g, 'gegen den'],
+  [/ d\.(?= \S+en\b)/g, ' der'],
+  [/ d\.(?= \S{3})/g, ' das'],
+];
+
+/** In a German sentence, `St.` before these names belongs to another language. */
+const FOREIGN_SAINT_REPLACEMENTS: Replacement[] = [
+  [/\bSt\. ?(?=[\w ]+ Church|Charles|John|Philip)/g, 'Saint '],
+  [/\bSt\. ?(?=André|Antoine|Bernard|Catherine|Ci?erg|Croix|François|Gervais|Gingo)/g, 'Saint '],
+  [/\bSt\. ?(?=Jacques|Jean|Julien|Laurent|Maurice|Michel\b|Nicolas|Pierre|Saphorin)/g, 'Saint '],
+  [/\bSt\. ?(?=Giovanni|Pietro|Rocco)/g, 'San '],
+  [/\bSte\. ?/g, 'Sainte '],
+];
+
+/** Adjectives such as `sog.` are absent, because their full forms depend on gender and case. */
 const ABBREVIATION_REPLACEMENTS: Record<Language, Replacement[]> = {
   de: [
     [/(^|[ (])u\. ?a\./g, '$1unter anderem'],
@@ -22,9 +44,12 @@ const ABBREVIATION_REPLACEMENTS: Record<Language, Replacement[]> = {
     [/ v\.(?! ?Chr)/g, ' von '],
     [/ g\./g, ' gegen '],
     [/ b\./g, ' bei '],
+    ...GERMAN_ARTICLE_REPLACEMENTS,
+    [/\b(das|die) franz\./g, '$1 französische'],
     [/ gen\. /g, ' genannt '],
     [/\b([Ee])v\./g, '$1ventuell'],
     [/\b(Cant|Kt)\./g, 'Kanton'],
+    ...FOREIGN_SAINT_REPLACEMENTS,
     [/\bSc?t\. ?(?=[A-ZÄÖÜ][a-zäöüé])/g, 'Sankt '],
   ],
   en: [],

@@ -3,8 +3,9 @@ export const MAX_SENTENCE_LENGTH = 240;
 
 // prettier-ignore
 const ABBREVIATIONS = new Set([
-  'bat', 'bzw', 'ca', 'cant', 'chr', 'co', 'corp', 'dr', 'eidg', 'ev', 'füs', 'gen', 'hl', 'jh',
-  'joh', 'kt', 'mr', 'mrs', 'mt', 'nr', 'revd', 'sog', 'st', 'ste', 'vgl',
+  'amerik', 'bat', 'bzw', 'ca', 'cant', 'chr', 'co', 'corp', 'dr', 'ehem', 'eidg', 'engl', 'ev',
+  'franz', 'füs', 'geb', 'gen', 'hl', 'inv', 'ital', 'jh', 'joh', 'kath', 'kt', 'mr', 'mrs', 'mt',
+  'nr', 'österr', 'revd', 'röm', 'russ', 'sct', 'sog', 'st', 'ste', 'vgl',
 ]);
 
 const TERMINAL_PUNCTUATION = /[.!?]["»”)\]]*$/;
