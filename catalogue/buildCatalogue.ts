@@ -14,6 +14,7 @@ import type { CuratedContent } from './curated/curatedContent';
 import { EMPTY_GAZETTEER, parseGazetteer } from './geonames/gazetteer';
 import { buildGuideTexts } from './guide/buildGuideTexts';
 import { buildOutlines } from './map/buildOutlines';
+import { applyCurrentExports } from './national-library/currentExports';
 import { readNationalLibraryRecords } from './national-library/readNationalLibraryRecords';
 import { buildPlaces } from './places/buildPlaces';
 import type { Reporter } from './reporter';
@@ -52,7 +53,7 @@ export async function buildCatalogue(
   const sikartArtists = sikartResponse ? parseSikartArtists(sikartResponse, reporter) : [];
   const artistRegistry = createArtistRegistry(content.artists, sikartArtists);
   const recordedWorks = buildWorks({
-    records: readNationalLibraryRecords(files),
+    records: applyCurrentExports(readNationalLibraryRecords(files), files, reporter),
     content,
     resolveArtistId: artistRegistry.resolveArtistId,
     classifyWork: createWorkClassifier(gazetteer, places, content),

@@ -6,8 +6,13 @@ export function parseCsv<Column extends string>(
   requiredColumns: readonly Column[],
   fileName: string,
 ): Record<Column, string>[] {
-  return parse<Record<string, string>>(Buffer.from(bytes), {
-    bom: true,
+  const text = new TextDecoder().decode(bytes);
+  return parse<Record<string, string>>(text, {
+    // No column name contains a delimiter, so the first one in the file is that of the header.
+    delimiter: text.match(/[,;\t]/)?.[0],
+    recordDelimiter: ['\r\n', '\n', '\r'],
+    trim: true,
+    skipRecordsWithEmptyValues: true,
     skipEmptyLines: true,
     columns: (header: string[]) => {
       const missingColumn = requiredColumns.find((column) => !header.includes(column));

@@ -1,7 +1,7 @@
 import { isKnownPerson } from '../artists/personName';
 
 /** A role has no comma: `[StecherIn]`. A bracketed name, `[Muster, Anna]`, is an attribution. */
-const ROLE_PATTERN = /\[[^\],]*\]/g;
+export const ROLE_PATTERN = /\[[^\],]*\]/g;
 const NAME_SEPARATOR_PATTERN = /\n|;| \/ | (?:oder|und|ou|et|or|and) /;
 const PUBLISHER_PATTERN = /,? ?\bVerlag:.*/g;
 const ATTRIBUTION_PATTERN = /\b(?:attributed to|zugeschrieben(?: an)?)\b:?/i;

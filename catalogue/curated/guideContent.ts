@@ -23,7 +23,7 @@ const placeFileSchema = buildLocalizedSchema(
 ).and({ 'historicalDictionaryId?': /^\d{6}$/ });
 const techniquesFileSchema = type({ '[string]': buildLocalizedSchema(sentenceSchema) });
 
-/** The texts in all languages, by work id, artist id, place id and German technique term. */
+/** The texts in all languages, by work id, artist id, place id and technique id. */
 export interface GuideContent {
   works: Record<string, typeof workFileSchema.infer>;
   artists: typeof artistsFileSchema.infer;

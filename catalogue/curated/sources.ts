@@ -12,6 +12,8 @@ const sourceSchema = type({
   sha256: '/^[0-9a-f]{64}$/ | null',
   publisher: 'string > 0',
   terms: 'string > 0',
+  /** The catalogue counts as complete without this source. */
+  'isOptional?': 'true',
 });
 
 export type Source = typeof sourceSchema.infer;

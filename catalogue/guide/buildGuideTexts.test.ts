@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../../src/domain/language';
+import { parseTechniques } from '../annotations/parseTechniques';
 import { readCuratedContent } from '../curated/curatedContent';
 import { CONTENT_DIRECTORY } from '../directories';
 import { buildGuideTexts } from './buildGuideTexts';
@@ -29,12 +30,11 @@ describe.each(LANGUAGES)('the guide texts in %s', (language) => {
   });
 
   it('explain every technique of a daily work', () => {
-    const expectedTerms = dailyWorks
-      .filter((work) => work.technique !== '')
-      .flatMap((work) => work.technique.split(';'))
-      .map((qualifiedTerm) => qualifiedTerm.split(',')[0].trim());
+    const expectedIds = dailyWorks
+      .flatMap((work) => parseTechniques(work.technique) ?? [])
+      .map((technique) => technique.id);
 
-    expect(Object.keys(techniques)).toEqual(expect.arrayContaining(expectedTerms));
+    expect(Object.keys(techniques)).toEqual(expect.arrayContaining(expectedIds));
   });
 });
 
@@ -55,6 +55,6 @@ describe('buildGuideTexts', () => {
     ['fr', 'eau-forte au trait'],
     ['it', 'acquaforte a contorno'],
   ])('selects the %s translation', (language, expectedTerm) => {
-    expect(guideTexts[language].techniques.Umrissradierung).toContain(expectedTerm);
+    expect(guideTexts[language].techniques.outlineEtching).toContain(expectedTerm);
   });
 });

@@ -86,6 +86,20 @@ describe('with a mirror', () => {
     expect(downloads).toEqual([]);
   });
 
+  it('logs an absent optional file and does not count it as missing', async () => {
+    const reporter = createFakeReporter();
+    const origin = { mirrorDirectory: createTemporaryDirectory() };
+
+    const { missingSources } = await loadSources(
+      [buildSource({ isOptional: true })],
+      origin,
+      reporter,
+    );
+
+    expect(missingSources).toEqual([]);
+    expect(reporter.messages).toEqual([expect.stringContaining('optional source data.csv')]);
+  });
+
   it('throws for a file with another checksum', async () => {
     const mirrorDirectory = createTemporaryDirectory();
     writeFileSync(path.join(mirrorDirectory, 'data.csv'), 'changed');

@@ -49,9 +49,19 @@ export async function loadSources(
 
   const files = new Map<string, Uint8Array>();
   const missingSources: MissingSource[] = [];
+  const optionalFileNames = sources
+    .filter((source) => source.isOptional)
+    .map((source) => source.fileName);
   for (const result of results) {
-    if ('bytes' in result) files.set(result.fileName, result.bytes);
-    else missingSources.push(result);
+    if ('bytes' in result) {
+      files.set(result.fileName, result.bytes);
+    } else if (optionalFileNames.includes(result.fileName)) {
+      reporter.logMessage(
+        `Continuing without the optional source ${result.fileName}: ${result.reason}`,
+      );
+    } else {
+      missingSources.push(result);
+    }
   }
   return { files, missingSources, isMirror };
 }

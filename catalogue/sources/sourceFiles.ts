@@ -4,6 +4,9 @@ import { computeSha256 } from '../sha256';
 /** The data files of `content/sources.json`. Every other source is the image of a daily work. */
 export const SOURCE_FILE_NAMES = {
   gugelmann: 'gugelmann-records.json',
+  gugelmannExport: 'Gugelmann_metadata.csv',
+  spelteriniExport: 'spelterini_metadata.csv',
+  vanBerchemExport: 'vanberchem_metadata.csv',
   scans: 'library-scans.csv',
   scanSizes: 'library-scan-sizes.csv',
   schwarzenbach: 'schwarzenbach-photos.csv',

@@ -14,6 +14,7 @@ export const SAMPLE_DAILY_WORK = buildWork({
   themes: ['castles'],
   colour: 'blue',
   technique: 'Aquatinta',
+  techniques: [{ id: 'aquatint' }],
   catalogueText: 'Blick vom Ufer auf das Schloss.',
   bundled: true,
 });

@@ -6,6 +6,6 @@ export interface GuideTexts {
   artists: Record<string, string[]>;
   /** By place id. `historicalDictionaryId` is an article of the Historical Dictionary of Switzerland. */
   places: Record<string, { sentences: string[]; historicalDictionaryId: string | null }>;
-  /** By the catalogue's German term, such as `Umrissradierung`. */
+  /** By `TechniqueId`. */
   techniques: Record<string, string>;
 }

@@ -159,7 +159,7 @@ describe('AudioGuideScreen', () => {
       works: {},
       artists: {},
       places: {},
-      techniques: { Aquatinta: 'Aquatint gives tones.' },
+      techniques: { aquatint: 'Aquatint gives tones.' },
     };
 
     await startGuide(createFakeServices({ guideTexts: { en } }));

@@ -13,7 +13,7 @@ import { buildWorkScript } from './buildWorkScript';
 const TEXTS = {
   works: { 'nb-daily': { description: ['A tower stands by a lake.'], lookingPrompt: 'Look.' } },
   artists: { 'sik-daily': ['Anna Muster drew lakes.', 'Many views survive.'] },
-  techniques: { Aquatinta: 'Aquatint gives tones.', Aquarell: 'Watercolour is transparent.' },
+  techniques: { aquatint: 'Aquatint gives tones.', watercolour: 'Watercolour is transparent.' },
 };
 
 const i18n = createI18n('en');
@@ -116,18 +116,33 @@ describe('buildWorkScript', () => {
   });
 
   it.each([
-    ['Aquatinta, koloriert', 'Aquatint gives tones. This sheet was coloured by hand'],
-    ['Aquatinta, gouachiert', 'Aquatint gives tones. This sheet was coloured with gouache'],
-    ['Aquatinta, unkoloriert', 'Aquatint gives tones. The original'],
     [
-      'Aquatinta, koloriert; Aquatinta, unkoloriert',
+      [{ id: 'aquatint', qualifier: 'coloured' }],
+      'Aquatint gives tones. This sheet was coloured by hand',
+    ],
+    [
+      [{ id: 'aquatint', qualifier: 'gouached' }],
+      'Aquatint gives tones. This sheet was coloured with gouache',
+    ],
+    [[{ id: 'aquatint', qualifier: 'uncoloured' }], 'Aquatint gives tones. The original'],
+    [
+      [
+        { id: 'aquatint', qualifier: 'coloured' },
+        { id: 'aquatint', qualifier: 'uncoloured' },
+      ],
       'technique. Aquatint gives tones. The print is recorded both',
     ],
-    ['Aquatinta; Aquarell', 'for this work. Aquatint gives tones. Watercolour is transparent.'],
-    ['Holzschnitt', 'The technique is recorded as: Holzschnitt.'],
-    ['schwarz-weiss, aufgezogen', 'It was taken in black and white.'],
-  ])('describes the technique "%s"', (technique, expectedText) => {
-    expect(buildText({ technique })).toContain(expectedText);
+    [
+      [{ id: 'aquatint' }, { id: 'watercolour' }],
+      'for this work. Aquatint gives tones. Watercolour is transparent.',
+    ],
+    [[{ id: 'blackAndWhitePhotograph' }], 'It was taken in black and white.'],
+  ])('describes the techniques %j', (techniques, expectedText) => {
+    expect(buildText({ techniques })).toContain(expectedText);
+  });
+
+  it('quotes a technique without an explanation', () => {
+    expect(buildText({ technique: 'Collage' })).toContain('The technique is recorded as: Collage.');
   });
 
   it.each([

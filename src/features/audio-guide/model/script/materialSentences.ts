@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Technique } from '../../../../domain/catalogue/annotations/technique';
 import type { Work } from '../../../../domain/catalogue/work';
 import { quoteCatalogueText } from './catalogueSentences';
 import {
@@ -11,22 +12,24 @@ import {
 
 const PLAIN_DIMENSIONS = /^(\d+(?:[.,]\d+)?) ?[x×] ?(\d+(?:[.,]\d+)?) ?(cm|mm)$/;
 
-function describeColouring(terms: string[], t: TFunction): string[] {
-  if (terms.includes('gouachiert')) return [t('audioGuide.script.colouring.gouache')];
-  if (!terms.includes('koloriert')) return [];
-  return [t(`audioGuide.script.colouring.${terms.includes('unkoloriert') ? 'both' : 'byHand'}`)];
+function describeColouring(techniques: Technique[], t: TFunction): string[] {
+  const qualifiers = techniques.map((technique) => technique.qualifier);
+  if (qualifiers.includes('gouached')) return [t('audioGuide.script.colouring.gouache')];
+  if (!qualifiers.includes('coloured')) return [];
+  return [
+    t(`audioGuide.script.colouring.${qualifiers.includes('uncoloured') ? 'both' : 'byHand'}`),
+  ];
 }
 
-/** `technique` is a list of German terms, such as `Umrissradierung, koloriert; Aquarell`. */
 export function describeTechnique(
-  { technique }: Work,
+  { technique, techniques = [] }: Work,
   { language, texts, t }: ScriptContext,
 ): ScriptPart[] {
-  if (!technique) return [];
-  const terms = [...new Set(technique.split(/[,;] /))];
-  if (terms.includes('schwarz-weiss')) return [t('audioGuide.script.blackAndWhite')];
+  const techniqueIds = [...new Set(techniques.map(({ id }) => id))];
+  if (techniqueIds.includes('blackAndWhitePhotograph'))
+    return [t('audioGuide.script.blackAndWhite')];
 
-  const explanations = terms.flatMap((term) => texts.techniques[term] ?? []);
+  const explanations = techniqueIds.flatMap((id) => texts.techniques[id] ?? []);
   if (explanations.length === 0) {
     const leadIn = t('audioGuide.script.leadIn.technique');
     return introduceQuotation(leadIn, quoteCatalogueText(technique), language);
@@ -34,7 +37,7 @@ export function describeTechnique(
   return [
     t('audioGuide.script.technique', { count: explanations.length }),
     ...markModelWritten(explanations, language),
-    ...describeColouring(terms, t),
+    ...describeColouring(techniques, t),
   ];
 }
 
