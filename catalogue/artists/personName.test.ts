@@ -11,6 +11,8 @@ it.each([
   ['Muster, Hans (genannt Muster père)', 'Hans Muster (père)'],
   ['Muster, Hans "Fils"', 'Hans Muster (Fils)'],
   ['Muster, Hans (III.)', 'Hans Muster (III.)'],
+  ['Muster, Hans (Der Jüngere)', 'Hans Muster (der Jüngere)'],
+  ['Hans Muster (Schule)', 'Hans Muster (Schule)'],
   ['Muster, V.', 'V. Muster'],
   ['Sohn, Hans', 'Hans Sohn'],
 ])('formats "%s" as "%s"', (sourceName, expectedName) => {

@@ -9,6 +9,9 @@ const GENERATION_PATTERN =
 /** A roman numeral counts only inside parentheses, where it cannot be an initial. */
 const GENERATION_NUMBER_PATTERN = /(?<=\()[IV]+\.?(?=[,)])/;
 
+/** Distinguishes an unnamed follower from the master. */
+const FOLLOWER_PATTERN = /(?<=\()(Schule|Werkstatt|Umkreis)(?=\))/;
+
 /** False for an empty name and for placeholders such as `Unbekannt`. */
 export function isKnownPerson(name: string): boolean {
   const normalizedName = normalizeText(name);
@@ -16,11 +19,12 @@ export function isKnownPerson(name: string): boolean {
 }
 
 /**
- * Returns `<given names> <surname> (<generation>)` for a name in either order. Other additions,
- * such as variant spellings and life dates, are dropped.
+ * Returns `<given names> <surname> (<generation or follower>)` for a name in either order. Other
+ * additions, such as variant spellings and life dates, are dropped.
  */
 export function formatPersonName(sourceName: string): string {
-  const generation = (sourceName.match(GENERATION_PATTERN) ??
+  const suffix = (sourceName.match(FOLLOWER_PATTERN) ??
+    sourceName.match(GENERATION_PATTERN) ??
     sourceName.match(GENERATION_NUMBER_PATTERN))?.[0];
   const [surname, ...givenNames] = sourceName
     .replace(/\(.*?\)|".*?"/g, '')
@@ -31,7 +35,7 @@ export function formatPersonName(sourceName: string): string {
     .replace(/\s+/g, ' ')
     .replace(" d' ", " d'")
     .trim();
-  return generation ? `${name} (${generation})` : name;
+  return suffix ? `${name} (${suffix.replace(/^Der /, 'der ')})` : name;
 }
 
 /** Gives the English generation of a Wikidata label the form that the other sources use. */
