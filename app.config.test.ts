@@ -6,6 +6,7 @@ import easConfig from './eas.json';
 import packageJson from './package.json';
 import appIdentity from './src/domain/appIdentity.json';
 import { LANGUAGES } from './src/domain/language';
+import { palettes } from './src/ui/tokens';
 
 // Jest compiles the TypeScript imports of app.config.ts itself.
 jest.mock('tsx/cjs', () => ({}));
@@ -64,6 +65,10 @@ describe('iOS', () => {
 
   it('adopts the scene life cycle', () => {
     expect(ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+  });
+
+  it('lets each screen set the status bar style', () => {
+    expect(ios.infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });
 
   it('does not declare Live Activities', () => {
@@ -135,6 +140,16 @@ describe('Android', () => {
     },
   );
 
+  it.each([
+    ['colors', palettes.light.accent],
+    ['colorsNight', palettes.dark.accent],
+  ])('defines the accent colour in %s', (fileName, expectedColour) => {
+    expect(android[fileName].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: expectedColour,
+    });
+  });
+
   it('declares the widget', () => {
     expect(application.receiver).toMatchObject([{ $: { 'android:name': '.widget.DailyWork' } }]);
   });
@@ -154,23 +169,18 @@ it('has no character that the unescaped native string files cannot hold', () => 
   expect(texts.filter((text) => /["\\]/.test(text))).toEqual([]);
 });
 
-// On Android the WorkManager dependencies of the two widget libraries conflict.
-it.each([
-  ['apple', true],
-  ['android', false],
-])('links expo-widgets on %s: %s', (platform, expectedIsLinked) => {
-  const { modules } = runExpoTool('autolinking', 'resolve', '--platform', platform);
-
-  expect(modules.some(({ packageName }) => packageName === 'expo-widgets')).toBe(expectedIsLinked);
-});
+// On Android, expo-widgets conflicts with the other widget library over WorkManager, and @expo/ui,
+// which only the iOS widget uses, would add Jetpack Compose.
+const IOS_ONLY_PACKAGES = ['@expo/ui', 'expo-audio', 'expo-widgets'];
 
 it.each([
-  ['apple', true],
-  ['android', false],
-])('links expo-audio on %s: %s', (platform, expectedIsLinked) => {
+  ['apple', IOS_ONLY_PACKAGES],
+  ['android', []],
+])('links these iOS-only packages on %s: %j', (platform, expectedNames) => {
   const { modules } = runExpoTool('autolinking', 'resolve', '--platform', platform);
 
-  expect(modules.some(({ packageName }) => packageName === 'expo-audio')).toBe(expectedIsLinked);
+  const linkedNames = modules.map(({ packageName }) => packageName);
+  expect(IOS_ONLY_PACKAGES.filter((name) => linkedNames.includes(name))).toEqual(expectedNames);
 });
 
 // The Node builds of SQLite always have FTS5. On a phone it depends on this option.
@@ -188,19 +198,23 @@ it.each(['op-sqlite.podspec', 'android/build.gradle'])(
   },
 );
 
-describe('the production profile', () => {
-  function loadProductionConfig(userAgentContact: string) {
+const releaseProfiles = Object.entries(easConfig.build).filter(
+  ([, profile]) => !profile.developmentClient,
+);
+
+describe.each(releaseProfiles)('the %s profile', (_, profile) => {
+  function loadConfig(userAgentContact: string) {
     jest.resetModules();
-    jest.replaceProperty(process, 'env', { ...process.env, ...easConfig.build.production.env });
+    jest.replaceProperty(process, 'env', { ...process.env, ...profile.env });
     jest.doMock('./src/domain/appIdentity.json', () => ({ ...appIdentity, userAgentContact }));
     return jest.requireActual('./app.config').default;
   }
 
   it.each(['', ' '])('throws for userAgentContact %j', (userAgentContact) => {
-    expect(() => loadProductionConfig(userAgentContact)).toThrow('userAgentContact');
+    expect(() => loadConfig(userAgentContact)).toThrow('userAgentContact');
   });
 
   it('accepts a contact', () => {
-    expect(loadProductionConfig('team@example.org').name).toBe('Swiss Art Museum Guide');
+    expect(loadConfig('team@example.org').name).toBe('Swiss Art Museum Guide');
   });
 });

@@ -16,11 +16,11 @@ const { bundleIdentifier, linkScheme, userAgentContact, version } = appIdentity;
 /** Increase it for each upload. expo-widgets copies it to the extension, which must match the app. */
 const BUILD_NUMBER = 1;
 
-// The production profile in eas.json sets the variable.
-const isProduction = process.env.APP_VARIANT === 'production';
-if (isProduction && !userAgentContact.trim()) {
+// The release profiles in eas.json set the variable.
+const isRelease = ['preview', 'production'].includes(process.env.APP_VARIANT ?? '');
+if (isRelease && !userAgentContact.trim()) {
   throw new Error(
-    'userAgentContact in src/domain/appIdentity.json is empty. A production build needs an e-mail address or URL there: Wikimedia and geo.admin.ch require one in the User-Agent header.',
+    'userAgentContact in src/domain/appIdentity.json is empty. A release build needs an e-mail address or URL there: Wikimedia and geo.admin.ch require one in the User-Agent header.',
   );
 }
 
@@ -74,6 +74,8 @@ const config: ExpoConfig = {
     infoPlist: {
       ...getUsageDescriptions('en'),
       CFBundleAllowMixedLocalizations: true,
+      // The stack's `statusBarStyle` option requires it. React Native's `StatusBar` then has no effect.
+      UIViewControllerBasedStatusBarAppearance: true,
       // For the audio guide. The expo-audio plugin is omitted, because it adds Android permissions.
       UIBackgroundModes: ['audio'],
     },
@@ -101,7 +103,7 @@ const config: ExpoConfig = {
     // An app built with Xcode 27 crashes at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-calendar', { remindersPermission: false }],
-    ['expo-dev-client', { addGeneratedScheme: !isProduction }],
+    ['expo-dev-client', { addGeneratedScheme: !isRelease }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
@@ -119,6 +121,10 @@ const config: ExpoConfig = {
     './plugins/withActivityConfigChanges',
     './plugins/withoutPushCapabilities',
     ['expo-widgets', iosWidgetOptions],
+    [
+      './plugins/withAndroidAccentColour',
+      { light: palettes.light.accent, dark: palettes.dark.accent },
+    ],
     ['./plugins/withAndroidStrings', getNativeStrings('en').android],
     ['react-native-android-widget', androidWidgetOptions],
   ],

@@ -24,6 +24,7 @@ const EXPECTED_OUTPUTS: (readonly [filePath: string, text: string])[] = [
   [`${IOS_WIDGET}/ExpoWidgetsTarget.entitlements`, `group.${appIdentity.bundleIdentifier}`],
   [`${ANDROID_RESOURCES}/xml/widgetprovider_dailywork.xml`, 'updatePeriodMillis="1800000"'],
   [`${ANDROID_RESOURCES}/values/strings.xml`, '>@string/widget_description<'],
+  [`${ANDROID_RESOURCES}/values/styles.xml`, '>@color/colorAccent<'],
   [`${ANDROID_RESOURCES}/mipmap-anydpi-v26/ic_launcher.xml`, '<monochrome'],
   ...LANGUAGES.flatMap(
     (language) =>

@@ -1,6 +1,5 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -38,7 +37,6 @@ function AppContent({ onFirstScreen }: Pick<AppProps, 'onFirstScreen'>): ReactNo
       {/* Preloading opens a hidden keyboard on iOS during the launch, and Today has no input. */}
       <KeyboardProvider preload={false}>
         <PaletteContext value={palette}>
-          <StatusBar style="auto" />
           <PlayerProvider>
             <AppNavigation onReady={handleFirstScreen} />
           </PlayerProvider>

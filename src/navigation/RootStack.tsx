@@ -35,11 +35,24 @@ import { WishlistScreen } from '../features/wishlist/WishlistScreen';
 import { WorkScreen } from '../features/work/WorkScreen';
 import { WorkZoomScreen } from '../features/work/WorkZoomScreen';
 import { galleryScreenConfig } from './galleryScreenConfig';
+import { HeaderAppearance } from './HeaderAppearance';
 import { ScreenLayout } from './ScreenLayout';
+import { ScreenRetention } from './ScreenRetention';
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
-  screenLayout: ({ children }) => <ScreenLayout insetEdge="bottom">{children}</ScreenLayout>,
+  layout: ({ children, descriptors, state }) => (
+    <HeaderAppearance
+      focusedOptions={state.routes.map(({ key }) => descriptors[key]?.options).at(-1)}
+    >
+      {children}
+    </HeaderAppearance>
+  ),
+  screenLayout: ({ children }) => (
+    <ScreenRetention>
+      <ScreenLayout insetEdge="bottom">{children}</ScreenLayout>
+    </ScreenRetention>
+  ),
   screenOptions: ({ theme }) => ({
     // From iOS 26, a swipe anywhere goes back by default, which conflicts with maps, zoom and paging.
     fullScreenGestureEnabled: false,
@@ -49,6 +62,7 @@ export const RootStack = createNativeStackNavigator({
     headerBackButtonMenuEnabled: false,
     headerShadowVisible: false,
     headerTintColor: theme.colors.text,
+    statusBarStyle: theme.dark ? 'light' : 'dark',
   }),
   screens: {
     // The tab bar and the tab screens apply the safe area themselves.

@@ -6,12 +6,11 @@ import { usePalette } from './usePalette';
 
 type TextVariant = keyof typeof typography;
 
-/** Display sizes scale less than body text, so that a German word still fits on one line. */
+/** Display sizes scale less than reading text, so that a German word still fits on one line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   date: 1,
   screenTitle: 1.15,
   title: 1.5,
-  transcript: 1.5,
 };
 
 interface TextProps extends NativeTextProps {

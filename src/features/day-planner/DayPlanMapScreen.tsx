@@ -56,7 +56,8 @@ export function DayPlanMapScreen({ route }: StaticScreenProps<{ planId: string }
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 3 },
+  // Yoga adds the flex share to the map's own `minHeight`.
+  map: { flex: 3, minHeight: 0 },
   legend: { flex: 2, paddingTop: spacing.md },
   stopNumber: { minWidth: spacing.xl },
 });

@@ -30,7 +30,7 @@ export function SelectionCard({ places, position, onClose }: SelectionCardProps)
         { backgroundColor: palette.background, borderColor: palette.textPrimary },
       ]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
         {places.map((place) => (
           <PlaceResultRow key={place.id} place={place} position={position} />
         ))}

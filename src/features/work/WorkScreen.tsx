@@ -10,6 +10,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { GuideButtons } from '../../components/work/GuideButtons';
 import { HeroImage } from '../../components/work/HeroImage';
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { useIsScreenRestored } from '../../hooks/useIsScreenRestored';
 import { useRecordViewMutation } from '../../queries/history';
 import { useImageDescription } from '../../queries/snapshotFiles';
 import { useWorkQuery } from '../../queries/works';
@@ -41,8 +42,11 @@ function WorkContent({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const imageDescription = useImageDescription(work.id);
   const { mutate: recordView } = useRecordViewMutation();
-  // On mount, not on focus: going back through several works would reverse their order.
-  useEffect(() => recordView(work.id), [recordView, work.id]);
+  const isRestored = useIsScreenRestored();
+  // On the first mount, not on focus: going back through several works would reverse their order.
+  useEffect(() => {
+    if (!isRestored) recordView(work.id);
+  }, [isRestored, recordView, work.id]);
 
   return (
     <ScrollScreen>
