@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildWork } from '../../test/builders/catalogueBuilders';
+import { SAMPLE_DAILY_WORK } from '../../test/builders/sampleCatalogue';
 import { openLink } from '../../test/controls/systemEvents';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { renderApp } from '../../test/renderApp';
@@ -18,7 +19,9 @@ const WORKS = Array.from({ length: MAX_MOUNTED_WORK_COUNT + 2 }, (_, index) =>
 );
 
 async function openEveryWork() {
-  const services = await renderApp({ services: createFakeServices({ works: WORKS }) });
+  const services = await renderApp({
+    services: createFakeServices({ works: [SAMPLE_DAILY_WORK, ...WORKS] }),
+  });
   for (const { id, title } of WORKS) {
     await openLink(`work/${id}`);
     await screen.findByRole('heading', { name: title });

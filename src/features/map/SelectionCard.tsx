@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { DevicePosition } from '../../services/location';
@@ -24,8 +25,12 @@ export function SelectionCard({ places, position, onClose }: SelectionCardProps)
   useAnnouncement(places.map((place) => place.name).join(', '));
 
   return (
-    <View
-      style={[
+    // The search field can take the focus while the card is open.
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="position"
+      style={styles.container}
+      contentContainerStyle={[
         styles.card,
         { backgroundColor: palette.background, borderColor: palette.textPrimary },
       ]}
@@ -38,11 +43,12 @@ export function SelectionCard({ places, position, onClose }: SelectionCardProps)
       <View style={styles.closeButton}>
         <IconButton label={t('common.close')} icon={X} onPress={onClose} />
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderTopWidth: 2, flexDirection: 'row', maxHeight: '40%', paddingLeft: layout.margin },
+  container: { maxHeight: '40%' },
+  card: { borderTopWidth: 2, flexDirection: 'row', flexShrink: 1, paddingLeft: layout.margin },
   closeButton: { paddingHorizontal: spacing.xs, paddingTop: 10 },
 });

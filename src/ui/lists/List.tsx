@@ -5,7 +5,8 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { layout, spacing } from '../tokens';
 import { CellVisibilityProvider, VisibleIndicesContext } from './cellVisibility';
@@ -20,7 +21,7 @@ export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onViewableI
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** A virtualized list that fills its parent, with the margins and width of `ContentColumn`. */
+/** A virtualized list that fills its parent down to the keyboard, with the margins of `ContentColumn`. */
 export function List<Item>({ renderItem, ...listProps }: ListProps<Item>): ReactNode {
   const [visibleIndices, setVisibleIndices] = useState<number[] | null>(null);
   const renderCell = useCallback<ListRenderItem<Item>>(
@@ -33,7 +34,7 @@ export function List<Item>({ renderItem, ...listProps }: ListProps<Item>): React
   return (
     // FlashList 2.0 adds its offset within its parent to the scroll position, and then recycles
     // rows that are still visible. Inside this view, that offset is 0.
-    <View style={styles.container}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
       <VisibleIndicesContext value={visibleIndices}>
         <FlashList
           renderItem={renderCell}
@@ -49,7 +50,7 @@ export function List<Item>({ renderItem, ...listProps }: ListProps<Item>): React
           {...listProps}
         />
       </VisibleIndicesContext>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
