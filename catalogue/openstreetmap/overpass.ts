@@ -15,7 +15,9 @@ import { parseExtract } from './extract';
 
 export const OVERPASS_FILE_NAME = 'overpass-tags.json';
 
-const OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
+export const OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
+/** The tags are optional, so a busy server must not delay the build for long. */
+const REQUEST_LIMITS = { timeoutMs: 60_000, retryCount: 1 };
 const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
 
 const responseSchema = type({
@@ -39,9 +41,10 @@ export interface CurrentTags {
 
 interface OverpassOptions {
   cacheDirectory: string;
-  /** Requests the tags again. Otherwise only a cached response is used. */
+  /** Requests the tags also when a response is cached. */
   refreshUnpinned: boolean;
   policy: RequestPolicy;
+  /** Without it, no request is sent. */
   overpassUrl?: string;
 }
 
@@ -62,12 +65,13 @@ function buildQuery(elementIds: string[]): string {
     const numbers = elementIds.filter((id) => id[0] === elementType[0]).map((id) => id.slice(1));
     return numbers.length > 0 ? `${elementType}(id:${numbers.join(',')});` : [];
   });
-  return `[out:json][timeout:120];(${statements.join('')});out tags;`;
+  return `[out:json][timeout:45];(${statements.join('')});out tags;`;
 }
 
 async function downloadTags(
   extract: Uint8Array,
-  { policy, overpassUrl = OVERPASS_URL }: OverpassOptions,
+  overpassUrl: string,
+  policy: RequestPolicy,
 ): Promise<Uint8Array> {
   const request = {
     method: 'POST',
@@ -89,14 +93,17 @@ async function downloadTags(
  */
 export async function addOverpassResponse(
   files: SourceFiles,
-  options: OverpassOptions,
+  { cacheDirectory, refreshUnpinned, policy, overpassUrl }: OverpassOptions,
   reporter: Reporter,
 ): Promise<SourceFiles> {
   const extract = files.get(SOURCE_FILE_NAMES.openStreetMap);
-  const cachePath = path.join(options.cacheDirectory, OVERPASS_FILE_NAME);
-  if (extract && options.refreshUnpinned) {
+  const cachePath = path.join(cacheDirectory, OVERPASS_FILE_NAME);
+  if (extract && overpassUrl && (refreshUnpinned || !existsSync(cachePath))) {
     try {
-      writeFileAtomically(cachePath, await downloadTags(extract, options));
+      writeFileAtomically(
+        cachePath,
+        await downloadTags(extract, overpassUrl, { ...policy, ...REQUEST_LIMITS }),
+      );
     } catch (error) {
       reporter.logMessage(`Opening hours and websites were not updated: ${getErrorMessage(error)}`);
     }

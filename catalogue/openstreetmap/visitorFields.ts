@@ -2,7 +2,7 @@ import type { PlacePhotograph, WikipediaSummary } from '../../src/domain/catalog
 
 /** An ordinal or an abbreviation, after which the extract mistook the full stop for a sentence's end. */
 const ABBREVIATION_END_PATTERN =
-  /(?<!(?:strasse|gasse|weg|platz) )(?<![\p{L}\d])(\d{1,2}|\p{Ll}|\d+ff|St|bzw|ca|ital|frz|Dr|Nr)\.$/u;
+  /(?<!(?:strasse|gasse|weg|platz) )(?<![\p{L}\d])(\d{1,2}|\p{Ll}|\d+ff|St|bzw|ca|engl|franz|frz|ital|Dr|Nr)\.$/u;
 
 /** Commons wraps some author names in a sentence. */
 const AUTHOR_NAME_PATTERNS = [
