@@ -142,6 +142,20 @@ describe('a curated artist', () => {
     expect(registry.listArtists()).toMatchObject([{ sikartId: 7 }]);
   });
 
+  it('has no biography when the SIKART summary is its name', () => {
+    const sikartArtist = buildArtist({ id: 'sik-7', bio: 'Muster, Hans (Vater)' });
+
+    const registry = createArtistRegistry([{ ...FATHER, id: 'sik-7' }], [sikartArtist]);
+
+    expect(registry.listArtists()).toMatchObject([{ bio: '' }]);
+  });
+
+  it('takes the works of a name whose id it lists as merged', () => {
+    const registry = createArtistRegistry([{ ...FATHER, mergedIds: ['nb-artist-h-muster'] }], []);
+
+    expect(registry.resolveArtistId('Muster, H.')).toBe(FATHER.id);
+  });
+
   it('cannot share a name with another curated artist', () => {
     expect(() => createArtistRegistry([FATHER, { ...FATHER, id: 'sik-7' }], [])).toThrow(
       'share the name',

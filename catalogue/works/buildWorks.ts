@@ -4,6 +4,7 @@ import type { CommonsRecord } from '../curated/commonsRecords';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { CuratedDailyWork } from '../curated/dailyWorks';
 import { createScanRecord } from '../national-library/scanRecord';
+import { isPlaceholderTitle } from './isPlaceholderTitle';
 import type { SourceWorkRecord } from './sourceWorkRecord';
 
 interface WorkInputs {
@@ -15,9 +16,6 @@ interface WorkInputs {
   ): Pick<Work, 'canton' | 'themes' | 'placeId' | 'settlement'>;
   placeIds: ReadonlySet<string>;
 }
-
-/** A provisional inventory number, which the shelf mark repeats. */
-const PLACEHOLDER_TITLE_PATTERN = /^Prov\. \d+$/;
 
 /** A field comes from the curated daily work, else the source record, else Commons. */
 export function buildWorks(inputs: WorkInputs): Work[] {
@@ -36,10 +34,6 @@ export function buildWorks(inputs: WorkInputs): Work[] {
       '';
     return buildWork({ ...record, title }, dailyWorksById.get(record.id), inputs);
   });
-}
-
-function isPlaceholderTitle(title: string): boolean {
-  return title === '' || PLACEHOLDER_TITLE_PATTERN.test(title);
 }
 
 function completeRecord(record: SourceWorkRecord, commonsRecord: CommonsRecord): SourceWorkRecord {
