@@ -16,10 +16,10 @@ import { layout } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import type { GuideSubject } from './model/guide';
 
-const MIN_HEIGHT_FRACTION = 0.2;
-const MAX_HEIGHT_FRACTION = 0.4;
-/** For the header, the heading, the controls and five lines of transcript at a font scale of 1. */
-const RESERVED_HEIGHT = 520;
+const MIN_HEIGHT_FRACTION = 0.25;
+const MAX_HEIGHT_FRACTION = 0.45;
+/** For the header, the heading, the controls and eight lines of transcript at a font scale of 1. */
+const RESERVED_HEIGHT = 560;
 
 function ZoomButton({ work, height }: { work: WorkSummary; height: number }): ReactNode {
   const { t } = useTranslation();
