@@ -1,4 +1,5 @@
 import {
+  NAMES_FILE_NAME,
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   SNAPSHOT_FILE_EXTENSION,
@@ -14,6 +15,7 @@ import { formatWorkDate } from '../../src/i18n/workLabels';
 import type { Catalogue } from '../buildCatalogue';
 import { splitIntoChunks } from '../chunks';
 import type { RenderedImage } from '../images/renderImages';
+import { buildNameRecords } from '../search/buildNameRecords';
 import { computeSha256 } from '../sha256';
 import type { OutputFiles } from './outputDirectory';
 
@@ -32,6 +34,7 @@ export function buildSnapshotFiles(
     ...workFiles,
     ...artistFiles,
     ...placeFiles,
+    [NAMES_FILE_NAME]: JSON.stringify(buildNameRecords(catalogue)),
     [TOURS_FILE_NAME]: JSON.stringify(catalogue.tours),
     [TRANSPORT_STOPS_FILE_NAME]: JSON.stringify(catalogue.transportStops),
     [OUTLINES_FILE_NAME]: JSON.stringify(catalogue.outlines),

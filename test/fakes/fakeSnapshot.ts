@@ -1,4 +1,5 @@
 import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
+import { buildNameRecords } from '../../catalogue/search/buildNameRecords';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
 import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
 import themeSearchTerms from '../../content/theme-search-terms.json';
@@ -6,6 +7,7 @@ import type { Artist } from '../../src/domain/catalogue/artist';
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
 import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
+  NAMES_FILE_NAME,
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
@@ -80,6 +82,7 @@ export function createFakeSnapshot({
     ['works-0.snapshot', records.works],
     ['artists-0.snapshot', records.artists],
     ['places-0.snapshot', records.places],
+    [NAMES_FILE_NAME, buildNameRecords(records)],
     [TOURS_FILE_NAME, tours],
     [TRANSPORT_STOPS_FILE_NAME, buildSnapshotTransportStops(transportStops)],
     [OUTLINES_FILE_NAME, { type: 'FeatureCollection', features: [] }],

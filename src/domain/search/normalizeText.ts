@@ -10,14 +10,14 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 /**
- * Returns the words of `text` in lower case, without accents or ligatures, separated by single
- * spaces: `Château-d'Œx` becomes `chateau d oex`.
+ * Returns the words of `text` in lower case, without accents, ligatures or invisible characters,
+ * separated by single spaces: `Château-d'Œx` becomes `chateau d oex`.
  */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}\u00ad]/gu, '')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/[ßæœøđıł]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

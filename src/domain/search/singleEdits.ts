@@ -23,3 +23,21 @@ export function listSingleEdits(word: string): string[] {
   edits.delete(word);
   return [...edits];
 }
+
+/** Two words that are one edit apart have a deletion in common, or one is a deletion of the other. */
+export function listDeletions(word: string): string[] {
+  return [...new Set(Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1)))];
+}
+
+/** True when one deletion, transposition, substitution or insertion, or none, gives `second`. */
+export function isWithinSingleEdit(first: string, second: string): boolean {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index++;
+  const [firstTail, secondTail] = [first.slice(index), second.slice(index)];
+  return (
+    firstTail.slice(1) === secondTail ||
+    firstTail.slice(1) === secondTail.slice(1) ||
+    firstTail === secondTail.slice(1) ||
+    firstTail.charAt(1) + firstTail.charAt(0) + firstTail.slice(2) === secondTail
+  );
+}

@@ -17,3 +17,15 @@ export interface SnapshotArtist extends Artist, SearchText {
 }
 
 export interface SnapshotPlace extends Place, SearchText {}
+
+/** A spelling by which a query names a town, a region or an artist. */
+export interface SnapshotName {
+  /** One normalized word: `hodler`, `locle` or `lelocle`. */
+  spelling: string;
+  /** The normalized words to search for: `le locle` for `lelocle`. */
+  text: string;
+  /** The number of works and places with the name. */
+  recordCount: number;
+  /** The keys by which a misspelling finds a prominent name. Empty for any other name. */
+  deletions: string[];
+}

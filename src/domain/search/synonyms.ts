@@ -41,6 +41,15 @@ export function listPhraseSynonyms(keywords: readonly string[]): string[] {
   return synonyms;
 }
 
+/** Returns every spelling of every place in the vocabulary. */
+export function listVocabularyPlaceNames(): string[] {
+  return [...swissNames, ...foreignNames].flatMap((entry) => entry.split(', '));
+}
+
+export function listVocabularyNouns(): string[] {
+  return nouns.flatMap(splitKeywords);
+}
+
 /** True when the normalized `word` is the whole name of a Swiss place in the vocabulary. */
 export function isSwissName(word: string): boolean {
   normalizedSwissNames ??= new Set(

@@ -17,7 +17,7 @@ export interface WorkFilters {
 
 export interface WorkQuery {
   kind?: WorkKind;
-  /** Any string. One without letters or digits matches every work. */
+  /** Any string. A blank one matches every work. */
   text: string;
   filters: WorkFilters;
   /** Works that precede the others. Ignored when `text` has a search term. */
@@ -28,6 +28,6 @@ export interface ResultPage<Item> {
   items: Item[];
   /** The number of items on all pages. */
   totalCount: number;
-  /** The text that was searched for, when the typed text matched nothing and was corrected. */
+  /** The text that was searched for, when it differs from the typed text. */
   correctedText: string | null;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,25 +5,12 @@ import { StyleSheet } from 'react-native';
 import { QueryContent } from '../../components/states/QueryContent';
 import type { ArtistSummary } from '../../domain/catalogue/artist';
 import { useResultListRef } from '../../hooks/useResultListRef';
-import { formatLifeDates } from '../../i18n/workLabels';
 import { useArtistSearchQuery } from '../../queries/artists';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { List } from '../../ui/lists/List';
-import { ListRow } from '../../ui/lists/ListRow';
 import { ResultSummary } from '../../ui/lists/ResultSummary';
-
-function ArtistRow({ artist }: { artist: ArtistSummary }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const workCountLabel = artist.workCount > 0 && t('common.workCount', { count: artist.workCount });
-  return (
-    <ListRow
-      title={artist.name}
-      subtitle={[formatLifeDates(artist, t), workCountLabel].filter(Boolean).join(' · ')}
-      onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
-    />
-  );
-}
+import { ArtistRow } from './ArtistRow';
+import { NameMatchRows } from './NameMatchRows';
 
 interface ArtistResultsProps {
   text: string;
@@ -47,10 +33,13 @@ export function ArtistResults({ text, emptyState }: ArtistResultsProps): ReactNo
           renderItem={({ item }) => <ArtistRow artist={item} />}
           onEndReached={() => loadNextPage(searchQuery)}
           ListHeaderComponent={
-            <ResultSummary
-              countLabel={t('explore.artistCount', { count: totalCount })}
-              correctedText={correctedText}
-            />
+            <>
+              <ResultSummary
+                countLabel={t('explore.artistCount', { count: totalCount })}
+                correctedText={correctedText}
+              />
+              <NameMatchRows text={text} correctedText={correctedText} omitsArtists />
+            </>
           }
           ListEmptyComponent={emptyState}
         />

@@ -10,7 +10,7 @@ import { useFilterOptionsQuery } from './useFilterOptionsQuery';
 export function ColourCoverageNotice({ kind }: Pick<WorkQuery, 'kind'>): ReactNode {
   const { t } = useTranslation();
   const unfilteredQuery = { kind, text: '', filters: {} };
-  const colourOptions = useFilterOptionsQuery(unfilteredQuery, 'colour').data;
+  const colourOptions = useFilterOptionsQuery(unfilteredQuery, 'colour').data?.options;
   const totalCount = useWorkSearchQuery(unfilteredQuery).data?.totalCount;
   if (!colourOptions || totalCount === undefined) return null;
 

@@ -67,12 +67,21 @@ describe('search', () => {
     expect(await screen.findByText(/Showing results for “grindelwald”/)).toBeOnTheScreen();
   });
 
-  it('explains an empty result', async () => {
+  it('explains an empty result without advice to clear a filter', async () => {
     await renderExplore();
 
     await enterText(SEARCH_LABEL, '"xyzzy*');
 
-    expect(await screen.findByText('No works match; clear a filter')).toBeOnTheScreen();
+    expect(await screen.findByText('No works match')).toBeOnTheScreen();
+  });
+
+  it('opens a matching artist from above the works', async () => {
+    await renderExplore();
+    await enterText(SEARCH_LABEL, 'beat beispiel');
+
+    await pressControl(/^Beat Beispiel, .*1 work$/);
+
+    expect(await screen.findByRole('heading', { name: 'Beat Beispiel' })).toBeOnTheScreen();
   });
 
   it('keeps the previous results while a search is pending', async () => {
@@ -122,6 +131,7 @@ describe('segments', () => {
 
   it.each([
     ['basar', 'Photographs, 1 work', 'Basar'],
+    ['bassar', 'Photographs, Showing results for “basar”, 1 work', 'Basar'],
     ['einsam', 'Artists, 1 artist', 'Carla Einsam'],
   ])(
     'navigates from "%s" to the segment that has matches',
@@ -181,7 +191,9 @@ describe('filters', () => {
 
     await enterText('Artist’s name', 'beisp');
 
-    expect(screen.getByRole('radio')).toHaveAccessibleName('Beat Beispiel, 1 work');
+    await waitFor(() =>
+      expect(screen.getByRole('radio')).toHaveAccessibleName('Beat Beispiel, 1 work'),
+    );
   });
 
   it('states how many works the colour filter covers', async () => {

@@ -36,7 +36,8 @@ export function ExploreScreen(): ReactNode {
   }
 
   const resetAction = getResetAction();
-  const noMatchesKey = workQuery ? 'explore.noWorks' : 'explore.noArtists';
+  const noWorksKey = selectedOptions.length > 0 ? 'explore.noFilteredWorks' : 'explore.noWorks';
+  const noMatchesKey = workQuery ? noWorksKey : 'explore.noArtists';
   const emptyState = (
     <>
       <SegmentMatches text={text} filters={filters} onSelect={setSegment} />

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import { normalizeText } from '../../domain/search/normalizeText';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { formatNumber, sortByLabel } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -29,14 +28,14 @@ interface FilterOptionListProps {
 export function FilterOptionList({ name, query, onSelect }: FilterOptionListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const optionsQuery = useFilterOptionsQuery(query, name);
   const [artistText, setArtistText] = useState('');
+  const optionsQuery = useFilterOptionsQuery(query, name, artistText);
 
   function buildRows(options: CountedOption[]): LabelledOption[] {
-    const words = normalizeText(artistText).split(' ');
-    const rows = options
-      .map((counted) => ({ ...counted, label: formatFilterOption(counted.option, t) }))
-      .filter(({ label }) => words.every((word) => normalizeText(label).includes(word)));
+    const rows = options.map((counted) => ({
+      ...counted,
+      label: formatFilterOption(counted.option, t),
+    }));
     return name === 'canton' || name === 'theme' ? sortByLabel(rows, language) : rows;
   }
 
@@ -54,10 +53,15 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
         {name === 'colour' && <ColourCoverageNotice kind={query.kind} />}
       </ContentColumn>
       <QueryContent query={optionsQuery}>
-        {(options) => (
+        {({ options, correctedText }) => (
           <List
             data={buildRows(options)}
             keyExtractor={({ option }) => String(option.value)}
+            ListHeaderComponent={
+              correctedText ? (
+                <Notice message={t('common.showingResultsFor', { text: correctedText })} />
+              ) : null
+            }
             ListEmptyComponent={<Notice message={t('explore.noArtists')} />}
             renderItem={({ item: { option, label, workCount } }) => (
               <OptionRow

@@ -24,13 +24,17 @@ export function SegmentMatches({ text, filters, onSelect }: SegmentMatchesProps)
 
   return SEGMENTS.map((segment) => {
     const page = pages[segment];
-    // A spelling correction can be a false positive: a village's name can resemble an artist's.
-    if (!page || page.totalCount === 0 || page.correctedText !== null) return null;
+    if (!page || page.totalCount === 0) return null;
     const countKey = segment === 'artists' ? 'explore.artistCount' : 'common.workCount';
     return (
       <ListRow
         key={segment}
         title={t(`explore.segments.${segment}`)}
+        subtitle={
+          page.correctedText
+            ? t('common.showingResultsFor', { text: page.correctedText })
+            : undefined
+        }
         detail={t(countKey, { count: page.totalCount })}
         onPress={() => onSelect(segment)}
       />

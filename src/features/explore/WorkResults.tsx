@@ -9,6 +9,7 @@ import { useResultListRef } from '../../hooks/useResultListRef';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
 import { ResultSummary } from '../../ui/lists/ResultSummary';
+import { NameMatchRows } from './NameMatchRows';
 
 interface WorkResultsProps {
   query: WorkQuery;
@@ -28,10 +29,13 @@ export function WorkResults({ query, emptyState }: WorkResultsProps): ReactNode 
           data={items}
           onEndReached={() => loadNextPage(searchQuery)}
           ListHeaderComponent={
-            <ResultSummary
-              countLabel={t('common.workCount', { count: totalCount })}
-              correctedText={correctedText}
-            />
+            <>
+              <NameMatchRows text={query.text} correctedText={correctedText} />
+              <ResultSummary
+                countLabel={t('common.workCount', { count: totalCount })}
+                correctedText={correctedText}
+              />
+            </>
           }
           ListEmptyComponent={emptyState}
         />

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { CANTON_CODES } from '../../domain/catalogue/canton';
 import { COLOUR_IDS } from '../../domain/catalogue/colour';
@@ -20,6 +20,12 @@ export interface CountedOption {
   workCount: number;
 }
 
+interface FilterOptions {
+  options: CountedOption[];
+  /** The correction of the text that was typed in the artist filter. */
+  correctedText: string | null;
+}
+
 async function listOptions(catalogue: Database, name: CountedFilterName): Promise<FilterOption[]> {
   switch (name) {
     case 'century':
@@ -37,24 +43,32 @@ async function listCountedOptions(
   catalogue: Database,
   query: WorkQuery,
   name: FilterName,
-): Promise<CountedOption[]> {
+  artistText: string,
+): Promise<FilterOptions> {
   if (name === 'artistId') {
-    const artists = await listArtistFilterOptions(catalogue, query);
-    return artists.map((artist) => ({
+    const { rows, correctedText } = await listArtistFilterOptions(catalogue, query, artistText);
+    const options = rows.map((artist) => ({
       option: { name, value: artist.id, artistName: artist.name },
       workCount: artist.workCount,
     }));
+    return { options, correctedText };
   }
   const options = await listOptions(catalogue, name);
   const workCounts = await countFilterOptions(catalogue, query, name);
-  return options.map((option) => ({ option, workCount: workCounts[option.value] ?? 0 }));
+  return {
+    options: options.map((option) => ({ option, workCount: workCounts[option.value] ?? 0 })),
+    correctedText: null,
+  };
 }
 
 export function useFilterOptionsQuery(
   query: WorkQuery,
   name: FilterName,
-): UseQueryResult<CountedOption[]> {
-  return useCatalogueQuery(['filterOptions', name, query], (catalogue) =>
-    listCountedOptions(catalogue, query, name),
+  artistText = '',
+): UseQueryResult<FilterOptions> {
+  return useCatalogueQuery<FilterOptions>(
+    ['filterOptions', name, query, artistText],
+    (catalogue) => listCountedOptions(catalogue, query, name, artistText),
+    { placeholderData: keepPreviousData, gcTime: 0 },
   );
 }

@@ -1,3 +1,4 @@
+import { NAMES_FILE_NAME } from '../../domain/catalogue/snapshot';
 import { isCorruptionError, isStorageError } from '../../domain/sqliteErrors';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { LogError } from '../../services/errorLog';
@@ -7,6 +8,7 @@ import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
 import { importSnapshotPlaces } from './import/placeImport';
 import { replaceArtists, replaceWorks } from './import/snapshotImport';
 import { createRecoveringDatabase } from './recoveringDatabase';
+import { replaceNames } from './search/nameLookup';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
@@ -51,6 +53,7 @@ async function importSnapshotIfChanged(
     await transaction.execute('UPDATE versions SET snapshot_version = NULL');
     await replaceWorks(transaction, snapshot);
     await replaceArtists(transaction, snapshot);
+    await replaceNames(transaction, await snapshot.readFile(NAMES_FILE_NAME));
   });
   await importSnapshotPlaces(database, snapshot);
   // Written last, so that the next launch repeats an interrupted import.

@@ -73,10 +73,26 @@ describe('countFilterOptions', () => {
 });
 
 describe('listArtistFilterOptions', () => {
+  it.each([
+    ['Koenig', 'Franz König'],
+    ['Fuessli', 'Heinrich Füssli'],
+    ['Fussil', 'Heinrich Füssli'],
+  ])('matches %s to %s', async (artistText, expectedName) => {
+    const artists = ['Franz König', 'Heinrich Füssli'].map((name, index) =>
+      buildArtist({ id: `sik-${index}`, name }),
+    );
+    const works = [buildWork({ artistIds: artists.map((artist) => artist.id) })];
+    const database = await openTestCatalogue({ works, artists });
+
+    const { rows } = await listArtistFilterOptions(database, { text: '', filters: {} }, artistText);
+
+    expect(rows.map((artist) => artist.name)).toEqual([expectedName]);
+  });
+
   it('lists artists by their work count under the other filters', async () => {
     const database = await openCatalogue();
 
-    const artists = await listArtistFilterOptions(database, {
+    const { rows: artists } = await listArtistFilterOptions(database, {
       text: '',
       filters: { artistId: 'sik-1', canton: 'BE' },
     });

@@ -4,7 +4,8 @@ import { buildCenturyMask, buildThemeMask, CENTURIES } from '../../../domain/sea
 import type { WorkFilters, WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import { ARTIST_REFERENCE_COLUMNS } from '../artistRepository';
-import { selectWithCorrection } from './spellingCorrection';
+import { buildNamePrefixExpression } from './matchExpression';
+import { type CorrectedRows, selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
 import { buildWorkFilterSql } from './workFilterSql';
 
@@ -63,19 +64,29 @@ export async function countFilterOptions(
   return Object.fromEntries(rows.map((row) => [row.option, row.workCount]));
 }
 
-/** Lists the artists with works under the text and the other filters, the most works first. */
+/** Lists the artists that match `artistText` and have works under `query`, the most works first. */
 export function listArtistFilterOptions(
   database: SqlExecutor,
   query: WorkQuery,
-): Promise<ArtistSummary[]> {
-  return selectWithoutFilter(database, query, 'artistId', (filter) => ({
-    sql: `SELECT ${ARTIST_REFERENCE_COLUMNS}, workCount
-          FROM (SELECT artist_id, count(*) AS workCount FROM work_artists
-                WHERE work_position IN (SELECT position ${filter.sql}) GROUP BY artist_id)
-          CROSS JOIN artists ON artists.id = artist_id
-          ORDER BY workCount DESC, artists.position`,
-    parameters: filter.parameters,
-  }));
+  artistText = '',
+): Promise<CorrectedRows<ArtistSummary>> {
+  return selectWithCorrection(database, 'artist_search', artistText, (artistTerms) => {
+    const nameMatch: SqlFragment =
+      artistTerms.length === 0
+        ? { sql: 'TRUE', parameters: [] }
+        : {
+            sql: 'artists.position IN (SELECT rowid FROM artist_search WHERE artist_search MATCH ?)',
+            parameters: [buildNamePrefixExpression(artistTerms)],
+          };
+    return selectWithoutFilter<ArtistSummary>(database, query, 'artistId', (filter) => ({
+      sql: `SELECT ${ARTIST_REFERENCE_COLUMNS}, workCount
+            FROM (SELECT artist_id, count(*) AS workCount FROM work_artists
+                  WHERE work_position IN (SELECT position ${filter.sql}) GROUP BY artist_id)
+            CROSS JOIN artists ON artists.id = artist_id WHERE ${nameMatch.sql}
+            ORDER BY workCount DESC, artists.position`,
+      parameters: [...filter.parameters, ...nameMatch.parameters],
+    }));
+  });
 }
 
 /** Lists the centuries that have a work, in ascending order. */

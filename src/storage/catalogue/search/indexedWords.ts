@@ -34,28 +34,20 @@ export async function countRecordsByWord(
   return new Map(rows.map((row) => [row.word, row.recordCount]));
 }
 
-/** Returns true when `word` occurs in the record of a place or an artist. */
-export async function isKnownName(database: SqlExecutor, word: string): Promise<boolean> {
-  const rows = await database.query(
-    `SELECT 1 FROM place_search_words WHERE word = ?
-     UNION SELECT 1 FROM artist_search_words WHERE word = ?`,
-    [word, word],
-  );
-  return rows.length > 0;
-}
-
 /** Returns indexed words that `word` could be a misspelling of, the most probable first. */
 export async function listSimilarWords(
   database: SqlExecutor,
   indexName: SearchIndexName,
   word: string,
 ): Promise<string[]> {
+  // A first letter is rarely mistyped: `Ballenberg` is not meant as `Gallenberg`.
+  const edits = listSingleEdits(word).filter((edit) => edit[0] === word[0]);
   // `~` sorts after every ASCII letter and digit, so the range holds the words with that prefix.
   const rows = await database.query<{ word: string }>(
     `SELECT word FROM json_each(?) CROSS JOIN ${indexName}_words
      WHERE word BETWEEN value AND iif(length(value) >= ?, value || '~', value)
      GROUP BY word ORDER BY max(word = value) DESC, record_count DESC, word LIMIT ?`,
-    [JSON.stringify(listSingleEdits(word)), MIN_PREFIX_LENGTH, MAX_SIMILAR_WORD_COUNT],
+    [JSON.stringify(edits), MIN_PREFIX_LENGTH, MAX_SIMILAR_WORD_COUNT],
   );
   return rows.map((row) => row.word);
 }

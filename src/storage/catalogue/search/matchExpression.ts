@@ -32,11 +32,21 @@ function isSingleCharacter(terms: readonly SearchTerm[]): boolean {
   return terms.length === 1 && terms[0]?.word.length === 1;
 }
 
+/** Returns the FTS5 query for records in whose name each of `terms` begins a word. */
+export function buildNamePrefixExpression(terms: readonly SearchTerm[]): string {
+  return `name: (${joinTerms(terms, formatPrefix)})`;
+}
+
 /** Returns the FTS5 query for records in which each of `terms` begins a word. */
 export function buildMatchExpression(terms: readonly SearchTerm[]): string {
   return isSingleCharacter(terms)
-    ? `name: (${joinTerms(terms, formatPrefix)})`
+    ? buildNamePrefixExpression(terms)
     : joinTerms(terms, formatQueryWord);
+}
+
+/** Returns the FTS5 query for records whose name or aliases have each of `terms` as a whole word. */
+export function buildWholeNameExpression(terms: readonly SearchTerm[]): string {
+  return `{name aliases}: (${joinTerms(terms, formatWholeWord)})`;
 }
 
 /** Returns an expression over a row of `indexName` whose value is lower for a better match. */
@@ -49,8 +59,8 @@ export function buildMatchTier(
   const wholeWords = joinTerms(terms, formatWholeWord);
   const tierExpressions = [
     `name: (${wholeWords})`,
-    `{name aliases}: (${wholeWords})`,
-    `name: (${joinTerms(terms, formatPrefix)})`,
+    buildWholeNameExpression(terms),
+    buildNamePrefixExpression(terms),
     wholeWords,
   ];
   const cases = tierExpressions.map(

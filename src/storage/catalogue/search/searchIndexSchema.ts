@@ -1,3 +1,5 @@
+import { NAME_SCHEMA_STATEMENTS } from './nameLookup';
+
 const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search'] as const;
 
 export type SearchIndexName = (typeof SEARCH_INDEX_NAMES)[number];
@@ -19,4 +21,5 @@ export const SEARCH_INDEX_STATEMENTS = [
     `CREATE VIRTUAL TABLE ${indexName}_vocab USING fts5vocab(${indexName}, row)`,
     `CREATE TABLE ${indexName}_words (word TEXT PRIMARY KEY, record_count INTEGER) WITHOUT ROWID`,
   ]),
+  ...NAME_SCHEMA_STATEMENTS,
 ];

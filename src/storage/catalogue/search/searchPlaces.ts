@@ -1,27 +1,40 @@
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { SqlExecutor } from '../../database';
 import { buildMatchExpression, buildMatchTier } from './matchExpression';
+import { getNameTexts } from './nameLookup';
 import { selectWithCorrection } from './spellingCorrection';
 
 export interface PlaceSearchResult {
   placeIds: string[];
-  /** The text that was searched for, when the typed text matched nothing and was corrected. */
+  /** The text that was searched for, when it differs from the typed text. */
   correctedText: string | null;
 }
 
-function selectPlaces(
+/** Returns the best matches first. Of equal ones, a named town precedes the most prominent. */
+export async function selectPlaceIds(
   database: SqlExecutor,
   terms: readonly SearchTerm[],
-): Promise<{ id: string }[]> {
-  if (terms.length === 0) {
-    return database.query('SELECT id FROM places ORDER BY sort_key, id');
-  }
-  const tier = buildMatchTier('place_search', terms);
-  return database.query(
-    `SELECT place_id AS id FROM place_search WHERE place_search MATCH ?
-     ORDER BY ${tier.sql}, length(name), place_id`,
-    [buildMatchExpression(terms), ...tier.parameters],
+  matchExpression = buildMatchExpression(terms),
+): Promise<string[]> {
+  const nameTexts = await getNameTexts(
+    database,
+    'place_search',
+    terms.map((term) => term.word),
   );
+  const tier = buildMatchTier('place_search', terms);
+  const rows = await database.query<{ id: string }>(
+    `SELECT id FROM place_search CROSS JOIN places ON id = place_id WHERE place_search MATCH ?
+     ORDER BY ${tier.sql}, NOT (? AND category = 'townscape'), prominence DESC, sort_key, id`,
+    [matchExpression, ...tier.parameters, Number(nameTexts.size > 0)],
+  );
+  return rows.map((row) => row.id);
+}
+
+async function selectAllPlaceIds(database: SqlExecutor): Promise<string[]> {
+  const [row] = await database.query<{ idsJson: string }>(
+    'SELECT json_group_array(id) AS idsJson FROM (SELECT id FROM places ORDER BY sort_key, id)',
+  );
+  return JSON.parse(row?.idsJson ?? '[]') as string[];
 }
 
 /** Returns all matches, the best first. Blank text matches every place. */
@@ -33,7 +46,7 @@ export async function searchPlaces(
     database,
     'place_search',
     text,
-    (terms) => selectPlaces(database, terms),
+    (terms) => (terms.length > 0 ? selectPlaceIds(database, terms) : selectAllPlaceIds(database)),
   );
-  return { placeIds: rows.map((row) => row.id), correctedText };
+  return { placeIds: rows, correctedText };
 }

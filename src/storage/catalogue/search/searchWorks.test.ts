@@ -34,7 +34,7 @@ describe('searchWorks text', () => {
     expect(await searchIds(database, { text })).toEqual([]);
   });
 
-  it('reports no correction when the filters exclude all of its matches', async () => {
+  it('reports the correction when the filters exclude all of its matches', async () => {
     const database = await openWorks([{ title: 'Grindelwald', kind: 'photo' }]);
 
     const page = await searchWorks(
@@ -43,7 +43,7 @@ describe('searchWorks text', () => {
       0,
     );
 
-    expect(page).toMatchObject({ totalCount: 0, correctedText: null });
+    expect(page).toMatchObject({ totalCount: 0, correctedText: 'grindelwald' });
   });
 
   it('matches a whole place name to the start of a title word, but not of a synonym', async () => {

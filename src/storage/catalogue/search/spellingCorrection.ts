@@ -1,110 +1,170 @@
 import { parseSearchTerms, type SearchTerm } from '../../../domain/search/searchTerms';
 import { isCorrectable } from '../../../domain/search/singleEdits';
 import type { SqlExecutor } from '../../database';
-import { countRecordsByWord, isKnownName, listSimilarWords } from './indexedWords';
-import { buildMatchExpression } from './matchExpression';
+import { countRecordsByWord, listSimilarWords } from './indexedWords';
+import { buildMatchExpression, buildWholeNameExpression } from './matchExpression';
+import { getNameTexts, listSimilarNames } from './nameLookup';
 import type { SearchIndexName } from './searchIndexSchema';
 
-/** Bounds the number of corrections to try. Longer text is pasted, not typed. */
-const MAX_CORRECTED_TERM_COUNT = 5;
+const MIN_MISSPELLED_NAME_LENGTH = 3;
+/** A word is rare when it begins words of at most this many records. */
+const MAX_RARE_RECORD_COUNT = 40;
 /** A short word, such as `old`, can be rare in the catalogue and still be unspecific. */
 const MAX_SHORT_WORD_LENGTH = 3;
+
+export interface CorrectedRows<Row> {
+  rows: Row[];
+  /** The text that was searched for, when it differs from the typed text. */
+  correctedText: string | null;
+}
+
+interface SearchIndex {
+  database: SqlExecutor;
+  indexName: SearchIndexName;
+}
 
 interface CountedTerm extends SearchTerm {
   /** The number of records that contain the whole word. */
   recordCount: number;
+  /** Set when the word names a place or an artist. */
+  nameText: string | undefined;
 }
 
-async function hasMatch(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
-  terms: readonly SearchTerm[],
-): Promise<boolean> {
-  const rows = await database.query(
-    `SELECT 1 FROM ${indexName} WHERE ${indexName} MATCH ? LIMIT 1`,
-    [buildMatchExpression(terms)],
+async function countMatches(
+  { database, indexName }: SearchIndex,
+  matchExpression: string,
+): Promise<number> {
+  const [row] = await database.query<{ matchCount: number }>(
+    `SELECT count(*) AS matchCount FROM ${indexName} WHERE ${indexName} MATCH ?`,
+    [matchExpression],
   );
-  return rows.length > 0;
+  return row?.matchCount ?? 0;
+}
+
+async function hasMatch(index: SearchIndex, terms: readonly SearchTerm[]): Promise<boolean> {
+  return (await countMatches(index, buildMatchExpression(terms))) > 0;
+}
+
+function replaceTerm(
+  terms: readonly SearchTerm[],
+  oldTerm: SearchTerm,
+  text: string,
+): SearchTerm[] {
+  return terms.flatMap((term) => (term === oldTerm ? parseSearchTerms(text) : [term]));
+}
+
+/** Replaces a word that is one edit from a prominent name, even when it begins some rare word. */
+async function replaceMisspelledName(
+  index: SearchIndex,
+  terms: readonly SearchTerm[],
+): Promise<readonly SearchTerm[]> {
+  for (const term of terms.filter(({ word }) => word.length >= MIN_MISSPELLED_NAME_LENGTH)) {
+    const names = await listSimilarNames(index.database, term.word);
+    const [bestName] = names;
+    // A whole word of a title is spelled correctly, however rare it is.
+    if (!bestName || (await countMatches(index, buildWholeNameExpression([term]))) > 0) continue;
+
+    const recordCount = await countMatches(index, buildMatchExpression([term]));
+    if (recordCount > MAX_RARE_RECORD_COUNT) continue;
+    for (const name of names.filter((candidate) => candidate.recordCount > recordCount)) {
+      const correctedTerms = replaceTerm(terms, term, name.text);
+      if (await hasMatch(index, correctedTerms)) return correctedTerms;
+    }
+    // The name is the intended word even when this index has no record of it.
+    if (recordCount === 0) return replaceTerm(terms, term, bestName.text);
+  }
+  return terms;
+}
+
+async function listReplacements(
+  { database, indexName }: SearchIndex,
+  { word, nameText }: CountedTerm,
+): Promise<string[]> {
+  if (nameText) return [nameText];
+  return isCorrectable(word) ? listSimilarWords(database, indexName, word) : [];
 }
 
 /** Returns `terms` with one unknown word replaced by one that is an edit away, if that matches. */
-async function replaceMistypedWord(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
+async function replaceUnknownWord(
+  index: SearchIndex,
   terms: readonly CountedTerm[],
 ): Promise<SearchTerm[] | null> {
-  const unknownTerms = terms.filter((term) => term.recordCount === 0 && isCorrectable(term.word));
-  for (const unknownTerm of unknownTerms) {
-    // `Davos` is spelled correctly even when no work shows it, and must not become `davor`.
-    if (await isKnownName(database, unknownTerm.word)) continue;
-    for (const word of await listSimilarWords(database, indexName, unknownTerm.word)) {
-      const correctedTerms = terms.map((term) =>
-        term === unknownTerm ? { word, transliteration: word } : term,
-      );
-      if (await hasMatch(database, indexName, correctedTerms)) return correctedTerms;
+  for (const unknownTerm of terms.filter((term) => term.recordCount === 0)) {
+    for (const text of await listReplacements(index, unknownTerm)) {
+      const correctedTerms = replaceTerm(terms, unknownTerm, text);
+      if (await hasMatch(index, correctedTerms)) return correctedTerms;
     }
   }
   return null;
 }
 
-/** Keeps the rarest indexed word, which is the most specific, and each further word that still matches. */
+/**
+ * Keeps every name or, without one, the rarest indexed word, which is the most specific. Then adds
+ * each further word that still matches.
+ */
 async function omitUnmatchedWords(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
+  index: SearchIndex,
   terms: readonly CountedTerm[],
 ): Promise<SearchTerm[] | null> {
   const shortTerms = terms.filter((term) => term.word.length <= MAX_SHORT_WORD_LENGTH);
   const longTermsByRarity = terms
     .filter((term) => !shortTerms.includes(term))
     .sort((first, second) => first.recordCount - second.recordCount);
-  const mainTerm = longTermsByRarity.find((term) => term.recordCount > 0);
-  if (!mainTerm) return null;
+  const nameTerms = terms.filter((term) => term.nameText);
+  const keptTerms =
+    nameTerms.length > 0
+      ? nameTerms
+      : longTermsByRarity.filter((term) => term.recordCount > 0).slice(0, 1);
+  if (keptTerms.length === 0 || !(await hasMatch(index, keptTerms))) return null;
 
-  const keptTerms = [mainTerm];
   for (const term of [...longTermsByRarity, ...shortTerms]) {
-    if (term !== mainTerm && (await hasMatch(database, indexName, [...keptTerms, term])))
+    if (!keptTerms.includes(term) && (await hasMatch(index, [...keptTerms, term]))) {
       keptTerms.push(term);
+    }
   }
   return terms.filter((term) => keptTerms.includes(term));
 }
 
-async function correctTerms(
-  database: SqlExecutor,
-  indexName: SearchIndexName,
+async function correctUnmatchedTerms(
+  index: SearchIndex,
   terms: readonly SearchTerm[],
 ): Promise<SearchTerm[] | null> {
-  if (terms.length > MAX_CORRECTED_TERM_COUNT) return null;
-
   const words = terms.map((term) => term.word);
-  const recordCounts = await countRecordsByWord(database, indexName, words);
+  const recordCounts = await countRecordsByWord(index.database, index.indexName, words);
+  const nameTexts = await getNameTexts(index.database, index.indexName, words);
   const countedTerms = terms.map((term) => ({
     ...term,
     recordCount: recordCounts.get(term.word) ?? 0,
+    nameText: nameTexts.get(term.word),
   }));
-  return (
-    (await replaceMistypedWord(database, indexName, countedTerms)) ??
-    omitUnmatchedWords(database, indexName, countedTerms)
-  );
+  return (await replaceUnknownWord(index, countedTerms)) ?? omitUnmatchedWords(index, countedTerms);
 }
 
 /**
- * Returns the rows of `selectRows` for `text`, or for its correction when `text` matches nothing in
- * the whole index. The correction thus depends on neither the filters nor the page.
+ * Returns the rows of `selectRows` for `text`, or for its correction. A correction is decided on the
+ * whole index, so it depends on neither the filters nor the page.
  */
 export async function selectWithCorrection<Row>(
   database: SqlExecutor,
   indexName: SearchIndexName,
   text: string,
   selectRows: (terms: readonly SearchTerm[]) => Promise<Row[]>,
-): Promise<{ rows: Row[]; correctedText: string | null }> {
+): Promise<CorrectedRows<Row>> {
   const terms = parseSearchTerms(text);
-  const rows = await selectRows(terms);
-  const needsCorrection =
-    rows.length === 0 && terms.length > 0 && !(await hasMatch(database, indexName, terms));
-  const correctedTerms = needsCorrection ? await correctTerms(database, indexName, terms) : null;
-  if (!correctedTerms) return { rows, correctedText: null };
+  if (terms.length === 0) {
+    return { rows: text.trim() === '' ? await selectRows(terms) : [], correctedText: null };
+  }
 
-  const correctedRows = await selectRows(correctedTerms);
-  const correctedText = correctedTerms.map((term) => term.word).join(' ');
-  return { rows: correctedRows, correctedText: correctedRows.length > 0 ? correctedText : null };
+  const index = { database, indexName };
+  let searchedTerms = await replaceMisspelledName(index, terms);
+  let rows = await selectRows(searchedTerms);
+  if (rows.length === 0 && !(await hasMatch(index, searchedTerms))) {
+    const correctedTerms = await correctUnmatchedTerms(index, searchedTerms);
+    if (correctedTerms) {
+      searchedTerms = correctedTerms;
+      rows = await selectRows(correctedTerms);
+    }
+  }
+  const searchedText = searchedTerms.map((term) => term.word).join(' ');
+  return { rows, correctedText: searchedTerms === terms ? null : searchedText };
 }
