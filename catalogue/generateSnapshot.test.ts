@@ -58,6 +58,25 @@ describe('a build without sources', () => {
     expect(workIds).toEqual(content.dailyWorks.map(({ id }) => id));
   });
 
+  it('has each featured work once', () => {
+    const works = JSON.parse(project.readOutput('works-0.snapshot'));
+
+    const paintingIds = works.map(({ id }) => id).filter((id) => !id.startsWith('nb-'));
+
+    expect(paintingIds.sort()).toEqual(content.featuredWorks.map(({ id }) => id).sort());
+  });
+
+  it('has the place of each Swiss holder of a featured work', () => {
+    const holderIds = content.featuredWorks.map((work) => work.institutionId);
+    const expectedIds = content.institutionTable.institutions
+      .filter(({ id }) => holderIds.includes(id))
+      .flatMap(({ placeId }) => placeId ?? []);
+
+    const places = JSON.parse(project.readOutput('places-0.snapshot'));
+
+    expect(places.map(({ id }) => id)).toEqual(expect.arrayContaining(expectedIds));
+  });
+
   it('has the artists of the daily works', () => {
     const expectedIds = content.dailyWorks.flatMap((work) => work.artistIds);
 

@@ -46,7 +46,7 @@ export async function generateSnapshot(
   validateCatalogue(catalogue, { hasAllSources });
   const imageCacheDirectory = path.join(cacheDirectory, 'images');
   const images = await renderImages(
-    content.dailyWorks,
+    [...content.dailyWorks, ...content.featuredWorks],
     sources.files,
     imageCacheDirectory,
     reporter,

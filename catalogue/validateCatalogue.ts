@@ -1,22 +1,25 @@
 import type { Artist } from '../src/domain/catalogue/artist';
+import type { Institution } from '../src/domain/catalogue/institution';
 import type { Place } from '../src/domain/catalogue/place';
 import type { Work } from '../src/domain/catalogue/work';
 import { getYearBounds } from '../src/domain/catalogue/workDate';
+import { isHoldingCollectionId } from '../src/domain/catalogue/workSource';
 
 interface CatalogueRecords {
   works: Work[];
   artists: Artist[];
   places: Place[];
+  institutions: Institution[];
 }
 
 /** Throws an error that lists every problem. `hasAllSources` enables the minimum counts. */
 export function validateCatalogue(
-  { works, artists, places }: CatalogueRecords,
+  { works, artists, places, institutions }: CatalogueRecords,
   { hasAllSources }: { hasAllSources: boolean },
 ): void {
   const ids = new Set<string>();
   const problems: string[] = [];
-  const recordIds = [...works, ...artists, ...places].map((record) => record.id);
+  const recordIds = [...works, ...artists, ...places, ...institutions].map((record) => record.id);
   for (const id of [...recordIds, ...artists.flatMap((artist) => artist.mergedIds)]) {
     if (ids.has(id)) problems.push(`Duplicate id ${id}`);
     ids.add(id);
@@ -28,9 +31,9 @@ export function validateCatalogue(
 }
 
 function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
-  const { id, artistIds, placeId } = work;
+  const { id, artistIds, placeId, institutionId } = work;
   const { yearFrom, yearTo } = getYearBounds(work.date);
-  const problems = [...artistIds, placeId]
+  const problems = [...artistIds, placeId, institutionId]
     .filter((referencedId) => referencedId !== null && !knownIds.has(referencedId))
     .map((referencedId) => `${id} refers to the unknown id ${referencedId}`);
   if (yearFrom !== null && yearTo !== null && yearFrom > yearTo) {
@@ -42,8 +45,10 @@ function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
 /** A count below the minimum means that a source was truncated or changed its format. */
 function findCountProblems(works: Work[], artists: Artist[]): string[] {
   const artworkCount = works.filter((work) => work.kind === 'artwork').length;
+  const paintingCount = works.filter((work) => !isHoldingCollectionId(work.source)).length;
   return [
-    { label: 'artworks', count: artworkCount, minCount: 6122 },
+    { label: 'prints', count: artworkCount - paintingCount, minCount: 6122 },
+    { label: 'paintings', count: paintingCount, minCount: 2000 },
     { label: 'photographs', count: works.length - artworkCount, minCount: 3475 },
     { label: 'artists', count: artists.length, minCount: 2221 },
   ]

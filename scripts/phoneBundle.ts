@@ -4,7 +4,7 @@ import { deflateRawSync } from 'node:zlib';
 
 const MAX_BYTECODE_BYTE_COUNT = 7_000_000;
 /** Applies to the deflated size, because IPA and Android packages are ZIP archives. */
-const MAX_ASSET_BYTE_COUNT = 30_000_000;
+const MAX_ASSET_BYTE_COUNT = 50_000_000;
 
 /** The project's tooling, and the packages that only the browser preview and the tests use. */
 const FORBIDDEN_MODULE_PATTERN =

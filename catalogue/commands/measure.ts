@@ -7,12 +7,14 @@ import { loadRequiredFiles } from '../sources/loadSources';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
-  const { sources, dailyWorks, imageMetrics } = readCuratedContent(CONTENT_DIRECTORY);
-  const imageFileNames = dailyWorks.map((work) => work.imageFile);
+  const { sources, dailyWorks, featuredWorks, imageMetrics } =
+    readCuratedContent(CONTENT_DIRECTORY);
+  const works = [...dailyWorks, ...featuredWorks];
+  const imageFileNames = works.map((work) => work.imageFile);
   const files = await loadRequiredFiles(sources, imageFileNames, consoleReporter);
 
-  await consoleReporter.trackProgress('Measuring images', dailyWorks.length, async (advance) => {
-    for (const { id, imageFile } of dailyWorks) {
+  await consoleReporter.trackProgress('Measuring images', works.length, async (advance) => {
+    for (const { id, imageFile } of works) {
       const image = files.get(imageFile);
       if (!image) throw new Error(`imageFile ${imageFile} of ${id} is not in sources.json`);
       imageMetrics[id] = await measureImage(image, { hasMargins: false });

@@ -1,4 +1,3 @@
-import type { Work } from '../../src/domain/catalogue/work';
 import { UNAVAILABLE_IMAGE_STATUSES } from '../../src/sources/commonsUrls';
 import { splitIntoChunks } from '../chunks';
 import { readCommonsRecords, writeCommonsRecords } from '../curated/commonsRecords';
@@ -8,11 +7,12 @@ import { getErrorMessage } from '../errorMessage';
 import { RequestError } from '../http/request';
 import { measureImage } from '../images/measureImage';
 import type { Reporter } from '../reporter';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { type CommonsClient, MAX_FILES_PER_QUERY } from './commonsClient';
 
 const THUMBNAILS_PER_SAVE = 20;
 
-type Scan = Pick<Work, 'id' | 'commonsFileName'>;
+type Scan = Pick<SourceWorkRecord, 'id' | 'commonsFileName'>;
 
 interface EnrichmentContext {
   contentDirectory: string;

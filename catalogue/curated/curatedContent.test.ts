@@ -58,3 +58,25 @@ describe('the daily works', () => {
     expect(repeatingWorks).toEqual([]);
   });
 });
+
+describe('the featured works', () => {
+  const { featuredWorks, sources, imageMetrics } = readCuratedContent(CONTENT_DIRECTORY);
+
+  it('each have an image with a checksum', () => {
+    const pinnedFileNames = sources.filter(({ sha256 }) => sha256).map(({ fileName }) => fileName);
+
+    expect(featuredWorks.filter((work) => !pinnedFileNames.includes(work.imageFile))).toEqual([]);
+  });
+
+  it('are all measured', () => {
+    expect(featuredWorks.filter((work) => !imageMetrics[work.id])).toEqual([]);
+  });
+
+  it('have no two neighbours by one artist', () => {
+    const repeatingWorks = featuredWorks.filter(
+      (work, index) => work.artistIds[0] === featuredWorks[index - 1]?.artistIds[0],
+    );
+
+    expect(repeatingWorks).toEqual([]);
+  });
+});

@@ -2,8 +2,11 @@ import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
 import { type CuratedArtist, readArtists } from './artists';
 import { type CommonsRecord, readCommonsRecords } from './commonsRecords';
 import { type CuratedDailyWork, readDailyWorks } from './dailyWorks';
+import { type CuratedFeaturedWork, readFeaturedWorks } from './featuredWorks';
 import { type GuideContent, readGuideContent } from './guideContent';
 import { type ImageMetrics, readImageMetrics } from './imageMetrics';
+import { type InstitutionTable, readInstitutionTable } from './institutions';
+import { type PaintingRules, readPaintingRules } from './paintingRules';
 import { type PlaceContent, readPlaceContent } from './placeContent';
 import { readPlaceOverrides } from './placeOverrides';
 import { readSources, type Source } from './sources';
@@ -19,6 +22,9 @@ import { readTours, type TourContent } from './tourContent';
 export interface CuratedContent {
   sources: Source[];
   dailyWorks: CuratedDailyWork[];
+  featuredWorks: CuratedFeaturedWork[];
+  institutionTable: InstitutionTable;
+  paintingRules: PaintingRules;
   artists: CuratedArtist[];
   imageMetrics: Record<string, ImageMetrics>;
   commonsRecords: Record<string, CommonsRecord>;
@@ -36,6 +42,9 @@ export function readCuratedContent(contentDirectory: string): CuratedContent {
   return {
     sources: readSources(contentDirectory),
     dailyWorks: readDailyWorks(contentDirectory),
+    featuredWorks: readFeaturedWorks(contentDirectory),
+    institutionTable: readInstitutionTable(contentDirectory),
+    paintingRules: readPaintingRules(contentDirectory),
     artists: readArtists(contentDirectory),
     imageMetrics: readImageMetrics(contentDirectory),
     commonsRecords: readCommonsRecords(contentDirectory),

@@ -12,6 +12,7 @@ const sentenceSchema = type(/^\p{Lu}[^.!?()[\]'"ß]+[.!?]$/u).describe(
 
 const workTextSchema = type({
   description: sentenceSchema.array().atLeastLength(3).atMostLength(4),
+  'significance?': sentenceSchema.array().atLeastLength(1).atMostLength(4),
   lookingPrompt: sentenceSchema,
 });
 

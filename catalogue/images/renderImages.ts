@@ -4,7 +4,6 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { writeFileAtomically } from '../atomicFile';
-import type { CuratedDailyWork } from '../curated/dailyWorks';
 import type { Reporter } from '../reporter';
 import { computeSha256 } from '../sha256';
 import type { SourceFiles } from '../sources/sourceFiles';
@@ -18,9 +17,9 @@ interface Rendition {
 const DISPLAY: Rendition = { format: 'webp', maxSide: 1400, quality: 72 };
 /** JPEG, because the widgets display it too. */
 const THUMBNAIL: Rendition = { format: 'jpeg', maxSide: 480, quality: 74 };
-const MAX_TOTAL_BYTE_COUNT = 20_000_000;
+const MAX_TOTAL_BYTE_COUNT = 42_000_000;
 
-/** A daily work's image files, and the pixel size of `display`. */
+/** A bundled work's image files, and the pixel size of `display`. */
 export interface RenderedImage {
   workId: string;
   display: Uint8Array;
@@ -29,14 +28,14 @@ export interface RenderedImage {
   height: number;
 }
 
-/** Renders the daily works whose image is in `files`. */
+/** Renders the works whose image is in `files`. */
 export async function renderImages(
-  dailyWorks: CuratedDailyWork[],
+  bundledWorks: { id: string; imageFile: string }[],
   files: SourceFiles,
   cacheDirectory: string,
   reporter: Reporter,
 ): Promise<RenderedImage[]> {
-  const originals = dailyWorks.flatMap(({ id, imageFile }) => {
+  const originals = bundledWorks.flatMap(({ id, imageFile }) => {
     const bytes = files.get(imageFile);
     return bytes ? [{ workId: id, bytes }] : [];
   });

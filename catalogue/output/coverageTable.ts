@@ -7,6 +7,9 @@ const FIELD_PREDICATES: Record<string, (work: Work) => boolean> = {
   artist: (work) => work.artistIds.length > 0,
   date: (work) => work.date !== null,
   technique: (work) => work.technique !== '',
+  material: (work) => Boolean(work.materials?.length),
+  dimensions: (work) => work.dimensions !== '',
+  holder: (work) => work.institutionId !== null,
   'catalogue text': (work) => work.catalogueText !== '',
   rights: (work) => work.rights !== '',
   'scan size': (work) => work.scanWidth !== null,
@@ -18,7 +21,7 @@ const FIELD_PREDICATES: Record<string, (work: Work) => boolean> = {
 
 /** Formats the record counts, and how many works have each field. */
 export function formatCoverageTable(catalogue: Catalogue, images: RenderedImage[]): string {
-  const { works, artists, places, tours, dailyWorks } = catalogue;
+  const { works, artists, places, tours, dailyWorks, featuredWorks } = catalogue;
   const columns = ['artwork', 'photo'].map((kind) => works.filter((work) => work.kind === kind));
   const megabyteCount = (countImageBytes(images) / 1_000_000).toFixed(1);
   return [
@@ -34,7 +37,8 @@ export function formatCoverageTable(catalogue: Catalogue, images: RenderedImage[
       ),
     ),
     formatRow('Daily works', [dailyWorks.length]),
-    formatRow('  with image', [`${images.length} (${megabyteCount} MB)`]),
+    formatRow('Featured works', [featuredWorks.length]),
+    formatRow('Bundled images', [`${images.length} (${megabyteCount} MB)`]),
     formatRow('Artists', [artists.length]),
     formatRow('Places', [places.length]),
     formatRow('Tours', [tours.length]),

@@ -17,6 +17,8 @@ function buildFiles(works = [buildWork()]) {
     artists: [],
     places: [],
     dailyWorks: [],
+    featuredWorks: [],
+    institutions: [],
     tours: [],
     outlines: {},
     placeSourceDates: {},

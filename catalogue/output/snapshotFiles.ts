@@ -7,7 +7,7 @@ import {
   TOURS_FILE_NAME,
   TRANSPORT_STOPS_FILE_NAME,
 } from '../../src/domain/catalogue/snapshot';
-import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
+import type { Work } from '../../src/domain/catalogue/work';
 import { getYearBounds } from '../../src/domain/catalogue/workDate';
 import { LANGUAGES } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -43,9 +43,9 @@ export function buildSnapshotFiles(
     dataFiles[getGuideTextsFileName(language)] = JSON.stringify(catalogue.guideTexts[language]);
   }
 
-  const { placeSourceDates, dailyWorks } = catalogue;
+  const { placeSourceDates, institutions } = catalogue;
   const manifest: SnapshotManifest = {
-    version: computeSha256(JSON.stringify({ dataFiles, placeSourceDates })),
+    version: computeSha256(JSON.stringify({ dataFiles, placeSourceDates, institutions })),
     workFileNames: Object.keys(workFiles),
     artistFileNames: Object.keys(artistFiles),
     placeFileNames: Object.keys(placeFiles),
@@ -55,7 +55,7 @@ export function buildSnapshotFiles(
 
   const files: OutputFiles = {
     ...dataFiles,
-    'snapshot.ts': buildSnapshotModule(manifest, dailyWorks, images, Object.keys(dataFiles)),
+    'snapshot.ts': buildSnapshotModule(manifest, catalogue, images, Object.keys(dataFiles)),
   };
   for (const image of images) {
     files[getImagePath(image, 'display')] = image.display;
@@ -88,9 +88,13 @@ function getImagePath({ workId }: RenderedImage, rendition: 'display' | 'thumbna
   return `images/${workId}-${rendition}.${rendition === 'display' ? 'webp' : 'jpg'}`;
 }
 
+function formatArray(records: object[]): string {
+  return `[\n${records.map((record) => `    ${JSON.stringify(record)},\n`).join('')}  ]`;
+}
+
 function buildSnapshotModule(
   manifest: SnapshotManifest,
-  dailyWorks: WorkDetail[],
+  { dailyWorks, featuredWorks, institutions }: Catalogue,
   images: RenderedImage[],
   dataFileNames: string[],
 ): string {
@@ -107,9 +111,9 @@ import type { BundledSnapshot } from "../src/domain/catalogue/snapshot";
 
 export const snapshot: BundledSnapshot = {
   manifest: ${JSON.stringify(manifest)},
-  dailyWorks: [
-${dailyWorks.map((work) => `    ${JSON.stringify(work)},`).join('\n')}
-  ],
+  dailyWorks: ${formatArray(dailyWorks)},
+  featuredWorks: ${formatArray(featuredWorks)},
+  institutions: ${formatArray(institutions)},
   images: {
 ${imageLines.join('\n')}
   },

@@ -1,4 +1,5 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
+import type { Institution } from '../../src/domain/catalogue/institution';
 import type { Place } from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
 import { interleaveGroups } from '../../src/domain/interleaveGroups';
@@ -20,6 +21,7 @@ interface CatalogueRecords {
   works: Work[];
   artists: Artist[];
   places: Place[];
+  institutions: Institution[];
   gazetteer: Gazetteer;
   themeSearchTerms: ThemeSearchTerms;
 }
@@ -38,11 +40,17 @@ function getBrowseTier(work: Work): number {
 function buildWorkRecords({
   works,
   artists,
+  institutions,
   gazetteer,
   themeSearchTerms,
 }: CatalogueRecords): SnapshotWork[] {
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
-  const buildWorkSearchText = createWorkSearchTextBuilder(works, gazetteer, themeSearchTerms);
+  const buildWorkSearchText = createWorkSearchTextBuilder(
+    works,
+    gazetteer,
+    themeSearchTerms,
+    institutions,
+  );
 
   // Interleaved, so that no series with one title fills a whole page.
   return interleaveGroups(works, (work) => work.title)

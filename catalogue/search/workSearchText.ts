@@ -1,8 +1,8 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { CantonCode } from '../../src/domain/catalogue/canton';
-import { HOLDING_COLLECTIONS } from '../../src/domain/catalogue/holdingCollection';
-import type { ThemeId } from '../../src/domain/catalogue/theme';
+import type { Institution } from '../../src/domain/catalogue/institution';
 import type { Work } from '../../src/domain/catalogue/work';
+import { isHoldingCollectionId, WORK_SOURCES } from '../../src/domain/catalogue/workSource';
 import {
   buildSearchText,
   type SearchFields,
@@ -18,13 +18,7 @@ import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
 
-/** The filter's labels, such as "Gorges and caves", are broader than the terms, so they rank last. */
-const THEME_LABELS: Record<ThemeId, string>[] = [
-  deVocabulary,
-  enVocabulary,
-  frVocabulary,
-  itVocabulary,
-].map((vocabulary) => vocabulary.themes);
+const VOCABULARIES = [deVocabulary, enVocabulary, frVocabulary, itVocabulary];
 
 /** One name is enough, as the vocabulary adds those in the other languages. */
 // prettier-ignore
@@ -44,22 +38,31 @@ function collectNouns(works: readonly Work[]): Set<string> {
   return new Set([...new Set(capitalizedWords)].flatMap(splitKeywords));
 }
 
+/** Labels such as "Gorges and caves" are broader than a theme's search terms, so they rank last. */
+function listVocabularyLabels({ themes, materials = [], genres = [] }: Work): string[] {
+  return VOCABULARIES.flatMap((vocabulary) => [
+    ...themes.map((theme) => vocabulary.themes[theme]),
+    ...materials.map((material) => vocabulary.materials[material]),
+    ...genres.map((genre) => vocabulary.genres[genre]),
+  ]);
+}
+
 export function getWorkSearchFields(
   work: Work,
   artists: readonly Artist[],
   themeSearchTerms: ThemeSearchTerms,
 ): Required<SearchFields> {
   return {
-    names: [work.title],
+    names: [work.title, ...Object.values(work.labels ?? {})],
     personNames: artists.map((artist) => artist.name),
     aliases: [
       ...artists.flatMap((artist) => artist.otherNames.map(getSurname)),
       ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
-      HOLDING_COLLECTIONS[work.source].searchAlias ?? '',
+      WORK_SOURCES[work.source].searchAlias ?? '',
     ],
     context: [
       work.catalogueText,
-      ...work.themes.flatMap((theme) => THEME_LABELS.map((labels) => labels[theme])),
+      ...listVocabularyLabels(work),
       work.canton ? CANTON_NAMES[work.canton] : '',
       // The technique of a photograph says only how it is mounted.
       work.kind === 'artwork' ? work.technique : '',
@@ -74,13 +77,22 @@ export function createWorkSearchTextBuilder(
   works: readonly Work[],
   gazetteer: Gazetteer,
   themeSearchTerms: ThemeSearchTerms,
+  institutions: readonly Institution[],
 ): (work: Work, artists: readonly Artist[]) => SearchText {
   const nouns = collectNouns(works);
   const findGazetteerAliases = createGazetteerAliasFinder(gazetteer);
+  const institutionNames = new Map<string | null, string>(
+    institutions.map(({ id, name }) => [id, name]),
+  );
 
   return (work, artists) => {
     const fields = getWorkSearchFields(work, artists, themeSearchTerms);
     const aliases = [...fields.aliases, ...findGazetteerAliases(work)];
-    return buildSearchText({ ...fields, aliases }, nouns);
+    // "Schweizerische Nationalbibliothek" would make every print and photograph match "Schweiz".
+    const holderName = isHoldingCollectionId(work.source)
+      ? ''
+      : institutionNames.get(work.institutionId);
+    const context = [...fields.context, holderName ?? ''];
+    return buildSearchText({ ...fields, aliases, context }, nouns);
   };
 }

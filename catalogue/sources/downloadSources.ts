@@ -88,6 +88,9 @@ async function findUnreachableOrigins(sources: Source[], timeoutMs: number): Pro
 }
 
 async function downloadToCache(source: Source, options: DownloadOptions): Promise<Uint8Array> {
+  if (source.fileName === SOURCE_FILE_NAMES.wikidata) {
+    throw new Error(`${source.url} is a query service, not a file`);
+  }
   const { policy, cacheDirectory } = options;
   const fetchBytes = async (url: string): Promise<Uint8Array> => {
     const response = await retryRequest(

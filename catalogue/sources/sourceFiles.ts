@@ -1,7 +1,7 @@
 import type { Source } from '../curated/sources';
 import { computeSha256 } from '../sha256';
 
-/** The data files of `content/sources.json`. Every other source is the image of a daily work. */
+/** The data files of `content/sources.json`. Every other source is the image of a bundled work. */
 export const SOURCE_FILE_NAMES = {
   gugelmann: 'gugelmann-records.json',
   gugelmannExport: 'Gugelmann_metadata.csv',
@@ -10,6 +10,7 @@ export const SOURCE_FILE_NAMES = {
   scans: 'library-scans.csv',
   scanSizes: 'library-scan-sizes.csv',
   schwarzenbach: 'schwarzenbach-photos.csv',
+  wikidata: 'wikidata-artworks.json',
   sikart: 'sikart-artists.json',
   kgs: 'kgs-inventory.xtf.zip',
   isos: 'isos-inventory.xtf.zip',

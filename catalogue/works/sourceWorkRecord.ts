@@ -7,6 +7,7 @@ type DerivedField = 'artistIds' | 'canton' | 'placeId' | 'themes' | ImageField;
 export interface SourceWorkRecord extends Omit<Work, DerivedField> {
   /** As the source spells them. The principal artist is first. */
   artistNames: string[];
+  commonsFileName: string;
   depictedLocation: string;
   isBlackAndWhite: boolean;
 }

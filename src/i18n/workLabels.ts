@@ -1,16 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import type { ArtistReference } from '../domain/catalogue/artist';
-import { HOLDING_COLLECTIONS } from '../domain/catalogue/holdingCollection';
 import type { WorkSummary } from '../domain/catalogue/work';
 import type { PartialDate, WorkDate } from '../domain/catalogue/workDate';
+import { WORK_SOURCES } from '../domain/catalogue/workSource';
 
 /** Returns the title, or a label with the canton or holding collection of an untitled work. */
 export function formatWorkTitle(work: WorkSummary, t: TFunction): string {
   if (work.title) return work.title;
+  const { publisher, nameKey = publisher.nameKey } = WORK_SOURCES[work.source];
   return work.canton
     ? t('work.untitled.view', { canton: t(`audioGuide.script.cantons.${work.canton}`) })
-    : t('work.untitled.work', { holdingCollection: t(HOLDING_COLLECTIONS[work.source].nameKey) });
+    : t('work.untitled.work', { holdingCollection: t(nameKey) });
 }
 
 function formatPartialDate({ year, month, day }: PartialDate, t: TFunction): string {

@@ -9,11 +9,12 @@ import { searchWorks } from '../storage/catalogue/search/searchWorks';
 import { getWork, listWorksByPlaces } from '../storage/catalogue/workRepository';
 import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 
-/** The data is null for an unknown id. A daily work is available before the import finishes. */
+/** The data is null for an unknown id. A bundled work is available before the import finishes. */
 export function useWorkQuery(workId: string): UseQueryResult<WorkDetail | null> {
   const { snapshot } = useServices();
   return useCatalogueQuery(['work', workId], (catalogue) => getWork(catalogue, workId), {
-    initialData: () => snapshot.dailyWorks.find((work) => work.id === workId),
+    initialData: () =>
+      [...snapshot.dailyWorks, ...snapshot.featuredWorks].find((work) => work.id === workId),
   });
 }
 

@@ -16,7 +16,9 @@ const MAX_PIXEL_COUNT = 12_000_000;
 
 export type ImageRendition = keyof typeof MAX_WIDTH_BY_RENDITION;
 
-export type CommonsScan = Pick<WorkSummary, 'commonsFileName' | 'scanWidth' | 'scanHeight'>;
+interface CommonsScan extends Pick<WorkSummary, 'scanWidth' | 'scanHeight'> {
+  commonsFileName: string;
+}
 
 function selectWidth({ scanWidth, scanHeight }: CommonsScan, rendition: ImageRendition): number {
   const aspectRatio = scanWidth && scanHeight ? scanWidth / scanHeight : 1;

@@ -1,4 +1,5 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
+import type { Institution } from '../../src/domain/catalogue/institution';
 import type { OpeningHours, OpenInterval } from '../../src/domain/catalogue/openingHours';
 import { createPlace, type Place } from '../../src/domain/catalogue/place';
 import type { TransportStop } from '../../src/domain/catalogue/transportStop';
@@ -32,11 +33,29 @@ export function buildWork(overrides: Partial<Work> = {}): Work {
   };
 }
 
+/** A work of the default `buildInstitution()`. With `bundled: true`, it is a featured work. */
+export function buildPainting(overrides: Partial<Work> = {}): Work {
+  return buildWork({
+    id: 'wd-Q1',
+    title: 'Testgemälde',
+    source: 'wikidata',
+    institutionId: 'kunstmuseum-testwil',
+    shelfMark: 'Inv. 1',
+    commonsFileName: 'Test painting.jpg',
+    ...overrides,
+  });
+}
+
+export function buildInstitution(overrides: Partial<Institution> = {}): Institution {
+  return { id: 'kunstmuseum-testwil', name: 'Kunstmuseum Testwil', placeId: null, ...overrides };
+}
+
 export function buildWorkDetail(overrides: Partial<WorkDetail> = {}): WorkDetail {
   const artists = overrides.artists ?? [];
   return {
     ...buildWork({ artistIds: artists.map((artist) => artist.id) }),
     artists,
+    institution: null,
     artistName: artists[0]?.name ?? '',
     ...overrides,
   };

@@ -2,9 +2,11 @@ import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
 import { buildNameRecords } from '../../catalogue/search/buildNameRecords';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
 import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
+import { buildWorkDetail } from '../../catalogue/works/buildWorkDetail';
 import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
+import type { Institution } from '../../src/domain/catalogue/institution';
 import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
   NAMES_FILE_NAME,
@@ -16,16 +18,18 @@ import {
 import type { Tour } from '../../src/domain/catalogue/tour';
 import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work } from '../../src/domain/catalogue/work';
+import { isHoldingCollectionId } from '../../src/domain/catalogue/workSource';
 import { type Language, LANGUAGES } from '../../src/domain/language';
 import type { CatalogueSnapshot } from '../../src/services/catalogueSnapshot';
-import { buildPlace, buildWorkDetail } from '../builders/catalogueBuilders';
+import { buildPlace } from '../builders/catalogueBuilders';
 
 const EMPTY_GUIDE_TEXTS: GuideTexts = { works: {}, artists: {}, places: {}, techniques: {} };
 
 export interface FakeSnapshotOptions {
-  /** Those with `bundled: true` are the daily works. */
+  /** Those with `bundled: true` are the daily works, or the featured works if they are paintings. */
   works?: Work[];
   artists?: Artist[];
+  institutions?: Institution[];
   /** The date of each inventory is the `updatedAt` of its first place. */
   places?: Place[];
   tours?: Tour[];
@@ -36,16 +40,9 @@ export interface FakeSnapshotOptions {
   missingSources?: string[];
 }
 
-function buildDailyWork(work: Work, artists: Artist[]) {
-  const references = work.artistIds
-    .flatMap((artistId) => artists.filter((artist) => artist.id === artistId))
-    .map(({ id, name, birthYear, deathYear }) => ({ id, name, birthYear, deathYear }));
-  return buildWorkDetail({ ...work, artists: references });
-}
-
-function buildImages(dailyWorks: Work[]) {
+function buildImages(bundledWorks: Work[]) {
   return Object.fromEntries(
-    dailyWorks.map((work, index) => [
+    bundledWorks.map((work, index) => [
       work.id,
       { display: 2 * index + 1, thumbnail: 2 * index + 2, width: 1200, height: 900 },
     ]),
@@ -60,6 +57,7 @@ function getSourceDate(places: Place[], sourceId: PlaceSourceId) {
 export function createFakeSnapshot({
   works = [],
   artists = [],
+  institutions = [],
   places = [],
   tours = [],
   transportStops = [],
@@ -71,13 +69,14 @@ export function createFakeSnapshot({
   const records = buildSnapshotRecords({
     works,
     artists,
+    institutions,
     places,
     gazetteer: EMPTY_GAZETTEER,
     themeSearchTerms,
   });
-  const dailyWorks = works
+  const bundledWorks = works
     .filter((work) => work.bundled)
-    .map((work) => buildDailyWork(work, artists));
+    .map((work) => buildWorkDetail(work, artists, institutions));
   const files = new Map<string, unknown>([
     ['works-0.snapshot', records.works],
     ['artists-0.snapshot', records.artists],
@@ -100,8 +99,10 @@ export function createFakeSnapshot({
       placeSourceDates: { kgs: getSourceDate(places, 'kgs'), isos: getSourceDate(places, 'isos') },
       missingSources,
     },
-    dailyWorks,
-    images: hasImages ? buildImages(dailyWorks) : {},
+    dailyWorks: bundledWorks.filter((work) => isHoldingCollectionId(work.source)),
+    featuredWorks: bundledWorks.filter((work) => !isHoldingCollectionId(work.source)),
+    institutions,
+    images: hasImages ? buildImages(bundledWorks) : {},
     async readFile(fileName) {
       if (!files.has(fileName)) throw new Error(`Snapshot has no file named ${fileName}`);
       return JSON.stringify(files.get(fileName));

@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { HoldingCollectionId, Work } from './work';
 
 /** An institution that publishes records. It holds a work whose `institutionId` equals its `id`. */
-interface Publisher {
+export interface Publisher {
   id: string;
   nameKey: ParseKeys;
   /** The phrase in the guide's sentence "The original is kept …". */
@@ -11,7 +11,7 @@ interface Publisher {
   buildRecordUrl(work: Work): string;
 }
 
-interface HoldingCollection extends Pick<Publisher, 'nameKey' | 'locationKey'> {
+export interface HoldingCollection extends Pick<Publisher, 'nameKey' | 'locationKey'> {
   publisher: Publisher;
   /** The terms of the records, where the publisher states any. */
   terms?: { nameKey: ParseKeys; url: string };

@@ -1,5 +1,6 @@
 import type { Language } from '../language';
 import type { IsoDate } from '../time/zurichTime';
+import type { Institution } from './institution';
 import type { PlaceSourceId } from './place';
 import type { WorkDetail } from './work';
 
@@ -27,7 +28,7 @@ export interface SnapshotManifest {
   missingSources: string[];
 }
 
-/** A daily work's image files, as Metro asset ids, and the pixel size of `display`. */
+/** A bundled work's image files, as Metro asset ids, and the pixel size of `display`. */
 export interface BundledImage {
   display: number;
   thumbnail: number;
@@ -40,6 +41,10 @@ export interface BundledSnapshot {
   manifest: SnapshotManifest;
   /** In rotation order. They are part of the bundle, so nothing waits for the import. */
   dailyWorks: WorkDetail[];
+  /** The bundled paintings, in browse order. */
+  featuredWorks: WorkDetail[];
+  /** The holders of the catalogue's works. */
+  institutions: Institution[];
   /** By work id. */
   images: Record<string, BundledImage>;
   /** Metro asset ids by snapshot file name. */

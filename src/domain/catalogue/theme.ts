@@ -1,3 +1,4 @@
+/** At most 31, because `buildThemeMask` gives each one a bit of a positive 32-bit integer. */
 export const THEME_IDS = [
   'lakes',
   'mountains',
@@ -22,6 +23,14 @@ export const THEME_IDS = [
   'boats',
   'travel',
   'history',
+  'landscapes',
+  'sea',
+  'gardens',
+  'stillLife',
+  'religion',
+  'mythology',
+  'nudes',
+  'abstract',
 ] as const;
 
 /** A subject of a work. `content/themes.json` has the rules that assign it. */

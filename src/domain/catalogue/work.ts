@@ -2,6 +2,8 @@ import type { WorkAnnotations } from './annotations/workAnnotations';
 import type { ArtistReference } from './artist';
 import type { CantonCode } from './canton';
 import type { ColourId } from './colour';
+import type { Institution } from './institution';
+import type { PaintingFacts } from './paintings/paintingFacts';
 import type { ThemeId } from './theme';
 import type { WorkDate } from './workDate';
 
@@ -11,8 +13,11 @@ export type WorkKind = 'artwork' | 'photo';
 export type HoldingCollectionId =
   'gugelmann' | 'swissViews' | 'vanBerchem' | 'spelterini' | 'schwarzenbach';
 
+/** A key of `WORK_SOURCES`. */
+export type WorkSourceId = HoldingCollectionId | 'wikidata' | 'federalArt' | 'commons';
+
 /** A catalogue record. A text field that the sources do not record is an empty string. */
-export interface Work extends WorkAnnotations {
+export interface Work extends WorkAnnotations, PaintingFacts {
   /** The publisher's id with a prefix, such as `nb-<HelveticArchives id>`. */
   id: string;
   kind: WorkKind;
@@ -28,22 +33,23 @@ export interface Work extends WorkAnnotations {
   technique: string;
   /** Physical dimensions. */
   dimensions: string;
-  source: HoldingCollectionId;
+  source: WorkSourceId;
   /** The holder of the original, which can differ from the publisher of the record. */
   institutionId: string | null;
+  /** A library's shelf mark or a museum's inventory number. */
   shelfMark: string;
   /** The record's own rights statement. */
   rights: string;
   catalogueText: string;
-  /** The scan's name on Wikimedia Commons, decoded and without the `File:` prefix. */
-  commonsFileName: string;
+  /** The decoded name on Wikimedia Commons, without `File:`. Only a bundled work can lack one. */
+  commonsFileName: string | null;
   scanWidth: number | null;
   scanHeight: number | null;
   /** Base64. */
   thumbHash: string | null;
-  /** True for a daily work. */
+  /** True for a daily work and for a featured work. */
   bundled: boolean;
-  /** The bundled image includes a caption with the place, the artist or the year. */
+  /** The bundled image includes a caption or signature with the place, the artist or the year. */
   hasCaption: boolean;
 }
 
@@ -56,6 +62,7 @@ export interface WorkSummary extends Pick<
   | 'date'
   | 'canton'
   | 'source'
+  | 'institutionId'
   | 'shelfMark'
   | 'commonsFileName'
   | 'scanWidth'
@@ -69,4 +76,5 @@ export interface WorkSummary extends Pick<
 export interface WorkDetail extends Work, WorkSummary {
   /** In the order of `artistIds`. */
   artists: ArtistReference[];
+  institution: Institution | null;
 }

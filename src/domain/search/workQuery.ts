@@ -13,6 +13,10 @@ export interface WorkFilters {
   canton?: CantonCode;
   colour?: ColourId;
   theme?: ThemeId;
+  /** The id of an institution or of a holding collection. */
+  holderId?: string;
+  /** The place that keeps the works, for any institution. */
+  holderPlaceId?: string;
 }
 
 export interface WorkQuery {

@@ -10,6 +10,7 @@ import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 
 const CREDITS = [
+  { topic: 'paintings', hosts: ['www.wikidata.org', 'kdb.e-pics.ethz.ch'] },
   { topic: 'works', hosts: ['www.helveticarchives.ch', 'commons.wikimedia.org'] },
   { topic: 'wording', hosts: [] },
   { topic: 'artists', hosts: ['recherche.sik-isea.ch'] },

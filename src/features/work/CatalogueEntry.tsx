@@ -1,10 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HOLDING_COLLECTIONS } from '../../domain/catalogue/holdingCollection';
-import type { Work } from '../../domain/catalogue/work';
+import type { Work, WorkDetail } from '../../domain/catalogue/work';
+import {
+  getRecordUrl,
+  isHoldingCollectionId,
+  WORK_SOURCES,
+} from '../../domain/catalogue/workSource';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import {
+  formatDimensions,
+  formatGenres,
+  formatHolderName,
+  formatMaterials,
+} from '../../i18n/paintingLabels';
 import { formatWorkTechniques } from '../../i18n/techniqueLabels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { formatWorkDate } from '../../i18n/workLabels';
 import { buildCommonsPageUrl } from '../../sources/commonsUrls';
 import { Section } from '../../ui/layout/Section';
@@ -20,8 +31,9 @@ function RightsRow({ work }: { work: Work }): ReactNode {
   const label = t('vocabulary.fields.rights');
   if (work.isPublicDomain) return <FieldRow label={label} value={t('work.publicDomain')} />;
   if (work.rights) return <FieldRow label={label} value={work.rights} />;
+  if (!work.commonsFileName) return null;
 
-  const { terms } = HOLDING_COLLECTIONS[work.source];
+  const { terms } = WORK_SOURCES[work.source];
   const { value, url } = terms
     ? { value: t(terms.nameKey), url: terms.url }
     : { value: t('work.seeCommons'), url: buildCommonsPageUrl(work.commonsFileName) };
@@ -30,17 +42,19 @@ function RightsRow({ work }: { work: Work }): ReactNode {
 
 function DimensionsRow({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
-  const { dimensions, scanWidth: width, scanHeight: height } = work;
-  const lines = [dimensions || t('common.notRecorded')];
+  const language = useLanguage();
+  const { scanWidth: width, scanHeight: height } = work;
+  const lines = [formatDimensions(work, language) || t('common.notRecorded')];
   if (width && height) lines.push(t('work.scanSize', { width, height }));
   return <FieldRow label={t('vocabulary.fields.dimensions')} value={lines.join('\n')} />;
 }
 
 /** The publisher's record. Its texts are in their original language. */
-export function CatalogueEntry({ work }: { work: Work }): ReactNode {
+export function CatalogueEntry({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const { nameKey, publisher } = HOLDING_COLLECTIONS[work.source];
+  const { publisher } = WORK_SOURCES[work.source];
+  const shelfMarkField = isHoldingCollectionId(work.source) ? 'shelfMark' : 'inventoryNumber';
   return (
     <Section title={t('work.catalogueEntry')}>
       {work.hasRacistTerms && <RacistTermsNote />}
@@ -53,14 +67,22 @@ export function CatalogueEntry({ work }: { work: Work }): ReactNode {
       <FieldRow label={t('vocabulary.fields.date')} value={formatWorkDate(work.date, t)} />
       <JourneyRow work={work} />
       <FieldRow label={t('vocabulary.fields.series')} value={work.seriesTitle ?? ''} />
-      <FieldRow label={t('vocabulary.fields.technique')} value={formatWorkTechniques(work, t)} />
+      <FieldRow
+        label={t('vocabulary.fields.technique')}
+        value={formatWorkTechniques(work, t) || formatMaterials(work, t)}
+      />
+      <FieldRow label={t('vocabulary.fields.genre')} value={formatGenres(work, t)} />
       <DimensionsRow work={work} />
-      <FieldRow label={t('vocabulary.fields.holdingCollection')} value={t(nameKey)} />
-      <FieldRow label={t('vocabulary.fields.shelfMark')} value={work.shelfMark} />
+      <FieldRow
+        label={t('vocabulary.fields.holdingCollection')}
+        value={formatHolderName(work, t)}
+      />
+      <FieldRow label={t(`vocabulary.fields.${shelfMarkField}`)} value={work.shelfMark} />
+      <FieldRow label={t('vocabulary.fields.creditLine')} value={work.creditLine ?? ''} />
       <FieldRow
         label={t('vocabulary.fields.source')}
         value={t(publisher.nameKey)}
-        onPress={() => openUrl(publisher.buildRecordUrl(work))}
+        onPress={() => openUrl(getRecordUrl(work))}
       />
       <RightsRow work={work} />
     </Section>

@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import type { WorkSummary } from '../../domain/catalogue/work';
+import type { WorkDetail } from '../../domain/catalogue/work';
+import { getRecordUrl } from '../../domain/catalogue/workSource';
 import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
 import { useIsFavouriteQuery, useSetFavouriteMutation } from '../../queries/favourites';
 import { useServices } from '../../services/services';
@@ -28,7 +29,7 @@ function FavouriteButton({ workId }: { workId: string }): ReactNode {
   );
 }
 
-export function WorkActions({ work }: { work: WorkSummary }): ReactNode {
+export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device, logError } = useServices();
@@ -36,7 +37,9 @@ export function WorkActions({ work }: { work: WorkSummary }): ReactNode {
 
   function shareWork(): void {
     // The Commons page shows the image to a recipient who does not have the app.
-    const pageUrl = buildCommonsPageUrl(work.commonsFileName);
+    const pageUrl = work.commonsFileName
+      ? buildCommonsPageUrl(work.commonsFileName)
+      : getRecordUrl(work);
     const lines = [formatWorkTitle(work, t), formatWorkByline(work, t), pageUrl];
     device
       .shareText(lines.filter(Boolean).join('\n'))

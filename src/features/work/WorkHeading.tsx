@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { useLanguage } from '../../i18n/useLanguage';
 import { formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Text } from '../../ui/Text';
@@ -13,11 +14,18 @@ import { PosthumousNote } from './RecordNotes';
 export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
+  const subtitle = work.labels?.[language];
   return (
     <View style={styles.heading}>
       <Text variant="title" role="heading" selectable>
         {formatWorkTitle(work, t)}
       </Text>
+      {subtitle !== undefined && (
+        <Text variant="prose" colour="textSecondary" selectable>
+          {subtitle}
+        </Text>
+      )}
       <View style={styles.byline}>
         {work.artists.map((artist) => (
           <TextLink

@@ -21,6 +21,7 @@ describe('getWork', () => {
     expect(await getWork(database, work.id)).toEqual({
       ...work,
       artistName: 'Beat',
+      institution: null,
       artists: [
         { id: 'sik-2', name: 'Beat', birthYear: 1750, deathYear: null },
         { id: 'sik-1', name: 'Anna', birthYear: null, deathYear: null },

@@ -1,4 +1,5 @@
 import type { ArtistReference } from '../../domain/catalogue/artist';
+import type { Institution } from '../../domain/catalogue/institution';
 import type { WorkDetail, WorkSummary } from '../../domain/catalogue/work';
 import type { WorkDate } from '../../domain/catalogue/workDate';
 import type { SnapshotWork } from '../../domain/search/snapshotRecords';
@@ -15,6 +16,7 @@ export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
   'date',
   'canton',
   'source',
+  'institutionId',
   'shelfMark',
   'commonsFileName',
   'scanWidth',
@@ -46,13 +48,17 @@ export async function getWork(database: SqlExecutor, id: string): Promise<WorkDe
   );
   if (!row) return null;
 
-  const work = JSON.parse(row.workJson) as Omit<WorkDetail, 'artists'>;
+  const work = JSON.parse(row.workJson) as Omit<WorkDetail, 'artists' | 'institution'>;
   const artists = await database.query<ArtistReference>(
     `SELECT ${ARTIST_REFERENCE_COLUMNS}
      FROM json_each(?) CROSS JOIN artists ON artists.id = value ORDER BY key`,
     [JSON.stringify(work.artistIds)],
   );
-  return { ...work, artists };
+  const [institution = null] = await database.query<Institution>(
+    'SELECT id, name, place_id AS placeId FROM institutions WHERE id = ?',
+    [work.institutionId],
+  );
+  return { ...work, artists, institution };
 }
 
 /** `fromClause` must include the table `work_records`. */

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { HOLDING_COLLECTIONS } from '../../../domain/catalogue/holdingCollection';
 import type { WorkDetail } from '../../../domain/catalogue/work';
+import { formatHolderName, formatMaterials } from '../../../i18n/paintingLabels';
 import { formatWorkDate } from '../../../i18n/workLabels';
 
 /** Fields of the publisher's record. */
@@ -46,12 +46,14 @@ function listValues(work: WorkDetail, field: Field, t: TFunction): FieldValue[] 
       return createValues([formatWorkDate(work.date, t)]);
     case 'technique':
       return createValues(
-        work.techniques?.map(({ id }) => t(`vocabulary.techniques.${id}`)) ?? [work.technique],
+        work.techniques?.map(({ id }) => t(`vocabulary.techniques.${id}`)) ?? [
+          work.technique || formatMaterials(work, t),
+        ],
       );
     case 'dimensions':
       return createValues([work.dimensions]);
     case 'holdingCollection':
-      return createValues([t(HOLDING_COLLECTIONS[work.source].nameKey)]);
+      return createValues([formatHolderName(work, t)]);
     case 'canton':
       return createValues([work.canton && t(`vocabulary.cantons.${work.canton}`)]);
     case 'themes':

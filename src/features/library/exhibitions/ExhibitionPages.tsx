@@ -8,7 +8,9 @@ import { useImageLabel } from '../../../components/work/useImageLabel';
 import { WorkImage } from '../../../components/work/WorkImage';
 import type { WorkSummary } from '../../../domain/catalogue/work';
 import { useOpenWork } from '../../../hooks/useOpenWork';
+import { formatHolderName } from '../../../i18n/paintingLabels';
 import { formatWorkByline, formatWorkTitle } from '../../../i18n/workLabels';
+import { useServices } from '../../../services/services';
 import { TextLink } from '../../../ui/controls/TextLink';
 import { ContentColumn } from '../../../ui/layout/ContentColumn';
 import { Text } from '../../../ui/Text';
@@ -64,6 +66,8 @@ export function WorkPage({ work }: { work: WorkSummary }): ReactNode {
   const aspectRatio = useImageAspectRatio(work);
   const maxWidth = useWindowDimensions().height * MAX_IMAGE_HEIGHT_FRACTION * aspectRatio;
   const byline = formatWorkByline(work, t);
+  const { institutions } = useServices().snapshot;
+  const institution = institutions.find(({ id }) => id === work.institutionId) ?? null;
   return (
     <Page>
       <View style={[styles.image, { maxWidth }]}>
@@ -80,7 +84,7 @@ export function WorkPage({ work }: { work: WorkSummary }): ReactNode {
         </Text>
         {byline !== '' && <Text>{byline}</Text>}
         <Text variant="caption" colour="textSecondary">
-          {t(`vocabulary.holdingCollections.${work.source}`)}
+          {formatHolderName({ ...work, institution }, t)}
         </Text>
         <TextLink label={t('exhibitions.openWork')} onPress={() => openWork(work.id)} />
       </View>

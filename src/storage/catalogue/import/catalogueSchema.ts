@@ -13,12 +13,15 @@ export const CATALOGUE_SCHEMA_STATEMENTS = [
     canton TEXT,
     colour TEXT,
     place_id TEXT,
+    source TEXT NOT NULL,
+    institution_id TEXT,
     century_mask INTEGER NOT NULL,
     theme_mask INTEGER NOT NULL,
     browse_tier INTEGER NOT NULL,
     title_word_count INTEGER NOT NULL
   )`,
   'CREATE INDEX works_by_place ON works (place_id) WHERE place_id IS NOT NULL',
+  'CREATE TABLE institutions (id TEXT PRIMARY KEY, name TEXT NOT NULL, place_id TEXT) WITHOUT ROWID',
   `CREATE TABLE work_artists (
     artist_id TEXT NOT NULL,
     work_position INTEGER NOT NULL,

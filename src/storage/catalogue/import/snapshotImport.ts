@@ -14,6 +14,7 @@ export async function replaceWorks(
   await transaction.execute('DELETE FROM work_records');
   await transaction.execute('DELETE FROM works');
   await transaction.execute('DELETE FROM work_artists');
+  await transaction.execute('DELETE FROM institutions');
   await transaction.execute("INSERT INTO work_search (work_search) VALUES ('delete-all')");
 
   for (const fileName of snapshot.manifest.workFileNames) {
@@ -23,11 +24,17 @@ export async function replaceWorks(
   }
   await transaction.execute(
     `INSERT INTO works (position, id, kind, canton, colour, place_id, century_mask, theme_mask,
-       browse_tier, title_word_count)
+       browse_tier, title_word_count, source, institution_id)
      SELECT position, record ->> '$.id', record ->> '$.kind', record ->> '$.canton',
        record ->> '$.colour', record ->> '$.placeId', record ->> '$.centuryMask',
-       record ->> '$.themeMask', record ->> '$.browseTier', record ->> '$.titleWordCount'
+       record ->> '$.themeMask', record ->> '$.browseTier', record ->> '$.titleWordCount',
+       record ->> '$.source', record ->> '$.institutionId'
      FROM work_records`,
+  );
+  await transaction.execute(
+    `INSERT INTO institutions (id, name, place_id)
+     SELECT value ->> '$.id', value ->> '$.name', value ->> '$.placeId' FROM jsonb_each(?)`,
+    [JSON.stringify(snapshot.institutions)],
   );
   await transaction.execute(
     `INSERT OR IGNORE INTO work_artists (artist_id, work_position)

@@ -15,6 +15,9 @@ export const WORK_CONDITIONS = {
   colour: 'works.colour = ?',
   theme: 'works.theme_mask & ?',
   place: `works.place_id IN (${buildPlaceIdsQuery('(SELECT ? AS value)')})`,
+  holder: '? IN (works.institution_id, works.source)',
+  holderPlace: `works.institution_id IN (SELECT id FROM institutions
+    WHERE institutions.place_id IN (${buildPlaceIdsQuery('(SELECT ? AS value)')}))`,
 };
 
 /** Returns the FROM and WHERE clauses that select the works matching `terms` and the filters. */
@@ -36,6 +39,8 @@ export function buildWorkFilterSql(
   if (filters.canton) addCondition(WORK_CONDITIONS.canton, filters.canton);
   if (filters.colour) addCondition(WORK_CONDITIONS.colour, filters.colour);
   if (filters.theme) addCondition(WORK_CONDITIONS.theme, buildThemeMask([filters.theme]));
+  if (filters.holderId) addCondition(WORK_CONDITIONS.holder, filters.holderId);
+  if (filters.holderPlaceId) addCondition(WORK_CONDITIONS.holderPlace, filters.holderPlaceId);
 
   // CROSS JOIN and the unary plus keep SQLite from repeating the full-text query for each work.
   const tables =

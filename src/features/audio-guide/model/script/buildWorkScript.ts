@@ -1,5 +1,5 @@
-import { HOLDING_COLLECTIONS } from '../../../../domain/catalogue/holdingCollection';
 import type { WorkDetail } from '../../../../domain/catalogue/work';
+import { WORK_SOURCES } from '../../../../domain/catalogue/workSource';
 import type { GuideScript } from '../guideScript';
 import { describeAttribution, describePrincipalArtist } from './artistSentences';
 import { quoteCatalogueText, quoteTitle } from './catalogueSentences';
@@ -42,7 +42,7 @@ function describeCanton({ canton }: WorkDetail, { t }: ScriptContext): string[] 
 }
 
 function describeLocation(work: WorkDetail, { t }: ScriptContext): string[] {
-  const { publisher, locationKey } = HOLDING_COLLECTIONS[work.source];
+  const { publisher, locationKey } = WORK_SOURCES[work.source];
   if (work.institutionId !== publisher.id || !publisher.locationKey || !locationKey) return [];
   const phrases = { institution: t(publisher.locationKey), holdingCollection: t(locationKey) };
   return [t('audioGuide.script.location', phrases)];

@@ -1,0 +1,44 @@
+import { buildPaintings } from './buildPaintings';
+
+const FEATURED_WORK = {
+  id: 'wd-Q1',
+  imageFile: 'paintings/test.jpg',
+  source: 'wikidata',
+  title: 'Curated title',
+  placeId: null,
+  commonsFileName: 'First.jpg',
+};
+
+function buildFrom(records, featuredWork = FEATURED_WORK) {
+  return buildPaintings({
+    records,
+    content: { featuredWorks: [featuredWork], imageMetrics: {} },
+    resolveCreatorId: () => 'sik-1',
+    resolveInstitutionId: () => null,
+    classifyPainting: () => ({ canton: null, placeId: null, themes: [] }),
+    placeIds: new Set(),
+  });
+}
+
+it.each([
+  ['id', { id: 'wd-Q1', commonsFileName: 'Second.jpg' }],
+  ['Commons file', { id: 'wd-Q2', commonsFileName: 'First.jpg' }],
+])('replaces the record that has the %s of a featured work', (_field, record) => {
+  expect(buildFrom([record])).toMatchObject([{ title: 'Curated title', bundled: true }]);
+});
+
+it('keeps another version that has the title of a featured work', () => {
+  const works = buildFrom([{ id: 'wd-Q2', title: 'Curated title', commonsFileName: 'Second.jpg' }]);
+
+  expect(works).toMatchObject([{ id: 'wd-Q1' }, { id: 'wd-Q2', bundled: false }]);
+});
+
+it('drops a depicted place that the catalogue lacks', () => {
+  expect(buildFrom([], { ...FEATURED_WORK, placeId: 'isos-1' })[0].placeId).toBeNull();
+});
+
+it('links a work that only Commons describes to its file page', () => {
+  const [work] = buildFrom([], { ...FEATURED_WORK, source: 'commons' });
+
+  expect(work.recordUrl).toBe('https://commons.wikimedia.org/wiki/File:First.jpg');
+});

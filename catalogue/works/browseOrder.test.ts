@@ -1,0 +1,19 @@
+import { buildWork } from '../../test/builders/catalogueBuilders';
+import { mixWorks } from './browseOrder';
+
+/** The first letter of an id is the artist. */
+function buildWorks(ids, bundled) {
+  return ids.map((id) => buildWork({ id, artistIds: [id[0]], bundled }));
+}
+
+it('alternates featured paintings and daily prints', () => {
+  const works = mixWorks(buildWorks(['a1', 'b1'], true), buildWorks(['c1', 'c2'], true));
+
+  expect(works.map(({ id }) => id)).toEqual(['a1', 'c1', 'b1', 'c2']);
+});
+
+it('separates the works of one artist', () => {
+  const works = mixWorks(buildWorks(['a1', 'a2', 'b1', 'b2'], false), []);
+
+  expect(works.map(({ id }) => id)).toEqual(['a1', 'b1', 'a2', 'b2']);
+});
