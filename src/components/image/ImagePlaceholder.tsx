@@ -37,15 +37,14 @@ export function ImagePlaceholder({ image, status, hasCaption }: ImagePlaceholder
           style={StyleSheet.absoluteFill}
         />
       )}
-      {hasCaption && (
+      {hasCaption ? (
         <View style={[styles.label, surfaceStyle]}>
           <Icon icon={icon} size={20} colour="textSecondary" />
           <Text variant="caption" colour="textSecondary" style={styles.caption}>
             {t(`images.captions.${status}`)}
           </Text>
         </View>
-      )}
-      {!hasCaption && status !== 'loading' && (
+      ) : (
         <View style={[styles.mark, surfaceStyle]}>
           <Icon icon={icon} size={16} colour="textSecondary" />
         </View>

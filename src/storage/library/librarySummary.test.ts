@@ -6,7 +6,7 @@ import {
 } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import type { Database } from '../database';
-import { upsertCollections } from './collectionRepository';
+import { deleteCollection, upsertCollections } from './collectionRepository';
 import { upsertExhibitions } from './exhibitionRepository';
 import { addFavourite } from './favouriteRepository';
 import { recordView } from './historyRepository';
@@ -50,4 +50,18 @@ it('lists a work of several collections once', async () => {
   await upsertCollections(database, [buildCollection({ id: 'collection-2', workIds: ['nb-3'] })]);
 
   expect((await listSavedWorkIds(database, 'collections')).sort()).toEqual(['nb-2', 'nb-3']);
+});
+
+it('lists the current works of a changed collection', async () => {
+  await upsertCollections(database, [buildCollection({ workIds: ['nb-3', 'nb-7'] })]);
+
+  expect((await listSavedWorkIds(database, 'collections')).sort()).toEqual(['nb-3', 'nb-7']);
+});
+
+it('lists a work of a deleted collection only if another collection has it', async () => {
+  await upsertCollections(database, [buildCollection({ id: 'collection-2', workIds: ['nb-3'] })]);
+
+  await deleteCollection(database, buildCollection().id);
+
+  expect(await listSavedWorkIds(database, 'collections')).toEqual(['nb-3']);
 });

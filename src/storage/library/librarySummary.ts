@@ -27,11 +27,20 @@ export async function listSavedWorkIds(
   database: SqlExecutor,
   section: SavedWorkSection,
 ): Promise<string[]> {
+  const tableName = section === 'favourites' ? section : `${section}_works`;
   // One JSON array is cheaper to convert than thousands of rows.
   const [row] = await database.query<{ workIdsJson: string }>(
-    section === 'favourites'
-      ? 'SELECT json_group_array(work_id) AS workIdsJson FROM favourites'
-      : `SELECT json_group_array(value) AS workIdsJson FROM ${section}, json_each(work_ids)`,
+    `SELECT json_group_array(work_id) AS workIdsJson
+     FROM (SELECT DISTINCT work_id FROM ${tableName})`,
   );
-  return [...new Set(JSON.parse(row?.workIdsJson ?? '[]') as string[])];
+  return JSON.parse(row?.workIdsJson ?? '[]') as string[];
+}
+
+/** Returns the distinct ids of the places in the day plans that are saved for offline use. */
+export async function listOfflinePlaceIds(database: SqlExecutor): Promise<string[]> {
+  const rows = await database.query<{ placeId: string }>(
+    `SELECT DISTINCT value ->> 'placeId' AS placeId FROM day_plans, json_each(stops)
+     WHERE is_saved_offline AND placeId IS NOT NULL`,
+  );
+  return rows.map(({ placeId }) => placeId);
 }

@@ -3,6 +3,28 @@ import type { Database } from '../database';
 /** The statements that upgrade the schema by one version. */
 export type Migration = readonly string[];
 
+/** Part of migration 2. Triggers index the `work_ids` arrays in the table `<tableName>_works`. */
+function buildWorkIndexStatements(tableName: string): string[] {
+  const indexName = `${tableName}_works`;
+  const insertRows = `INSERT INTO ${indexName}
+    SELECT DISTINCT value, new.id FROM json_each(new.work_ids);`;
+  const deleteRows = `DELETE FROM ${indexName}
+    WHERE work_id IN (SELECT value FROM json_each(old.work_ids)) AND record_id = old.id;`;
+  return [
+    `CREATE TABLE ${indexName} (
+      work_id TEXT NOT NULL,
+      record_id TEXT NOT NULL,
+      PRIMARY KEY (work_id, record_id)
+    ) STRICT`,
+    `INSERT INTO ${indexName}
+      SELECT DISTINCT value, ${tableName}.id FROM ${tableName}, json_each(work_ids)`,
+    `CREATE TRIGGER ${indexName}_insert AFTER INSERT ON ${tableName} BEGIN ${insertRows} END`,
+    `CREATE TRIGGER ${indexName}_delete AFTER DELETE ON ${tableName} BEGIN ${deleteRows} END`,
+    `CREATE TRIGGER ${indexName}_update AFTER UPDATE ON ${tableName}
+      WHEN new.work_ids != old.work_ids BEGIN ${deleteRows} ${insertRows} END`,
+  ];
+}
+
 /**
  * The migration at index n produces version n + 1. Append new migrations; never edit a released one.
  *
@@ -97,6 +119,8 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
   ],
   [
     "ALTER TABLE exhibitions ADD COLUMN work_notes TEXT NOT NULL DEFAULT '[]'",
+    ...buildWorkIndexStatements('collections'),
+    ...buildWorkIndexStatements('exhibitions'),
 
     // `origin` and `destination` are JSON objects or JSON null.
     "ALTER TABLE day_plans ADD COLUMN origin TEXT NOT NULL DEFAULT 'null'",
