@@ -1,3 +1,5 @@
+import type { Place } from './place';
+
 /** Identifies the image of a work or of a place. A `WorkSummary` is one. */
 export interface ImageReference {
   /** The id of the work or place, which is also the key of a bundled or saved copy. */
@@ -8,4 +10,8 @@ export interface ImageReference {
   scanHeight?: number | null;
   /** Base64. */
   thumbHash?: string | null;
+}
+
+export function getPlaceImage({ id, photograph }: Place): ImageReference | null {
+  return photograph && { id, commonsFileName: photograph.commonsFileName };
 }

@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { openLink, setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
@@ -32,6 +34,31 @@ async function skipPrompts(promptCount) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+describe('Look closely with a remote image', () => {
+  beforeEach(async () => {
+    const services = createFakeServices({ works: [SAMPLE_DAILY_WORK, buildWork({ id: 'nb-2' })] });
+    await renderApp({ services, link: 'work/nb-2' });
+    await pressControl('Look closely');
+    await screen.findByText('Prompt 1 of 5');
+  });
+
+  it('does not count while the image is missing', async () => {
+    await advanceSeconds(31);
+
+    expect(screen.getByText('Prompt 1 of 5')).toBeOnTheScreen();
+  });
+
+  it('counts once the image has loaded', async () => {
+    const nativeEvent = { source: { width: 4, height: 3 } };
+    const image = await screen.findByTestId('image-nb-2');
+    await act(async () => image.props.onLoad({ nativeEvent }));
+
+    await advanceSeconds(31);
+
+    expect(screen.getByText('Prompt 2 of 5')).toBeOnTheScreen();
+  });
+});
 
 describe('Look closely timer', () => {
   it.each([

@@ -1,9 +1,15 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { ImageReference } from '../../domain/catalogue/imageReference';
+import { getPlaceImage, type ImageReference } from '../../domain/catalogue/imageReference';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
+import { listPlaceImages } from '../../storage/catalogue/placeImages';
+import { getPlace } from '../../storage/catalogue/places/placeRepository';
 import { getWork } from '../../storage/catalogue/workRepository';
-import { listSavedWorkIds, SAVED_WORK_SECTIONS } from '../../storage/library/librarySummary';
+import {
+  listOfflinePlaceIds,
+  listSavedWorkIds,
+  SAVED_WORK_SECTIONS,
+} from '../../storage/library/librarySummary';
 import { getSetting, setSetting } from '../../storage/library/settingsRepository';
 import type { Databases } from '../databases';
 import { queryKeys } from '../queryKeys';
@@ -25,11 +31,20 @@ interface IdQuery {
 }
 
 /** One query for each section, so that a write causes a read of only the section it changed. */
-export function buildImageIdQueries({ getLibrary }: Databases): IdQuery[] {
-  return SAVED_WORK_SECTIONS.map((section) => ({
+export function buildImageIdQueries({ getCatalogue, getLibrary }: Databases): IdQuery[] {
+  const workQueries = SAVED_WORK_SECTIONS.map((section) => ({
     queryKey: queryKeys.library(section, 'aggregate', 'savedWorkIds'),
     queryFn: async () => listSavedWorkIds(await getLibrary(), section),
   }));
+  const planQuery: IdQuery = {
+    queryKey: queryKeys.library('dayPlans', 'aggregate', 'offlineImageIds'),
+    async queryFn() {
+      const placeIds = await listOfflinePlaceIds(await getLibrary());
+      if (placeIds.length === 0) return [];
+      return (await listPlaceImages(await getCatalogue(), placeIds)).map(({ id }) => id);
+    },
+  };
+  return [planQuery, ...workQueries];
 }
 
 export function buildSkippedIdQuery({ getLibrary }: Databases): IdQuery {
@@ -53,7 +68,11 @@ export function createLibraryImages(
       );
       return new Set(idsBySection.flat().filter((id) => !snapshot.images[id]));
     },
-    getImage: async (imageId) => getWork(await databases.getCatalogue(), imageId),
+    async getImage(imageId) {
+      const catalogue = await databases.getCatalogue();
+      const place = await getPlace(catalogue, imageId);
+      return place ? getPlaceImage(place) : getWork(catalogue, imageId);
+    },
     listSkippedIds: () => queryClient.fetchQuery(skippedIdQuery),
     async setSkippedIds(imageIds) {
       await setSetting(await databases.getLibrary(), 'skippedImageIds', JSON.stringify(imageIds));

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
 import {
   buildCollection,
+  buildDayPlan,
   buildExhibition,
   EARLIER_TIME,
 } from '../../../test/builders/libraryBuilders';
@@ -10,6 +11,7 @@ import { renderWithLibrary } from '../../../test/controls/libraryControls';
 import { setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { setPlanSavedOffline, upsertDayPlans } from '../../storage/library/dayPlanRepository';
 import { addFavourite } from '../../storage/library/favouriteRepository';
 import { openLibrary } from '../../storage/library/openLibrary';
 
@@ -44,6 +46,22 @@ it.each([
   ({ services } = await renderWithLibrary('today', records));
 
   await waitForSavedImages([REMOTE_WORK.id]);
+});
+
+it.each([
+  [true, ['kgs-1']],
+  [false, []],
+])('for a plan with isSavedOffline %s keeps the images %j', async (isSavedOffline, expectedIds) => {
+  const place = buildPlace({ id: 'kgs-1', photograph: { commonsFileName: 'Castle.jpg' } });
+  services = createFakeServices({ places: [place] });
+  await services.imageStore.saveImage('nb-9');
+  const library = await openLibrary(services.sqliteDriver);
+  await upsertDayPlans(library, [buildDayPlan({ id: 'plan-1' })]);
+  await setPlanSavedOffline(library, 'plan-1', isSavedOffline);
+
+  await renderApp({ services });
+
+  await waitForSavedImages(expectedIds);
 });
 
 it('deletes the image of a removed favourite', async () => {
