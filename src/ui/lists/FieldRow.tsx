@@ -30,7 +30,10 @@ export function FieldRow({ label, value, onPress }: FieldRowProps): ReactNode {
     >
       <Text
         colour="textSecondary"
-        style={[styles.label, hasColumns && { width: LABEL_WIDTH * fontScale }]}
+        style={[
+          styles.label,
+          hasColumns && [styles.labelColumn, { width: LABEL_WIDTH * fontScale }],
+        ]}
       >
         {label}
       </Text>
@@ -51,6 +54,7 @@ const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },
   columns: { flexDirection: 'row', gap: layout.gutter },
   label: { paddingTop: spacing.sm },
+  labelColumn: { paddingBottom: spacing.sm },
   valueColumn: { flex: 1 },
   value: { paddingVertical: spacing.sm },
 });
