@@ -1,6 +1,7 @@
-import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
+import { listPlaceIds, PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import { createFakeReporter } from '../../test/builders/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventoryArchives';
+import { buildExtract } from '../../test/builders/openStreetMapExtract';
 import { readCuratedContent } from '../curated/curatedContent';
 import { listTourStops } from '../curated/tourContent';
 import { CONTENT_DIRECTORY } from '../directories';
@@ -82,10 +83,121 @@ describe('buildPlaces', () => {
     await expect(buildFromSources(archives)).rejects.toThrow('kgs-inventory.xtf.zip is invalid');
   });
 
+  it('has the museums of the bundled works without any source', async () => {
+    const { places } = await buildFromSources({});
+
+    expect(places).toContainEqual(
+      expect.objectContaining({ name: 'Kirchner Museum Davos', isArtMuseum: true }),
+    );
+  });
+
   it('has places in all six categories without any archive', async () => {
     const { places } = await buildFromSources({});
 
     expect(new Set(places.map((place) => place.category))).toEqual(new Set(PLACE_CATEGORIES));
+  });
+});
+
+describe('buildPlaces with OpenStreetMap', () => {
+  const KGS_POINT = { lat: 46.95108, lng: 7.43863 };
+  const CASTLE_ROW = { r: 'burgen-schloesser', id: 'w2', name: 'Schloss Testberg' };
+  const EMPTY_PLACE_CONTENT = {
+    names: {},
+    joins: {},
+    artMuseumIds: [],
+    castleMuseumIds: [],
+    wellKnownIds: [],
+    requiredPlaces: [],
+  };
+
+  async function buildSites(rows, objects = [{ objectNumber: 1 }], placeContent = {}) {
+    const { places } = await buildFromSources(
+      {
+        kgs: buildKgsArchive(objects),
+        openStreetMap: buildExtract(rows.map((row) => ({ ...KGS_POINT, ...row }))),
+      },
+      { content: { ...content, tours: [], places: { ...EMPTY_PLACE_CONTENT, ...placeContent } } },
+    );
+    return places;
+  }
+
+  it('makes one place of a listed castle, its castle row and its museum', async () => {
+    const places = await buildSites([
+      CASTLE_ROW,
+      { name: 'Museum Schloss Testberg', web: 'https://example.ch/' },
+    ]);
+
+    expect(places).toMatchObject([
+      {
+        id: 'kgs-1',
+        name: 'Schloss Testberg',
+        categories: ['castle', 'museum'],
+        mergedIds: ['osm-n1', 'osm-w2'],
+        website: 'https://example.ch/',
+      },
+    ]);
+  });
+
+  it('keeps two buildings of one museum separate', async () => {
+    const places = await buildSites([
+      { name: 'Kunstmuseum' },
+      { id: 'n2', name: 'Kunstmuseum Neubau' },
+    ]);
+
+    expect(places.map(listPlaceIds)).toEqual([['osm-n1'], ['osm-n2'], ['kgs-1']]);
+  });
+
+  it.each([
+    ['another section', { r: 'zoos' }],
+    ['an unlisted castle without a website or hours', { ...CASTLE_ROW, name: 'Ruine Waldegg' }],
+  ])('omits a row of %s', async (_description, row) => {
+    expect(await buildSites([row])).toMatchObject([{ id: 'kgs-1' }]);
+  });
+
+  it('applies a curated join', async () => {
+    const places = await buildSites([{}], undefined, { joins: { 'kgs-1': ['osm-n1'] } });
+
+    expect(places.map(listPlaceIds)).toEqual([['kgs-1', 'osm-n1']]);
+  });
+
+  it('applies a curated separation', async () => {
+    const places = await buildSites([{ name: 'Schloss Testberg' }], undefined, {
+      joins: { 'kgs-1': [] },
+    });
+
+    expect(places.map(listPlaceIds)).toEqual([['osm-n1'], ['kgs-1']]);
+  });
+
+  it("applies a curated name and keeps the source's for the search", async () => {
+    const [museum] = await buildSites([{}], undefined, { names: { 'osm-n1': ['Musée Muster'] } });
+
+    expect(museum).toMatchObject({ name: 'Musée Muster', alternativeNames: ['Museum Muster'] });
+  });
+
+  it('ranks a well-known place above one with visitor information', async () => {
+    const rows = [{}, { id: 'n2', web: 'https://example.ch/', hours: '10:00-17:00' }];
+
+    const [first, second] = await buildSites(rows, undefined, { wellKnownIds: ['osm-n1'] });
+
+    expect(first.prominence).toBeGreaterThan(second.prominence);
+  });
+
+  describe("with a museum's collection in KGS", () => {
+    const objects = [
+      { objectNumber: 1, rawDescription: 'Sammlung des Museums Muster', typeCodes: ['811'] },
+    ];
+
+    it("gives the museum the object's id but not its name", async () => {
+      expect(await buildSites([{}], objects)).toMatchObject([
+        { id: 'kgs-1', mergedIds: ['osm-n1'], name: 'Museum Muster' },
+      ]);
+    });
+
+    it('keeps an id to which the content refers', async () => {
+      const places = await buildSites([{}], objects, { artMuseumIds: ['osm-n1'] });
+
+      expect(places).toMatchObject([{ id: 'osm-n1', mergedIds: ['kgs-1'], isArtMuseum: true }]);
+    });
   });
 });
 

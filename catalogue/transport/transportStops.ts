@@ -4,6 +4,7 @@ import {
   type TransportMode,
   type TransportStop,
 } from '../../src/domain/catalogue/transportStop';
+import { buildSearchText } from '../../src/domain/search/searchText';
 import { splitTransliteratedWords, splitWords } from '../../src/domain/search/words';
 import { convertLv95Point } from '../../src/sources/places/placeLocation';
 import { parseCsv } from '../csv';
@@ -54,6 +55,18 @@ export function readTransportStops(files: SourceFiles): SourceTransportStop[] {
   });
 }
 
+/** A railway station is also found by its town's name in other languages: `Genf`, `Geneva`. */
+function buildStopSearchText({ name, mode }: TransportStop): string {
+  const aliases =
+    mode === 'train' ? buildSearchText({ names: [name], context: [] }).searchAliases : '';
+  const words = new Set([
+    ...splitWords(name),
+    ...splitTransliteratedWords(name),
+    ...splitWords(aliases),
+  ]);
+  return [...words].join(' ');
+}
+
 /** Orders the stops by mode and then by the length of their name, so a town's station comes first. */
 export function buildSnapshotTransportStops(
   stops: readonly TransportStop[],
@@ -64,8 +77,12 @@ export function buildSnapshotTransportStops(
         TRANSPORT_MODES.indexOf(first.mode) - TRANSPORT_MODES.indexOf(second.mode) ||
         first.name.length - second.name.length,
     )
-    .map(({ number, name, mode, lat, lon }) => {
-      const words = new Set([...splitWords(name), ...splitTransliteratedWords(name)]);
-      return [number, name, mode, lat, lon, [...words].join(' ')];
-    });
+    .map((stop) => [
+      stop.number,
+      stop.name,
+      stop.mode,
+      stop.lat,
+      stop.lon,
+      buildStopSearchText(stop),
+    ]);
 }

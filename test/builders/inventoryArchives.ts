@@ -4,6 +4,7 @@ export const KGS_MEMBER_NAME = 'KGS_PBC_V2_2__20261201.xtf';
 
 /** The catalogue's `TID`s differ from its codes, as they do in the real file. */
 const OBJECT_TYPES = [
+  { code: '811', de: 'Sammlungen', fr: 'Collections' },
   { code: '111', de: 'Kirchen', fr: 'églises' },
   { code: '112', de: 'Klöster', fr: 'couvents' },
   { code: '223', de: 'Museen', fr: 'musées' },
@@ -72,9 +73,14 @@ export function buildKgsArchive(objects: Parameters<typeof buildKgsObjectXml>[0]
   return buildKgsArchiveFromMember(buildTransferXml(objects.map(buildKgsObjectXml)));
 }
 
-export function buildIsosSiteXml({ siteNumber = 1, name = 'Testwil', settlement = 'dorf' } = {}) {
+export function buildIsosSiteXml({
+  siteNumber = 1,
+  name = 'Testwil',
+  municipality = 'Testgemeinde',
+  settlement = 'dorf',
+} = {}) {
   return `<M.ISOSBase.Ortsbild TID="s${siteNumber}">
-    <gemeinde><M.Gemeinde><name>${buildLocalisedTextXml({ de: 'Testgemeinde' })}</name></M.Gemeinde></gemeinde>
+    <gemeinde><M.Gemeinde><name>${buildLocalisedTextXml({ de: municipality })}</name></M.Gemeinde></gemeinde>
     <id>${siteNumber}</id>
     <name>${buildLocalisedTextXml({ de: name, fr: 'Autre nom' })}</name>
     <koordinaten><COORD><C1>2600000</C1><C2>1200000</C2></COORD></koordinaten>

@@ -10,6 +10,16 @@ import { findSameSite } from './siteMatching';
 /** KGS lists many museums as their holdings: "Sammlung des Vindonissa-Museums". */
 const COLLECTION_NAME_PATTERN = /^(Sammlung(en)?|Collections?|Collezion[ei]) /;
 
+function isCollection(place: Place): boolean {
+  return place.curation === undefined && COLLECTION_NAME_PATTERN.test(place.name);
+}
+
+/** A collection of finds has the type of an excavation, but it belongs to a museum. */
+function categorizeCollection(place: Place): Place {
+  if (!isCollection(place) || place.category !== 'archaeology') return place;
+  return { ...place, category: 'museum', categories: ['museum'] };
+}
+
 function listOtherValues<Value>(mainValue: Value, values: readonly Value[]): Value[] {
   return [...new Set(values)].filter((value) => value !== mainValue);
 }
@@ -45,9 +55,10 @@ function applyInventoryFacts(site: Place, inventoryPlace: Place): Place {
       site,
     );
   if (hasOpenStreetMapData(site)) {
-    const isCollection =
-      !inventoryPlace.curation && COLLECTION_NAME_PATTERN.test(inventoryPlace.name);
-    return mergePlaces(isCollection ? { ...inventoryPlace, name } : inventoryPlace, site);
+    return mergePlaces(
+      isCollection(inventoryPlace) ? { ...inventoryPlace, name } : inventoryPlace,
+      site,
+    );
   }
   // The previous name and main category came from the same inventory, so they are outdated.
   const categories = site.categories.slice(1);
@@ -56,8 +67,9 @@ function applyInventoryFacts(site: Place, inventoryPlace: Place): Place {
 
 /**
  * Returns `sites` updated from `inventoryPlaces`, followed by the inventory's other places. An
- * inventory place joins the site that has its id, or else a matching site from OpenStreetMap.
- * Such a site takes the inventory's id and facts, unless its `osm-` id is in `fixedIds`.
+ * inventory place joins the site that has its id, or else a matching site from OpenStreetMap, which
+ * takes the inventory's id and facts unless its `osm-` id is in `fixedIds`. A collection also joins
+ * the listed building that houses it.
  */
 export async function joinInventory(
   sites: readonly Place[],
@@ -65,18 +77,28 @@ export async function joinInventory(
   fixedIds: ReadonlySet<string>,
 ): Promise<Place[]> {
   const sitesById = new Map(sites.flatMap((site) => listPlaceIds(site).map((id) => [id, site])));
-  const matchableSites = sites.filter(hasOpenStreetMapData);
+  const openStreetMapSites = sites.filter(hasOpenStreetMapData);
+  // Maps each site, as it was before any join, to its current value.
   const joinedSites = new Map(sites.map((site) => [site, site]));
 
-  await mapInTimeSlices(inventoryPlaces, (place) => {
-    const match = sitesById.get(place.id) ?? findSameSite(place, matchableSites);
+  function joinPlace(inventoryPlace: Place): void {
+    const place = categorizeCollection(inventoryPlace);
+    const match =
+      sitesById.get(place.id) ??
+      findSameSite(place, isCollection(place) ? [...joinedSites.keys()] : openStreetMapSites);
     const site = match && joinedSites.get(match);
-    if (!site) return joinedSites.set(place, place);
+    if (!site) {
+      joinedSites.set(inventoryPlace, inventoryPlace);
+      return;
+    }
     const takesId = isPlaceFromSource(site, 'osm') ? !fixedIds.has(site.id) : site.id === place.id;
-    return joinedSites.set(
-      match,
-      takesId ? applyInventoryFacts(site, place) : mergePlaces(site, place),
-    );
-  });
+    joinedSites.set(match, takesId ? applyInventoryFacts(site, place) : mergePlaces(site, place));
+  }
+
+  await mapInTimeSlices(
+    inventoryPlaces.filter((place) => !isCollection(place)),
+    joinPlace,
+  );
+  await mapInTimeSlices(inventoryPlaces.filter(isCollection), joinPlace);
   return [...joinedSites.values()];
 }

@@ -48,6 +48,8 @@ function hasCommonItem<Item>(first: readonly Item[], second: readonly Item[]): b
 
 /** Proximity alone is not sufficient: neighbouring institutions can share one building. */
 function isSameSite(place: Place, site: Place, distanceKm: number): boolean {
+  // An excavation shares its name with the castle above it or the museum beside it.
+  if (place.category === 'archaeology' || site.category === 'archaeology') return false;
   const municipalityWords = splitKeywords(`${place.municipality} ${site.municipality}`);
   const placeName = splitName(place.name, municipalityWords);
   const hasCommonCategory = hasCommonItem(place.categories, site.categories);
@@ -71,8 +73,6 @@ function isSameSite(place: Place, site: Place, distanceKm: number): boolean {
 
 /** Returns the nearest of `sites` whose name and position identify it as the same site as `place`. */
 export function findSameSite(place: Place, sites: readonly Place[]): Place | undefined {
-  // An excavation shares its name with the castle above it or the museum beside it.
-  if (place.category === 'archaeology') return undefined;
   return sites
     .filter((site) => Math.abs(site.lat - place.lat) <= MAX_LATITUDE_DIFFERENCE)
     .map((site) => ({ site, distanceKm: getDistanceKm(place, site) }))

@@ -32,6 +32,16 @@ describe('parseIsosArchive', () => {
     expect(records[0]?.name).toBe(expected);
   });
 
+  it.each([
+    ['Essai, L’', 'L’Essai'],
+    ['Testberg/Testwil, Schlosslandschaft', 'Testberg/Testwil'],
+    ['Testwil (Freiamt)', 'Testwil (Freiamt)'],
+  ])('turns the raw municipality "%s" into "%s"', async (municipality, expected) => {
+    const { records } = await parseIsosArchive(buildIsosArchive([{ municipality }]));
+
+    expect(records[0]?.municipality).toBe(expected);
+  });
+
   it('accepts an unknown settlement category', async () => {
     const { records } = await parseIsosArchive(buildIsosArchive([{ settlement: 'constructor' }]));
 

@@ -111,6 +111,14 @@ describe('a refresh that brings a KGS object for an OpenStreetMap museum', () =>
     expect(await listPlaces(database)).toMatchObject([{ id: MUSEUM.id, name: MUSEUM.name }]);
   });
 
+  it('joins a collection of finds without making the museum an excavation', async () => {
+    const database = await openPlaceDatabase([MUSEUM]);
+
+    await refreshWith(database, [{ ...COLLECTION_RECORD, category: 'archaeology' }]);
+
+    expect(await listPlaces(database)).toMatchObject([{ id: MUSEUM.id, categories: ['museum'] }]);
+  });
+
   it.each([MUSEUM.id, COLLECTION_RECORD.id])('opens the place by the id %s', async (id) => {
     const database = await openPlaceDatabase([MUSEUM]);
 

@@ -2,7 +2,6 @@ import { getDayHours, type OpeningHours } from '../../../domain/catalogue/openin
 import {
   listPlaceIds,
   type Place,
-  type PlaceCategory,
   type PlaceSourceId,
   type PlaceSourceState,
   type PlaceSummary,
@@ -12,23 +11,17 @@ import type { IsoDate } from '../../../domain/time/zurichTime';
 import type { SqlExecutor } from '../../database';
 import { buildSourceCondition } from './placeWrites';
 
-interface SummaryRow extends Omit<PlaceSummary, 'categories' | 'isArtMuseum'> {
-  categories: string;
-  isArtMuseum: number;
-}
-
 /** Returns all places, ordered by name without regard to case or accents. */
 export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  const rows = await database.query<SummaryRow>(
-    `SELECT id, category, categories, name, municipality, canton, lat, lon,
-       is_art_museum AS isArtMuseum, prominence
-     FROM places ORDER BY sort_key, id`,
+  // Parsing one JSON text takes less of the JavaScript thread than converting thousands of rows.
+  const [row] = await database.query<{ jsonArray: string }>(
+    `SELECT json_group_array(json_object('id', id, 'category', category,
+       'categories', json(categories), 'name', name, 'municipality', municipality, 'canton', canton,
+       'lat', lat, 'lon', lon, 'isArtMuseum', json(iif(is_art_museum, 'true', 'false')),
+       'prominence', prominence) ORDER BY sort_key, id) AS jsonArray
+     FROM places`,
   );
-  return rows.map((row) => ({
-    ...row,
-    categories: JSON.parse(row.categories) as PlaceCategory[],
-    isArtMuseum: row.isArtMuseum === 1,
-  }));
+  return JSON.parse(row?.jsonArray ?? '[]') as PlaceSummary[];
 }
 
 /**

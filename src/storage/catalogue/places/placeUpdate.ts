@@ -1,4 +1,4 @@
-import { hasOpenStreetMapData, type Place } from '../../../domain/catalogue/place';
+import { hasOpenStreetMapData, listPlaceIds, type Place } from '../../../domain/catalogue/place';
 import { joinInventory } from '../../../domain/places/joinInventory';
 import { buildPlaceSearchText } from '../../../domain/search/placeSearchText';
 import { mapInTimeSlices } from '../../../domain/time/mapInTimeSlices';
@@ -19,7 +19,9 @@ export async function updatePlaces(
   const joinedPlaces = await joinInventory(places, inventoryPlaces, fixedIds);
   return joinedPlaces.filter(
     (place) =>
-      listedIds.has(place.id) || place.curation === 'required' || hasOpenStreetMapData(place),
+      listPlaceIds(place).some((id) => listedIds.has(id)) ||
+      place.curation === 'required' ||
+      hasOpenStreetMapData(place),
   );
 }
 

@@ -6,6 +6,7 @@ import { importTransportStops, searchTransportStops } from './transportStopRepos
 
 const SNAPSHOT = createFakeSnapshot({
   transportStops: [
+    buildTransportStop({ name: 'Genève' }),
     buildTransportStop({ name: 'Ober Grünau' }),
     buildTransportStop({ name: 'Grünau, Post', mode: 'local' }),
     buildTransportStop({ name: 'Grünau Hauptbahnhof' }),
@@ -32,6 +33,12 @@ describe('searchTransportStops', () => {
   it.each(['GRUNAU po', 'gruenau post', 'post, grünau'])('finds a stop by "%s"', async (text) => {
     expect(await searchTransportStops(await openStopDatabase(), text)).toMatchObject([
       { name: 'Grünau, Post' },
+    ]);
+  });
+
+  it("finds a station by its town's name in another language", async () => {
+    expect(await searchTransportStops(await openStopDatabase(), 'Geneva')).toMatchObject([
+      { name: 'Genève' },
     ]);
   });
 
