@@ -11,7 +11,7 @@ import {
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { parseBackup, serializeBackup } from './backupFormat';
 
-const backup = JSON.parse(VERSION_1_BACKUP_TEXT);
+const backup = JSON.parse(serializeBackup(VERSION_1_CONTENT, LATER_TIME));
 
 function matchBackupError(reason: string) {
   return expect.objectContaining({ name: 'BackupError', reason });
@@ -24,8 +24,8 @@ describe('parseBackup', () => {
     ['UTC offsets', VERSION_1_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T10:00:00+02:00')],
     ['tab indentation', JSON.stringify(backup, null, '\t')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
-  ])('reads a file with %s', (_, text) => {
-    expect(parseBackup(text)).toEqual(VERSION_1_CONTENT);
+  ])('reads a file with %s', async (_, text) => {
+    expect(await parseBackup(text)).toEqual(VERSION_1_CONTENT);
   });
 
   it.each([
@@ -37,8 +37,8 @@ describe('parseBackup', () => {
     ['JSON null', 'unknownFormat', 'null'],
     ['the JSON of another app', 'unknownFormat', '{"format":"notes","version":7}'],
     ['version 999', 'newerVersion', JSON.stringify({ format: backup.format, version: 999 })],
-  ])('rejects %s as %s', (_, reason, text) => {
-    expect(() => parseBackup(text)).toThrow(matchBackupError(reason));
+  ])('rejects %s as %s', async (_, reason, text) => {
+    await expect(parseBackup(text)).rejects.toThrow(matchBackupError(reason));
   });
 
   it.each([
@@ -55,26 +55,29 @@ describe('parseBackup', () => {
       'a negative duration',
       { dayPlans: [buildDayPlan({ stops: [buildStop({ durationMin: -5 })] })] },
     ],
-  ])('rejects a library with %s as damaged', (_, sections) => {
+  ])('rejects a library with %s as damaged', async (_, sections) => {
     const text = JSON.stringify({ ...backup, library: { ...backup.library, ...sections } });
 
-    expect(() => parseBackup(text)).toThrow(matchBackupError('malformed'));
+    await expect(parseBackup(text)).rejects.toThrow(matchBackupError('malformed'));
   });
 
-  it('names the invalid section', () => {
+  it('rejects a file without the format identifier unparsed', async () => {
+    const parseJson = jest.spyOn(JSON, 'parse');
+    const text = '{"type":"FeatureCollection","features":[]}';
+
+    await expect(parseBackup(text)).rejects.toThrow(matchBackupError('unknownFormat'));
+
+    expect(parseJson).not.toHaveBeenCalledWith(text);
+  });
+
+  it('names the invalid section', async () => {
     const text = VERSION_1_BACKUP_TEXT.replace('"score": 8', '"score": 11');
 
-    expect(() => parseBackup(text)).toThrow('library.quizResults');
+    await expect(parseBackup(text)).rejects.toThrow('library.quizResults');
   });
 });
 
 describe('serializeBackup', () => {
-  it('rejects content that an import would reject', () => {
-    const content = buildLibraryContent({ collections: [buildCollection({ name: '' })] });
-
-    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('malformed'));
-  });
-
   it('measures the size limit in UTF-8 bytes', () => {
     const draftText = '€'.repeat(17_000_000);
     const content = buildLibraryContent({ journalEntries: [buildJournalEntry({ draftText })] });

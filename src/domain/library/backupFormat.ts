@@ -1,14 +1,16 @@
 import { type } from 'arktype';
 
+import type { ProgressListener } from '../progress';
 import { BackupError } from './errors';
-import { LIBRARY_SECTIONS, type LibraryContent } from './libraryContent';
-import { getLibraryContentSchema } from './libraryContentSchema';
+import type { LibraryContent } from './libraryContent';
 import { MAX_BACKUP_MEGABYTES } from './limits';
 import { BACKUP_VERSION, upgradeBackup } from './upgradeBackup';
+import { validateContent } from './validateContent';
 
 const FORMAT_NAME = 'swiss-art-museum-guide-backup';
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
-const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+/** A valid file has at most one object or array per 25 bytes. Millions more would fill the heap. */
+const MAX_BRACKET_COUNT = MAX_BACKUP_BYTES / 25;
 
 export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_BYTES) {
@@ -19,33 +21,33 @@ export function assertBackupSize(sizeBytes: number): void {
   }
 }
 
-/** Some JSON tools rewrite a timestamp with another UTC offset, separator or precision. */
-function reviveTimestamp(key: string, value: unknown): unknown {
-  const isTimestamp =
-    typeof value === 'string' && key.endsWith('At') && TIMESTAMP_WITH_OFFSET.test(value);
-  return isTimestamp ? new Date(value.replace(' ', 'T')).toJSON() : value;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    // `trimStart` also removes a byte order mark.
-    return JSON.parse(text.trimStart(), reviveTimestamp);
-  } catch (error) {
-    const isMalformedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
-    throw new BackupError(isMalformedBackup ? 'malformed' : 'unknownFormat', String(error));
+function assertBracketCount(text: string): void {
+  const openingBracket = /[[{]/g;
+  for (let count = 1; openingBracket.test(text); count += 1) {
+    if (count > MAX_BRACKET_COUNT)
+      throw new BackupError('malformed', `expected at most ${MAX_BRACKET_COUNT} opening brackets`);
   }
 }
 
-function assertValidContent(library: unknown): asserts library is LibraryContent {
-  const schema = getLibraryContentSchema();
-  // Unlike `assert`, `allows` stops at the first of what can be millions of errors.
-  if (schema.allows(library)) return;
-  const section = LIBRARY_SECTIONS.find((key) => !schema.pick(key).allows(library));
-  throw new BackupError('malformed', `library.${section} is missing or has an invalid record`);
+/** Rejects a foreign file without parsing it. */
+function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new BackupError('malformed', 'the file is empty');
+  if (!text.includes(FORMAT_NAME))
+    throw new BackupError('unknownFormat', `the file does not contain ${FORMAT_NAME}`);
+  assertBracketCount(text);
+  try {
+    // `trimStart` also removes a byte order mark.
+    return JSON.parse(text.trimStart());
+  } catch (error) {
+    throw new BackupError('malformed', String(error));
+  }
 }
 
-/** Returns the validated content of a backup file, or throws `BackupError`. */
-export function parseBackup(text: string): LibraryContent {
+/** Returns the validated content of a backup file, or rejects with `BackupError`. */
+export async function parseBackup(
+  text: string,
+  onProgress?: ProgressListener,
+): Promise<LibraryContent> {
   const formatSchema = type({ format: type.unit(FORMAT_NAME) });
   const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
 
@@ -62,14 +64,11 @@ export function parseBackup(text: string): LibraryContent {
     );
   }
 
-  const library = upgradeBackup(header.library, header.version);
-  assertValidContent(library);
-  return library;
+  return validateContent(upgradeBackup(header.library, header.version), onProgress);
 }
 
-/** Throws `BackupError` instead of returning a text that an import would reject. */
+/** Throws `BackupError` instead of returning a text that is too large to import. */
 export function serializeBackup(library: LibraryContent, exportedAt: Date): string {
-  assertValidContent(library);
   const text = JSON.stringify({
     format: FORMAT_NAME,
     version: BACKUP_VERSION,
@@ -77,5 +76,6 @@ export function serializeBackup(library: LibraryContent, exportedAt: Date): stri
     library,
   });
   assertBackupSize(new TextEncoder().encode(text).length);
+  assertBracketCount(text);
   return text;
 }

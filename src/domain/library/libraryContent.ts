@@ -33,3 +33,28 @@ export const LIBRARY_SECTIONS: readonly LibrarySection[] = [
   'quizResults',
   'historyEntries',
 ];
+
+export type SectionRecord<Section extends LibrarySection> = LibraryContent[Section][number];
+
+const KEY_GETTERS: { [Section in LibrarySection]: (record: SectionRecord<Section>) => string } = {
+  favourites: (record) => record.workId,
+  collections: (record) => record.id,
+  exhibitions: (record) => record.id,
+  journalEntries: (record) => record.id,
+  wishlistItems: (record) => record.placeId,
+  dayPlans: (record) => record.id,
+  quizResults: (record) => record.id,
+  historyEntries: (record) => record.workId,
+};
+
+/** Returns the value that is unique within `section`. */
+export function getRecordKey<Section extends LibrarySection>(
+  section: Section,
+  record: SectionRecord<Section>,
+): string {
+  return KEY_GETTERS[section](record);
+}
+
+export function countRecords(content: Record<LibrarySection, unknown[]>): number {
+  return LIBRARY_SECTIONS.reduce((count, section) => count + content[section].length, 0);
+}

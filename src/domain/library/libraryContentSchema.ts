@@ -2,7 +2,7 @@ import { type, type Type } from 'arktype';
 
 import { isIsoDate } from '../time/zurichTime';
 import { STOP_KINDS } from './dayPlan';
-import type { LibraryContent } from './libraryContent';
+import type { LibrarySection, SectionRecord } from './libraryContent';
 import {
   COUNT_LIMITS,
   type CountField,
@@ -12,6 +12,8 @@ import {
   replaceLoneSurrogates,
   type TextField,
 } from './limits';
+
+type RecordSchemas = { [Section in LibrarySection]: Type<SectionRecord<Section>> };
 
 function areDistinct(keys: string[]): boolean {
   return new Set(keys).size === keys.length;
@@ -43,7 +45,7 @@ function defineWorkIds(field: CountField): Type<string[]> {
   return defineId().array().atMostLength(COUNT_LIMITS[field]).narrow(areDistinct);
 }
 
-function createLibraryContentSchema(): Type<LibraryContent> {
+function createRecordSchemas(): RecordSchemas {
   const id = defineId();
   const date = type('string').narrow(isIsoDate);
   const timestamp = type(/^\d{4}-/).narrow((value) => new Date(value).toJSON() === value);
@@ -120,27 +122,25 @@ function createLibraryContentSchema(): Type<LibraryContent> {
 
   const historyEntry = type({ workId: id, viewedAt: timestamp });
 
-  return type({
-    favourites: favourite.array().narrow(haveDistinctWorkIds),
-    collections: collection.array().narrow(haveDistinctIds),
-    exhibitions: exhibition.array().narrow(haveDistinctIds),
-    journalEntries: journalEntry.array().narrow(haveDistinctIds),
-    wishlistItems: wishlistItem
-      .array()
-      .narrow((items) => areDistinct(items.map((item) => item.placeId))),
-    dayPlans: dayPlan.array().narrow(haveDistinctIds),
-    quizResults: quizResult.array().narrow(haveDistinctIds),
-    historyEntries: historyEntry
-      .array()
-      .atMostLength(COUNT_LIMITS.historyEntries)
-      .narrow(haveDistinctWorkIds),
-  });
+  return {
+    favourites: favourite,
+    collections: collection,
+    exhibitions: exhibition,
+    journalEntries: journalEntry,
+    wishlistItems: wishlistItem,
+    dayPlans: dayPlan,
+    quizResults: quizResult,
+    historyEntries: historyEntry,
+  };
 }
 
-let cachedSchema: Type<LibraryContent> | undefined;
+let cachedSchemas: RecordSchemas | undefined;
 
-/** Compiles the schema on first use instead of at launch, and only once: arktype never frees it. */
-export function getLibraryContentSchema(): Type<LibraryContent> {
-  cachedSchema ??= createLibraryContentSchema();
-  return cachedSchema;
+export function isValidRecord<Section extends LibrarySection>(
+  section: Section,
+  record: unknown,
+): record is SectionRecord<Section> {
+  // Compiled on first use instead of at launch, and only once: arktype never frees a schema.
+  cachedSchemas ??= createRecordSchemas();
+  return cachedSchemas[section].allows(record);
 }

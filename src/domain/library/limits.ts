@@ -72,12 +72,16 @@ export function replaceLoneSurrogates(text: string): string {
   );
 }
 
+export function normalizeUserText(text: string): string {
+  return replaceLoneSurrogates(text.trim());
+}
+
 /** Returns `text` as it is stored, or throws `TextLengthError`. */
 export function parseText(field: TextField, text: string): string {
   if (!isWithinTextLimit(field, text)) {
     throw new TextLengthError(field, countCodePoints(text.trim()), TEXT_LIMITS[field]);
   }
-  return replaceLoneSurrogates(text.trim());
+  return normalizeUserText(text);
 }
 
 export function assertCount(field: CountField, count: number): void {

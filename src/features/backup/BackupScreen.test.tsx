@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildWork } from '../../../test/builders/catalogueBuilders';
 import {
   buildCollection,
+  buildJournalEntry,
   buildLibraryContent,
   buildWorkIds,
   LATER_TIME,
@@ -23,12 +24,11 @@ beforeEach(async () => {
 async function importFile(file = buildPickedFile(VERSION_1_BACKUP_TEXT)) {
   services.backupFiles.pickFile.mockResolvedValueOnce(file);
   await pressControl('Choose a backup file');
-  await screen.findByRole('button', { name: 'Choose a backup file', busy: false });
+  await screen.findByText(/^Added: |^Updated: |Your library is (up to date|unchanged)/);
 }
 
-function buildCollectionBackup(workIds: string[]) {
-  const content = buildLibraryContent({ collections: [buildCollection({ workIds })] });
-  return buildPickedFile(serializeBackup(content, LATER_TIME));
+function buildBackup(sections) {
+  return buildPickedFile(serializeBackup(buildLibraryContent(sections), LATER_TIME));
 }
 
 describe('export', () => {
@@ -39,7 +39,20 @@ describe('export', () => {
 
     await waitFor(() => expect(services.backupFiles.shareFile).toHaveBeenCalled());
     const [file] = services.backupFiles.shareFile.mock.calls[0];
-    expect(parseBackup(file.text)).toEqual(VERSION_1_CONTENT);
+    expect(await parseBackup(file.text)).toEqual(VERSION_1_CONTENT);
+  });
+
+  it('shows the progress of a large library', async () => {
+    await importFile(
+      buildBackup({ journalEntries: buildWorkIds(400).map((id) => buildJournalEntry({ id })) }),
+    );
+    services.backupFiles.saveFile.mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Save to a folder');
+
+    expect(
+      await screen.findByRole('progressbar', { name: 'Creating the backup' }),
+    ).toBeOnTheScreen();
   });
 
   it('names the saved file', async () => {
@@ -85,13 +98,32 @@ describe('import', () => {
     expect(await screen.findByText(/holds nothing new/)).toBeOnTheScreen();
   });
 
-  it('reports the works that a limit excluded', async () => {
-    await importFile(buildCollectionBackup(buildWorkIds(499)));
+  it('leads to a journal entry whose two texts were kept', async () => {
+    await importFile(buildBackup({ journalEntries: [buildJournalEntry({ text: 'Mist' })] }));
+    await importFile(buildBackup({ journalEntries: [buildJournalEntry({ text: 'Snow' })] }));
 
-    await importFile(buildCollectionBackup(['nb-901', 'nb-902', 'nb-903']));
+    await pressControl(/^Journal: 1 May 2026, Both texts were kept/);
+
+    expect(await screen.findByLabelText('Your notes')).toHaveDisplayValue('Mist\n\n* * *\n\nSnow');
+  });
+
+  it('quotes the name that it did not keep', async () => {
+    await importFile(buildBackup({ collections: [buildCollection({ name: 'Lakes' })] }));
+
+    await importFile(buildBackup({ collections: [buildCollection({ name: 'Rivers & <ponds>' })] }));
+
+    expect(await screen.findByText('Name not kept: “Rivers & <ponds>”')).toBeOnTheScreen();
+  });
+
+  it('reports the record that holds what exceeded a limit', async () => {
+    await importFile(
+      buildBackup({ collections: [buildCollection({ workIds: buildWorkIds(500) })] }),
+    );
+
+    await importFile(buildBackup({ collections: [buildCollection({ workIds: ['nb-901'] })] }));
 
     expect(
-      await screen.findByText(/^Updated: 1 collection\. 2 works or stops were left out/),
+      await screen.findByLabelText(/^Collection: Lakes, New\. Holds what did not fit/),
     ).toBeOnTheScreen();
   });
 

@@ -14,12 +14,21 @@ import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { formatImportReport, getExportErrorMessage, getImportErrorMessage } from './backupMessages';
+import { getExportErrorMessage, getImportErrorMessage } from './backupMessages';
 import { useExportBackupMutation, useImportBackupMutation } from './backupMutations';
+import { BackupProgressBar } from './BackupProgressBar';
+import { ImportReport } from './ImportReport';
 
 function ExportSection(): ReactNode {
   const { t } = useTranslation();
-  const { data: fileName, error, isPending, mutate, variables: target } = useExportBackupMutation();
+  const {
+    data: fileName,
+    error,
+    isPending,
+    mutate,
+    progress,
+    variables: target,
+  } = useExportBackupMutation();
   return (
     <Section title={t('backup.export.title')} footnote={t('backup.export.note')}>
       <Text>{t('backup.export.description')}</Text>
@@ -42,6 +51,9 @@ function ExportSection(): ReactNode {
           />
         </ButtonRow>
       </View>
+      {progress !== null && (
+        <BackupProgressBar label={t('backup.export.progress')} fraction={progress} />
+      )}
       {fileName ? <Notice message={t('backup.export.saved', { fileName })} /> : null}
       {error && <Notice isError message={getExportErrorMessage(error, t)} />}
     </Section>
@@ -50,7 +62,7 @@ function ExportSection(): ReactNode {
 
 function ImportSection(): ReactNode {
   const { t } = useTranslation();
-  const { data: changes, error, isPending, mutate } = useImportBackupMutation();
+  const { data: changes, error, isPending, mutate, progress } = useImportBackupMutation();
   return (
     <Section
       title={t('backup.import.title')}
@@ -58,7 +70,10 @@ function ImportSection(): ReactNode {
     >
       <Text>{t('backup.import.description')}</Text>
       {/* Below the button, the result would be off screen on a small phone. */}
-      {changes && <Notice message={formatImportReport(changes, t)} />}
+      {progress !== null && (
+        <BackupProgressBar label={t('backup.import.progress')} fraction={progress} />
+      )}
+      {changes && <ImportReport changes={changes} />}
       {error && <Notice isError message={getImportErrorMessage(error, t)} />}
       <Button
         label={t('backup.import.pick')}

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { BackupError, LibraryUnavailableError } from '../../domain/library/errors';
 import { LIBRARY_SECTIONS } from '../../domain/library/libraryContent';
 import { MAX_BACKUP_MEGABYTES } from '../../domain/library/limits';
-import type { LibraryChanges } from '../../domain/library/mergeLibraries';
+import type { LibraryChanges } from '../../domain/library/merge/mergeLibraries';
 import { getErrorMessage } from '../../i18n/errorMessages';
 
 const SIZE_LIMIT = { maxMegabytes: MAX_BACKUP_MEGABYTES };
@@ -30,14 +30,9 @@ function formatChanges(changes: LibraryChanges, kind: 'added' | 'updated', t: TF
 }
 
 export function formatImportReport(changes: LibraryChanges, t: TFunction): string {
-  const skippedCount = LIBRARY_SECTIONS.reduce(
-    (sum, section) => sum + changes[section].skippedCount,
-    0,
-  );
   const paragraphs = [
     formatChanges(changes, 'added', t),
     formatChanges(changes, 'updated', t),
-    skippedCount > 0 ? t('backup.report.skipped', { count: skippedCount }) : '',
   ].filter((paragraph) => paragraph !== '');
   return paragraphs.length > 0 ? paragraphs.join('\n\n') : t('backup.report.noChanges');
 }

@@ -4,13 +4,12 @@ import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content';
 import { BackupError } from '../../domain/library/errors';
-import { getLibraryContentSchema } from '../../domain/library/libraryContentSchema';
+import { validateContent } from '../../domain/library/validateContent';
 import { importBackup, readLibraryContent } from './backup';
 
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
 const RUN_TIMEOUT_MS = 10_000;
 
-const libraryContentSchema = getLibraryContentSchema();
 const originalText = JSON.stringify(JSON.parse(VERSION_1_BACKUP_TEXT));
 const offset = fc.nat(originalText.length - 1);
 
@@ -60,7 +59,7 @@ it('imports a mutated file as a valid library, or rejects it and changes nothing
         expect(result.reason).toBeInstanceOf(BackupError);
         expect(content).toEqual(initialContent);
       } else {
-        expect(libraryContentSchema.allows(content)).toBe(true);
+        expect(await validateContent(content)).toEqual(content);
       }
     }),
     { seed: 1, numRuns: MUTATION_COUNT, timeout: RUN_TIMEOUT_MS, unbiased: true },

@@ -1,7 +1,9 @@
 import {
   buildDayPlan,
+  buildJournalEntry,
   buildLibraryContent,
   buildStop,
+  buildWorkIds,
   EARLIER_TIME,
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
@@ -15,6 +17,7 @@ import type { Database } from '../database';
 import { exportBackup, importBackup, readLibraryContent } from './backup';
 import { getDayPlan, saveDayPlan, setStopEventId } from './dayPlanRepository';
 import { listHistoryEntries, recordView } from './historyRepository';
+import { listJournalEntries, saveJournalEntry } from './journalRepository';
 
 let database: Database;
 
@@ -29,6 +32,10 @@ function importContent(sections: Partial<LibraryContent>) {
   return importBackup(database, buildPickedFile(text));
 }
 
+function buildFavourites(count: number) {
+  return buildWorkIds(count).map((workId) => ({ workId, createdAt: EARLIER_TIME.toISOString() }));
+}
+
 async function saveExportedPlan() {
   await saveDayPlan(database, buildDayPlan(), EARLIER_TIME);
   await setStopEventId(database, 'plan-1', 'stop-1', 'event-1');
@@ -39,6 +46,21 @@ describe('exportBackup', () => {
     const { name } = await exportBackup(database, new Date('2026-05-02T08:15:30.250Z'));
 
     expect(name).toBe('swiss-art-backup-2026-05-02T081530Z.json');
+  });
+
+  it('rejects a library that an import would reject', async () => {
+    await database.execute("INSERT INTO favourites VALUES ('nb-1', 'today')");
+
+    await expect(exportBackup(database, LATER_TIME)).rejects.toMatchObject({ reason: 'malformed' });
+  });
+
+  it('reports the progress of a large library', async () => {
+    await importContent({ favourites: buildFavourites(400) });
+    const onProgress = jest.fn();
+
+    await exportBackup(database, LATER_TIME, onProgress);
+
+    expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
   it('omits calendar event ids', async () => {
@@ -78,6 +100,17 @@ describe('importBackup', () => {
       title: 'Imported',
       stops: [{ calendarEventId: 'event-1' }],
     });
+  });
+
+  it('takes an edit that was made after the clock was corrected', async () => {
+    const source = await openTestLibrary();
+    await saveJournalEntry(source, buildJournalEntry(), new Date('2028-01-01'));
+    await importContent(await readLibraryContent(source));
+    await saveJournalEntry(source, buildJournalEntry({ date: '2026-12-24' }), LATER_TIME);
+
+    await importContent(await readLibraryContent(source));
+
+    expect(await listJournalEntries(database)).toMatchObject([{ date: '2026-12-24' }]);
   });
 
   it('interleaves imported and local views by time', async () => {
