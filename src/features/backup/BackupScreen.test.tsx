@@ -131,7 +131,7 @@ describe('import', () => {
     await importFile();
 
     await waitFor(() =>
-      expect(services.imageStore.saveImage).toHaveBeenCalledWith('nb-2', expect.any(String)),
+      expect(services.imageStore.saveImage).toHaveBeenCalledWith('nb-2', expect.any(String), expect.anything()),
     );
   });
 
