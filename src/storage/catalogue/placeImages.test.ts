@@ -1,4 +1,9 @@
-import { buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
+import {
+  buildInstitution,
+  buildPainting,
+  buildPlace,
+  buildWork,
+} from '../../../test/builders/catalogueBuilders';
 import { buildWorkIds } from '../../../test/builders/libraryBuilders';
 import { openTestCatalogue } from '../../../test/database/openTestCatalogue';
 import { PAGE_SIZE } from '../../domain/search/workQuery';
@@ -27,4 +32,11 @@ it('lists one page of the works that depict a place', async () => {
   const works = buildWorkIds(PAGE_SIZE + 1).map((id) => buildWork({ id, placeId: PLACE.id }));
 
   expect(await listImageIds({ works })).toHaveLength(PAGE_SIZE);
+});
+
+it('lists the works that a museum holds', async () => {
+  const institution = buildInstitution({ placeId: PLACE.id });
+  const works = [buildPainting({ id: 'wd-Q1', institutionId: institution.id })];
+
+  expect(await listImageIds({ works, institutions: [institution] })).toEqual(['wd-Q1']);
 });

@@ -30,8 +30,7 @@ export async function listSavedWorkIds(
   const tableName = section === 'favourites' ? section : `${section}_works`;
   // One JSON array is cheaper to convert than thousands of rows.
   const [row] = await database.query<{ workIdsJson: string }>(
-    `SELECT json_group_array(work_id) AS workIdsJson
-     FROM (SELECT DISTINCT work_id FROM ${tableName})`,
+    `SELECT json_group_array(work_id) AS workIdsJson FROM ${tableName}`,
   );
   return JSON.parse(row?.workIdsJson ?? '[]') as string[];
 }

@@ -3,25 +3,23 @@ import type { Database } from '../database';
 /** The statements that upgrade the schema by one version. */
 export type Migration = readonly string[];
 
-/** Part of migration 2. Triggers index the `work_ids` arrays in the table `<tableName>_works`. */
+/** Part of migration 2. Triggers count, in `<tableName>_works`, the records that hold each work. */
 function buildWorkIndexStatements(tableName: string): string[] {
   const indexName = `${tableName}_works`;
-  const insertRows = `INSERT INTO ${indexName}
-    SELECT DISTINCT value, new.id FROM json_each(new.work_ids);`;
-  const deleteRows = `DELETE FROM ${indexName}
-    WHERE work_id IN (SELECT value FROM json_each(old.work_ids)) AND record_id = old.id;`;
+  const isOldWork = 'work_id IN (SELECT value FROM json_each(old.work_ids))';
+  const incrementCounts = `INSERT INTO ${indexName}
+    SELECT DISTINCT value, 1 FROM json_each(new.work_ids) WHERE TRUE
+    ON CONFLICT DO UPDATE SET record_count = record_count + 1;`;
+  const decrementCounts = `UPDATE ${indexName} SET record_count = record_count - 1 WHERE ${isOldWork};
+    DELETE FROM ${indexName} WHERE ${isOldWork} AND record_count = 0;`;
   return [
-    `CREATE TABLE ${indexName} (
-      work_id TEXT NOT NULL,
-      record_id TEXT NOT NULL,
-      PRIMARY KEY (work_id, record_id)
-    ) STRICT`,
-    `INSERT INTO ${indexName}
-      SELECT DISTINCT value, ${tableName}.id FROM ${tableName}, json_each(work_ids)`,
-    `CREATE TRIGGER ${indexName}_insert AFTER INSERT ON ${tableName} BEGIN ${insertRows} END`,
-    `CREATE TRIGGER ${indexName}_delete AFTER DELETE ON ${tableName} BEGIN ${deleteRows} END`,
+    `CREATE TABLE ${indexName} (work_id TEXT PRIMARY KEY, record_count INTEGER NOT NULL) STRICT`,
+    `INSERT INTO ${indexName} SELECT value, count(DISTINCT ${tableName}.id)
+      FROM ${tableName}, json_each(work_ids) GROUP BY value`,
+    `CREATE TRIGGER ${indexName}_insert AFTER INSERT ON ${tableName} BEGIN ${incrementCounts} END`,
+    `CREATE TRIGGER ${indexName}_delete AFTER DELETE ON ${tableName} BEGIN ${decrementCounts} END`,
     `CREATE TRIGGER ${indexName}_update AFTER UPDATE ON ${tableName}
-      WHEN new.work_ids != old.work_ids BEGIN ${deleteRows} ${insertRows} END`,
+      WHEN new.work_ids != old.work_ids BEGIN ${decrementCounts} ${incrementCounts} END`,
   ];
 }
 
