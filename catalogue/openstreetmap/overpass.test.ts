@@ -4,8 +4,8 @@ import { createFakeReporter } from '../../test/builders/catalogueFixtures';
 import { buildExtract } from '../../test/builders/openStreetMapExtract';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { loadSources } from '../sources/loadSources';
 import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
-import { addOverpassResponse } from './overpass';
 import { readOpenStreetMapPlaces } from './readOpenStreetMapPlaces';
 
 const OLD_WEBSITE = 'https://old.example.ch/';
@@ -28,12 +28,21 @@ async function readUpdatedPlaces(handleRequest, overrides = {}, reporter = creat
   const options = {
     cacheDirectory: createTemporaryDirectory(),
     refreshUnpinned: true,
+    probeTimeoutMs: 5000,
     policy: { timeoutMs: 5000, retryCount: 0, retryDelayMs: 1, maxRetryAfterMs: 0 },
     overpassUrl: await startLoopbackServer(handleRequest),
     ...overrides,
   };
-  const files = new Map([[SOURCE_FILE_NAMES.openStreetMap, EXTRACT]]);
-  return readOpenStreetMapPlaces(await addOverpassResponse(files, options, reporter));
+  const url = await startLoopbackServer(respondWith(EXTRACT));
+  const source = {
+    fileName: SOURCE_FILE_NAMES.openStreetMap,
+    url,
+    sha256: null,
+    publisher: 'Test',
+    terms: 'Test',
+  };
+  const { files } = await loadSources([source], options, reporter);
+  return readOpenStreetMapPlaces(files);
 }
 
 describe('the Overpass update', () => {

@@ -10,6 +10,7 @@ import { getErrorMessage } from '../errorMessage';
 import { type RequestPolicy, retryRequest, sendRequest } from '../http/request';
 import { parseJson } from '../json';
 import type { Reporter } from '../reporter';
+import type { DownloadOptions } from '../sources/downloadSources';
 import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
 import { parseExtract } from './extract';
 
@@ -37,15 +38,6 @@ export interface CurrentTags {
   date: IsoDate;
   hours: string | undefined;
   website: string | undefined;
-}
-
-interface OverpassOptions {
-  cacheDirectory: string;
-  /** Requests the tags also when a response is cached. */
-  refreshUnpinned: boolean;
-  policy: RequestPolicy;
-  /** Without it, no request is sent. */
-  overpassUrl?: string;
 }
 
 /** Returns the tags by the extract's element id, such as `w123`. */
@@ -93,7 +85,7 @@ async function downloadTags(
  */
 export async function addOverpassResponse(
   files: SourceFiles,
-  { cacheDirectory, refreshUnpinned, policy, overpassUrl }: OverpassOptions,
+  { cacheDirectory, refreshUnpinned, policy, overpassUrl }: Omit<DownloadOptions, 'probeTimeoutMs'>,
   reporter: Reporter,
 ): Promise<SourceFiles> {
   const extract = files.get(SOURCE_FILE_NAMES.openStreetMap);

@@ -1,3 +1,4 @@
+import type { Place } from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
 import type { Catalogue } from '../buildCatalogue';
 import { countImageBytes, type RenderedImage } from '../images/renderImages';
@@ -17,6 +18,16 @@ const FIELD_PREDICATES: Record<string, (work: Work) => boolean> = {
   place: (work) => work.placeId !== null,
   theme: (work) => work.themes.length > 0,
   colour: (work) => work.colour !== null,
+};
+
+const PLACE_PREDICATES: Record<string, (place: Place) => boolean> = {
+  museums: (place) => place.categories.includes('museum'),
+  'art museums': (place) => place.isArtMuseum,
+  'with website': (place) => place.website !== null,
+  'with hours': (place) => place.openingHours !== null,
+  'with photograph': (place) => place.photograph !== null,
+  'with summary': (place) => place.summary !== null,
+  'with nearest stop': (place) => place.nearestStop !== null,
 };
 
 /** Formats the record counts, and how many works have each field. */
@@ -41,6 +52,9 @@ export function formatCoverageTable(catalogue: Catalogue, images: RenderedImage[
     formatRow('Bundled images', [`${images.length} (${megabyteCount} MB)`]),
     formatRow('Artists', [artists.length]),
     formatRow('Places', [places.length]),
+    ...Object.entries(PLACE_PREDICATES).map(([label, isCounted]) =>
+      formatRow(`  ${label}`, [places.filter(isCounted).length]),
+    ),
     formatRow('Tours', [tours.length]),
   ].join('\n');
 }

@@ -184,7 +184,7 @@ describe('buildPlaces with OpenStreetMap', () => {
 
   describe("with a museum's collection in KGS", () => {
     const objects = [
-      { objectNumber: 1, rawDescription: 'Sammlung des Museums Muster', typeCodes: ['811'] },
+      { objectNumber: 1, rawDescription: 'Sammlung des Museums Muster', typeCodes: ['223'] },
     ];
 
     it("gives the museum the object's id but not its name", async () => {

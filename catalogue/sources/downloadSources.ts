@@ -22,6 +22,8 @@ export interface DownloadOptions {
   cacheDirectory: string;
   /** Ignores the cached copies of the sources without a checksum. */
   refreshUnpinned: boolean;
+  /** The server for current opening hours and websites. Without it, they are not requested. */
+  overpassUrl?: string;
   /** A host that does not respond within this timeout counts as unreachable. */
   probeTimeoutMs: number;
   policy: RequestPolicy;

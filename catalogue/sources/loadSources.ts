@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { Source } from '../curated/sources';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../directories';
+import { addOverpassResponse, OVERPASS_URL } from '../openstreetmap/overpass';
 import type { Reporter } from '../reporter';
 import { type DownloadOptions, downloadSources } from './downloadSources';
 import {
@@ -32,6 +33,7 @@ export function selectSourceOrigin({ forceDownload }: { forceDownload: boolean }
   return {
     cacheDirectory: path.join(CACHE_DIRECTORY, 'downloads'),
     refreshUnpinned: forceDownload,
+    overpassUrl: OVERPASS_URL,
     probeTimeoutMs: 4000,
     policy: { timeoutMs: 300_000, retryCount: 3, retryDelayMs: 1000, maxRetryAfterMs: 60_000 },
   };
@@ -63,7 +65,11 @@ export async function loadSources(
       missingSources.push(result);
     }
   }
-  return { files, missingSources, isMirror };
+  return {
+    files: isMirror ? files : await addOverpassResponse(files, origin, reporter),
+    missingSources,
+    isMirror,
+  };
 }
 
 /** Loads the sources named in `fileNames`, and throws when one of them is missing. */

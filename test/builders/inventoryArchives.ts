@@ -4,7 +4,6 @@ export const KGS_MEMBER_NAME = 'KGS_PBC_V2_2__20261201.xtf';
 
 /** The catalogue's `TID`s differ from its codes, as they do in the real file. */
 const OBJECT_TYPES = [
-  { code: '811', de: 'Sammlungen', fr: 'Collections' },
   { code: '111', de: 'Kirchen', fr: 'églises' },
   { code: '112', de: 'Klöster', fr: 'couvents' },
   { code: '223', de: 'Museen', fr: 'musées' },

@@ -5,7 +5,7 @@ import {
   type Place,
 } from '../catalogue/place';
 import { mapInTimeSlices } from '../time/mapInTimeSlices';
-import { findSameSite } from './siteMatching';
+import { findSameSite, hasMuseumName } from './siteMatching';
 
 /** KGS lists many museums as their holdings: "Sammlung des Vindonissa-Museums". */
 const COLLECTION_NAME_PATTERN = /^(Sammlung(en)?|Collections?|Collezion[ei]) /;
@@ -14,9 +14,9 @@ function isCollection(place: Place): boolean {
   return place.curation === undefined && COLLECTION_NAME_PATTERN.test(place.name);
 }
 
-/** A collection of finds has the type of an excavation, but it belongs to a museum. */
-function categorizeCollection(place: Place): Place {
-  if (!isCollection(place) || place.category !== 'archaeology') return place;
+/** A museum's finds can have the type of an excavation. They are joined as a museum. */
+function categorizeFinds(place: Place): Place {
+  if (place.category !== 'archaeology' || !hasMuseumName(place)) return place;
   return { ...place, category: 'museum', categories: ['museum'] };
 }
 
@@ -82,7 +82,8 @@ export async function joinInventory(
   const joinedSites = new Map(sites.map((site) => [site, site]));
 
   function joinPlace(inventoryPlace: Place): void {
-    const place = categorizeCollection(inventoryPlace);
+    const isOwnSite = sitesById.get(inventoryPlace.id)?.id === inventoryPlace.id;
+    const place = isOwnSite ? inventoryPlace : categorizeFinds(inventoryPlace);
     const match =
       sitesById.get(place.id) ??
       findSameSite(place, isCollection(place) ? [...joinedSites.keys()] : openStreetMapSites);

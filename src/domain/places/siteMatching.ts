@@ -42,6 +42,10 @@ function splitName(name: string, municipalityWords: readonly string[]): NamePart
   };
 }
 
+export function hasMuseumName(place: Place): boolean {
+  return splitName(place.name, []).types.includes('museum');
+}
+
 function hasCommonItem<Item>(first: readonly Item[], second: readonly Item[]): boolean {
   return first.some((item) => second.includes(item));
 }

@@ -16,6 +16,8 @@ const CREDITS = [
   { topic: 'artists', hosts: ['recherche.sik-isea.ch'] },
   { topic: 'culturalProperty', hosts: ['www.babs.admin.ch'] },
   { topic: 'townscapes', hosts: ['www.bak.admin.ch'] },
+  { topic: 'museums', hosts: ['www.openstreetmap.org/copyright', 'de.wikipedia.org'] },
+  { topic: 'transportStops', hosts: ['www.bav.admin.ch'] },
   { topic: 'maps', hosts: ['www.swisstopo.admin.ch', 'www.bfs.admin.ch'] },
   { topic: 'placeNames', hosts: ['www.geonames.org'] },
   { topic: 'texts', hosts: [] },
