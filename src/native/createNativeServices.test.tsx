@@ -21,6 +21,8 @@ import {
   getGuideTextsFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
+  TRANSPORT_STOPS_FILE_NAME,
+  NAMES_FILE_NAME,
 } from '../domain/catalogue/snapshot';
 import { LANGUAGES } from '../domain/language';
 
@@ -60,6 +62,8 @@ async function buildBundledSnapshot() {
     ...placeFileNames,
     ...LANGUAGES.map(getGuideTextsFileName),
     TOURS_FILE_NAME,
+    TRANSPORT_STOPS_FILE_NAME,
+    NAMES_FILE_NAME,
     OUTLINES_FILE_NAME,
   ];
   const fileAssets = {};
