@@ -24,7 +24,8 @@ import { FavouritesScreen } from '../features/library/favourites/FavouritesScree
 import { RecentlyViewedScreen } from '../features/library/history/RecentlyViewedScreen';
 import { LookCloselyScreen } from '../features/look-closely/LookCloselyScreen';
 import { PlaceScreen } from '../features/place/PlaceScreen';
-import { PlaceWorksScreen } from '../features/place/PlaceWorksScreen';
+import { PlaceCollectionScreen } from '../features/place/work-lists/PlaceCollectionScreen';
+import { PlaceWorksScreen } from '../features/place/work-lists/PlaceWorksScreen';
 import { QuizScreen } from '../features/quiz/QuizScreen';
 import { RecoverySheet } from '../features/recovery/RecoverySheet';
 import { CreditsScreen } from '../features/settings/CreditsScreen';
@@ -91,6 +92,7 @@ export const RootStack = createNativeStackNavigator({
 
     Place: { screen: PlaceScreen, linking: 'place/:placeId' },
     PlaceWorks: { screen: PlaceWorksScreen, linking: 'place/:placeId/works' },
+    PlaceCollection: { screen: PlaceCollectionScreen, linking: 'place/:placeId/collection' },
     Tours: { screen: ToursScreen, linking: 'tours' },
     Tour: { screen: TourScreen, linking: 'tour/:tourId' },
 

@@ -13,6 +13,7 @@ import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useOpenWork } from '../../hooks/useOpenWork';
 import { useLanguage } from '../../i18n/useLanguage';
 import { usePlacesByIdsQuery } from '../../queries/places';
+import { useToursQuery } from '../../queries/tours';
 import { Notice } from '../../ui/feedback/Notice';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
@@ -22,7 +23,6 @@ import { spacing } from '../../ui/tokens';
 import { StartTourButton } from './StartTourButton';
 import { TourStop } from './TourStop';
 import { useCoverWork } from './useCoverWork';
-import { useToursQuery } from './useToursQuery';
 
 /** `places` are the stops that the catalogue still has. */
 function TourRoute({ tour, places }: { tour: Tour; places: Place[] }): ReactNode {

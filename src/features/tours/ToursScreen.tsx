@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
+import { useToursQuery } from '../../queries/tours';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { TourCard } from './TourCard';
-import { useToursQuery } from './useToursQuery';
 
 export function ToursScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/states/QueryContent';
-import { WorkGrid } from '../../components/work/WorkGrid';
-import type { Place } from '../../domain/catalogue/place';
-import { useOfflineOrder } from '../../queries/images/offlineOrder';
-import { usePlaceQuery } from '../../queries/places';
-import { useIsOnline } from '../../queries/useIsOnline';
-import { useWorksByPlacesQuery } from '../../queries/works';
-import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { WorkGrid } from '../../../components/work/WorkGrid';
+import type { Place } from '../../../domain/catalogue/place';
+import { useOfflineOrder } from '../../../queries/images/offlineOrder';
+import { usePlaceQuery } from '../../../queries/places';
+import { useIsOnline } from '../../../queries/useIsOnline';
+import { useWorksByPlacesQuery } from '../../../queries/works';
+import { ScreenTitle } from '../../../ui/layout/ScreenTitle';
 
 function PlaceWorks({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
