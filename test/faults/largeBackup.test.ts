@@ -18,17 +18,33 @@ function formatId(index: number) {
   return `id-${String(index).padStart(7, '0')}`;
 }
 
+function buildVersion1Plan(id: string) {
+  const { title, date, startMinuteOfDay, createdAt, updatedAt } = buildDayPlan({ title: '€' });
+  const stops = ['a', 'b', 'c'].map((suffix) => ({
+    id: id + suffix,
+    placeId: 'kgs-1',
+    durationMin: 90,
+    selected: true,
+  }));
+  return { id, title, date, startMinuteOfDay, stops, createdAt, updatedAt };
+}
+
+// One character outside Latin-1, such as the euro sign, doubles the memory of a string.
 it.each([
-  ['favourites', (id) => ({ workId: id, createdAt: LATER_TIME.toISOString() })],
-  // One character outside Latin-1 doubles the memory of each string.
-  ['journalEntries', (id) => buildJournalEntry({ id, text: '€'.padEnd(5000, 'a') })],
-  ['dayPlans', (id) => buildDayPlan({ id })],
-])('imports a large file of %s twice', async (section, buildRecord) => {
+  ['favourites', 2, (id) => ({ workId: id, createdAt: LATER_TIME.toISOString() })],
+  ['journalEntries', 2, (id) => buildJournalEntry({ id, text: '€'.padEnd(5000, 'a') })],
+  ['dayPlans', 1, buildVersion1Plan],
+])('imports a large file of %s in version %i twice', async (section, version, buildRecord) => {
   const recordBytes = Buffer.byteLength(`${JSON.stringify(buildRecord(formatId(0)))},`);
   const length = Math.floor(FILE_BYTES / recordBytes);
-  const buildRecords = () => Array.from({ length }, (_, index) => buildRecord(formatId(index)));
-  const readText = async () =>
-    serializeBackup(buildLibraryContent({ [section]: buildRecords() }), LATER_TIME);
+  async function readText() {
+    const records = Array.from({ length }, (_, index) => buildRecord(formatId(index)));
+    return JSON.stringify({
+      ...JSON.parse(EMPTY_BACKUP),
+      version,
+      library: buildLibraryContent({ [section]: records }),
+    });
+  }
   const library = await openTestLibrary();
 
   await importBackup(library, { sizeBytes: FILE_BYTES, readText });

@@ -22,6 +22,10 @@ describe('parseBackup', () => {
     ['a byte order mark', `\uFEFF${VERSION_1_BACKUP_TEXT}`],
     ['CRLF line endings', VERSION_1_BACKUP_TEXT.replaceAll('\n', '\r\n')],
     ['UTC offsets', VERSION_1_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T10:00:00+02:00')],
+    [
+      'offsets without a colon',
+      VERSION_1_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T10:00:00+0200'),
+    ],
     ['tab indentation', JSON.stringify(backup, null, '\t')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
   ])('reads a file with %s', async (_, text) => {

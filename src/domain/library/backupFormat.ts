@@ -64,7 +64,8 @@ export async function parseBackup(
     );
   }
 
-  return validateContent(upgradeBackup(header.library, header.version), onProgress);
+  upgradeBackup(header.library, header.version);
+  return validateContent(header.library, onProgress);
 }
 
 /** Throws `BackupError` instead of returning a text that is too large to import. */

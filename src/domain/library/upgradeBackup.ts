@@ -4,30 +4,25 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null;
 }
 
-/** Returns a value of another type unchanged, for the validation to reject. */
-function mapObjects(list: unknown, mapObject: (object: JsonObject) => JsonObject): unknown {
-  if (!Array.isArray(list)) return list;
-  return list.map((item: unknown) => (isJsonObject(item) ? mapObject(item) : item));
+/** Skips a value of another type, which the validation then rejects. */
+function listObjects(list: unknown): JsonObject[] {
+  return Array.isArray(list) ? list.filter(isJsonObject) : [];
 }
 
-function upgradeToVersion2(library: JsonObject): JsonObject {
-  return {
-    ...library,
-    exhibitions: mapObjects(library.exhibitions, (exhibition) => ({
-      ...exhibition,
-      workNotes: [],
-    })),
-    dayPlans: mapObjects(library.dayPlans, (plan) => ({
-      ...plan,
-      stops: mapObjects(plan.stops, (stop) => ({ ...stop, kind: 'place', title: '', note: '' })),
+function upgradeToVersion2(library: JsonObject): void {
+  for (const exhibition of listObjects(library.exhibitions)) exhibition.workNotes = [];
+  for (const plan of listObjects(library.dayPlans)) {
+    for (const stop of listObjects(plan.stops))
+      Object.assign(stop, { kind: 'place', title: '', note: '' });
+    Object.assign(plan, {
       origin: null,
       destination: null,
       legDurations: [],
       tourId: null,
       // Version 1 does not record whether the plan was exported.
       eventSearchDates: [plan.date],
-    })),
-  };
+    });
+  }
 }
 
 /** The function at index n converts version n + 1 to the next. Never edit a released one. */
@@ -35,8 +30,11 @@ const UPGRADES = [upgradeToVersion2];
 
 export const BACKUP_VERSION = UPGRADES.length + 1;
 
-/** Converts the unvalidated `library` of a file with the given `version` to `BACKUP_VERSION`. */
-export function upgradeBackup(library: unknown, version: number): unknown {
-  if (!isJsonObject(library)) return library;
-  return UPGRADES.slice(version - 1).reduce((content, upgrade) => upgrade(content), library);
+/**
+ * Converts the unvalidated `library` of a file with the given `version` to `BACKUP_VERSION`. It
+ * mutates `library`, because the heap has no room for a copy of a file at the size limit.
+ */
+export function upgradeBackup(library: unknown, version: number): void {
+  if (!isJsonObject(library)) return;
+  for (const upgradeLibrary of UPGRADES.slice(version - 1)) upgradeLibrary(library);
 }

@@ -13,7 +13,7 @@ import { isValidRecord } from './libraryContentSchema';
 import { COUNT_LIMITS } from './limits';
 import { isJsonObject } from './upgradeBackup';
 
-const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+const TIMESTAMP_WITH_OFFSET = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)$/;
 
 function createSectionError(section: LibrarySection): BackupError {
   return new BackupError('malformed', `library.${section} is missing or has an invalid record`);
@@ -31,7 +31,7 @@ function normalizeTimestamps(record: unknown): unknown {
   if (!isJsonObject(record)) return record;
   const entries = Object.entries(record).map(([key, value]) =>
     typeof value === 'string' && key.endsWith('At') && TIMESTAMP_WITH_OFFSET.test(value)
-      ? [key, new Date(value.replace(' ', 'T')).toJSON()]
+      ? [key, new Date(value.replace(' ', 'T').replace(/(\d\d)(\d\d)$/, '$1:$2')).toJSON()]
       : [key, value],
   );
   return Object.fromEntries(entries);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { VERSION_1_BACKUP_TEXT } from '../../../test/fixtures/version-1/content';
+import { VERSION_2_BACKUP_TEXT } from '../../../test/fixtures/version-2/content';
 import { BackupError } from '../../domain/library/errors';
 import { validateContent } from '../../domain/library/validateContent';
 import { importBackup, readLibraryContent } from './backup';
@@ -10,7 +10,7 @@ import { importBackup, readLibraryContent } from './backup';
 const MUTATION_COUNT = Number(process.env.MUTATION_COUNT ?? 300);
 const RUN_TIMEOUT_MS = 10_000;
 
-const originalText = JSON.stringify(JSON.parse(VERSION_1_BACKUP_TEXT));
+const originalText = JSON.stringify(JSON.parse(VERSION_2_BACKUP_TEXT));
 const offset = fc.nat(originalText.length - 1);
 
 function replaceRange(startIndex: number, length: number, replacement: string) {

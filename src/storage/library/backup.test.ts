@@ -11,6 +11,7 @@ import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
+import { VERSION_2_BACKUP_TEXT, VERSION_2_CONTENT } from '../../../test/fixtures/version-2/content';
 import { serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
@@ -63,6 +64,15 @@ describe('exportBackup', () => {
     expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
   });
 
+  it('exports a section of several pages in its order', async () => {
+    const journalEntries = buildWorkIds(2001).map((id) => buildJournalEntry({ id }));
+    await importContent({ journalEntries });
+
+    const { text } = await exportBackup(database, LATER_TIME);
+
+    expect(JSON.parse(text).library.journalEntries).toEqual(journalEntries);
+  });
+
   it('omits calendar event ids', async () => {
     await saveExportedPlan();
 
@@ -73,10 +83,13 @@ describe('exportBackup', () => {
 });
 
 describe('importBackup', () => {
-  it('imports every record of a version 1 file', async () => {
-    await importBackup(database, version1File);
+  it.each([
+    [1, VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT],
+    [2, VERSION_2_BACKUP_TEXT, VERSION_2_CONTENT],
+  ])('imports every record of a version %i file', async (_, text, expectedContent) => {
+    await importBackup(database, buildPickedFile(text));
 
-    expect(await readLibraryContent(database)).toEqual(VERSION_1_CONTENT);
+    expect(await readLibraryContent(database)).toEqual(expectedContent);
   });
 
   it('drops a calendar event id in the file', async () => {

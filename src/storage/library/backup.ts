@@ -12,17 +12,32 @@ import { listFavourites } from './favouriteRepository';
 import { listHistoryEntries } from './historyRepository';
 import { listJournalEntries } from './journalRepository';
 import { listQuizResults } from './quizRepository';
+import type { RowRange } from './rowRange';
 import { listWishlistItems } from './wishlistRepository';
 import { writeChanges } from './writeChanges';
+
+/** Bounds the memory of the rows that have been read but not yet parsed. */
+const READ_PAGE_SIZE = 2000;
+
+async function readInPages<LibraryRecord>(
+  transaction: SqlExecutor,
+  listRecords: (transaction: SqlExecutor, range: RowRange) => Promise<LibraryRecord[]>,
+): Promise<LibraryRecord[]> {
+  const records: LibraryRecord[] = [];
+  for (let offset = 0; offset === records.length; offset += READ_PAGE_SIZE) {
+    records.push(...(await listRecords(transaction, { limit: READ_PAGE_SIZE, offset })));
+  }
+  return records;
+}
 
 export async function readLibraryContent(transaction: SqlExecutor): Promise<LibraryContent> {
   return {
     favourites: await listFavourites(transaction),
-    collections: await listCollections(transaction),
-    exhibitions: await listExhibitions(transaction),
-    journalEntries: await listJournalEntries(transaction),
-    wishlistItems: await listWishlistItems(transaction),
-    dayPlans: await listDayPlans(transaction),
+    collections: await readInPages(transaction, listCollections),
+    exhibitions: await readInPages(transaction, listExhibitions),
+    journalEntries: await readInPages(transaction, listJournalEntries),
+    wishlistItems: await readInPages(transaction, listWishlistItems),
+    dayPlans: await readInPages(transaction, listDayPlans),
     quizResults: await listQuizResults(transaction),
     historyEntries: await listHistoryEntries(transaction),
   };

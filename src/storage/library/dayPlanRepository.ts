@@ -10,7 +10,7 @@ import { COUNT_LIMITS } from '../../domain/library/limits';
 import { validatePlan } from '../../domain/library/validatePlan';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import type { Database, SqlExecutor } from '../database';
-import type { RowRange } from './rowRange';
+import { ALL_ROWS, type RowRange } from './rowRange';
 import { ADVANCE_UPDATED_AT } from './updatedAt';
 
 interface DayPlanRow {
@@ -28,9 +28,13 @@ function parseRow({ planJson }: DayPlanRow): PortableDayPlan {
 }
 
 /** Returns the plan with the latest date first. */
-export async function listDayPlans(database: SqlExecutor): Promise<PortableDayPlan[]> {
+export async function listDayPlans(
+  database: SqlExecutor,
+  { limit, offset } = ALL_ROWS,
+): Promise<PortableDayPlan[]> {
   const rows = await database.query<DayPlanRow>(
-    `${SELECT_PLANS} ORDER BY date DESC, created_at DESC, rowid DESC`,
+    `${SELECT_PLANS} ORDER BY date DESC, created_at DESC, rowid DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
   );
   return rows.map(parseRow);
 }

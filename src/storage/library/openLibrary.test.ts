@@ -8,9 +8,16 @@ import {
   VERSION_1_CONTENT,
   VERSION_1_DATABASE_PATH,
 } from '../../../test/fixtures/version-1/content';
+import {
+  VERSION_2_CONTENT,
+  VERSION_2_DATABASE_PATH,
+  VERSION_2_WRITTEN_EVENT,
+} from '../../../test/fixtures/version-2/content';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
 import { readLibraryContent } from './backup';
 import { getDayPlan } from './dayPlanRepository';
+import { getDraftsByKey } from './draftRepository';
+import { listTrashedEntries } from './journalTrashRepository';
 import { LIBRARY_FILE_NAME } from './openLibrary';
 import { getSetting, setSetting } from './settingsRepository';
 
@@ -88,5 +95,35 @@ describe('a file of version 1', () => {
       stops: [{ calendarEventId: 'event-1' }, { calendarEventId: null }],
       removedStopEvents: [{ stopId: 'stop-3', calendarEventId: 'event-3' }],
     });
+  });
+});
+
+describe('a file of version 2', () => {
+  const openVersion2File = () =>
+    openTestLibrary(createLibraryDirectory(readFileSync(VERSION_2_DATABASE_PATH)));
+
+  it('opens with every record', async () => {
+    expect(await readLibraryContent(await openVersion2File())).toEqual(VERSION_2_CONTENT);
+  });
+
+  it('opens with the device-specific fields of a plan', async () => {
+    const plan = await getDayPlan(await openVersion2File(), 'plan-1');
+
+    expect(plan).toMatchObject({
+      isSavedOffline: true,
+      stops: [{ calendarEventId: 'event-1', writtenEvent: VERSION_2_WRITTEN_EVENT }, {}, {}],
+    });
+  });
+
+  it('opens with its drafts', async () => {
+    const drafts = await getDraftsByKey(await openVersion2File());
+
+    expect(drafts.get('wishlistNote/kgs-1')).toEqual({ wishlistNote: 'By boat or' });
+  });
+
+  it('opens with its trash', async () => {
+    const entries = await listTrashedEntries(await openVersion2File(), new Date('2027-01-11'));
+
+    expect(entries).toMatchObject([{ workId: 'nb-2', text: 'Deleted by mistake' }]);
   });
 });
