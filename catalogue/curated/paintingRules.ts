@@ -7,7 +7,11 @@ import { THEME_IDS } from '../../src/domain/catalogue/theme';
 import { readJsonFile } from '../json';
 
 const themesSchema = type
-  .Record(type.enumerated(...THEME_IDS), { keywords: 'string[]', 'exceptions?': 'string[]' })
+  .Record(type.enumerated(...THEME_IDS), {
+keywords: 'string[]',
+/** Weaker evidence, searched only when no theme has matched. */
+'fallbackKeywords?': 'string[] > 0',
+'exceptions?': 'string[]' })
   .partial();
 
 const placesSchema = type({

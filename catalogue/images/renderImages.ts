@@ -17,6 +17,8 @@ interface Rendition {
 const DISPLAY: Rendition = { format: 'webp', maxSide: 1400, quality: 72 };
 /** JPEG, because the widgets display it too. */
 const THUMBNAIL: Rendition = { format: 'jpeg', maxSide: 480, quality: 74 };
+/** Encodes about twice as fast as the default of 4, for slightly larger files. */
+const WEBP_EFFORT = 2;
 const MAX_TOTAL_BYTE_COUNT = 42_000_000;
 
 /** A bundled work's image files, and the pixel size of `display`. */
@@ -76,7 +78,7 @@ async function renderImage(
 
   const image = await sharp(original)
     .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-    .toFormat(format, { quality, mozjpeg: true })
+    .toFormat(format, { quality, mozjpeg: true, effort: WEBP_EFFORT })
     .toBuffer();
   writeFileAtomically(cachePath, image);
   return image;

@@ -44,6 +44,8 @@ describe('the canton', () => {
     'The Solothurn Madonna',
     'Evening (Basel)',
     'Evening, Kunsthaus Zürich',
+    'Bern Kunsthalle, Plakat',
+    'Entwurf zum Wandgemälde in Bern',
     'Three Apples',
     'Orchard in Provence',
     'Lake Geneva',

@@ -6,11 +6,14 @@ import type { PaintingRules } from '../curated/paintingRules';
 /** Parentheses often name the city of a version: "Saint Sebastian (Basel)". */
 const PARENTHESES_PATTERN = /\([^)]*\)?/g;
 
-const HOLDER_PATTERN =
-  /\b(\w*museum|musee|kunsthaus|kunsthalle|collection|sammlung)\b.*|\w+ (version|fassung)\b/;
+/** A title with one of these words names a place where the work is kept or was exhibited. */
+const HOLDER_PATTERN = /\b(\w*museum|musee|kunsthaus|kunsthalle|collection|sammlung)\b/;
+
+const VERSION_PATTERN = /\w+ (version|fassung)\b/;
 
 /** A study for a mural names the building that it was made for. */
-const DESTINATION_PATTERN = /\b(fur|for|pour)\b.*\b(in|im|at|a)\b.*/;
+const DESTINATION_PATTERN =
+  /\b(fur|for|pour|mural|wandbild|wandgemalde|fres[ck]o)\b.*\b(in|im|at|a)\b.*/;
 
 // prettier-ignore
 const GEOGRAPHIC_NOUNS = [
@@ -50,10 +53,12 @@ export function createPaintedPlaceFinder({
 
   return (title, showsLake) => {
     const text = normalizeText(title.replace(PARENTHESES_PATTERN, ''))
-      .replace(HOLDER_PATTERN, '')
+      .replace(VERSION_PATTERN, '')
       .replace(DESTINATION_PATTERN, '')
       .replace(VIEW_INTRODUCTION_PATTERN, '')
       .replace(exceptionPattern, '');
+    if (HOLDER_PATTERN.test(text)) return undefined;
+
     const originIndex = ORIGIN_PATTERN.exec(text)?.index ?? text.length;
     const matches = patterns
       .map(({ canton, pattern }) => ({ canton, index: text.search(pattern) }))

@@ -22,13 +22,11 @@ const THEMES_BY_GENRE: Partial<Record<GenreId, ThemeId>> = {
   abstract: 'abstract',
 };
 
-const PERSON_PATTERN = compileTerms([
-  'woman women lady girl girls man boy child children mother frau frauen dame madchen mann knabe',
-  'kind kinder mutter femme femmes fille fillette homme garcon enfant enfants donna ragazza',
-]);
+/** Matches "Saint George", and not the place names in "Saint-Tropez" and "Road at Saint Paul". */
+const SAINT_PATTERN = /(^|(?<!View) of | and )(Saints?|Sainte|St\.?) \p{Lu}/u;
 
-/** Matches "Saint George" at the start of a title, and not the place name "Saint-Tropez". */
-const SAINT_PATTERN = /^(Saints?|Sainte|St\.?) \p{Lu}/u;
+/** Matches the sitter's life years in "Anna Muster (1750-1820)". */
+const LIFE_YEARS_PATTERN = /\b1\d{3} ?[-–] ?1\d{3}\b/;
 
 /** `texts` are the titles of a painting and the labels of what it depicts. */
 export function createPaintingThemeFinder({
@@ -44,6 +42,7 @@ export function createPaintingThemeFinder({
     return {
       themeId,
       pattern: compileTerms([...keywords, ...titleKeywords, ...(additions?.keywords ?? [])]),
+      fallbackPattern: additions?.fallbackKeywords && compileTerms(additions.fallbackKeywords),
       exceptionPattern: compileTerms([...(additions?.exceptions ?? []), ...exceptions], 'g'),
     };
   });
@@ -64,6 +63,9 @@ export function createPaintingThemeFinder({
     }
     if (themes.length > 0) return themes;
     if (texts.some((title) => SAINT_PATTERN.test(title))) return ['religion'];
-    return PERSON_PATTERN.test(text) ? ['portraits'] : [];
+    if (texts.some((title) => LIFE_YEARS_PATTERN.test(title))) return ['portraits'];
+    return patterns
+      .filter(({ fallbackPattern }) => fallbackPattern?.test(text))
+      .map(({ themeId }) => themeId);
   };
 }

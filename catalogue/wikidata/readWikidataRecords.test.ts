@@ -40,6 +40,20 @@ it.each([
   expect(readRecord(fields).title).toBe(expectedTitle);
 });
 
+it.each([
+  ['Muster - Abend am See - 1910.jpeg', 'Abend am See'],
+  ['Anna Muster - Abend am See, um 1858-63.png', 'Abend am See'],
+  ['Muster - Katalog, VIII-163.png', 'Untitled'],
+  ['Anna Muster 021.jpg', 'Untitled'],
+  ['Abend am See - Anna Muster.jpg', 'Untitled'],
+])('titles an untitled work with the file "%s" as "%s"', (commonsFileName, expectedTitle) => {
+  const creator = { id: 'Q2', name: 'Anna Muster', birthYear: null, deathYear: null };
+
+  const record = readRecord({ labels: { en: 'Untitled' }, creator, commonsFileName });
+
+  expect(record.title).toBe(expectedTitle);
+});
+
 it('keeps the labels that differ from the title', () => {
   const record = readRecord({
     originalTitle: 'Die Probe',

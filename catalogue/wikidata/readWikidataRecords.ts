@@ -5,10 +5,10 @@ import { parseJson } from '../json';
 import type { PaintingRecord } from '../paintings/paintingRecord';
 import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
 import { artworkSchema, type WikidataArtwork } from './artworkSchema';
+import { parseFileNameTitle } from './fileNameTitle';
 import { parseGenres, parseMaterials } from './vocabulary';
 
-/** Matches the placeholder for a missing label, and a label that was cut off. */
-const INCOMPLETE_LABEL_PATTERN = /^Untitled$|…$/;
+const PLACEHOLDER_LABEL = 'Untitled';
 
 /** Returns no records when the source is missing. */
 export function readWikidataRecords(files: SourceFiles): PaintingRecord[] {
@@ -39,8 +39,13 @@ function createRecord(artwork: WikidataArtwork): PaintingRecord {
   };
 }
 
-function selectTitle({ originalTitle, labels }: WikidataArtwork): string {
-  return originalTitle ?? labels.mul ?? labels.en ?? labels.de ?? labels.fr ?? labels.it ?? '';
+function selectTitle(artwork: WikidataArtwork): string {
+  const { mul, en, de, fr, it } = artwork.labels;
+  return (
+    [artwork.originalTitle, mul, en, de, fr, it].find((text) => text && text !== PLACEHOLDER_LABEL) ??
+    parseFileNameTitle(artwork) ??
+    PLACEHOLDER_LABEL
+  );
 }
 
 function selectLabels({ labels }: WikidataArtwork, title: string): PaintingRecord['labels'] {
@@ -50,9 +55,13 @@ function selectLabels({ labels }: WikidataArtwork, title: string): PaintingRecor
   return Object.fromEntries(
     entries.filter(
       ([, label]) =>
-        normalizeText(label) !== normalizeText(title) && !INCOMPLETE_LABEL_PATTERN.test(label),
+        normalizeText(label) !== normalizeText(title) && isCompleteLabel(label),
     ),
   );
+}
+
+function isCompleteLabel(label: string): boolean {
+  return label !== PLACEHOLDER_LABEL && !label.endsWith('…');
 }
 
 function createCreator({ creator }: WikidataArtwork): PaintingRecord['creator'] {
