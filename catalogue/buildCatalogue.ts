@@ -80,7 +80,7 @@ export async function buildCatalogue(
   });
   const artists = artistRegistry.listArtists();
   const institutions = institutionRegistry.listInstitutions();
-  const works = annotateWorks(mixWorks(paintings, nationalLibraryWorks), artists);
+  const works = annotateWorks(mixWorks([...paintings, ...nationalLibraryWorks], content), artists);
 
   const dailyWorkIds = content.dailyWorks.map((work) => work.id);
   const listDetails = (entries: { id: string }[]): WorkDetail[] =>

@@ -8,10 +8,11 @@ import { readJsonFile } from '../json';
 
 const themesSchema = type
   .Record(type.enumerated(...THEME_IDS), {
-keywords: 'string[]',
-/** Weaker evidence, searched only when no theme has matched. */
-'fallbackKeywords?': 'string[] > 0',
-'exceptions?': 'string[]' })
+    keywords: 'string[]',
+    /** Weaker evidence, searched only when no theme has matched. */
+    'fallbackKeywords?': 'string[] > 0',
+    'exceptions?': 'string[]',
+  })
   .partial();
 
 const placesSchema = type({

@@ -1,6 +1,7 @@
 import type { Work } from '../../src/domain/catalogue/work';
 import { buildCommonsPageUrl } from '../../src/sources/commonsUrls';
 import type { ArtistRegistry } from '../artists/artistRegistry';
+import { isKnownPerson } from '../artists/personName';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { CuratedFeaturedWork } from '../curated/featuredWorks';
 import type { PaintingClassifier } from './classifyPainting';
@@ -60,7 +61,7 @@ function buildRecordedWork(record: PaintingRecord, inputs: PaintingInputs): Work
     ...facts,
     ...buildCommonFields(facts, inputs),
     ...inputs.classifyPainting(record),
-    artistIds: creator ? [inputs.resolveCreatorId(creator)] : [],
+    artistIds: creator && isKnownPerson(creator.name) ? [inputs.resolveCreatorId(creator)] : [],
     institutionId: inputs.resolveInstitutionId(holderLabels),
     bundled: false,
     hasCaption: false,

@@ -6,7 +6,10 @@ const FILE_NAME_PATTERN =
   /^(.+?) - (\p{Lu}[\p{L} '’.-]+?)( - .*|(,| \(| ) ?([a-z.]+ )?1\d{3}(?!-0).*)?\.\w+$/u;
 
 /** Returns the title in a Commons file name that begins with the creator's name. */
-export function parseFileNameTitle({ commonsFileName, creator }: WikidataArtwork): string | undefined {
+export function parseFileNameTitle({
+  commonsFileName,
+  creator,
+}: WikidataArtwork): string | undefined {
   const [, artistText = '', title] = FILE_NAME_PATTERN.exec(commonsFileName) ?? [];
   const creatorWords = creator ? normalizeText(creator.name).split(' ') : [];
   const artistWords = normalizeText(artistText).split(' ');

@@ -42,7 +42,9 @@ function createRecord(artwork: WikidataArtwork): PaintingRecord {
 function selectTitle(artwork: WikidataArtwork): string {
   const { mul, en, de, fr, it } = artwork.labels;
   return (
-    [artwork.originalTitle, mul, en, de, fr, it].find((text) => text && text !== PLACEHOLDER_LABEL) ??
+    [artwork.originalTitle, mul, en, de, fr, it].find(
+      (text) => text && text !== PLACEHOLDER_LABEL,
+    ) ??
     parseFileNameTitle(artwork) ??
     PLACEHOLDER_LABEL
   );
@@ -54,8 +56,7 @@ function selectLabels({ labels }: WikidataArtwork, title: string): PaintingRecor
   );
   return Object.fromEntries(
     entries.filter(
-      ([, label]) =>
-        normalizeText(label) !== normalizeText(title) && isCompleteLabel(label),
+      ([, label]) => normalizeText(label) !== normalizeText(title) && isCompleteLabel(label),
     ),
   );
 }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildArtist, buildWork } from '../../../test/builders/catalogueBuilders';
+import {
+  buildArtist,
+  buildInstitution,
+  buildPainting,
+  buildWork,
+} from '../../../test/builders/catalogueBuilders';
 import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -93,5 +98,38 @@ describe('Work detail', () => {
     await pressControl('Am See');
 
     expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+});
+
+describe('Work detail of a painting', () => {
+  const painting = buildPainting({
+    id: 'kdb-1',
+    source: 'federalArt',
+    labels: { en: 'The Woodcutter', it: 'Il taglialegna' },
+    recordUrl: 'https://kdb.example/r/1',
+    commonsFileName: null,
+    bundled: true,
+  });
+
+  function renderPainting() {
+    const services = createFakeServices({
+      works: [SAMPLE_DAILY_WORK, painting],
+      institutions: [buildInstitution()],
+    });
+    return renderApp({ services, link: 'work/kdb-1' });
+  }
+
+  it("shows the label in the app's language", async () => {
+    await renderPainting();
+
+    expect(await screen.findByText('The Woodcutter')).toBeOnTheScreen();
+  });
+
+  it('shares the record URL when there is no Commons file', async () => {
+    const { device } = await renderPainting();
+
+    await pressControl('Share');
+
+    expect(device.shareText).toHaveBeenCalledWith(expect.stringContaining(painting.recordUrl));
   });
 });
