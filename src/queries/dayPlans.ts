@@ -4,9 +4,10 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { DayPlan, PortableDayPlan } from '../domain/library/dayPlan';
-import { createPlan, createStop, type PlanEdit } from '../domain/library/planEdits';
-import { useServices } from '../services/services';
+import type { Place } from '../domain/catalogue/place';
+import type { DayPlan, DayPlanInput, PortableDayPlan } from '../domain/library/dayPlan';
+import type { PlanEdit } from '../domain/library/planEdits';
+import { createPlan, type PlanTemplate } from '../domain/planning/planTemplate';
 import { useZurichDate } from '../services/useZurichDate';
 import {
   deleteDayPlan,
@@ -16,12 +17,11 @@ import {
   updateDayPlan,
 } from '../storage/library/dayPlanRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
+import { usePlacesByIdsQuery } from './places';
 
 interface NewDayPlan {
   planId: string;
-  title: string;
-  placeIds: string[];
-  tourId?: string | null;
+  template: PlanTemplate;
 }
 
 interface DayPlanUpdate {
@@ -40,17 +40,18 @@ export function useDayPlanQuery(planId: string): UseQueryResult<DayPlan | null> 
   return useLibraryQuery(['dayPlans', 'record', planId], (library) => getDayPlan(library, planId));
 }
 
+/** The ids are sorted, so that reordering the stops changes neither the query key nor its result. */
+export function usePlanPlacesQuery({ stops }: DayPlanInput): UseQueryResult<Place[]> {
+  return usePlacesByIdsQuery([...new Set(stops.flatMap((stop) => stop.placeId ?? []))].sort());
+}
+
 /** Does nothing when `planId` exists, so a repeated call never overwrites a plan. */
 export function useCreateDayPlanMutation(): UseMutationResult<void, Error, NewDayPlan> {
-  const { device } = useServices();
-  return useLibraryMutation(
-    'dayPlans',
-    (library, { planId, title, placeIds, tourId = null }: NewDayPlan, now) =>
-      library.runTransaction(async (transaction) => {
-        if (await getDayPlan(transaction, planId)) return;
-        const stops = placeIds.map((placeId) => createStop(device.createUuid(), placeId));
-        await saveDayPlan(transaction, createPlan({ id: planId, title, stops, tourId }, now), now);
-      }),
+  return useLibraryMutation('dayPlans', (library, { planId, template }: NewDayPlan, now) =>
+    library.runTransaction(async (transaction) => {
+      if (await getDayPlan(transaction, planId)) return;
+      await saveDayPlan(transaction, createPlan(planId, template, now), now);
+    }),
   );
 }
 

@@ -4,7 +4,6 @@ import {
   appendStop,
   changeStopDuration,
   createStop,
-  getDefaultStart,
   removeStop,
   reorderStops,
   toggleStopSelection,
@@ -63,15 +62,5 @@ describe('plan edits', () => {
     const edit = reorderStops(['stop-3', 'stop-2', 'stop-1']);
 
     expect(getEditedStops(edit, buildStops(1, 3))).toEqual(buildStops(3, 1));
-  });
-});
-
-describe('getDefaultStart', () => {
-  it.each([
-    ['2027-01-07T07:59:00Z', '2027-01-07'],
-    ['2027-01-07T08:00:00Z', '2027-01-08'],
-    ['2027-01-07T23:30:00Z', '2027-01-08'],
-  ])('at %s returns 09:00 on %s', (now, expectedDate) => {
-    expect(getDefaultStart(new Date(now))).toEqual({ date: expectedDate, startMinuteOfDay: 540 });
   });
 });

@@ -1,10 +1,8 @@
 import { sortByKeys } from '../sortByKeys';
-import { addDays, getZurichDate, getZurichMinuteOfDay } from '../time/zurichTime';
 import type { DayPlanInput, DayPlanStopInput } from './dayPlan';
 import { COUNT_LIMITS, INTEGER_LIMITS } from './limits';
 
 const DEFAULT_DURATION_MINUTES = 90;
-const DEFAULT_START_MINUTE_OF_DAY = 9 * 60;
 export const DURATION_STEP_MINUTES = 15;
 export const MAX_DURATION_MINUTES = INTEGER_LIMITS.stopDurationMin.max;
 
@@ -14,38 +12,19 @@ export const MAX_DURATION_MINUTES = INTEGER_LIMITS.stopDurationMin.max;
  */
 export type PlanEdit = (plan: DayPlanInput) => Partial<Omit<DayPlanInput, 'id'>>;
 
-export function createStop(id: string, placeId: string): DayPlanStopInput {
+export function createStop(
+  id: string,
+  placeId: string,
+  durationMin: number = DEFAULT_DURATION_MINUTES,
+): DayPlanStopInput {
   return {
     id,
     kind: 'place',
     placeId,
     title: '',
     note: '',
-    durationMin: DEFAULT_DURATION_MINUTES,
+    durationMin,
     selected: true,
-  };
-}
-
-/** Returns the next 09:00 in Zurich after `now`. */
-export function getDefaultStart(now: Date): Pick<DayPlanInput, 'date' | 'startMinuteOfDay'> {
-  const dayOffset = getZurichMinuteOfDay(now) < DEFAULT_START_MINUTE_OF_DAY ? 0 : 1;
-  return {
-    date: addDays(getZurichDate(now), dayOffset),
-    startMinuteOfDay: DEFAULT_START_MINUTE_OF_DAY,
-  };
-}
-
-export function createPlan(
-  fields: Pick<DayPlanInput, 'id' | 'title' | 'stops' | 'tourId'>,
-  now: Date,
-): DayPlanInput {
-  return {
-    ...fields,
-    ...getDefaultStart(now),
-    origin: null,
-    destination: null,
-    legDurations: [],
-    eventSearchDates: [],
   };
 }
 

@@ -2,8 +2,12 @@ import type { DayPlanInput, Leg, LegDuration, PlanEndpoint } from './dayPlan';
 
 type Route = Pick<DayPlanInput, 'origin' | 'stops' | 'destination'>;
 
-function getEndpointId(endpoint: PlanEndpoint): string {
+export function getEndpointId(endpoint: PlanEndpoint): string {
   return `endpoint-${endpoint.number}`;
+}
+
+export function isSameLeg(first: Leg, second: Leg): boolean {
+  return first.fromId === second.fromId && first.toId === second.toId;
 }
 
 /** Returns the legs in travel order. A break has no location, so a leg passes over it. */
@@ -24,7 +28,6 @@ export function selectCurrentLegDurations(
   plan: Route & Pick<DayPlanInput, 'legDurations'>,
 ): LegDuration[] {
   return listLegs(plan).flatMap(
-    ({ fromId, toId }) =>
-      plan.legDurations.find((leg) => leg.fromId === fromId && leg.toId === toId) ?? [],
+    (leg) => plan.legDurations.find((override) => isSameLeg(override, leg)) ?? [],
   );
 }

@@ -52,7 +52,7 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
   function addToNewPlan(): void {
     const planId = device.createUuid();
     saveAndNavigate(
-      () => createPlan({ planId, title: '', placeIds: [place.id] }),
+      () => createPlan({ planId, template: { title: '', stops: [{ placeId: place.id }] } }),
       () => navigation.dispatch(StackActions.replace('DayPlan', { planId })),
     );
   }

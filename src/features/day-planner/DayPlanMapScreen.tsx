@@ -5,21 +5,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { RouteMap } from '../../components/map/RouteMap';
 import { PlaceRow } from '../../components/place/PlaceRow';
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Place } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
+import { buildSchedule, listPlaceStops } from '../../domain/planning/schedule';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { formatPlanTitle, formatZurichTime } from '../../i18n/planLabels';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { DayPlanContent } from './DayPlanContent';
-import { buildSchedule, getAvailableStops } from './model/schedule';
-import { formatPlanTitle, formatZurichTime } from './planLabels';
 
-function PlanMap({ plan, places }: { plan: DayPlan; places: PlaceSummary[] }): ReactNode {
+function PlanMap({ plan, places }: { plan: DayPlan; places: Place[] }): ReactNode {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
-  const stops = useMemo(() => getAvailableStops(buildSchedule(plan, places)), [plan, places]);
+  const stops = useMemo(() => listPlaceStops(buildSchedule(plan, places)), [plan, places]);
   const stopPlaces = useMemo(() => stops.map((stop) => stop.place), [stops]);
 
   return (

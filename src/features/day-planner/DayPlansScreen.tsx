@@ -23,7 +23,7 @@ export function DayPlansScreen(): ReactNode {
   const { startDayPlan } = useStartDayPlan();
   const createAction = {
     label: t('dayPlanner.create'),
-    onPress: () => startDayPlan({ title: '', placeIds: [] }),
+    onPress: () => startDayPlan({ title: '', stops: [] }),
   };
 
   return (

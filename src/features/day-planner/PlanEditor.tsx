@@ -8,9 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { TextFormSheet } from '../../components/forms/TextFormSheet';
 import { HeaderActions } from '../../components/HeaderActions';
 import { PlacePickerSheet } from '../../components/place/PlacePickerSheet';
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Place } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { appendStop, createStop, isPlanFull, reorderStops } from '../../domain/library/planEdits';
+import { buildSchedule, listPlaceStops, getExportableStops } from '../../domain/planning/schedule';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/controls/IconButton';
@@ -18,7 +19,6 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ReorderableList } from '../../ui/lists/ReorderableList';
 import { ExportBar } from './calendar/ExportBar';
 import { hasStoredEvents } from './calendar/stopEvents';
-import { buildSchedule, getAvailableStops, getExportableStops } from './model/schedule';
 import { PicturedNearby } from './PicturedNearby';
 import { PlanHeader } from './PlanHeader';
 import { PlanOptions } from './PlanOptions';
@@ -28,7 +28,7 @@ import { usePlanActions } from './usePlanActions';
 
 interface PlanEditorProps {
   plan: DayPlan;
-  places: PlaceSummary[];
+  places: Place[];
 }
 
 export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
@@ -43,7 +43,7 @@ export function PlanEditor({ plan, places }: PlanEditorProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const schedule = useMemo(() => buildSchedule(plan, places), [plan, places]);
-  const availableStops = getAvailableStops(schedule);
+  const availableStops = listPlaceStops(schedule);
   const addAction = { label: t('dayPlanner.addStop'), onPress: () => setIsPickerOpen(true) };
 
   function addStop(placeId: string): void {

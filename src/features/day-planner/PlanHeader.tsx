@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { isPlanFull, type PlanEdit } from '../../domain/library/planEdits';
+import type { Schedule } from '../../domain/planning/schedule';
 import { getZurichDate } from '../../domain/time/zurichTime';
 import { formatDate } from '../../i18n/format';
+import { formatPlanTitle, formatZurichTime } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
 import { Notice } from '../../ui/feedback/Notice';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { Section } from '../../ui/layout/Section';
 import { spacing } from '../../ui/tokens';
-import type { Schedule } from './model/schedule';
-import { formatPlanTitle, formatZurichTime } from './planLabels';
 
 interface PlanHeaderProps {
   plan: DayPlan;

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { formatDate } from '../../i18n/format';
+import { formatPlanTitle } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAllPlacesQuery } from '../../queries/places';
 import { ListRow, type ListRowProps } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { formatPlanTitle } from './planLabels';
 
 interface PlanRowProps extends Omit<ListRowProps, 'title'> {
   plan: DayPlanInput;

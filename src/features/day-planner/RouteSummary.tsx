@@ -4,20 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { reorderStops, type PlanEdit } from '../../domain/library/planEdits';
+import type { PlaceStop } from '../../domain/planning/schedule';
+import { TRAVEL_SPEED_KMH } from '../../domain/planning/travel';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/Button';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { TRAVEL_SPEED_KMH, type AvailableStop } from './model/schedule';
 import { findShortestOrder, getRouteLengthKm } from './model/shortestOrder';
 
 /** The first stop is fixed, so fewer stops have only one order. */
 const MIN_REORDERABLE_STOP_COUNT = 3;
 
 interface RouteSummaryProps {
-  stops: AvailableStop[];
+  stops: PlaceStop[];
   /** Reports its own failure in an alert. */
   onSaveEdit: (edit: PlanEdit) => Promise<void>;
 }

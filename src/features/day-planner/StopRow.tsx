@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { UnavailableRow } from '../../components/states/UnavailableRow';
 import { removeStop, type PlanEdit } from '../../domain/library/planEdits';
+import type { ScheduledStop } from '../../domain/planning/schedule';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import { spacing } from '../../ui/tokens';
-import type { ScheduledStop } from './model/schedule';
 import { StopContent } from './StopContent';
 import { StopTimes } from './StopTimes';
 import { TimelineRow, useHasTimeColumn } from './TimelineRow';

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ScheduledLeg } from '../../domain/planning/travel';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import type { TravelLeg } from './model/schedule';
 import { TimelineRow } from './TimelineRow';
 
-export function TravelRow({ distanceKm, durationMin }: TravelLeg): ReactNode {
+export function TravelRow({ distanceKm, durationMin }: ScheduledLeg): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const duration =
@@ -20,7 +20,7 @@ export function TravelRow({ distanceKm, durationMin }: TravelLeg): ReactNode {
   return (
     <TimelineRow kind="travel">
       <Text variant="caption" colour="textSecondary" style={styles.text}>
-        {`${formatDistance(distanceKm, language)} · ${duration}`}
+        {`${formatDistance(distanceKm ?? 0, language)} · ${duration}`}
       </Text>
     </TimelineRow>
   );

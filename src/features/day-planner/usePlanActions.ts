@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Place } from '../../domain/catalogue/place';
 import type { PlanEdit } from '../../domain/library/planEdits';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
@@ -30,7 +30,7 @@ interface PlanActions {
   deletePlan: () => Promise<void>;
 }
 
-export function usePlanActions(planId: string, places: readonly PlaceSummary[]): PlanActions {
+export function usePlanActions(planId: string, places: readonly Place[]): PlanActions {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useDestructiveConfirmation();

@@ -5,11 +5,12 @@ import { useStartDayPlan } from '../../hooks/useStartDayPlan';
 import { Button } from '../../ui/controls/Button';
 
 interface StartTourButtonProps {
+  tourId: string;
   title: string;
   placeIds: string[];
 }
 
-export function StartTourButton({ title, placeIds }: StartTourButtonProps): ReactNode {
+export function StartTourButton({ tourId, title, placeIds }: StartTourButtonProps): ReactNode {
   const { t } = useTranslation();
   const { startDayPlan, isPending } = useStartDayPlan();
 
@@ -19,7 +20,9 @@ export function StartTourButton({ title, placeIds }: StartTourButtonProps): Reac
       label={t('tours.startAsDayPlan')}
       isBusy={isPending}
       isDisabled={placeIds.length === 0}
-      onPress={() => startDayPlan({ title, placeIds })}
+      onPress={() =>
+        startDayPlan({ tourId, title, stops: placeIds.map((placeId) => ({ placeId })) })
+      }
     />
   );
 }

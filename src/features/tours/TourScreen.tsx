@@ -70,7 +70,11 @@ function TourContent({ tour }: { tour: Tour }): ReactNode {
       <QueryContent query={placesQuery}>
         {(places) => (
           <>
-            <StartTourButton title={title} placeIds={places.map((place) => place.id)} />
+            <StartTourButton
+              tourId={tour.id}
+              title={title}
+              placeIds={places.map((place) => place.id)}
+            />
             <TourRoute tour={tour} places={places} />
           </>
         )}

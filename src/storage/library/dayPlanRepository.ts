@@ -55,6 +55,31 @@ export async function listDayPlansUpcomingFirst(
   return rows.map(parseRow);
 }
 
+/** Returns at most `limit` plans of `date`, the earliest start first. */
+export async function listDayPlansByDate(
+  database: SqlExecutor,
+  date: IsoDate,
+  limit: number,
+): Promise<PortableDayPlan[]> {
+  const rows = await database.query<DayPlanRow>(
+    `${SELECT_PLANS} WHERE date = ? ORDER BY start_minute_of_day, rowid LIMIT ?`,
+    [date, limit],
+  );
+  return rows.map(parseRow);
+}
+
+/** Of the plans that were started from `tourId`, returns the one with the latest date. */
+export async function findTourPlan(
+  database: SqlExecutor,
+  tourId: string,
+): Promise<PortableDayPlan | null> {
+  const [row] = await database.query<DayPlanRow>(
+    `${SELECT_PLANS} WHERE tour_id = ? ORDER BY date DESC, rowid DESC LIMIT 1`,
+    [tourId],
+  );
+  return row ? parseRow(row) : null;
+}
+
 async function listStopEvents(database: SqlExecutor, planId: string): Promise<StopEvent[]> {
   const rows = await database.query<Record<keyof StopEvent, string>>(
     `SELECT stop_id AS stopId, calendar_event_id AS calendarEventId, written_event AS writtenEvent

@@ -1,20 +1,24 @@
 import { Mutex } from 'async-mutex';
 import type { TFunction } from 'i18next';
 
-import type { PlaceSummary } from '../../../domain/catalogue/place';
+import type { Place } from '../../../domain/catalogue/place';
 import type { DayPlan } from '../../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../../domain/library/errors';
+import {
+  buildSchedule,
+  getExportableStops,
+  type PlaceStop,
+} from '../../../domain/planning/schedule';
 import type { CalendarEvent, CalendarEventInput } from '../../../services/calendar';
 import {
   clearStopEventId,
   getDayPlan,
   setStopEventId,
 } from '../../../storage/library/dayPlanRepository';
-import { buildSchedule, getExportableStops, type AvailableStop } from '../model/schedule';
 import { buildEventMarker, reconcileStopEvents, type CalendarContext } from './stopEvents';
 
 interface ExportContext extends CalendarContext {
-  places: readonly PlaceSummary[];
+  places: readonly Place[];
   t: TFunction;
 }
 
@@ -52,7 +56,7 @@ function isStopSelected(plan: DayPlan, stopId: string): boolean {
   return plan.stops.some((stop) => stop.id === stopId && stop.selected);
 }
 
-function buildEventInput(planId: string, stop: AvailableStop, t: TFunction): CalendarEventInput {
+function buildEventInput(planId: string, stop: PlaceStop, t: TFunction): CalendarEventInput {
   const { name, municipality, canton } = stop.place;
   return {
     title: name,
@@ -70,7 +74,7 @@ function buildEventInput(planId: string, stop: AvailableStop, t: TFunction): Cal
 async function createStopEvent(
   { calendar, library, t }: ExportContext,
   planId: string,
-  stop: AvailableStop,
+  stop: PlaceStop,
 ): Promise<string> {
   const calendarId = await calendar.resolveDefaultCalendarId(t('common.appName'));
   const eventId = await calendar.createEvent(calendarId, buildEventInput(planId, stop, t));
@@ -88,7 +92,7 @@ async function createStopEvent(
 async function updateStopEvent(
   { calendar, library, t }: ExportContext,
   planId: string,
-  stop: AvailableStop,
+  stop: PlaceStop,
   event: CalendarEvent,
 ): Promise<string> {
   await setStopEventId(library, planId, stop.id, event.id);

@@ -1,7 +1,7 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceSummary } from '../../../domain/catalogue/place';
+import type { Place } from '../../../domain/catalogue/place';
 import { useLibraryMutation } from '../../../queries/libraryQuery';
 import { useServices } from '../../../services/services';
 import { getDayPlan } from '../../../storage/library/dayPlanRepository';
@@ -30,7 +30,7 @@ function useEventDeletionConfirmation(): (message: string) => Promise<boolean> {
 /** Exports the checked stops, then offers to delete the events of unchecked and removed stops. */
 export function useExportPlanMutation(
   planId: string,
-  places: readonly PlaceSummary[],
+  places: readonly Place[],
 ): UseMutationResult<ExportOutcome, Error, void> {
   const { t } = useTranslation();
   const { calendar } = useServices();
