@@ -34,7 +34,7 @@ describe('the audio guide in airplane mode', () => {
       await act(async () => speech.finishUtterance());
     }
 
-    expect(speech.enqueueUtterance).toHaveBeenCalledTimes(10);
+    expect(speech.enqueueUtterance).toHaveBeenCalledTimes(9);
     expect(screen.getByText('End of the guide')).toBeOnTheScreen();
   });
 });

@@ -61,7 +61,7 @@ describe('AudioGuideScreen', () => {
 
     await pressControl('Forward 15 seconds');
 
-    expect(screen.getByText(/^Sentence 9 of/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sentence 8 of/)).toBeOnTheScreen();
   });
 
   it('skips backward', async () => {
@@ -70,7 +70,7 @@ describe('AudioGuideScreen', () => {
 
     await pressControl('Back 15 seconds');
 
-    expect(screen.getByText(/^Sentence 1 of/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Sentence 2 of/)).toBeOnTheScreen();
   });
 
   it('applies a new speed to the current sentence', async () => {

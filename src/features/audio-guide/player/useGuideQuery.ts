@@ -27,9 +27,11 @@ function useSubjectQuery(item: PlaylistItem | undefined): UseQueryResult<GuideSu
       const place = await getPlace(await getCatalogue(), id);
       return place && { kind, place };
     }
-    // A daily work is available before the import finishes.
-    const dailyWork = snapshot.dailyWorks.find((work) => work.id === id);
-    const work = dailyWork ?? (await getWork(await getCatalogue(), id));
+    // A bundled work is available before the import finishes.
+    const bundledWork = [...snapshot.dailyWorks, ...snapshot.featuredWorks].find(
+      (work) => work.id === id,
+    );
+    const work = bundledWork ?? (await getWork(await getCatalogue(), id));
     return work && { kind, work };
   }
 

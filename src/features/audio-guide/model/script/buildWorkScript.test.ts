@@ -11,9 +11,24 @@ import { createI18n } from '../../../../i18n/createI18n';
 import { buildWorkScript } from './buildWorkScript';
 
 const TEXTS = {
-  works: { 'nb-daily': { description: ['A tower stands by a lake.'], lookingPrompt: 'Look.' } },
+  works: {
+    'nb-daily': { description: ['A tower stands by a lake.'], lookingPrompt: 'Look.' },
+    'wd-featured': {
+      description: ['A man swings an axe.'],
+      significance: ['It was a banknote design.'],
+      lookingPrompt: 'Look.',
+    },
+  },
   artists: { 'sik-daily': ['Anna Muster drew lakes.', 'Many views survive.'] },
   techniques: { aquatint: 'Aquatint gives tones.', watercolour: 'Watercolour is transparent.' },
+};
+
+const PAINTING = {
+  source: 'wikidata',
+  title: 'Le bûcheron',
+  artists: [SAMPLE_ARTIST],
+  genres: ['figure'],
+  institution: null,
 };
 
 const i18n = createI18n('en');
@@ -49,8 +64,7 @@ describe('buildWorkScript', () => {
       'en modelWritten: A tower stands by a lake.',
       'en leadIn: The catalogue describes the picture as follows, in the original language:',
       'de catalogue: Blick vom Ufer auf das Schloss.',
-      'en template: The picture’s record points to what is now the canton of Bern.',
-      'en template: A word about the technique.',
+      'en template: The technique is recorded as: Aquatint.',
       'en modelWritten: Aquatint gives tones.',
       'en template: The work measures 20 by 30 centimetres.',
       'en template: The original is kept in the Gugelmann Collection at the Swiss National Library in Bern.',
@@ -58,6 +72,52 @@ describe('buildWorkScript', () => {
       'en template: Finally, spend a moment with the picture.',
       'en modelWritten: Look.',
     ]);
+  });
+
+  it('orders the parts of a featured painting', () => {
+    const painting = {
+      ...PAINTING,
+      id: 'wd-featured',
+      labels: { en: 'The Woodcutter' },
+      materials: ['canvas', 'oil', 'tempera'],
+      heightCm: 130.5,
+      widthCm: 100,
+      institution: { id: 'test-museum', name: 'Kunstmuseum Testwil' },
+    };
+
+    expect(buildSentences(painting).map(({ text }) => text)).toEqual([
+      'You are looking at a work entitled:',
+      'The Woodcutter.',
+      'The catalogue credits it to Anna Muster.',
+      'A man swings an axe.',
+      'It was a banknote design.',
+      'The work is in oil and tempera on canvas.',
+      'The picture is 130.5 centimetres high and 100 centimetres wide.',
+      'The original is kept in this collection: Kunstmuseum Testwil.',
+      'Anna Muster lived from 1760 to 1830.',
+      'Finally, spend a moment with the picture.',
+      'Look.',
+    ]);
+  });
+
+  it('gives a thin record a short guide', () => {
+    expect(buildSentences(PAINTING).map(({ text }) => text)).toEqual([
+      'You are looking at a work entitled:',
+      'Le bûcheron.',
+      'The catalogue credits it to Anna Muster.',
+      'It belongs to the genre “Figure painting”.',
+      'Anna Muster lived from 1760 to 1830.',
+    ]);
+  });
+
+  it('omits a catalogue text with racist terms, and its lead-in', () => {
+    expect(buildText({ catalogueText: 'Ein Hof.', hasRacistTerms: true })).toBe(buildText({}));
+  });
+
+  it('names the settlement of an untitled view', () => {
+    expect(buildText({ title: '', canton: 'BE', settlement: { name: 'Testwil' } })).toContain(
+      'points to Testwil, in what is now the canton of Bern',
+    );
   });
 
   it('introduces an untitled, anonymous and undated work in one sentence', () => {
@@ -130,11 +190,11 @@ describe('buildWorkScript', () => {
         { id: 'aquatint', qualifier: 'coloured' },
         { id: 'aquatint', qualifier: 'uncoloured' },
       ],
-      'technique. Aquatint gives tones. The print is recorded both',
+      'as: Aquatint. Aquatint gives tones. The print is recorded both',
     ],
     [
       [{ id: 'aquatint' }, { id: 'watercolour' }],
-      'for this work. Aquatint gives tones. Watercolour is transparent.',
+      'Aquatint; Watercolour. Aquatint gives tones. Watercolour is transparent.',
     ],
     [[{ id: 'blackAndWhitePhotograph' }], 'It was taken in black and white.'],
   ])('describes the techniques %j', (techniques, expectedText) => {

@@ -22,6 +22,16 @@ describe('quoteTitle', () => {
     expect(quoteTitle({ title: 'Prova', canton }, 'en')).toMatchObject([{ language }]);
   });
 
+  it.each([
+    ['its label in the guide language', { it: 'Prova' }, 'it'],
+    ['the only language without a label', { de: 'Probe', en: 'Trial', fr: 'Essai' }, 'it'],
+    ['English when nothing indicates a language', {}, 'en'],
+  ])('reads the title of a painting as %s', (_, labels, language) => {
+    expect(quoteTitle({ title: 'Prova', canton: 'ZH', labels }, 'it')).toMatchObject([
+      { language },
+    ]);
+  });
+
   it('omits other spellings of a place', () => {
     const title = 'Testland, Alt (Old, Vieux): Markt';
 
@@ -36,7 +46,7 @@ describe('quoteTitle', () => {
     ]);
   });
 
-  it.each(['', '[ ]'])('quotes nothing of the title "%s"', (title) => {
+  it.each(['', '[ ]', 'Untitled'])('quotes nothing of the title "%s"', (title) => {
     expect(quoteTitle({ title, canton: null }, 'de')).toEqual([]);
   });
 });

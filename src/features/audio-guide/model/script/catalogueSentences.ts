@@ -1,5 +1,5 @@
 import type { Work } from '../../../../domain/catalogue/work';
-import type { Language } from '../../../../domain/language';
+import type { Language, LocalizedText } from '../../../../domain/language';
 import { getRegionLanguage } from '../../../../domain/map/regionLanguage';
 import type { GuideSentence } from '../guideScript';
 import { detectLanguage } from './detectLanguage';
@@ -7,7 +7,10 @@ import { normalizeForSpeech } from './normalizeForSpeech';
 import { splitLongSentence, splitSentences } from './splitSentences';
 
 const CATALOGUE_LANGUAGE = 'de';
+/** Most frequent first. */
+const PAINTING_TITLE_LANGUAGES = ['en', 'de', 'fr', 'it'] as const;
 
+const PLACEHOLDER_TITLE = /^(untitled|ohne titel|sans titre|senza titolo)$/i;
 const PARALLEL_TITLE_SEPARATOR = ' = ';
 /** The position of a border vignette on its sheet. */
 const VIGNETTE_NOTE = /\[(Rand)?vignett[^\]]*\]/gi;
@@ -33,11 +36,27 @@ export function quoteName(name: string, defaultLanguage: Language): GuideSentenc
   return buildSentences(name, detectLanguage(name, defaultLanguage));
 }
 
-/** Of a title in two languages, quotes the one in `guideLanguage`, or else the first. */
-export function quoteTitle(
-  { title, canton }: Pick<Work, 'title' | 'canton'>,
+/** `labels` omits the language of `title`, so a single omitted language identifies it. */
+function quotePaintingTitle(
+  title: string,
+  labels: Partial<LocalizedText>,
   guideLanguage: Language,
 ): GuideSentence[] {
+  const label = labels[guideLanguage];
+  if (label) return buildSentences(label, guideLanguage);
+  const [language = 'en', ...otherLanguages] = PAINTING_TITLE_LANGUAGES.filter(
+    (candidate) => !labels[candidate],
+  );
+  return otherLanguages.length > 0 ? quoteName(title, language) : buildSentences(title, language);
+}
+
+/** Of a title in several languages, quotes the one in `guideLanguage`, or else the first. */
+export function quoteTitle(
+  { title, canton, labels }: Pick<Work, 'title' | 'canton' | 'labels'>,
+  guideLanguage: Language,
+): GuideSentence[] {
+  if (PLACEHOLDER_TITLE.test(title)) return [];
+  if (labels) return quotePaintingTitle(title, labels, guideLanguage);
   // A title that is only a place name has no detectable language.
   const defaultLanguage = canton ? getRegionLanguage(canton) : CATALOGUE_LANGUAGE;
   const variants = title

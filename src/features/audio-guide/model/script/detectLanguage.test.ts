@@ -10,6 +10,8 @@ describe('detectLanguage', () => {
     ['de', 'Teggiwyl'],
     ['fr', 'Pierre Test'],
     ['it', 'Isole Prova'],
+    ['en', 'Seven Bathers'],
+    ['de', 'Selbstbildnis'],
     ['en', 'View of the Lake of Testwil'],
     ['fr', 'Vue prise aux environs de Testwil'],
     ['fr', "Testwil, Kirche, vue d'ensemble"],

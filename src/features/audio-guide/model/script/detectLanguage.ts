@@ -8,15 +8,19 @@ const MARKER_WORDS: Record<Language, string> = {
   de: `am an auf aus bei beim bey das dem den der des die ein eine einem einer es für gegen im in
     ist links mit nach ob oder rechts sich u über um und vom von vor zu zum zur zwei zwischen
     ansicht blick gesamtansicht haus kathedrale kirche kloster landschaft menschen schloss stadt
-    teilansicht umgebung linkes rechtes genf tessin waadt`,
+    teilansicht umgebung linkes rechtes genf tessin waadt
+    akt bildnis selbstbildnis stillleben`,
   en: `an and at between by for from in is it near of on or the this to was were with bridge castle
-    lake mosque palace tomb tower valley view`,
+    lake mosque palace tomb tower valley view
+    bathers cathedral children forest garden girl lady landscape portrait self street woman women`,
   fr: `à au aux avec côté dans de depuis des du elle en est et l la le les par pres près prise sur
     un une vers vue vüe vûe cascade chapelle chateau château chute costume eglise église environs
     abbaye glacier hospice lac maison moulin partielle ensemble pierre pont porte
-    vallée ville`,
+    vallée ville
+    autoportrait femme fille fleurs morte paysage portrait`,
   it: `al alla con da dal dalla degli dei del della delle di e il in la nel presso sul sulla un una
-    verso cascata castello chiesa isola isole lago monte ponte valle veduta`,
+    verso cascata castello chiesa isola isole lago monte ponte valle veduta
+    autoritratto paesaggio ritratto`,
 };
 
 /** Spellings that suggest a language in a word that is no marker, such as a name. */
