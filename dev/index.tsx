@@ -4,7 +4,10 @@ import { registerRootComponent } from 'expo';
 
 import { snapshot } from '../generated/snapshot';
 import { App } from '../src/App';
+import { cancelUnmountedImages } from './cancelUnmountedImages';
 import { createPreviewServices } from './createPreviewServices';
+
+cancelUnmountedImages();
 
 const services = createPreviewServices(snapshot);
 
