@@ -4,6 +4,9 @@ import type { ConnectionReason } from '../domain/catalogue/connection';
 
 function getSharedValueName(reason: ConnectionReason, t: TFunction): string {
   switch (reason.type) {
+    case 'version':
+    case 'series':
+      return t(`work.reasons.${reason.type}`);
     case 'place':
       return reason.placeName;
     case 'artist':

@@ -4,6 +4,8 @@ import type { WorkSummary } from './work';
 
 /** What two connected works have in common. */
 export type ConnectionReason =
+  | { type: 'version' }
+  | { type: 'series' }
   | { type: 'place'; placeName: string }
   | { type: 'artist'; artistName: string }
   | { type: 'theme'; theme: ThemeId }

@@ -5,7 +5,7 @@ import type { ColourId } from '../../domain/catalogue/colour';
 import type { ThemeId } from '../../domain/catalogue/theme';
 import type { WorkFilters } from '../../domain/search/workQuery';
 
-export type FilterName = Exclude<keyof WorkFilters, 'holderId' | 'holderPlaceId'>;
+export type FilterName = FilterOption['name'];
 
 export const FILTER_NAMES: FilterName[] = ['canton', 'theme', 'century', 'artistId', 'colour'];
 

@@ -9,7 +9,6 @@ import {
   countFilterOptions,
   listArtistFilterOptions,
   listCenturies,
-  type CountedFilterName,
 } from '../../storage/catalogue/search/filterCounts';
 import type { Database } from '../../storage/database';
 import type { FilterName, FilterOption } from './filterOption';
@@ -26,7 +25,10 @@ interface FilterOptions {
   correctedText: string | null;
 }
 
-async function listOptions(catalogue: Database, name: CountedFilterName): Promise<FilterOption[]> {
+async function listOptions(
+  catalogue: Database,
+  name: Exclude<FilterName, 'artistId'>,
+): Promise<FilterOption[]> {
   switch (name) {
     case 'century':
       return (await listCenturies(catalogue)).map((value) => ({ name, value }));

@@ -11,11 +11,13 @@ const SHARED_FIELDS: Partial<Work> = {
   canton: 'BE',
 };
 
+const GROUP_FIELDS: Partial<Work> = { viewKey: 'view', seriesKey: 'series', seriesIndex: 4 };
+
 /** Lists the connections of a work with SHARED_FIELDS to works with the ids `nb-0`, `nb-1`, … */
 async function listConnectionsTo(overrides: Partial<Work>[]) {
   const database = await openTestCatalogue({
     works: [
-      buildWork({ id: 'nb-origin', ...SHARED_FIELDS }),
+      buildWork({ id: 'nb-origin', ...SHARED_FIELDS, ...GROUP_FIELDS }),
       ...overrides.map((fields, index) => buildWork({ id: `nb-${index}`, ...fields })),
     ],
     artists: [buildArtist({ id: 'sik-1', name: 'Anna Muster' })],
@@ -55,6 +57,28 @@ describe('listConnections', () => {
       'canton',
       'place',
     ]);
+  });
+
+  it('begins with other versions, then sheets of the series', async () => {
+    const connections = await listConnectionsTo([
+      SHARED_FIELDS,
+      { ...SHARED_FIELDS, seriesKey: 'series', seriesIndex: 3 },
+      { ...SHARED_FIELDS, ...GROUP_FIELDS, seriesIndex: 5 },
+    ]);
+
+    expect(connections.map(({ work, reason }) => [work.id, reason.type])).toEqual([
+      ['nb-2', 'version'],
+      ['nb-1', 'series'],
+      ['nb-0', 'place'],
+    ]);
+  });
+
+  it('lists the four nearest sheets of a series in their order', async () => {
+    const connections = await listConnectionsTo(
+      [9, 6, 5, 3, 2, 0].map((seriesIndex) => ({ seriesKey: 'series', seriesIndex })),
+    );
+
+    expect(connections.map(({ work }) => work.id)).toEqual(['nb-4', 'nb-3', 'nb-2', 'nb-1']);
   });
 
   it('prefers bundled works, then titled ones', async () => {

@@ -10,9 +10,16 @@ import { getWorkSummaries } from './workRepository';
 const CONNECTION_COUNT = 12;
 /** Leaves room for the other reasons when a work has many artists or themes. */
 const MAX_REASONS_PER_TYPE = 2;
+const MAX_VERSION_COUNT = 6;
+const MAX_SHEET_COUNT = 4;
+
+interface Candidate {
+  id: string;
+  reason: ConnectionReason;
+}
 
 interface Relation {
-  reason: ConnectionReason;
+  reason: Exclude<ConnectionReason, { type: 'version' | 'series' }>;
   /** The parameter of the condition for `reason.type`. */
   parameter: SqlValue;
 }
@@ -53,7 +60,31 @@ async function listRelatedIds(
   return rows.map((row) => row.id);
 }
 
-/** Lists up to 12 other works with alternating reasons, preferring bundled and titled ones. */
+/** Lists other versions of the view, then the nearest sheets of the series in their order. */
+async function listSiblings(
+  database: SqlExecutor,
+  { id, viewKey, seriesKey, seriesIndex = 0 }: WorkDetail,
+): Promise<Candidate[]> {
+  const versions = await database.query<{ id: string }>(
+    'SELECT id FROM works WHERE view_key = ? AND id != ? ORDER BY position LIMIT ?',
+    [viewKey ?? null, id, MAX_VERSION_COUNT],
+  );
+  const sheets = await database.query<{ id: string }>(
+    `SELECT id FROM (SELECT id, series_index FROM works WHERE series_key = ? AND id != ?
+                     ORDER BY abs(series_index - ?), series_index LIMIT ?)
+     ORDER BY series_index`,
+    [seriesKey ?? null, id, seriesIndex, MAX_SHEET_COUNT],
+  );
+  return [
+    ...versions.map((row): Candidate => ({ id: row.id, reason: { type: 'version' } })),
+    ...sheets.map((row): Candidate => ({ id: row.id, reason: { type: 'series' } })),
+  ];
+}
+
+/**
+ * Lists up to 12 other works: versions and sheets of the series, then works with alternating
+ * reasons, preferring bundled and titled ones.
+ */
 export async function listConnections(
   database: SqlExecutor,
   work: WorkDetail,
@@ -65,12 +96,17 @@ export async function listConnections(
       return ids.map((id) => ({ id, reason: relation.reason }));
     }),
   );
+  const reasons = new Map<string, ConnectionReason>();
+  for (const { id, reason } of await listSiblings(database, work)) {
+    if (!reasons.has(id)) reasons.set(id, reason);
+  }
   const candidates = interleaveGroups(
-    groups.flat(),
+    groups.flat().filter(({ id }) => !reasons.has(id)),
     ({ reason }) => reason,
     ({ id }) => id,
-  ).slice(0, CONNECTION_COUNT);
-  const reasons = new Map(candidates.map(({ id, reason }) => [id, reason]));
+  ).slice(0, CONNECTION_COUNT - reasons.size);
+  for (const { id, reason } of candidates) reasons.set(id, reason);
+
   const relatedWorks = await getWorkSummaries(database, [...reasons.keys()]);
   return relatedWorks.flatMap((relatedWork) => {
     const reason = reasons.get(relatedWork.id);

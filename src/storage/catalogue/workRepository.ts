@@ -15,6 +15,7 @@ export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
   'artistName',
   'date',
   'canton',
+  'journey',
   'source',
   'institutionId',
   'shelfMark',
@@ -71,7 +72,11 @@ export async function selectWorkSummaries(
     `SELECT ${WORK_SUMMARY_COLUMNS} ${fromClause}`,
     parameters,
   );
-  return rows.map((row) => ({ ...row, date: JSON.parse(row.date ?? 'null') as WorkDate | null }));
+  return rows.map((row) => ({
+    ...row,
+    date: JSON.parse(row.date ?? 'null') as WorkDate | null,
+    journey: row.journey ?? undefined,
+  }));
 }
 
 /** Returns the works in the order of `ids`. An id that is not in the catalogue is omitted. */

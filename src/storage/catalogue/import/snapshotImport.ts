@@ -24,11 +24,16 @@ export async function replaceWorks(
   }
   await transaction.execute(
     `INSERT INTO works (position, id, kind, canton, colour, place_id, century_mask, theme_mask,
-       browse_tier, title_word_count, source, institution_id)
+       browse_tier, title_word_count, source, institution_id, first_year, last_year, month, day,
+       country, journey, view_key, series_key, series_index)
      SELECT position, record ->> '$.id', record ->> '$.kind', record ->> '$.canton',
        record ->> '$.colour', record ->> '$.placeId', record ->> '$.centuryMask',
        record ->> '$.themeMask', record ->> '$.browseTier', record ->> '$.titleWordCount',
-       record ->> '$.source', record ->> '$.institutionId'
+       record ->> '$.source', record ->> '$.institutionId', record ->> '$.date.year',
+       coalesce(record ->> '$.date.end.year', record ->> '$.date.year'),
+       record ->> '$.date.month', record ->> '$.date.day', record ->> '$.country',
+       record ->> '$.journey', record ->> '$.viewKey', record ->> '$.seriesKey',
+       record ->> '$.seriesIndex'
      FROM work_records`,
   );
   await transaction.execute(

@@ -9,7 +9,12 @@ import { type CorrectedRows, selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
 import { buildWorkFilterSql } from './workFilterSql';
 
-export type CountedFilterName = 'century' | 'canton' | 'colour' | 'theme';
+export type CountedFilterName = Exclude<
+  keyof WorkFilters,
+  'artistId' | 'placeId' | 'holderPlaceId'
+>;
+
+const DECADES = Array.from({ length: CENTURIES.length * 10 }, (_, index) => index * 10);
 
 /** For the filters of which a work can have several values: the bit of each option. */
 const OPTION_MASKS = {
@@ -33,20 +38,43 @@ async function selectWithoutFilter<Row>(
 }
 
 function buildCountStatement(filterName: CountedFilterName, filter: SqlFragment): SqlFragment {
-  if (filterName === 'canton' || filterName === 'colour') {
-    return {
-      sql: `SELECT ${filterName} AS option, count(*) AS workCount
-            ${filter.sql} AND option IS NOT NULL GROUP BY option`,
-      parameters: filter.parameters,
-    };
+  switch (filterName) {
+    case 'canton':
+    case 'colour':
+    case 'country':
+    case 'journey':
+      return {
+        sql: `SELECT ${filterName} AS option, count(*) AS workCount
+              ${filter.sql} AND option IS NOT NULL GROUP BY option`,
+        parameters: filter.parameters,
+      };
+    case 'century':
+    case 'theme':
+      return {
+        sql: `SELECT key AS option, sum(work_count) AS workCount
+              FROM (SELECT ${filterName}_mask AS mask, count(*) AS work_count
+                    ${filter.sql} AND mask != 0 GROUP BY mask)
+              JOIN json_each(?) ON mask & value GROUP BY option`,
+        parameters: [...filter.parameters, JSON.stringify(OPTION_MASKS[filterName])],
+      };
+    case 'decade':
+      return {
+        sql: `SELECT value AS option, sum(work_count) AS workCount
+              FROM (SELECT first_year / 10 * 10 AS first_decade, last_year / 10 * 10 AS last_decade,
+                      count(*) AS work_count
+                    ${filter.sql} GROUP BY first_decade, last_decade)
+              JOIN json_each(?) ON value BETWEEN first_decade AND last_decade GROUP BY option`,
+        parameters: [...filter.parameters, JSON.stringify(DECADES)],
+      };
+    case 'holderId':
+      return {
+        sql: `SELECT value AS option, sum(work_count) AS workCount
+              FROM (SELECT json_array(institution_id, source) AS holder_ids, count(*) AS work_count
+                    ${filter.sql} GROUP BY institution_id, source)
+              JOIN json_each(holder_ids) ON value IS NOT NULL GROUP BY option`,
+        parameters: filter.parameters,
+      };
   }
-  return {
-    sql: `SELECT key AS option, sum(work_count) AS workCount
-          FROM (SELECT ${filterName}_mask AS mask, count(*) AS work_count
-                ${filter.sql} AND mask != 0 GROUP BY mask)
-          JOIN json_each(?) ON mask & value GROUP BY option`,
-    parameters: [...filter.parameters, JSON.stringify(OPTION_MASKS[filterName])],
-  };
 }
 
 /** Counts works by option, under the text and the other filters. Empty options are absent. */

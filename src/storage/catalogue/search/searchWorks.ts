@@ -1,6 +1,7 @@
+import { JOURNEY_IDS } from '../../../domain/catalogue/annotations/journey';
 import type { WorkSummary } from '../../../domain/catalogue/work';
 import type { SearchTerm } from '../../../domain/search/searchTerms';
-import type { ResultPage, WorkQuery } from '../../../domain/search/workQuery';
+import type { ResultPage, WorkOrder, WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import { selectWorkSummaries } from '../workRepository';
 import { buildMatchTier } from './matchExpression';
@@ -8,31 +9,34 @@ import { selectPositionPage } from './resultPage';
 import type { SqlFragment } from './sqlFragment';
 import { buildWorkFilterSql } from './workFilterSql';
 
+const JOURNEY_INDEX = `CASE journey
+  ${JOURNEY_IDS.map((id, index) => `WHEN '${id}' THEN ${index}`).join(' ')} END`;
+
+/** The sort keys that precede relevance. Works without the sorted value are last. */
+const SORT_KEYS: Record<WorkOrder, string[]> = {
+  relevance: [],
+  oldest: ['first_year NULLS LAST', 'month', 'day', 'last_year'],
+  newest: ['first_year DESC', 'month DESC', 'day DESC', 'last_year DESC'],
+  journey: [`${JOURNEY_INDEX} NULLS LAST`, 'first_year NULLS LAST', 'month', 'day', 'works.id'],
+};
+
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
-  const filter = buildWorkFilterSql(terms, query);
-  if (terms.length === 0 && query.leadingWorkIds?.length) {
-    return {
-      sql: `SELECT position ${filter.sql}
-            ORDER BY works.id NOT IN (SELECT value FROM json_each(?)), position`,
-      parameters: [...filter.parameters, JSON.stringify(query.leadingWorkIds)],
-    };
+  const { sql, parameters } = buildWorkFilterSql(terms, query);
+  const sortKeys = [...SORT_KEYS[query.order ?? 'relevance']];
+  if (terms.length > 0) {
+    // Within a tier, bundled works are first, then titles with as many words as the query.
+    const tier = buildMatchTier('work_search', terms);
+    sortKeys.push(tier.sql, 'browse_tier', 'title_word_count != ?');
+    parameters.push(...tier.parameters, terms.length);
+  } else if (query.leadingWorkIds?.length) {
+    sortKeys.unshift('works.id NOT IN (SELECT value FROM json_each(?))');
+    parameters.push(JSON.stringify(query.leadingWorkIds));
   }
-  if (terms.length === 0) {
-    return {
-      sql: `SELECT position ${filter.sql} ORDER BY position`,
-      parameters: filter.parameters,
-    };
-  }
-  // Within a tier, bundled works are first, then titles with as many words as the query.
-  const tier = buildMatchTier('work_search', terms);
-  return {
-    sql: `SELECT position ${filter.sql}
-          ORDER BY ${tier.sql}, browse_tier, title_word_count != ?, position`,
-    parameters: [...filter.parameters, ...tier.parameters, terms.length],
-  };
+  sortKeys.push('position');
+  return { sql: `SELECT position ${sql} ORDER BY ${sortKeys.join(', ')}`, parameters };
 }
 
-/** Returns the best matches first, and equal ones in browse order: bundled first, untitled last. */
+/** Sorts by `query.order`, then by match quality, then in browse order: bundled first, untitled last. */
 export async function searchWorks(
   database: SqlExecutor,
   query: WorkQuery,

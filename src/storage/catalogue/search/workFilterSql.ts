@@ -11,7 +11,10 @@ export const WORK_CONDITIONS = {
   kind: 'works.kind = ?',
   artist: 'works.position IN (SELECT work_position FROM work_artists WHERE artist_id = ?)',
   century: 'works.century_mask & ?',
+  decade: '? BETWEEN works.first_year / 10 * 10 AND works.last_year',
   canton: 'works.canton = ?',
+  country: 'works.country = ?',
+  journey: 'works.journey = ?',
   colour: 'works.colour = ?',
   theme: 'works.theme_mask & ?',
   place: `works.place_id IN (${buildPlaceIdsQuery('(SELECT ? AS value)')})`,
@@ -37,6 +40,10 @@ export function buildWorkFilterSql(
   if (filters.artistId) addCondition(WORK_CONDITIONS.artist, filters.artistId);
   if (filters.century) addCondition(WORK_CONDITIONS.century, buildCenturyMask([filters.century]));
   if (filters.canton) addCondition(WORK_CONDITIONS.canton, filters.canton);
+  if (filters.decade) addCondition(WORK_CONDITIONS.decade, filters.decade);
+  if (filters.country) addCondition(WORK_CONDITIONS.country, filters.country);
+  if (filters.journey) addCondition(WORK_CONDITIONS.journey, filters.journey);
+  if (filters.placeId) addCondition(WORK_CONDITIONS.place, filters.placeId);
   if (filters.colour) addCondition(WORK_CONDITIONS.colour, filters.colour);
   if (filters.theme) addCondition(WORK_CONDITIONS.theme, buildThemeMask([filters.theme]));
   if (filters.holderId) addCondition(WORK_CONDITIONS.holder, filters.holderId);
