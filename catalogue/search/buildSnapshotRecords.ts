@@ -5,13 +5,14 @@ import type { Work } from '../../src/domain/catalogue/work';
 import { interleaveGroups } from '../../src/domain/interleaveGroups';
 import { buildCenturyMask, buildThemeMask } from '../../src/domain/search/filterMasks';
 import { buildPlaceSearchText } from '../../src/domain/search/placeSearchText';
-import { buildSearchText } from '../../src/domain/search/searchText';
+import { type SearchFields, buildSearchText } from '../../src/domain/search/searchText';
 import type {
   SnapshotArtist,
   SnapshotPlace,
   SnapshotWork,
 } from '../../src/domain/search/snapshotRecords';
 import { splitKeywords } from '../../src/domain/search/words';
+import { countValues } from '../countValues';
 import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { listWorkCenturies } from './workCenturies';
@@ -37,20 +38,10 @@ function getBrowseTier(work: Work): number {
   return work.title === '' ? 2 : 1;
 }
 
-function buildWorkRecords({
-  works,
-  artists,
-  institutions,
-  gazetteer,
-  themeSearchTerms,
-}: CatalogueRecords): SnapshotWork[] {
+function buildWorkRecords(records: CatalogueRecords): SnapshotWork[] {
+  const { works, artists } = records;
   const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
-  const buildWorkSearchText = createWorkSearchTextBuilder(
-    works,
-    gazetteer,
-    themeSearchTerms,
-    institutions,
-  );
+  const buildWorkSearchText = createWorkSearchTextBuilder(records);
 
   // Interleaved, so that no series with one title fills a whole page.
   return interleaveGroups(works, (work) => work.title)
@@ -63,28 +54,25 @@ function buildWorkRecords({
         titleWordCount: new Set(splitKeywords(work.title)).size,
         centuryMask: buildCenturyMask(listWorkCenturies(work, workArtists)),
         themeMask: buildThemeMask(work.themes),
-        ...buildWorkSearchText(work, workArtists),
+        ...buildWorkSearchText(work),
       };
     })
     .sort((first, second) => first.browseTier - second.browseTier);
 }
 
+export function getArtistSearchFields({ name, otherNames, places }: Artist): SearchFields {
+  return { names: [], personNames: [name], aliases: otherNames, context: places };
+}
+
 function buildArtistRecords({ works, artists }: CatalogueRecords): SnapshotArtist[] {
-  const workCounts = new Map<string, number>();
-  for (const artistId of works.flatMap((work) => work.artistIds)) {
-    workCounts.set(artistId, (workCounts.get(artistId) ?? 0) + 1);
-  }
+  const workCounts = countValues(works.flatMap((work) => work.artistIds));
   const collator = new Intl.Collator('de');
 
   return artists
     .map((artist) => ({
       ...artist,
       workCount: workCounts.get(artist.id) ?? 0,
-      ...buildSearchText({
-        names: [artist.name],
-        aliases: artist.otherNames,
-        context: artist.places,
-      }),
+      ...buildSearchText(getArtistSearchFields(artist)),
     }))
     .sort(
       (first, second) =>

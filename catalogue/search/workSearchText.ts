@@ -1,6 +1,7 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Institution } from '../../src/domain/catalogue/institution';
+import type { Place } from '../../src/domain/catalogue/place';
 import type { Work } from '../../src/domain/catalogue/work';
 import { isHoldingCollectionId, WORK_SOURCES } from '../../src/domain/catalogue/workSource';
 import {
@@ -18,6 +19,7 @@ import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
 
+const MAX_SEARCH_YEAR_COUNT = 5;
 const VOCABULARIES = [deVocabulary, enVocabulary, frVocabulary, itVocabulary];
 
 /** One name is enough, as the vocabulary adds those in the other languages. */
@@ -47,52 +49,72 @@ function listVocabularyLabels({ themes, materials = [], genres = [] }: Work): st
   ]);
 }
 
-export function getWorkSearchFields(
-  work: Work,
-  artists: readonly Artist[],
-  themeSearchTerms: ThemeSearchTerms,
-): Required<SearchFields> {
-  return {
-    names: [work.title, ...Object.values(work.labels ?? {})],
-    personNames: artists.map((artist) => artist.name),
-    aliases: [
-      ...artists.flatMap((artist) => artist.otherNames.map(getSurname)),
-      ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
-      WORK_SOURCES[work.source].searchAlias ?? '',
-    ],
-    context: [
-      work.catalogueText,
-      ...listVocabularyLabels(work),
-      work.canton ? CANTON_NAMES[work.canton] : '',
-      // The technique of a photograph says only how it is mounted.
-      work.kind === 'artwork' ? work.technique : '',
-      String(work.date?.year ?? ''),
-      work.shelfMark,
-    ],
+/** A work dated 1936–1938 is also found by 1937. A long range contributes only its first year. */
+function listSearchYears({ date }: Work): number[] {
+  if (!date) return [];
+  const yearCount = (date.end?.year ?? date.year) - date.year + 1;
+  const length = yearCount <= MAX_SEARCH_YEAR_COUNT ? yearCount : 1;
+  return Array.from({ length }, (_, index) => date.year + index);
+}
+
+/** The records that a work refers to. */
+interface RelatedRecords {
+  artists: readonly Artist[];
+  places: readonly Place[];
+  institutions: readonly Institution[];
+  themeSearchTerms: ThemeSearchTerms;
+}
+
+/** Returns a function that lists every text by which a work is found. */
+export function createWorkSearchFieldReader({
+  artists,
+  places,
+  institutions,
+  themeSearchTerms,
+}: RelatedRecords): (work: Work) => Required<SearchFields> {
+  const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
+  const placesById = new Map(places.map((place) => [place.id, place]));
+  const institutionNames = new Map(institutions.map(({ id, name }) => [id, name]));
+
+  return (work) => {
+    const workArtists = work.artistIds.flatMap((artistId) => artistsById.get(artistId) ?? []);
+    return {
+      names: [work.title, ...Object.values(work.labels ?? {})],
+      personNames: workArtists.map((artist) => artist.name),
+      aliases: [
+        ...workArtists.flatMap((artist) => artist.otherNames.map(getSurname)),
+        ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
+        WORK_SOURCES[work.source].searchAlias ?? '',
+      ],
+      context: [
+        work.catalogueText,
+        ...listVocabularyLabels(work),
+        placesById.get(work.placeId ?? '')?.municipality ?? '',
+        work.canton ? CANTON_NAMES[work.canton] : '',
+        // The technique of a photograph says only how it is mounted.
+        work.kind === 'artwork' ? work.technique : '',
+        ...listSearchYears(work).map(String),
+        work.shelfMark,
+        // "Schweizerische Nationalbibliothek" would make every print and photograph match "Schweiz".
+        isHoldingCollectionId(work.source)
+          ? ''
+          : (institutionNames.get(work.institutionId ?? '') ?? ''),
+      ],
+    };
   };
 }
 
-/** Returns a function that builds the search text of any of `works`. */
+/** Returns a function that builds the search text of any of `records.works`. */
 export function createWorkSearchTextBuilder(
-  works: readonly Work[],
-  gazetteer: Gazetteer,
-  themeSearchTerms: ThemeSearchTerms,
-  institutions: readonly Institution[],
-): (work: Work, artists: readonly Artist[]) => SearchText {
-  const nouns = collectNouns(works);
-  const findGazetteerAliases = createGazetteerAliasFinder(gazetteer);
-  const institutionNames = new Map<string | null, string>(
-    institutions.map(({ id, name }) => [id, name]),
-  );
+  records: RelatedRecords & { works: readonly Work[]; gazetteer: Gazetteer },
+): (work: Work) => SearchText {
+  const nouns = collectNouns(records.works);
+  const findGazetteerAliases = createGazetteerAliasFinder(records.gazetteer);
+  const readSearchFields = createWorkSearchFieldReader(records);
 
-  return (work, artists) => {
-    const fields = getWorkSearchFields(work, artists, themeSearchTerms);
+  return (work) => {
+    const fields = readSearchFields(work);
     const aliases = [...fields.aliases, ...findGazetteerAliases(work)];
-    // "Schweizerische Nationalbibliothek" would make every print and photograph match "Schweiz".
-    const holderName = isHoldingCollectionId(work.source)
-      ? ''
-      : institutionNames.get(work.institutionId);
-    const context = [...fields.context, holderName ?? ''];
-    return buildSearchText({ ...fields, aliases, context }, nouns);
+    return buildSearchText({ ...fields, aliases }, nouns);
   };
 }

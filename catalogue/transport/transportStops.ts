@@ -55,16 +55,17 @@ export function readTransportStops(files: SourceFiles): SourceTransportStop[] {
   });
 }
 
-/** A railway station is also found by its town's name in other languages: `Genf`, `Geneva`. */
-function buildStopSearchText({ name, mode }: TransportStop): string {
+/**
+ * The first word, which is mostly the town, ranks above the others. A railway station is also found
+ * by its town's name in other languages: `Genf`, `Geneva`.
+ */
+function buildStopSearchText({ name, mode }: TransportStop): [string, string] {
+  const spellings = [splitWords(name), splitTransliteratedWords(name)];
   const aliases =
     mode === 'train' ? buildSearchText({ names: [name], context: [] }).searchAliases : '';
-  const words = new Set([
-    ...splitWords(name),
-    ...splitTransliteratedWords(name),
-    ...splitWords(aliases),
-  ]);
-  return [...words].join(' ');
+  const firstWords = spellings.flatMap((words) => words.slice(0, 1));
+  const otherWords = [...spellings.flatMap((words) => words.slice(1)), ...splitWords(aliases)];
+  return [[...new Set(firstWords)].join(' '), [...new Set(otherWords)].join(' ')];
 }
 
 /** Orders the stops by mode and then by the length of their name, so a town's station comes first. */
@@ -83,6 +84,6 @@ export function buildSnapshotTransportStops(
       stop.mode,
       stop.lat,
       stop.lon,
-      buildStopSearchText(stop),
+      ...buildStopSearchText(stop),
     ]);
 }

@@ -6,12 +6,15 @@ import {
   importTransportStops,
   searchTransportStops,
 } from '../storage/catalogue/places/transportStopRepository';
+import type { CorrectedRows } from '../storage/catalogue/search/spellingCorrection';
 import { useCatalogueQuery } from './catalogueQuery';
 
 /** Searches all public transport stops offline. The first call imports them. */
-export function useTransportStopSearchQuery(text: string): UseQueryResult<TransportStop[]> {
+export function useTransportStopSearchQuery(
+  text: string,
+): UseQueryResult<CorrectedRows<TransportStop>> {
   const { snapshot } = useServices();
-  return useCatalogueQuery<TransportStop[]>(
+  return useCatalogueQuery<CorrectedRows<TransportStop>>(
     ['transportStopSearch', text],
     async (catalogue) => {
       await importTransportStops(catalogue, snapshot);

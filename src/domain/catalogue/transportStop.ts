@@ -25,5 +25,6 @@ export type SnapshotTransportStop = [
   mode: TransportMode,
   lat: number,
   lon: number,
-  searchText: string,
+  searchName: string,
+  searchAliases: string,
 ];

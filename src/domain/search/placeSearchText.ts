@@ -1,6 +1,6 @@
 import type { CantonCode } from '../catalogue/canton';
 import type { Place, PlaceCategory } from '../catalogue/place';
-import { buildSearchText, type SearchText } from './searchText';
+import { type SearchFields, buildSearchText, type SearchText } from './searchText';
 
 // The vocabulary translates the values of both tables into the other languages.
 
@@ -27,10 +27,9 @@ const CATEGORY_NAMES: Partial<Record<PlaceCategory, string>> = {
   archaeology: 'Archäologie',
 };
 
-/** Shared by the build and the refresh, so bundled and refreshed places are indexed identically. */
-export function buildPlaceSearchText(place: Place): SearchText {
+export function getPlaceSearchFields(place: Place): SearchFields {
   const { name, alternativeNames, municipality, canton, categories } = place;
-  return buildSearchText({
+  return {
     names: [name],
     aliases: alternativeNames,
     context: [
@@ -38,5 +37,10 @@ export function buildPlaceSearchText(place: Place): SearchText {
       CANTON_NAMES[canton] ?? '',
       ...categories.map((category) => CATEGORY_NAMES[category] ?? ''),
     ],
-  });
+  };
+}
+
+/** Shared by the build and the refresh, so bundled and refreshed places are indexed identically. */
+export function buildPlaceSearchText(place: Place): SearchText {
+  return buildSearchText(getPlaceSearchFields(place));
 }

@@ -34,8 +34,7 @@ export const PLACE_SCHEMA_STATEMENTS = [
     name TEXT NOT NULL,
     mode TEXT NOT NULL,
     lat REAL NOT NULL,
-    lon REAL NOT NULL,
-    search_text TEXT NOT NULL
+    lon REAL NOT NULL
   ) STRICT`,
   'CREATE INDEX transport_stops_by_location ON transport_stops (lat, lon)',
   PLACE_SEARCH_INDEX_STATEMENT,

@@ -19,9 +19,13 @@ async function openStopDatabase() {
   return database;
 }
 
+async function searchStops(database, text) {
+  return (await searchTransportStops(database, text)).rows;
+}
+
 describe('searchTransportStops', () => {
   it('ranks names that begin with the text first, and among them stations', async () => {
-    const stops = await searchTransportStops(await openStopDatabase(), 'grün');
+    const stops = await searchStops(await openStopDatabase(), 'grün');
 
     expect(stops.map((stop) => stop.name)).toEqual([
       'Grünau Hauptbahnhof',
@@ -30,20 +34,23 @@ describe('searchTransportStops', () => {
     ]);
   });
 
-  it.each(['GRUNAU po', 'gruenau post', 'post, grünau'])('finds a stop by "%s"', async (text) => {
-    expect(await searchTransportStops(await openStopDatabase(), text)).toMatchObject([
-      { name: 'Grünau, Post' },
-    ]);
-  });
+  it.each(['GRUNAU po', 'gruenau post', 'post, grünau', 'grünua post'])(
+    'finds a stop by "%s"',
+    async (text) => {
+      expect(await searchStops(await openStopDatabase(), text)).toMatchObject([
+        { name: 'Grünau, Post' },
+      ]);
+    },
+  );
 
   it("finds a station by its town's name in another language", async () => {
-    expect(await searchTransportStops(await openStopDatabase(), 'Geneva')).toMatchObject([
+    expect(await searchStops(await openStopDatabase(), 'Geneva')).toMatchObject([
       { name: 'Genève' },
     ]);
   });
 
   it.each(['', '%', "x' OR 1 --", 'nau'])('finds nothing for "%s"', async (text) => {
-    expect(await searchTransportStops(await openStopDatabase(), text)).toEqual([]);
+    expect(await searchStops(await openStopDatabase(), text)).toEqual([]);
   });
 });
 
@@ -56,7 +63,7 @@ describe('importTransportStops', () => {
       importTransportStops(database, SNAPSHOT),
     ]);
 
-    expect(await searchTransportStops(database, 'post')).toHaveLength(1);
+    expect(await searchStops(database, 'post')).toHaveLength(1);
   });
 
   it('replaces the stops after a new snapshot was imported', async () => {
@@ -66,6 +73,6 @@ describe('importTransportStops', () => {
 
     await importTransportStops(database, createFakeSnapshot({ transportStops: [stop] }));
 
-    expect(await searchTransportStops(database, 'grünau')).toEqual([stop]);
+    expect(await searchStops(database, 'grünau')).toEqual([stop]);
   });
 });

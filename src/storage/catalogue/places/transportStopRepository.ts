@@ -2,48 +2,56 @@ import { TRANSPORT_STOPS_FILE_NAME } from '../../../domain/catalogue/snapshot';
 import type { NearestStop, TransportStop } from '../../../domain/catalogue/transportStop';
 import type { Coordinates } from '../../../domain/map/coordinates';
 import { selectNearestStop, STOP_RANGE_DEGREES } from '../../../domain/places/nearestStop';
-import { splitWords } from '../../../domain/search/words';
 import type { CatalogueSnapshot } from '../../../services/catalogueSnapshot';
-import type { SqlExecutor } from '../../database';
+import type { Database, SqlExecutor } from '../../database';
+import { updateIndexedWords } from '../search/indexedWords';
+import { buildMatchExpression, buildMatchTier } from '../search/matchExpression';
+import { type CorrectedRows, selectWithCorrection } from '../search/spellingCorrection';
 
 const MAX_RESULT_COUNT = 30;
-/** No stop's name has more words, and SQLite limits the depth of an expression. */
-const MAX_WORD_COUNT = 12;
-const SELECT_STOPS = 'SELECT number, name, mode, lat, lon FROM transport_stops';
+const STOP_COLUMNS = 'number, transport_stops.name, mode, lat, lon';
 
 /** Imports the stops unless they are present. Only their users call it, so no launch waits for it. */
-export async function importTransportStops(
-  database: SqlExecutor,
+export function importTransportStops(
+  database: Database,
   snapshot: Pick<CatalogueSnapshot, 'readFile'>,
 ): Promise<void> {
-  const rows = await database.query('SELECT 1 FROM transport_stops LIMIT 1');
-  if (rows.length > 0) return;
-  // The file is an array of `SnapshotTransportStop`. A concurrent call inserts the same positions.
-  await database.execute(
-    `INSERT OR IGNORE INTO transport_stops (position, number, name, mode, lat, lon, search_text)
-     SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-       ' ' || (value ->> 5) || ' '
-     FROM jsonb_each(?)`,
-    [await snapshot.readFile(TRANSPORT_STOPS_FILE_NAME)],
-  );
+  return database.runTransaction(async (transaction) => {
+    const rows = await transaction.query('SELECT 1 FROM transport_stops LIMIT 1');
+    if (rows.length > 0) return;
+    // The file is an array of `SnapshotTransportStop`.
+    const stopsJson = await snapshot.readFile(TRANSPORT_STOPS_FILE_NAME);
+    await transaction.execute(
+      `INSERT INTO transport_stops (position, number, name, mode, lat, lon)
+       SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
+       FROM jsonb_each(?)`,
+      [stopsJson],
+    );
+    await transaction.execute("INSERT INTO stop_search (stop_search) VALUES ('delete-all')");
+    await transaction.execute(
+      `INSERT INTO stop_search (rowid, name, aliases)
+       SELECT key, value ->> 5, value ->> 6 FROM jsonb_each(?)`,
+      [stopsJson],
+    );
+    await updateIndexedWords(transaction, 'stop_search');
+  });
 }
 
-/**
- * Returns the stops in whose name each word of `text` begins a word. Names that begin with `text`
- * come first, and among them the railway stations. Blank text matches nothing.
- */
-export async function searchTransportStops(
+/** Returns the best matches, and of equal ones the railway stations first. Blank text has none. */
+export function searchTransportStops(
   database: SqlExecutor,
   text: string,
-): Promise<TransportStop[]> {
-  // The words have only letters and digits, so they contain no LIKE wildcard.
-  const words = splitWords(text).slice(0, MAX_WORD_COUNT);
-  if (words.length === 0) return [];
-  return database.query<TransportStop>(
-    `${SELECT_STOPS} WHERE ${words.map(() => 'search_text LIKE ?').join(' AND ')}
-     ORDER BY search_text LIKE ? DESC, position LIMIT ?`,
-    [...words.map((word) => `% ${word}%`), ` ${words.join(' ')}%`, MAX_RESULT_COUNT],
-  );
+): Promise<CorrectedRows<TransportStop>> {
+  return selectWithCorrection(database, 'stop_search', text, async (terms) => {
+    if (terms.length === 0) return [];
+    const tier = buildMatchTier('stop_search', terms);
+    return database.query<TransportStop>(
+      `SELECT ${STOP_COLUMNS}
+       FROM stop_search CROSS JOIN transport_stops ON position = +stop_search.rowid
+       WHERE stop_search MATCH ? ORDER BY ${tier.sql}, position LIMIT ?`,
+      [buildMatchExpression(terms), ...tier.parameters, MAX_RESULT_COUNT],
+    );
+  });
 }
 
 export async function findNearestStop(
@@ -55,7 +63,7 @@ export async function findNearestStop(
     location[axis] + STOP_RANGE_DEGREES[axis],
   ]);
   const stops = await database.query<TransportStop>(
-    `${SELECT_STOPS} WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?`,
+    `SELECT ${STOP_COLUMNS} FROM transport_stops WHERE lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?`,
     bounds,
   );
   return selectNearestStop(location, stops);

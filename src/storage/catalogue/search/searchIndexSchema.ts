@@ -1,6 +1,6 @@
 import { NAME_SCHEMA_STATEMENTS } from './nameLookup';
 
-const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search'] as const;
+const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search', 'stop_search'] as const;
 
 export type SearchIndexName = (typeof SEARCH_INDEX_NAMES)[number];
 
@@ -13,10 +13,11 @@ const INDEX_DEFINITION =
 export const PLACE_SEARCH_INDEX_STATEMENT = `
   CREATE VIRTUAL TABLE place_search USING fts5(place_id UNINDEXED, ${INDEX_DEFINITION})`;
 
-/** In the indexes of works and artists, `rowid` is the record's `position`. */
+/** In the indexes of works, artists and transport stops, `rowid` is the record's `position`. */
 export const SEARCH_INDEX_STATEMENTS = [
   `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   `CREATE VIRTUAL TABLE artist_search USING fts5(${INDEX_DEFINITION}, content = '')`,
+  `CREATE VIRTUAL TABLE stop_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   ...SEARCH_INDEX_NAMES.flatMap((indexName) => [
     `CREATE VIRTUAL TABLE ${indexName}_vocab USING fts5vocab(${indexName}, row)`,
     `CREATE TABLE ${indexName}_words (word TEXT PRIMARY KEY, record_count INTEGER) WITHOUT ROWID`,

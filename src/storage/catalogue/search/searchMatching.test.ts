@@ -30,25 +30,21 @@ async function searchRecords(database: Database, recordType: string, text: strin
   return { ids: items.map((item) => item.id), correctedText };
 }
 
-describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
-  async function searchNames(names: string[], text: string) {
+function createNameSearch(recordType: string) {
+  return async (names: string[], text: string) => {
     const database = await openCatalogueWithNames(names);
     const { ids, correctedText } = await searchRecords(database, recordType, text);
     return { names: ids.map((id) => names[Number(id.split('-')[1])]), correctedText };
-  }
+  };
+}
+
+describe.each(['works', 'places'])('vocabulary of %s', (recordType) => {
+  const searchNames = createNameSearch(recordType);
 
   it.each([
-    ['zurich', 'Zürich'],
-    ['zuerich', 'Zürich'],
-    ['ZÜRICH', 'Zürich'],
-    ['Zu\u0308rich', 'Zürich'],
-    ['Öschinen', 'Oeschinen'],
-    ['schloß', 'Schloss'],
-    ['coeur', 'Sacré-Cœur'],
     ['St. Gallen', 'Sankt Gallen'],
     ['st-gall', 'Sankt Gallen'],
     ['saint maurice', 'St-Maurice'],
-    ["chateau d'oex", "Château-d'Oex"],
     ['Geneva', 'Genf'],
     ['Ginevra', 'Vue de Genève'],
     ['Genf', 'Genève'],
@@ -59,6 +55,38 @@ describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
     ['thunersee', 'Thuner-See'],
     ['gletscher', 'Rheinwaldgletscher'],
     ['simmental', 'Simmenthal'],
+  ])('matches %j to %j without a correction', async (text, name) => {
+    const result = await searchNames(['Hinterwil', name], text);
+
+    expect(result).toEqual({ names: [name], correctedText: null });
+  });
+
+  it('ranks a whole word above an alias, and an alias above a prefix', async () => {
+    const result = await searchNames(['Sittenbild', 'Sion', 'Sitten'], 'sitten');
+
+    expect(result.names).toEqual(['Sitten', 'Sion', 'Sittenbild']);
+  });
+});
+
+it.each([
+  ['Zurigo', 'Maria Zürcher'],
+  ['mountain', 'Fritz Rosenberg'],
+])("does not translate %j into the person's name %j", async (text, name) => {
+  expect((await createNameSearch('artists')([name], text)).names).toEqual([]);
+});
+
+describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
+  const searchNames = createNameSearch(recordType);
+
+  it.each([
+    ['zurich', 'Zürich'],
+    ['zuerich', 'Zürich'],
+    ['ZÜRICH', 'Zürich'],
+    ['Zu\u0308rich', 'Zürich'],
+    ['Öschinen', 'Oeschinen'],
+    ['schloß', 'Schloss'],
+    ['coeur', 'Sacré-Cœur'],
+    ["chateau d'oex", "Château-d'Oex"],
     ['view of lausanne', 'Lausanne'],
     ['lory gabriel', 'Gabriel Lory'],
     ['gabriel lo', 'Gabriel Lory'],
@@ -78,12 +106,6 @@ describe.each(['works', 'artists', 'places'])('search of %s', (recordType) => {
     const result = await searchNames([name], text);
 
     expect(result.names).toEqual([]);
-  });
-
-  it('ranks a whole word above an alias, and an alias above a prefix', async () => {
-    const result = await searchNames(['Sittenbild', 'Sion', 'Sitten'], 'sitten');
-
-    expect(result.names).toEqual(['Sitten', 'Sion', 'Sittenbild']);
   });
 
   it.each([

@@ -213,3 +213,15 @@ describe('searchWorks paging', () => {
     await fc.assert(property, { seed: 1, numRuns: 20 });
   });
 });
+
+it.each([
+  ['a year inside a short range', '1937', { date: { year: 1936, end: { year: 1938 } } }],
+  ['the municipality of its place', 'Veytaux', { placeId: 'kgs-1' }],
+])('finds a work by %s', async (_description, text, fields) => {
+  const database = await openTestCatalogue({
+    works: [buildWork({ id: 'nb-1', ...fields })],
+    places: [buildPlace({ id: 'kgs-1', municipality: 'Veytaux' })],
+  });
+
+  expect(await searchIds(database, { text })).toEqual(['nb-1']);
+});
