@@ -20,7 +20,8 @@ export function validateCatalogue(
   const ids = new Set<string>();
   const problems: string[] = [];
   const recordIds = [...works, ...artists, ...places, ...institutions].map((record) => record.id);
-  for (const id of [...recordIds, ...artists.flatMap((artist) => artist.mergedIds)]) {
+  const mergedIds = [...artists, ...places].flatMap((record) => record.mergedIds);
+  for (const id of [...recordIds, ...mergedIds]) {
     if (ids.has(id)) problems.push(`Duplicate id ${id}`);
     ids.add(id);
   }

@@ -7,11 +7,12 @@ import {
 import { mapInTimeSlices } from '../time/mapInTimeSlices';
 import { findSameSite, hasMuseumName } from './siteMatching';
 
-/** KGS lists many museums as their holdings: "Sammlung des Vindonissa-Museums". */
-const COLLECTION_NAME_PATTERN = /^(Sammlung(en)?|Collections?|Collezion[ei]) /;
+/** "Sammlung des Vindonissa-Museums" names a museum's holdings, not the museum. */
+const HOLDINGS_NAME_PATTERN = /^(Sammlung(en)?|Collections?|Collezion[ei]) /;
 
+/** KGS lists a museum's collection separately from its building. */
 function isCollection(place: Place): boolean {
-  return place.curation === undefined && COLLECTION_NAME_PATTERN.test(place.name);
+  return place.curation === undefined && hasMuseumName(place);
 }
 
 /** A museum's finds can have the type of an excavation. They are joined as a museum. */
@@ -55,10 +56,8 @@ function applyInventoryFacts(site: Place, inventoryPlace: Place): Place {
       site,
     );
   if (hasOpenStreetMapData(site)) {
-    return mergePlaces(
-      isCollection(inventoryPlace) ? { ...inventoryPlace, name } : inventoryPlace,
-      site,
-    );
+    const keepsName = !inventoryPlace.curation && HOLDINGS_NAME_PATTERN.test(inventoryPlace.name);
+    return mergePlaces(keepsName ? { ...inventoryPlace, name } : inventoryPlace, site);
   }
   // The previous name and main category came from the same inventory, so they are outdated.
   const categories = site.categories.slice(1);
@@ -96,10 +95,11 @@ export async function joinInventory(
     joinedSites.set(match, takesId ? applyInventoryFacts(site, place) : mergePlaces(site, place));
   }
 
-  await mapInTimeSlices(
-    inventoryPlaces.filter((place) => !isCollection(place)),
-    joinPlace,
+  // A collection can precede its building in the inventory.
+  const collections: Place[] = [];
+  await mapInTimeSlices(inventoryPlaces, (place) =>
+    isCollection(place) ? collections.push(place) : joinPlace(place),
   );
-  await mapInTimeSlices(inventoryPlaces.filter(isCollection), joinPlace);
+  await mapInTimeSlices(collections, joinPlace);
   return [...joinedSites.values()];
 }
