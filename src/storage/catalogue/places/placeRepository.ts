@@ -13,15 +13,10 @@ import { buildSourceCondition } from './placeWrites';
 
 /** Returns all places, ordered by name without regard to case or accents. */
 export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  // Parsing one JSON text takes less of the JavaScript thread than converting thousands of rows.
-  const [row] = await database.query<{ jsonArray: string }>(
-    `SELECT json_group_array(json_object('id', id, 'category', category,
-       'categories', json(categories), 'name', name, 'municipality', municipality, 'canton', canton,
-       'lat', lat, 'lon', lon, 'isArtMuseum', json(iif(is_art_museum, 'true', 'false')),
-       'prominence', prominence) ORDER BY sort_key, id) AS jsonArray
-     FROM places`,
+  const rows = await database.query<{ summary: string }>(
+    'SELECT summary FROM places ORDER BY sort_key, id',
   );
-  return JSON.parse(row?.jsonArray ?? '[]') as PlaceSummary[];
+  return rows.map((row) => JSON.parse(row.summary) as PlaceSummary);
 }
 
 /**

@@ -1,4 +1,8 @@
-import type { PlaceSourceId, PlaceSourceState } from '../../../domain/catalogue/place';
+import type {
+  PlaceSourceId,
+  PlaceSourceState,
+  PlaceSummary,
+} from '../../../domain/catalogue/place';
 import type { SqlExecutor } from '../../database';
 
 export type PlaceSourceVersion = Omit<PlaceSourceState, 'placeCount'>;
@@ -11,13 +15,26 @@ export function buildSourceCondition(idExpression: string, sourceId: PlaceSource
   return ID_PREFIXES[sourceId].map((prefix) => `${idExpression} GLOB '${prefix}-*'`).join(' OR ');
 }
 
+const SUMMARY_FIELDS: (keyof PlaceSummary)[] = [
+  'id',
+  'category',
+  'categories',
+  'name',
+  'municipality',
+  'canton',
+  'lat',
+  'lon',
+  'isArtMuseum',
+  'prominence',
+];
+
 const INSERT_PLACES = `
-  INSERT INTO places (id, category, categories, name, municipality, canton, lat, lon,
-    is_art_museum, prominence, sort_key, opening_hours, record)
-  SELECT value ->> 'id', value ->> 'category', value ->> 'categories', value ->> 'name',
-    value ->> 'municipality', value ->> 'canton', value ->> 'lat', value ->> 'lon',
-    value ->> 'isArtMuseum', value ->> 'prominence', value ->> 'searchName',
-    value ->> 'openingHours',
+  INSERT INTO places (id, category, name, municipality, canton, lat, lon, prominence, sort_key,
+    opening_hours, summary, record)
+  SELECT value ->> 'id', value ->> 'category', value ->> 'name', value ->> 'municipality',
+    value ->> 'canton', value ->> 'lat', value ->> 'lon', value ->> 'prominence',
+    value ->> 'searchName', value ->> 'openingHours',
+    json_object(${SUMMARY_FIELDS.map((field) => `'${field}', value -> '${field}'`).join(', ')}),
     jsonb_remove(value, '$.searchName', '$.searchAliases', '$.searchContext')`;
 
 const INSERT_SEARCH_TEXT = `
