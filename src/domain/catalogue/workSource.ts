@@ -39,3 +39,8 @@ export function getRecordUrl(work: Work): string {
 export function isHoldingCollectionId(id: string): id is HoldingCollectionId {
   return Object.hasOwn(HOLDING_COLLECTIONS, id);
 }
+
+/** Returns the holder's term for `work.shelfMark`. */
+export function getShelfMarkField({ source }: Work): 'shelfMark' | 'inventoryNumber' {
+  return isHoldingCollectionId(source) ? 'shelfMark' : 'inventoryNumber';
+}

@@ -5,10 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ModelWrittenSection } from '../../components/ModelWrittenSection';
 import type { Artist } from '../../domain/catalogue/artist';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { formatLifeDates } from '../../i18n/workLabels';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { buildSikartUrl } from '../../sources/recordUrls';
-import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/tokens';
@@ -21,7 +19,6 @@ export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
 
   return (
     <View style={styles.profile}>
-      <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
       {artist.bio === '' && !guideSentences && (
         <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
       )}

@@ -4,39 +4,41 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import { WorkGrid } from '../../components/work/WorkGrid';
 import type { Artist } from '../../domain/catalogue/artist';
+import { formatLifeDates } from '../../i18n/workLabels';
 import { useArtistQuery } from '../../queries/artists';
-import { loadNextPage } from '../../queries/catalogueQuery';
-import { useLeadingWorkIds } from '../../queries/images/offlineOrder';
-import { useWorkSearchQuery } from '../../queries/works';
+import { useCatalogueQuery } from '../../queries/catalogueQuery';
+import { getArtistOverview } from '../../storage/catalogue/artistOverview';
 import { EmptyState } from '../../ui/feedback/EmptyState';
-import { Section } from '../../ui/layout/Section';
+import { ScreenTitle } from '../../ui/layout/ScreenTitle';
+import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { ArtistProfile } from './ArtistProfile';
+import { ArtistWithWorks } from './ArtistWithWorks';
+
+function ArtistWithoutWorks({ artist }: { artist: Artist }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
+      <ArtistProfile artist={artist} />
+      <EmptyState icon={Frame} title={t('artist.noWorks')} />
+    </ScrollScreen>
+  );
+}
 
 function ArtistContent({ artist }: { artist: Artist }): ReactNode {
-  const { t } = useTranslation();
-  const leadingWorkIds = useLeadingWorkIds();
-  const worksQuery = useWorkSearchQuery({
-    text: '',
-    filters: { artistId: artist.id },
-    leadingWorkIds,
-  });
+  const overviewQuery = useCatalogueQuery(['artistOverview', artist.id], (catalogue) =>
+    getArtistOverview(catalogue, artist.id),
+  );
   return (
-    <QueryContent query={worksQuery}>
-      {({ items, totalCount }) => (
-        <WorkGrid
-          data={items}
-          onEndReached={() => loadNextPage(worksQuery)}
-          ListHeaderComponent={
-            <>
-              <ArtistProfile artist={artist} />
-              {totalCount > 0 && <Section title={t('common.workCount', { count: totalCount })} />}
-            </>
-          }
-          ListEmptyComponent={<EmptyState icon={Frame} title={t('artist.noWorks')} />}
-        />
-      )}
+    <QueryContent query={overviewQuery}>
+      {(overview) =>
+        overview.workCount > 0 ? (
+          <ArtistWithWorks artist={artist} overview={overview} />
+        ) : (
+          <ArtistWithoutWorks artist={artist} />
+        )
+      }
     </QueryContent>
   );
 }

@@ -141,7 +141,7 @@ describe('Compare picker', () => {
     await pressControl('Replace the right work');
     await pressControl('Favourites', 'tab');
 
-    expect(await screen.findByText('No other favourites')).toBeOnTheScreen();
+    expect(await screen.findByText('No favourites to choose from')).toBeOnTheScreen();
   });
 
   it('keeps both works when it is closed', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../components/states/QueryContent';
+import { WorkPicker } from '../../components/work/picker/WorkPicker';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Sheet } from '../../ui/layout/Sheet';
@@ -11,7 +12,6 @@ import { ComparisonTable } from './ComparisonTable';
 import { EmptySlot } from './EmptySlot';
 import { assignSlot, type Slot, type SlotPair } from './model/slots';
 import { useWorkPairQuery } from './useWorkPairQuery';
-import { WorkPicker } from './WorkPicker';
 import { WorkSlot } from './WorkSlot';
 
 export function Comparison({ initialWorkIds }: { initialWorkIds: SlotPair<string> }): ReactNode {
@@ -48,7 +48,7 @@ export function Comparison({ initialWorkIds }: { initialWorkIds: SlotPair<string
           >
             <WorkPicker
               referenceWork={editedSlot === 'left' && right ? right : left}
-              excludedWorkIds={right ? [left.id, right.id] : [left.id]}
+              excludedIds={right ? [left.id, right.id] : [left.id]}
               onSelect={selectWork}
             />
           </Sheet>

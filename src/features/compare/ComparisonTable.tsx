@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { useLanguage } from '../../i18n/useLanguage';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
@@ -34,8 +35,9 @@ function SharedValueSummary({ count }: { count: number }): ReactNode {
 
 export function ComparisonTable({ works }: { works: WorkDetail[] }): ReactNode {
   const { t } = useTranslation();
-  const recordRows = buildComparisonRows(works, RECORD_FIELDS, t);
-  const derivedRows = buildComparisonRows(works, DERIVED_FIELDS, t);
+  const language = useLanguage();
+  const recordRows = buildComparisonRows(works, RECORD_FIELDS, t, language);
+  const derivedRows = buildComparisonRows(works, DERIVED_FIELDS, t, language);
 
   return (
     <>

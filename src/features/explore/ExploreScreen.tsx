@@ -25,22 +25,25 @@ export function ExploreScreen(): ReactNode {
   const [segment, setSegment] = useState<Segment>('artwork');
   const [text, setText] = useState('');
   const [selectedOptions, setSelectedOptions] = useState<FilterOption[]>([]);
-  const filters = buildWorkFilters(selectedOptions);
-  const workQuery = segment === 'artists' ? null : { kind: segment, text, filters };
+  const workQuery =
+    segment === 'artists'
+      ? null
+      : { kind: segment, text, filters: buildWorkFilters(selectedOptions, segment) };
+  const hasFilters = Object.keys(workQuery?.filters ?? {}).length > 0;
 
   function getResetAction(): Action | undefined {
-    if (workQuery && selectedOptions.length > 0) {
+    if (hasFilters) {
       return { label: t('explore.clearFilters'), onPress: () => setSelectedOptions([]) };
     }
     return text === '' ? undefined : { label: t('common.clearSearch'), onPress: () => setText('') };
   }
 
   const resetAction = getResetAction();
-  const noWorksKey = selectedOptions.length > 0 ? 'explore.noFilteredWorks' : 'explore.noWorks';
+  const noWorksKey = hasFilters ? 'explore.noFilteredWorks' : 'explore.noWorks';
   const noMatchesKey = workQuery ? noWorksKey : 'explore.noArtists';
   const emptyState = (
     <>
-      <SegmentMatches text={text} filters={filters} onSelect={setSegment} />
+      <SegmentMatches text={text} selectedOptions={selectedOptions} onSelect={setSegment} />
       <EmptyState
         icon={SearchX}
         // Without a text or a filter, a segment is empty only when the catalogue lacks its source.

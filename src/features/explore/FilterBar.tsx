@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WorkKind } from '../../domain/catalogue/work';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { Chip } from '../../ui/controls/Chip';
 import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
@@ -14,7 +15,7 @@ import {
 import { FilterOptionList } from './FilterOptionList';
 
 interface FilterBarProps {
-  query: WorkQuery;
+  query: WorkQuery & { kind: WorkKind };
   selectedOptions: FilterOption[];
   onChange: (selectedOptions: FilterOption[]) => void;
 }
@@ -56,7 +57,9 @@ export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps):
 
   return (
     <>
-      <HorizontalScroll>{FILTER_NAMES.map(renderChip)}</HorizontalScroll>
+      <HorizontalScroll key={query.kind}>
+        {FILTER_NAMES[query.kind].map(renderChip)}
+      </HorizontalScroll>
       <Sheet
         title={t(`explore.filters.${sheetFilterName}`)}
         isOpen={isSheetOpen}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
 import type { WorkQuery } from '../../domain/search/workQuery';
-import { formatNumber, sortByLabel } from '../../i18n/format';
+import { formatNumber } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { SearchField } from '../../ui/controls/SearchField';
 import { Notice } from '../../ui/feedback/Notice';
@@ -12,12 +12,9 @@ import { List } from '../../ui/lists/List';
 import { OptionRow } from '../../ui/lists/OptionRow';
 import { ColourCoverageNotice } from './ColourCoverageNotice';
 import { ColourSwatch } from './ColourSwatch';
-import { formatFilterOption, type FilterName, type FilterOption } from './filterOption';
-import { useFilterOptionsQuery, type CountedOption } from './useFilterOptionsQuery';
-
-interface LabelledOption extends CountedOption {
-  label: string;
-}
+import type { FilterName, FilterOption } from './filterOption';
+import { buildOptionRows, filterOptionRows } from './optionRows';
+import { useFilterOptionsQuery } from './useFilterOptionsQuery';
 
 interface FilterOptionListProps {
   name: FilterName;
@@ -28,41 +25,41 @@ interface FilterOptionListProps {
 export function FilterOptionList({ name, query, onSelect }: FilterOptionListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [artistText, setArtistText] = useState('');
-  const optionsQuery = useFilterOptionsQuery(query, name, artistText);
-
-  function buildRows(options: CountedOption[]): LabelledOption[] {
-    const rows = options.map((counted) => ({
-      ...counted,
-      label: formatFilterOption(counted.option, t),
-    }));
-    return name === 'canton' || name === 'theme' ? sortByLabel(rows, language) : rows;
-  }
+  const [text, setText] = useState('');
+  // The catalogue searches the artists. Holders are matched here, by their translated labels.
+  const optionsQuery = useFilterOptionsQuery(query, name, name === 'artistId' ? text : '');
+  const labelText = name === 'holderId' ? text : '';
 
   return (
     <>
       <ContentColumn>
-        {name === 'artistId' && (
+        {(name === 'artistId' || name === 'holderId') && (
           <SearchField
-            placeholder={t('explore.searchArtists')}
-            value={artistText}
-            onChangeText={setArtistText}
+            placeholder={t(name === 'artistId' ? 'explore.searchArtists' : 'explore.searchHolders')}
+            value={text}
+            onChangeText={setText}
           />
         )}
         {name === 'century' && <Notice message={t('explore.periodNote')} />}
+        {name === 'decade' && <Notice message={t('explore.decadeNote')} />}
+        {name === 'journey' && <Notice message={t('explore.journeyNote')} />}
         {name === 'colour' && <ColourCoverageNotice kind={query.kind} />}
       </ContentColumn>
       <QueryContent query={optionsQuery}>
         {({ options, correctedText }) => (
           <List
-            data={buildRows(options)}
+            data={filterOptionRows(buildOptionRows(name, options, t, language), labelText)}
             keyExtractor={({ option }) => String(option.value)}
             ListHeaderComponent={
               correctedText ? (
                 <Notice message={t('common.showingResultsFor', { text: correctedText })} />
               ) : null
             }
-            ListEmptyComponent={<Notice message={t('explore.noArtists')} />}
+            ListEmptyComponent={
+              <Notice
+                message={t(name === 'artistId' ? 'explore.noArtists' : 'explore.noOptions')}
+              />
+            }
             renderItem={({ item: { option, label, workCount } }) => (
               <OptionRow
                 title={label}

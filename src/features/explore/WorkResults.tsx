@@ -1,15 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import { WorkGrid } from '../../components/work/WorkGrid';
-import type { WorkSummary } from '../../domain/catalogue/work';
-import type { WorkQuery } from '../../domain/search/workQuery';
+import { WorkGrid } from '../../components/work/list/WorkGrid';
+import { insertHeadings, type WorkGridItem } from '../../components/work/list/workHeadings';
+import { WorkListSummary } from '../../components/work/list/WorkListSummary';
+import type { WorkOrder, WorkQuery } from '../../domain/search/workQuery';
 import { useResultListRef } from '../../hooks/useResultListRef';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
-import { ResultSummary } from '../../ui/lists/ResultSummary';
 import { NameMatchRows } from './NameMatchRows';
+
+const ARTWORK_ORDERS: WorkOrder[] = ['relevance', 'oldest', 'newest'];
+const PHOTO_ORDERS: WorkOrder[] = [...ARTWORK_ORDERS, 'journey'];
 
 interface WorkResultsProps {
   query: WorkQuery;
@@ -18,22 +21,28 @@ interface WorkResultsProps {
 
 export function WorkResults({ query, emptyState }: WorkResultsProps): ReactNode {
   const { t } = useTranslation();
-  const searchQuery = useWorkSearchQuery(query);
-  const gridRef = useResultListRef<WorkSummary>(JSON.stringify(query));
+  const [selectedOrder, setSelectedOrder] = useState<WorkOrder>();
+  const orders = query.kind === 'photo' ? PHOTO_ORDERS : ARTWORK_ORDERS;
+  const defaultOrder = query.filters.journey ? 'journey' : 'relevance';
+  const order = orders.find((option) => option === selectedOrder) ?? defaultOrder;
+  const searchQuery = useWorkSearchQuery({ ...query, order });
+  const gridRef = useResultListRef<WorkGridItem>(JSON.stringify(query));
 
   return (
     <QueryContent query={searchQuery}>
-      {({ items, totalCount, correctedText }) => (
+      {(page) => (
         <WorkGrid
           ref={gridRef}
-          data={items}
+          data={insertHeadings(page, order, t)}
           onEndReached={() => loadNextPage(searchQuery)}
           ListHeaderComponent={
             <>
-              <NameMatchRows text={query.text} correctedText={correctedText} />
-              <ResultSummary
-                countLabel={t('common.workCount', { count: totalCount })}
-                correctedText={correctedText}
+              <NameMatchRows text={query.text} correctedText={page.correctedText} />
+              <WorkListSummary
+                page={page}
+                orders={orders}
+                order={order}
+                onChangeOrder={setSelectedOrder}
               />
             </>
           }

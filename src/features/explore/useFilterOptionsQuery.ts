@@ -1,10 +1,15 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
+import type { CountryCode } from '../../domain/catalogue/annotations/country';
+import { JOURNEY_IDS } from '../../domain/catalogue/annotations/journey';
 import { CANTON_CODES } from '../../domain/catalogue/canton';
 import { COLOUR_IDS } from '../../domain/catalogue/colour';
+import type { Institution } from '../../domain/catalogue/institution';
 import { THEME_IDS } from '../../domain/catalogue/theme';
+import { isHoldingCollectionId } from '../../domain/catalogue/workSource';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
+import { useServices } from '../../services/services';
 import {
   countFilterOptions,
   listArtistFilterOptions,
@@ -25,10 +30,18 @@ interface FilterOptions {
   correctedText: string | null;
 }
 
+interface OptionSources {
+  catalogue: Database;
+  institutions: Institution[];
+}
+
+/** Lists a short fixed vocabulary in full, and otherwise only the options in `workCounts`. */
 async function listOptions(
-  catalogue: Database,
+  { catalogue, institutions }: OptionSources,
   name: Exclude<FilterName, 'artistId'>,
+  workCounts: Record<string, number>,
 ): Promise<FilterOption[]> {
+  const countedValues = Object.keys(workCounts);
   switch (name) {
     case 'century':
       return (await listCenturies(catalogue)).map((value) => ({ name, value }));
@@ -38,15 +51,31 @@ async function listOptions(
       return COLOUR_IDS.map((value) => ({ name, value }));
     case 'theme':
       return THEME_IDS.map((value) => ({ name, value }));
+    case 'journey':
+      return JOURNEY_IDS.map((value) => ({ name, value }));
+    case 'decade':
+      return countedValues.map((value) => ({ name, value: Number(value) }));
+    case 'country':
+      return countedValues.map((value) => ({ name, value: value as CountryCode }));
+    case 'holderId':
+      return [
+        ...institutions
+          .filter(({ id }) => id in workCounts)
+          .map((institution) => ({ name, value: institution.id, institution })),
+        ...countedValues
+          .filter(isHoldingCollectionId)
+          .map((value) => ({ name, value, institution: null })),
+      ];
   }
 }
 
 async function listCountedOptions(
-  catalogue: Database,
+  sources: OptionSources,
   query: WorkQuery,
   name: FilterName,
   artistText: string,
 ): Promise<FilterOptions> {
+  const { catalogue } = sources;
   if (name === 'artistId') {
     const { rows, correctedText } = await listArtistFilterOptions(catalogue, query, artistText);
     const options = rows.map((artist) => ({
@@ -55,8 +84,8 @@ async function listCountedOptions(
     }));
     return { options, correctedText };
   }
-  const options = await listOptions(catalogue, name);
   const workCounts = await countFilterOptions(catalogue, query, name);
+  const options = await listOptions(sources, name, workCounts);
   return {
     options: options.map((option) => ({ option, workCount: workCounts[option.value] ?? 0 })),
     correctedText: null,
@@ -68,9 +97,10 @@ export function useFilterOptionsQuery(
   name: FilterName,
   artistText = '',
 ): UseQueryResult<FilterOptions> {
+  const { institutions } = useServices().snapshot;
   return useCatalogueQuery<FilterOptions>(
     ['filterOptions', name, query, artistText],
-    (catalogue) => listCountedOptions(catalogue, query, name, artistText),
+    (catalogue) => listCountedOptions({ catalogue, institutions }, query, name, artistText),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlacePickerSheet } from '../../components/place/PlacePickerSheet';
-import { WorkSearchList } from '../../components/work/WorkSearchList';
+import { WorkPicker } from '../../components/work/picker/WorkPicker';
 import type { JournalEntryInput } from '../../domain/library/records';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
@@ -52,7 +52,7 @@ export function SubjectField({ workId, placeId, onChange }: SubjectFieldProps): 
         </ButtonRow>
       )}
       <Sheet title={t('journal.linkWork')} isOpen={openPicker === 'work'} onClose={closePicker}>
-        <WorkSearchList onSelect={(id) => selectSubject({ workId: id })} />
+        <WorkPicker onSelect={(id) => selectSubject({ workId: id })} />
       </Sheet>
       <PlacePickerSheet
         title={t('journal.linkPlace')}

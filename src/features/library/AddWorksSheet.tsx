@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WorkSearchList } from '../../components/work/WorkSearchList';
+import { WorkPicker } from '../../components/work/picker/WorkPicker';
 import { Sheet } from '../../ui/layout/Sheet';
 import type { MembershipChange } from './membershipChange';
 
@@ -14,7 +14,7 @@ interface AddWorksSheetProps {
   onClose: () => void;
 }
 
-/** A search in which the group's works are checked. It stays open for further works. */
+/** A picker in which the group's works are checked. It stays open for further works. */
 export function AddWorksSheet({
   groupId,
   workIds,
@@ -29,7 +29,7 @@ export function AddWorksSheet({
 
   return (
     <Sheet title={t('library.addWorks')} {...sheetProps}>
-      <WorkSearchList checkedIds={workIds} onSelect={toggleWork} />
+      <WorkPicker checkedIds={workIds} onSelect={toggleWork} />
     </Sheet>
   );
 }

@@ -9,14 +9,27 @@ interface SectionProps {
   title: string;
   /** A caption below the content, such as an attribution. */
   footnote?: string;
+  /** Pass false in a list whose rows provide the spacing. */
+  hasTopMargin?: boolean;
   children?: ReactNode;
 }
 
 /** A top border, a heading and its content. */
-export function Section({ title, footnote, children }: SectionProps): ReactNode {
+export function Section({
+  title,
+  footnote,
+  hasTopMargin = true,
+  children,
+}: SectionProps): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[styles.section, { borderColor: palette.textPrimary }]}>
+    <View
+      style={[
+        styles.section,
+        hasTopMargin && styles.topMargin,
+        { borderColor: palette.textPrimary },
+      ]}
+    >
       <Text variant="heading" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -31,7 +44,8 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  section: { borderTopWidth: 2, marginTop: spacing.lg },
+  section: { borderTopWidth: 2 },
+  topMargin: { marginTop: spacing.lg },
   title: { paddingVertical: spacing.xs },
   footnote: { marginTop: spacing.xs },
 });

@@ -15,23 +15,33 @@ export interface GridProps<Item> extends Omit<
   ListEmptyComponent?: ReactNode;
   /** Every cell renders again when this function's identity changes. */
   renderCell: (item: Item) => ReactNode;
+  /** A heading spans all columns. */
+  isHeading?: (item: Item) => boolean;
 }
 
 /** A virtualized grid across the whole window, with more columns on tablets. */
 export function Grid<Item>({
   renderCell,
+  isHeading,
   ListEmptyComponent,
   ...listProps
 }: GridProps<Item>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const columnCount = getGridColumnCount(width, fontScale);
   const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item }) => <View style={styles.cell}>{renderCell(item)}</View>,
-    [renderCell],
+    ({ item }) => (
+      <View style={isHeading?.(item) ? styles.fullWidthRow : styles.cell}>{renderCell(item)}</View>
+    ),
+    [isHeading, renderCell],
   );
 
   return (
     <List
-      numColumns={getGridColumnCount(width, fontScale)}
+      numColumns={columnCount}
+      getItemType={(item) => (isHeading?.(item) ? 'heading' : 'cell')}
+      overrideItemLayout={(itemLayout, item) => {
+        itemLayout.span = isHeading?.(item) ? columnCount : 1;
+      }}
       renderItem={renderItem}
       style={styles.grid}
       contentContainerStyle={styles.content}

@@ -1,4 +1,8 @@
-import { buildArtist, buildWorkDetail } from '../../../../test/builders/catalogueBuilders';
+import {
+  buildArtist,
+  buildInstitution,
+  buildWorkDetail,
+} from '../../../../test/builders/catalogueBuilders';
 import { createI18n } from '../../../i18n/createI18n';
 import {
   buildComparisonRows,
@@ -16,7 +20,7 @@ function compareWorks(leftFields, rightFields) {
     buildWorkDetail({ source: 'gugelmann', ...leftFields }),
     buildWorkDetail({ source: 'swissViews', ...rightFields }),
   ];
-  return buildComparisonRows(works, [...RECORD_FIELDS, ...DERIVED_FIELDS], t);
+  return buildComparisonRows(works, [...RECORD_FIELDS, ...DERIVED_FIELDS], t, 'en');
 }
 
 function getCells(rows, field) {
@@ -30,6 +34,13 @@ describe('buildComparisonRows', () => {
     ['technique', { technique: 'Aquatinta' }, 'Aquatinta'],
     ['dimensions', { dimensions: '20 x 30 cm' }, '20 x 30 cm'],
     ['holdingCollection', { source: 'gugelmann' }, 'Gugelmann Collection'],
+    [
+      'holdingCollection',
+      { source: 'wikidata', institution: buildInstitution() },
+      'Kunstmuseum Testwil',
+    ],
+    ['dimensions', { heightCm: 262, widthCm: 212 }, '262 × 212 cm'],
+    ['technique', { materials: ['canvas'] }, 'Canvas'],
     ['canton', { canton: 'BE' }, 'Bern'],
     ['themes', { themes: ['lakes'] }, 'Lakes'],
     ['colour', { colour: 'blue' }, 'Blue'],
@@ -57,8 +68,29 @@ describe('buildComparisonRows', () => {
     expect(leftCell).toMatchObject([{ label, isShared: true }, { isShared: false }]);
   });
 
+  it.each([
+    ['gugelmann', 'shelfMark'],
+    ['wikidata', 'inventoryNumber'],
+  ])(
+    'lists the numbers of a work from %s and a painting as %s, never as shared',
+    (source, field) => {
+      const rows = compareWorks(
+        { source, shelfMark: '12' },
+        { source: 'wikidata', shelfMark: '12' },
+      );
+
+      expect(getCells(rows, field)).toMatchObject([
+        [{ label: '12', isShared: false }],
+        [{ label: '12', isShared: false }],
+      ]);
+    },
+  );
+
   it('omits the fields that neither work records', () => {
-    expect(compareWorks({}, {}).map((row) => row.field)).toEqual(['holdingCollection']);
+    expect(compareWorks({}, {}).map((row) => row.field)).toEqual([
+      'holdingCollection',
+      'shelfMark',
+    ]);
   });
 
   it('has an empty cell for a field that one work does not record', () => {

@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { WorkDetail } from '../../../domain/catalogue/work';
-import { formatHolderName, formatMaterials } from '../../../i18n/paintingLabels';
+import { getShelfMarkField } from '../../../domain/catalogue/workSource';
+import type { Language } from '../../../domain/language';
+import { formatFullHolderName } from '../../../i18n/citation';
+import { formatDimensions, formatMaterials } from '../../../i18n/paintingLabels';
 import { formatWorkDate } from '../../../i18n/workLabels';
 
 /** Fields of the publisher's record. */
@@ -9,8 +12,11 @@ export const RECORD_FIELDS = [
   'artist',
   'date',
   'technique',
+  'genre',
   'dimensions',
   'holdingCollection',
+  'shelfMark',
+  'inventoryNumber',
 ] as const;
 
 /** Fields that the catalogue build derives. */
@@ -38,7 +44,12 @@ function createValues(labels: (string | null)[]): FieldValue[] {
   return [...new Set(labels)].flatMap((label) => (label ? [{ key: label, label }] : []));
 }
 
-function listValues(work: WorkDetail, field: Field, t: TFunction): FieldValue[] {
+function listValues(
+  work: WorkDetail,
+  field: Field,
+  t: TFunction,
+  language: Language,
+): FieldValue[] {
   switch (field) {
     case 'artist':
       return work.artists.map(({ id, name }) => ({ key: id, label: name }));
@@ -50,10 +61,16 @@ function listValues(work: WorkDetail, field: Field, t: TFunction): FieldValue[] 
           work.technique || formatMaterials(work, t),
         ],
       );
+    case 'genre':
+      return createValues(work.genres?.map((genre) => t(`vocabulary.genres.${genre}`)) ?? []);
     case 'dimensions':
-      return createValues([work.dimensions]);
+      return createValues([formatDimensions(work, language)]);
     case 'holdingCollection':
-      return createValues([formatHolderName(work, t)]);
+      return createValues([formatFullHolderName(work, t)]);
+    case 'shelfMark':
+    case 'inventoryNumber':
+      // Keyed by work, since two holders can assign the same number.
+      return work.shelfMark ? [{ key: work.id, label: work.shelfMark }] : [];
     case 'canton':
       return createValues([work.canton && t(`vocabulary.cantons.${work.canton}`)]);
     case 'themes':
@@ -67,8 +84,13 @@ function includesValue(values: FieldValue[], { key }: FieldValue): boolean {
   return values.some((value) => value.key === key);
 }
 
-function buildRow(works: WorkDetail[], field: Field, t: TFunction): ComparisonRow {
-  const valueLists = works.map((work) => listValues(work, field, t));
+function buildRow(
+  works: WorkDetail[],
+  field: Field,
+  t: TFunction,
+  language: Language,
+): ComparisonRow {
+  const valueLists = works.map((work) => listValues(work, field, t, language));
   const [firstValues = [], secondValues = []] = valueLists;
   const sharedValues = firstValues.filter((value) => includesValue(secondValues, value));
   // The same order in both cells puts each shared value opposite its counterpart.
@@ -86,9 +108,14 @@ export function buildComparisonRows(
   works: WorkDetail[],
   fields: readonly Field[],
   t: TFunction,
+  language: Language,
 ): ComparisonRow[] {
+  // Shelf marks and inventory numbers share one row.
+  const hasShelfMark = works.some((work) => getShelfMarkField(work) === 'shelfMark');
+  const omittedField = hasShelfMark ? 'inventoryNumber' : 'shelfMark';
   return fields
-    .map((field) => buildRow(works, field, t))
+    .filter((field) => field !== omittedField)
+    .map((field) => buildRow(works, field, t, language))
     .filter(({ cells }) => cells.some((values) => values.length > 0));
 }
 

@@ -1,0 +1,102 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkSummary } from '../../../domain/catalogue/work';
+import type { ResultPage, WorkOrder } from '../../../domain/search/workQuery';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/Icon';
+import { ScrollScreen } from '../../../ui/layout/ScrollScreen';
+import { Sheet } from '../../../ui/layout/Sheet';
+import { OptionRow } from '../../../ui/lists/OptionRow';
+import { ResultSummary } from '../../../ui/lists/ResultSummary';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
+
+/** `stored` begins with the works whose images are on the phone. */
+export type ListOrder = WorkOrder | 'stored';
+
+interface SortButtonProps<Order> {
+  orders: readonly Order[];
+  order: Order;
+  onChangeOrder: (order: Order) => void;
+}
+
+function SortButton<Order extends ListOrder>({
+  orders,
+  order,
+  onChangeOrder,
+}: SortButtonProps<Order>): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const formatOrder = (option: ListOrder): string => t(`work.list.orders.${option}`);
+
+  function selectOrder(option: Order): void {
+    onChangeOrder(option);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${t('work.list.sort')}: ${formatOrder(order)}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      >
+        <Icon icon={ArrowUpDown} size={16} />
+        <Text variant="captionStrong" style={styles.label}>
+          {formatOrder(order)}
+        </Text>
+      </Touchable>
+      <Sheet title={t('work.list.sort')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <ScrollScreen>
+          {orders.map((option) => (
+            <OptionRow
+              key={option}
+              title={formatOrder(option)}
+              isChecked={option === order}
+              onPress={() => selectOrder(option)}
+            />
+          ))}
+        </ScrollScreen>
+      </Sheet>
+    </>
+  );
+}
+
+/** The number of works, the spelling correction and the sort order. */
+export function WorkListSummary<Order extends ListOrder>({
+  page: { totalCount, correctedText },
+  ...sortProps
+}: SortButtonProps<Order> & { page: ResultPage<WorkSummary> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <ResultSummary
+        countLabel={t('common.workCount', { count: totalCount })}
+        correctedText={correctedText}
+      />
+      {totalCount > 1 && <SortButton {...sortProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  // The padding aligns the label with the text of `ResultSummary`.
+  button: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xxs,
+    maxWidth: '100%',
+    paddingBottom: spacing.xxs,
+  },
+  label: { flexShrink: 1 },
+});
