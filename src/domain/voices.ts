@@ -42,7 +42,7 @@ function getRegionRank(voice: Voice): number {
 }
 
 /** Sorts the voice that is the better default first. */
-export function compareVoices(first: Voice, second: Voice): number {
+function compareVoices(first: Voice, second: Voice): number {
   return (
     Number(second.isLocal) - Number(first.isLocal) ||
     Number(LAST_RESORT_VOICE_ID.test(first.id)) - Number(LAST_RESORT_VOICE_ID.test(second.id)) ||

@@ -23,6 +23,8 @@ export function GuidePlayer({ position }: { position: PlaylistPosition }): React
   const isLandscape = width > height;
   const subject = guideQuery.data?.subject;
   const hasSideImage = isLandscape && subject?.kind === 'work';
+  // In landscape the transcript needs the height, so only a playlist's buttons keep the heading.
+  const hasHeading = !isLandscape || position.playlist.items.length > 1;
 
   return (
     <View style={[styles.fill, hasSideImage && styles.row]}>
@@ -30,7 +32,7 @@ export function GuidePlayer({ position }: { position: PlaylistPosition }): React
       {hasSideImage && <ZoomableImage key={subject.work.id} work={subject.work} />}
       {!isLandscape && <GuidePicture subject={subject} />}
       <View style={hasSideImage ? styles.sidePanel : styles.fill}>
-        <GuideHeading guide={guideQuery.data} position={position} />
+        {hasHeading && <GuideHeading guide={guideQuery.data} position={position} />}
         <View style={styles.fill}>
           <QueryContent query={guideQuery}>
             {({ script }) => <GuideTranscript key={position.itemIndex} script={script} />}
