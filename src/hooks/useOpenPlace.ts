@@ -1,7 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
-/** Returns a function that opens Place detail above the current screen. */
+import { useNavigationGuard } from './useNavigationGuard';
+
+/** Returns a function that opens Place detail above the current screen, even above another place. */
 export function useOpenPlace(): (placeId: string) => void {
   const navigation = useNavigation();
-  return (placeId) => navigation.navigate('Place', { placeId });
+  const guardNavigation = useNavigationGuard();
+  return (placeId) => {
+    guardNavigation(() => navigation.dispatch(StackActions.push('Place', { placeId })));
+  };
 }

@@ -6,6 +6,8 @@ const DATE_STYLES = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Thursday, 7 January 2027 */
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Thu 7 Jan */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** 7 January */
   dayAndMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long' },

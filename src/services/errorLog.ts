@@ -27,6 +27,7 @@ type Operation =
   | 'runMutation'
   | 'runQuery'
   | 'setWakeLock'
+  | 'sharePlace'
   | 'shareWork'
   | 'speakUtterance'
   | 'synchronizeImages'

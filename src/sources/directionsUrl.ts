@@ -13,3 +13,8 @@ export function buildDirectionsUrl(
   const label = encodeURIComponent(place.name.replace(/[()]/g, ''));
   return `geo:${point}?q=${point}(${label})`;
 }
+
+/** Returns a link to a map with a marker, which opens in any browser. */
+export function buildWebMapUrl({ lat, lon }: Coordinates): string {
+  return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=16/${lat}/${lon}`;
+}

@@ -1,7 +1,7 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { Institution } from '../../src/domain/catalogue/institution';
 import type { OpeningHours, OpenInterval } from '../../src/domain/catalogue/openingHours';
-import { createPlace, type Place } from '../../src/domain/catalogue/place';
+import { createPlace, type Place, type PlacePhotograph } from '../../src/domain/catalogue/place';
 import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
 
@@ -90,6 +90,17 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     updatedAt: '2026-09-01',
   });
   return { ...place, ...overrides };
+}
+
+export function buildPhotograph(overrides: Partial<PlacePhotograph> = {}): PlacePhotograph {
+  return {
+    commonsFileName: 'Testberg.jpg',
+    aspectRatio: 1.5,
+    author: 'Test author',
+    licence: 'CC BY 4.0',
+    pageUrl: 'https://commons.wikimedia.org/wiki/File:Testberg.jpg',
+    ...overrides,
+  };
 }
 
 /** Closed on Mondays and open during `intervals` on other days, from 2024 to 2028. */

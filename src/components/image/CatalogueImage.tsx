@@ -28,6 +28,8 @@ export interface CatalogueImageProps {
   onLoad?: (aspectRatio: number) => void;
   /** Receives false while the placeholder is displayed. */
   onAvailabilityChange?: (isAvailable: boolean) => void;
+  /** Called when the image has failed to load, or needs a connection. */
+  onMissing?: () => void;
 }
 
 /** Displays a bundled, saved or cached image at once, and any other through the image queue. */
@@ -40,6 +42,7 @@ export function CatalogueImage({
   isCompact = false,
   onLoad,
   onAvailabilityChange,
+  onMissing,
 }: CatalogueImageProps): ReactNode {
   const { device, logError } = useServices();
   const palette = usePalette();
@@ -50,6 +53,11 @@ export function CatalogueImage({
   const isLabelled = accessibilityLabel !== undefined;
 
   useEffect(() => onAvailabilityChange?.(status === 'available'), [onAvailabilityChange, status]);
+
+  const isMissing = status === 'offline' || status === 'unavailable';
+  useEffect(() => {
+    if (isMissing) onMissing?.();
+  }, [isMissing, onMissing]);
 
   const { registerMissingImage } = useScreenImages();
   const needsNotice = status === 'unavailable' || (status === 'offline' && !hasCaption);

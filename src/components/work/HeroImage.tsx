@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { WorkSummary } from '../../domain/catalogue/work';
 import { Touchable } from '../../ui/controls/Touchable';
+import { useHeroFrame } from '../image/useHeroFrame';
 import { useImageAspectRatio } from './useImageAspectRatio';
 import { useImageLabel } from './useImageLabel';
 import { WorkImage } from './WorkImage';
@@ -19,19 +18,15 @@ interface HeroImageProps {
 
 /** A work's image across the whole safe area, even inside the screen margins. */
 export function HeroImage({ work, onPress, accessibilityHint }: HeroImageProps): ReactNode {
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const width = windowWidth - insets.left - insets.right;
-  const aspectRatio = useImageAspectRatio(work);
-  const height = Math.min(width / aspectRatio, windowHeight * MAX_WINDOW_HEIGHT_FRACTION);
+  const frame = useHeroFrame(useImageAspectRatio(work), MAX_WINDOW_HEIGHT_FRACTION);
   return (
     <Touchable
       aria-label={useImageLabel(work)}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
-      style={{ alignSelf: 'center', width }}
+      style={frame}
     >
-      <WorkImage work={work} rendition="display" style={{ height }} />
+      <WorkImage work={work} rendition="display" style={frame} />
     </Touchable>
   );
 }

@@ -47,7 +47,7 @@ interface PlaceFacts extends Coordinates {
   canton: CantonCode;
   /** True when the coordinates are not the inventory's own. */
   isApproximate: boolean;
-  /** The inventory's description and type labels, in its original language. Empty for `osm-`. */
+  /** The inventory's description, in its original language. Empty for `osm-`. */
   description: string;
   /** ISO date of the source file. */
   updatedAt: string;

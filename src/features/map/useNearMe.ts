@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
+import { findNearbyPlaces } from '../../domain/places/nearbyPlaces';
 import type { DevicePosition } from '../../services/location';
 import { useServices } from '../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
-import { findNearbyPlaces } from './model/nearbyPlaces';
 
 export type NearMeFailure = LocationFailure | 'outOfRange';
 

@@ -2,8 +2,9 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isPlaceFromSource, type Place } from '../../domain/catalogue/place';
+import { isPlaceFromSource, PLACE_SOURCE_IDS, type Place } from '../../domain/catalogue/place';
 import { formatDate } from '../../i18n/format';
+import { formatPlaceCategories } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
@@ -16,26 +17,20 @@ function formatCoordinates({ lat, lon, isApproximate }: Place, t: TFunction): st
   return isApproximate ? t('place.approximateCoordinates', { coordinates }) : coordinates;
 }
 
-/** The federal inventory's record, in its original language. */
+/** The record of a federal inventory, in its original language, or else that of OpenStreetMap. */
 export function InventoryEntry({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const sourceId = isPlaceFromSource(place, 'isos') ? 'isos' : 'kgs';
+  const sourceId = PLACE_SOURCE_IDS.find((id) => isPlaceFromSource(place, id)) ?? 'osm';
 
   return (
-    <Section
-      title={t('place.inventoryEntry')}
-      footnote={t(place.curation ? 'place.modelLabelledNote' : 'place.derivedNote')}
-    >
+    <Section title={t(sourceId === 'osm' ? 'place.details' : 'place.inventoryEntry')}>
       {place.description !== '' && (
         <Text variant="prose" selectable>
           {place.description}
         </Text>
       )}
-      <FieldRow
-        label={t('place.category')}
-        value={t(`vocabulary.placeCategories.${place.category}`)}
-      />
+      <FieldRow label={t('place.category')} value={formatPlaceCategories(place, t)} />
       <FieldRow label={t('place.municipality')} value={place.municipality} />
       <FieldRow
         label={t('vocabulary.fields.canton')}

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
-import Navigation from 'lucide-react-native/icons/navigation';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
+import { HeaderActions } from '../../components/HeaderActions';
 import type { PlaceSummary } from '../../domain/catalogue/place';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useStartPlaylist } from '../../hooks/useStartPlaylist';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
+import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
-import { buildDirectionsUrl } from '../../sources/directionsUrl';
+import { useServices } from '../../services/services';
+import { buildWebMapUrl } from '../../sources/directionsUrl';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
+import { IconButton } from '../../ui/controls/IconButton';
 
 function WishlistButton({ placeId }: { placeId: string }): ReactNode {
   const { t } = useTranslation();
@@ -20,17 +23,12 @@ function WishlistButton({ placeId }: { placeId: string }): ReactNode {
   const { mutate: addToWishlist } = useAddToWishlistMutation();
   const removeFromWishlist = useWishlistRemoval();
 
-  return item ? (
-    <Button
-      label={t('place.removeFromWishlist')}
-      icon={BookmarkCheck}
-      onPress={() => removeFromWishlist(item)}
-    />
-  ) : (
-    <Button
-      label={t('place.addToWishlist')}
+  return (
+    <IconButton
+      label={t(item ? 'place.removeFromWishlist' : 'place.addToWishlist')}
       icon={Bookmark}
-      onPress={() => addToWishlist(placeId)}
+      isSelected={Boolean(item)}
+      onPress={() => (item ? removeFromWishlist(item) : addToWishlist(placeId))}
     />
   );
 }
@@ -38,21 +36,33 @@ function WishlistButton({ placeId }: { placeId: string }): ReactNode {
 export function PlaceActions({ place }: { place: PlaceSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
+  const { device, logError } = useServices();
+  const startPlaylist = useStartPlaylist();
+
+  function sharePlace(): void {
+    device
+      .shareText([place.name, formatPlaceSubtitle(place, t), buildWebMapUrl(place)].join('\n'))
+      .catch((error: unknown) => logError('sharePlace', error));
+  }
 
   return (
-    <ButtonRow>
-      <Button
-        variant="primary"
-        label={t('place.addToDayPlan')}
-        onPress={() => navigation.navigate('AddToDayPlan', { placeId: place.id })}
-      />
-      <Button
-        label={t('place.directions')}
-        icon={Navigation}
-        onPress={() => openUrl(buildDirectionsUrl(place, Platform.OS))}
-      />
-      <WishlistButton placeId={place.id} />
-    </ButtonRow>
+    <>
+      <HeaderActions>
+        <WishlistButton placeId={place.id} />
+        <IconButton label={t('work.share')} icon={Share} onPress={sharePlace} />
+      </HeaderActions>
+      <ButtonRow>
+        <Button
+          variant="primary"
+          label={t('place.addToDayPlan')}
+          onPress={() => navigation.navigate('AddToDayPlan', { placeId: place.id })}
+        />
+        <Button
+          label={t('work.listen')}
+          icon={Headphones}
+          onPress={() => startPlaylist({ items: [{ kind: 'place', id: place.id }] })}
+        />
+      </ButtonRow>
+    </>
   );
 }

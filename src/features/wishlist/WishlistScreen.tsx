@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextFormSheet } from '../../components/forms/TextFormSheet';
+import { WishlistNoteSheet } from '../../components/place/WishlistNoteSheet';
 import { QueryContent } from '../../components/states/QueryContent';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WishlistItem } from '../../domain/library/records';
@@ -11,7 +11,7 @@ import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useLibraryCountsQuery } from '../../queries/libraryCounts';
 import { useAllPlacesQuery } from '../../queries/places';
-import { useSetWishlistNoteMutation, useWishlistQuery } from '../../queries/wishlist';
+import { useWishlistQuery } from '../../queries/wishlist';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
@@ -27,7 +27,6 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const removeItem = useWishlistRemoval({ alwaysConfirms: true });
-  const { mutateAsync: setNote } = useSetWishlistNoteMutation();
   const [editor, setEditor] = useState({ isOpen: false, placeId: '', note: '' });
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
   const itemCount = useLibraryCountsQuery().data?.wishlistItems;
@@ -57,13 +56,10 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
           />
         }
       />
-      <TextFormSheet
+      <WishlistNoteSheet
+        item={editor}
         title={placesById.get(editor.placeId)?.name ?? t('wishlist.editNote')}
         isOpen={editor.isOpen}
-        draftKey={`wishlistNote/${editor.placeId}`}
-        fields={[{ field: 'wishlistNote', label: t('wishlist.note'), multiline: true }]}
-        initialTexts={{ wishlistNote: editor.note }}
-        onSave={(texts) => setNote({ placeId: editor.placeId, note: texts.wishlistNote })}
         onClose={() => setEditor({ ...editor, isOpen: false })}
       />
     </>

@@ -41,20 +41,10 @@ describe('parseKgsArchive', () => {
     expect(await parseObject({ typeCodes })).toMatchObject({ category: expected });
   });
 
-  it.each([
-    ['BE', '2600000', 'Burgen · Mittelalter'],
-    ['VD', '2540000', 'châteaux · Moyen Age'],
-    ['VS', '2594000', 'châteaux · Moyen Age'],
-    ['VS', '2642000', 'Burgen · Mittelalter'],
-  ])('describes an object in %s at easting %s with "%s"', async (canton, easting, labels) => {
-    const object = {
-      rawDescription: 'Turm mit Graben',
-      canton,
-      easting,
-      typeCodes: ['521', '6008'],
-    };
+  it('describes an object without the labels of its type codes', async () => {
+    const object = { rawDescription: 'Turm mit Graben', typeCodes: ['521', '6008'] };
 
-    expect(await parseObject(object)).toMatchObject({ description: `Turm mit Graben\n${labels}` });
+    expect(await parseObject(object)).toMatchObject({ description: 'Turm mit Graben' });
   });
 
   it('keeps the first of two objects with one number', async () => {

@@ -1,9 +1,7 @@
 import { getPlaceImage, type ImageReference } from '../../domain/catalogue/imageReference';
 import { PAGE_SIZE } from '../../domain/search/workQuery';
 import type { SqlExecutor } from '../database';
-import { getPlacesByIds } from './places/placeRepository';
-import { searchWorks } from './search/searchWorks';
-import { listWorksByPlaces } from './workRepository';
+import { getPlaceDetail } from './placeDetail';
 
 /**
  * Returns, without duplicates, each place's photograph, the first page of the works that it holds,
@@ -14,11 +12,11 @@ export async function listPlaceImages(
   placeIds: readonly string[],
 ): Promise<ImageReference[]> {
   const imagesById = new Map<string, ImageReference>();
-  for (const place of await getPlacesByIds(database, placeIds)) {
-    const heldWorksQuery = { text: '', filters: { holderPlaceId: place.id } };
-    const heldWorks = (await searchWorks(database, heldWorksQuery, 0)).items;
-    const depictingWorks = (await listWorksByPlaces(database, [place.id])).slice(0, PAGE_SIZE);
-    for (const image of [getPlaceImage(place), ...heldWorks, ...depictingWorks]) {
+  for (const placeId of placeIds) {
+    const detail = await getPlaceDetail(database, placeId);
+    if (!detail) continue;
+    const { place, heldWorks, views } = detail;
+    for (const image of [getPlaceImage(place), ...heldWorks.items, ...views.slice(0, PAGE_SIZE)]) {
       if (image) imagesById.set(image.id, image);
     }
   }

@@ -1,7 +1,7 @@
 import type { CantonCode } from '../../../domain/catalogue/canton';
 import type { PlaceCategory, PlaceSummary } from '../../../domain/catalogue/place';
 import type { Coordinates } from '../../../domain/map/coordinates';
-import { findNearbyPlaces } from './nearbyPlaces';
+import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
 
 export type Area =
   | { kind: 'country' }

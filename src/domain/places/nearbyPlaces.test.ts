@@ -1,4 +1,4 @@
-import { buildPlace } from '../../../../test/builders/catalogueBuilders';
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
 import { findNearbyPlaces } from './nearbyPlaces';
 
 const ORIGIN = { lat: 46.5, lon: 8 };
