@@ -22,6 +22,11 @@ export function CaptionLink({ label, onPress }: CaptionLinkProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: spacing.xs },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingBottom: spacing.md,
+    paddingTop: spacing.xs,
+  },
   label: { textDecorationLine: 'underline' },
 });

@@ -2,7 +2,7 @@ import { listPlaceIds, type Place, type PlaceSummary } from '../../../domain/cat
 import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
 import { sortByProminence } from '../../../domain/places/placeOrder';
 
-const CANDIDATE_COUNT = 20;
+const CANDIDATE_COUNT = 40;
 const NEIGHBOUR_COUNT = 4;
 
 /**

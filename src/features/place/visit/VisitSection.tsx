@@ -42,7 +42,13 @@ function WebsiteRow({ url }: { url: string }): ReactNode {
   );
 }
 
-function StopRow({ stop }: { stop: NearestStop }): ReactNode {
+function StopRow({
+  stop,
+  isApproximate,
+}: {
+  stop: NearestStop;
+  isApproximate: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const distance = formatDistance(stop.distanceKm, useLanguage());
@@ -50,7 +56,7 @@ function StopRow({ stop }: { stop: NearestStop }): ReactNode {
     <LinkRow
       icon={TramFront}
       title={stop.name}
-      subtitle={t('place.nearestStop', { distance })}
+      subtitle={isApproximate ? t('place.nearbyStop') : t('place.nearestStop', { distance })}
       onPress={() => openUrl(buildStopTimetableUrl(stop))}
     />
   );
@@ -77,7 +83,7 @@ export function VisitSection({ place }: { place: Place }): ReactNode {
           text={t(isWheelchairAccessible ? 'place.wheelchairAccess' : 'place.noWheelchairAccess')}
         />
       )}
-      {nearestStop && <StopRow stop={nearestStop} />}
+      {nearestStop && <StopRow stop={nearestStop} isApproximate={place.isApproximate} />}
       <LinkRow
         icon={Navigation}
         title={t('place.directions')}
