@@ -3,6 +3,7 @@ import type { FeatureCollection } from 'geojson';
 import type { GuideTexts } from '../src/domain/catalogue/guideTexts';
 import type { Institution } from '../src/domain/catalogue/institution';
 import type { SnapshotManifest } from '../src/domain/catalogue/snapshot';
+import type { Story } from '../src/domain/catalogue/story';
 import type { Tour } from '../src/domain/catalogue/tour';
 import type { SnapshotTransportStop } from '../src/domain/catalogue/transportStop';
 import type { WorkDetail } from '../src/domain/catalogue/work';
@@ -25,6 +26,7 @@ import { buildSnapshotRecords, type SnapshotRecords } from './search/buildSnapsh
 import { parseSikartArtists } from './sikart/sikartArtists';
 import type { LoadedSources } from './sources/loadSources';
 import { SOURCE_FILE_NAMES } from './sources/sourceFiles';
+import { buildStories } from './stories/buildStories';
 import { buildTours } from './tours/buildTours';
 import { buildSnapshotTransportStops, readTransportStops } from './transport/transportStops';
 import { readWikidataRecords } from './wikidata/readWikidataRecords';
@@ -38,6 +40,7 @@ export interface Catalogue extends SnapshotRecords {
   institutions: Institution[];
   placeSourceDates: SnapshotManifest['placeSourceDates'];
   tours: Tour[];
+  stories: Record<Language, Story[]>;
   transportStops: SnapshotTransportStop[];
   outlines: FeatureCollection;
   guideTexts: Record<Language, GuideTexts>;
@@ -83,6 +86,7 @@ export async function buildCatalogue(
   const works = annotateWorks(mixWorks([...paintings, ...nationalLibraryWorks], content), artists);
 
   const dailyWorkIds = content.dailyWorks.map((work) => work.id);
+  const bundledWorkIds = works.filter((work) => work.bundled).map((work) => work.id);
   const listDetails = (entries: { id: string }[]): WorkDetail[] =>
     entries
       .flatMap((entry) => works.find(({ id }) => id === entry.id) ?? [])
@@ -102,6 +106,7 @@ export async function buildCatalogue(
     institutions,
     placeSourceDates: sourceDates,
     tours: buildTours(content.tours, places, dailyWorkIds),
+    stories: buildStories(content.stories, bundledWorkIds),
     transportStops: buildSnapshotTransportStops(transportStops),
     outlines: buildOutlines(),
     guideTexts: buildGuideTexts(content.guide),

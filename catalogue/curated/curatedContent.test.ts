@@ -19,6 +19,7 @@ it('names the file and the field of an invalid entry', () => {
 it.each([
   'guide/techniques.json',
   'place-categories.json',
+  'stories/99-test.json',
   'theme-search-terms.json',
   'themes.json',
   'toponyms/aliases.json',

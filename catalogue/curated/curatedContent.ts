@@ -10,6 +10,7 @@ import { type PaintingRules, readPaintingRules } from './paintingRules';
 import { type PlaceContent, readPlaceContent } from './placeContent';
 import { readPlaceOverrides } from './placeOverrides';
 import { readSources, type Source } from './sources';
+import { readStories, type StoryContent } from './storyContent';
 import {
   readThemeRules,
   readThemeSearchTerms,
@@ -31,6 +32,7 @@ export interface CuratedContent {
   placeOverrides: PlaceOverride[];
   places: PlaceContent;
   tours: TourContent[];
+  stories: StoryContent[];
   guide: GuideContent;
   themeRules: ThemeRules;
   themeSearchTerms: ThemeSearchTerms;
@@ -51,6 +53,7 @@ export function readCuratedContent(contentDirectory: string): CuratedContent {
     placeOverrides: readPlaceOverrides(contentDirectory),
     places: readPlaceContent(contentDirectory),
     tours: readTours(contentDirectory),
+    stories: readStories(contentDirectory),
     guide: readGuideContent(contentDirectory),
     themeRules: readThemeRules(contentDirectory),
     themeSearchTerms: readThemeSearchTerms(contentDirectory),

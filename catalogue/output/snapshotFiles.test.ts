@@ -20,6 +20,7 @@ function buildFiles(works = [buildWork()]) {
     featuredWorks: [],
     institutions: [],
     tours: [],
+    stories: { de: [], en: [], fr: [], it: [] },
     outlines: {},
     placeSourceDates: {},
     guideTexts: { de: {}, en: {}, fr: {}, it: {} },

@@ -1,6 +1,7 @@
 import {
   NAMES_FILE_NAME,
   getGuideTextsFileName,
+  getStoriesFileName,
   OUTLINES_FILE_NAME,
   SNAPSHOT_FILE_EXTENSION,
   type SnapshotManifest,
@@ -41,6 +42,7 @@ export function buildSnapshotFiles(
   };
   for (const language of LANGUAGES) {
     dataFiles[getGuideTextsFileName(language)] = JSON.stringify(catalogue.guideTexts[language]);
+    dataFiles[getStoriesFileName(language)] = JSON.stringify(catalogue.stories[language]);
   }
 
   const { placeSourceDates, institutions } = catalogue;

@@ -19,6 +19,7 @@ import {
 import { pressControl } from '../../test/renderApp';
 import {
   getGuideTextsFileName,
+  getStoriesFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
   TRANSPORT_STOPS_FILE_NAME,
@@ -61,6 +62,7 @@ async function buildBundledSnapshot() {
     ...artistFileNames,
     ...placeFileNames,
     ...LANGUAGES.map(getGuideTextsFileName),
+    ...LANGUAGES.map(getStoriesFileName),
     TOURS_FILE_NAME,
     TRANSPORT_STOPS_FILE_NAME,
     NAMES_FILE_NAME,

@@ -11,10 +11,12 @@ import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
   NAMES_FILE_NAME,
   getGuideTextsFileName,
+  getStoriesFileName,
   OUTLINES_FILE_NAME,
   TOURS_FILE_NAME,
   TRANSPORT_STOPS_FILE_NAME,
 } from '../../src/domain/catalogue/snapshot';
+import type { Story } from '../../src/domain/catalogue/story';
 import type { Tour } from '../../src/domain/catalogue/tour';
 import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work } from '../../src/domain/catalogue/work';
@@ -33,6 +35,8 @@ export interface FakeSnapshotOptions {
   /** The date of each inventory is the `updatedAt` of its first place. */
   places?: Place[];
   tours?: Tour[];
+  /** The same in every language. */
+  stories?: Story[];
   transportStops?: TransportStop[];
   guideTexts?: Partial<Record<Language, GuideTexts>>;
   version?: string;
@@ -60,6 +64,7 @@ export function createFakeSnapshot({
   institutions = [],
   places = [],
   tours = [],
+  stories = [],
   transportStops = [],
   guideTexts = {},
   version = 'test-version',
@@ -88,6 +93,7 @@ export function createFakeSnapshot({
   ]);
   for (const language of LANGUAGES) {
     files.set(getGuideTextsFileName(language), guideTexts[language] ?? EMPTY_GUIDE_TEXTS);
+    files.set(getStoriesFileName(language), stories);
   }
 
   return {

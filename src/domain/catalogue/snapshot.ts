@@ -16,6 +16,10 @@ export function getGuideTextsFileName(language: Language): string {
   return `guide-texts-${language}.${SNAPSHOT_FILE_EXTENSION}`;
 }
 
+export function getStoriesFileName(language: Language): string {
+  return `stories-${language}.${SNAPSHOT_FILE_EXTENSION}`;
+}
+
 export interface SnapshotManifest {
   /** A hash of the snapshot's content. The app imports the snapshot when it changes. */
   version: string;

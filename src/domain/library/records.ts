@@ -34,6 +34,9 @@ export interface Exhibition {
   updatedAt: IsoTimestamp;
 }
 
+/** What an exhibition presents, without its identity and timestamps. */
+export type ExhibitionContent = Pick<Exhibition, 'title' | 'intro' | 'workIds' | 'workNotes'>;
+
 /** The fields of a journal entry that the editor supplies. */
 export interface JournalEntryInput {
   id: string;

@@ -1,0 +1,31 @@
+import path from 'node:path';
+
+import { type, type Type } from 'arktype';
+
+import type { LocalizedText } from '../../src/domain/language';
+import { TEXT_LIMITS, type TextField } from '../../src/domain/library/limits';
+import { listJsonFilePaths, readJsonFile } from '../json';
+import { buildLocalizedSchema } from './localizedSchema';
+
+/** A story can be copied into the library, so its texts have the limits of an exhibition. */
+function buildTextSchema(field: TextField): Type<LocalizedText> {
+  return buildLocalizedSchema(type('string > 0').atMostLength(TEXT_LIMITS[field].max));
+}
+
+const storyWorkSchema = type({ workId: 'string', text: buildTextSchema('exhibitionWorkNote') });
+
+const storySchema = type({
+  title: buildTextSchema('exhibitionTitle'),
+  intro: buildTextSchema('exhibitionIntro'),
+  works: storyWorkSchema.array().atLeastLength(6).atMostLength(10),
+});
+
+export type StoryContent = typeof storySchema.infer & { id: string };
+
+/** A file in `stories/` is named `<list position>-<story id>.json`. */
+export function readStories(contentDirectory: string): StoryContent[] {
+  return listJsonFilePaths(path.join(contentDirectory, 'stories')).map((filePath) => ({
+    id: path.basename(filePath, '.json').replace(/^\d+-/, ''),
+    ...readJsonFile(filePath, storySchema),
+  }));
+}
