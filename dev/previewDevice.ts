@@ -9,6 +9,8 @@ export function createPreviewDevice(): Device {
     },
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
     shareText: async (text) => window.alert(`A phone shares this text:\n\n${text}`),
+    copyText: (text) => navigator.clipboard.writeText(text),
+    hasCopyConfirmation: false,
     // The preview acquires no wake lock.
     acquireWakeLock: () => () => undefined,
     subscribeToConnectivity(listener) {

@@ -1,9 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 
 import { createNativeDevice } from './nativeDevice';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -54,6 +56,21 @@ it('delivers shared text to the native share sheet', async () => {
   await device.shareText('Testberg');
 
   expect(deliveredTexts).toEqual(['Testberg']);
+});
+
+it('writes copied text to the clipboard', async () => {
+  await device.copyText('Testberg');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Testberg');
+});
+
+it.each([
+  [32, false],
+  [33, Platform.OS === 'android'],
+])('reports a system confirmation of a copy at version %i as %s', (version, expectedValue) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  expect(createNativeDevice(jest.fn()).hasCopyConfirmation).toBe(expectedValue);
 });
 
 describe('acquireWakeLock', () => {

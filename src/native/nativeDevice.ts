@@ -1,12 +1,15 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { Linking, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import type { Device } from '../services/device';
 import type { LogError } from '../services/errorLog';
 import { buildUserAgent } from '../sources/userAgent';
+
+const ANDROID_13_API_LEVEL = 33;
 
 export function createNativeDevice(logError: LogError): Device {
   const logWakeLockError = (error: unknown): void => logError('setWakeLock', error);
@@ -20,6 +23,10 @@ export function createNativeDevice(logError: LogError): Device {
     async shareText(text) {
       await Share.share({ message: text });
     },
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+    hasCopyConfirmation: Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL,
     acquireWakeLock() {
       const tag = randomUUID();
       // On Android both calls reject after the Activity is destroyed, which also releases the lock.

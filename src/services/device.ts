@@ -10,6 +10,9 @@ export interface Device {
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  /** The system shows its own confirmation after `copyText`. */
+  hasCopyConfirmation: boolean;
   /** Keeps the display on until the returned function is called. */
   acquireWakeLock(): () => void;
   /** Calls `listener` if the device is offline, and then on each change. Returns the unsubscriber. */

@@ -9,6 +9,7 @@ type Operation =
   | 'cancelSpeech'
   | 'checkScreenReader'
   | 'checkTileAvailability'
+  | 'copyCitation'
   | 'deleteExpiredRows'
   | 'encodeImage'
   | 'getNetworkState'

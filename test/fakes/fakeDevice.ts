@@ -11,6 +11,8 @@ export function createFakeDevice(languageTags = ['en-GB']) {
     openUrl: jest.fn(async (_url: string) => undefined),
     openSystemSettings: jest.fn(async () => undefined),
     shareText: jest.fn(async (_text: string) => undefined),
+    copyText: jest.fn(async (_text: string) => undefined),
+    hasCopyConfirmation: false,
     acquireWakeLock() {
       wakeLockCount += 1;
       return () => void (wakeLockCount -= 1);

@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildArtist } from '../../../test/builders/catalogueBuilders';
+import {
+  buildArtist,
+  buildInstitution,
+  buildPainting,
+  buildPlace,
+} from '../../../test/builders/catalogueBuilders';
 import { SAMPLE_ARTIST, SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -39,5 +44,63 @@ describe('Artist', () => {
     await pressControl('SIKART, SIK-ISEA', 'link');
 
     expect(device.openUrl).toHaveBeenCalledWith('https://recherche.sik-isea.ch/sik:person-2');
+  });
+});
+
+describe('Artist with works', () => {
+  function renderWorks(workFields) {
+    const works = workFields.map((fields, index) =>
+      buildPainting({ id: `wd-Q${index}`, artistIds: ['sik-2'], ...fields }),
+    );
+    const services = createFakeServices({
+      works: [SAMPLE_DAILY_WORK, ...works],
+      artists: [SAMPLE_ARTIST, buildArtist({ id: 'sik-2', name: 'Beat Beispiel' })],
+      institutions: [buildInstitution({ placeId: 'kgs-9' })],
+      places: [buildPlace({ id: 'kgs-9', name: 'Kunsthaus', municipality: 'Testwil' })],
+    });
+    return renderApp({ services, link: 'artist/sik-2' });
+  }
+
+  it('leads to a museum that holds the works', async () => {
+    await renderWorks([{}, {}]);
+
+    await pressControl('Kunsthaus, Testwil, 2 works');
+
+    expect(await screen.findByRole('heading', { name: 'Kunsthaus' })).toBeOnTheScreen();
+  });
+
+  it('omits the name of the artist from a card', async () => {
+    await renderWorks([{ title: 'Wald', date: { year: 1905 } }]);
+
+    expect(await screen.findByRole('button', { name: 'Wald, 1905' })).toBeOnTheScreen();
+  });
+
+  it('groups many works by decade', async () => {
+    await renderWorks(Array(24).fill({ date: { year: 1905 } }));
+
+    expect(await screen.findByRole('heading', { name: '1900–1909' })).toBeOnTheScreen();
+  });
+
+  it('groups photographs by journey, in chronological order', async () => {
+    await renderWorks([{ journey: 'africa' }, { journey: 'spain' }]);
+
+    const headings = await screen.findAllByRole('heading', { name: /^Journey/ });
+
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      'Journey to Spain',
+      'Journey to Africa',
+    ]);
+  });
+
+  it('shows only the selected journey', async () => {
+    await renderWorks([{ journey: 'africa' }, { journey: 'spain' }]);
+
+    await pressControl('Journey to Africa');
+
+    await waitFor(() =>
+      expect(screen.getByRole('heading', { name: /^Journey/ })).toHaveTextContent(
+        'Journey to Africa',
+      ),
+    );
   });
 });

@@ -2,11 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Work, WorkDetail } from '../../domain/catalogue/work';
-import {
-  getRecordUrl,
-  isHoldingCollectionId,
-  WORK_SOURCES,
-} from '../../domain/catalogue/workSource';
+import { getRecordUrl, getShelfMarkField, WORK_SOURCES } from '../../domain/catalogue/workSource';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import {
   formatDimensions,
@@ -22,6 +18,7 @@ import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { CreditRows, JourneyRow } from './AnnotationRows';
+import { CopyCitationButton } from './CopyCitationButton';
 import { RacistTermsNote } from './RecordNotes';
 
 /** Shows `work.rights`, else the holding collection's terms, else a link to the Commons page. */
@@ -54,7 +51,7 @@ export function CatalogueEntry({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const { publisher } = WORK_SOURCES[work.source];
-  const shelfMarkField = isHoldingCollectionId(work.source) ? 'shelfMark' : 'inventoryNumber';
+  const shelfMarkField = getShelfMarkField(work);
   return (
     <Section title={t('work.catalogueEntry')}>
       {work.hasRacistTerms && <RacistTermsNote />}
@@ -85,6 +82,7 @@ export function CatalogueEntry({ work }: { work: WorkDetail }): ReactNode {
         onPress={() => openUrl(getRecordUrl(work))}
       />
       <RightsRow work={work} />
+      <CopyCitationButton work={work} />
     </Section>
   );
 }

@@ -8,11 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
 import type { WorkDetail } from '../../domain/catalogue/work';
-import { getRecordUrl } from '../../domain/catalogue/workSource';
-import { formatWorkByline, formatWorkTitle } from '../../i18n/workLabels';
+import { formatShareText } from '../../i18n/citation';
 import { useIsFavouriteQuery, useSetFavouriteMutation } from '../../queries/favourites';
 import { useServices } from '../../services/services';
-import { buildCommonsPageUrl } from '../../sources/commonsUrls';
 import { IconButton } from '../../ui/controls/IconButton';
 
 function FavouriteButton({ workId }: { workId: string }): ReactNode {
@@ -36,13 +34,8 @@ export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
   const workId = work.id;
 
   function shareWork(): void {
-    // The Commons page shows the image to a recipient who does not have the app.
-    const pageUrl = work.commonsFileName
-      ? buildCommonsPageUrl(work.commonsFileName)
-      : getRecordUrl(work);
-    const lines = [formatWorkTitle(work, t), formatWorkByline(work, t), pageUrl];
     device
-      .shareText(lines.filter(Boolean).join('\n'))
+      .shareText(formatShareText(work, t))
       .catch((error: unknown) => logError('shareWork', error));
   }
 

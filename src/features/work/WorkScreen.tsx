@@ -10,15 +10,18 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { GuideButtons } from '../../components/work/GuideButtons';
 import { HeroImage } from '../../components/work/HeroImage';
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { isHoldingCollectionId } from '../../domain/catalogue/workSource';
 import { useIsScreenRestored } from '../../hooks/useIsScreenRestored';
 import { useRecordViewMutation } from '../../queries/history';
-import { useImageDescription } from '../../queries/snapshotFiles';
+import { useGuideTextsQuery, useImageDescription } from '../../queries/snapshotFiles';
 import { useWorkQuery } from '../../queries/works';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { layout } from '../../ui/tokens';
 import { CatalogueEntry } from './CatalogueEntry';
 import { Classification } from './Classification';
 import { Connections } from './Connections';
+import { HolderBanner } from './HolderBanner';
+import { ScaleDrawing } from './scale/ScaleDrawing';
 import { SettlementBanner } from './SettlementBanner';
 import { VisitPlaceBanner } from './VisitPlaceBanner';
 import { WorkActions } from './WorkActions';
@@ -41,6 +44,7 @@ function ZoomEntryImage({ work }: { work: WorkDetail }): ReactNode {
 function WorkContent({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const imageDescription = useImageDescription(work.id);
+  const significance = useGuideTextsQuery().data?.works[work.id]?.significance;
   const { mutate: recordView } = useRecordViewMutation();
   const isRestored = useIsScreenRestored();
   // On the first mount, not on focus: going back through several works would reverse their order.
@@ -55,9 +59,15 @@ function WorkContent({ work }: { work: WorkDetail }): ReactNode {
       <WorkHeading work={work} />
       <View style={styles.actions}>
         <GuideButtons workId={work.id} primaryScreen="AudioGuide" />
+        {/* The library's collections are not exhibited, so the catalogue entry alone names them. */}
+        {work.institution && !isHoldingCollectionId(work.source) && (
+          <HolderBanner institution={work.institution} />
+        )}
         {work.placeId && <VisitPlaceBanner placeId={work.placeId} />}
         {work.settlement && <SettlementBanner settlement={work.settlement} />}
       </View>
+      <ModelWrittenSection title={t('work.significance')} text={significance?.join(' ')} />
+      <ScaleDrawing work={work} />
       <CatalogueEntry work={work} />
       <ModelWrittenSection title={t('work.inThePicture')} text={imageDescription} />
       <Classification work={work} />

@@ -13,15 +13,17 @@ interface BannerProps {
   icon: LucideIcon;
   caption: string;
   title: string;
+  /** Captions below the title. */
+  details?: string[];
   onPress: () => void;
 }
 
 /** A prominent link to another screen. */
-export function Banner({ icon, caption, title, onPress }: BannerProps): ReactNode {
+export function Banner({ icon, caption, title, details = [], onPress }: BannerProps): ReactNode {
   const palette = usePalette();
   return (
     <Touchable
-      aria-label={`${caption}, ${title}`}
+      aria-label={[caption, title, ...details].join(', ')}
       onPress={() => onPress()}
       style={[styles.banner, { backgroundColor: palette.surface }]}
     >
@@ -31,6 +33,11 @@ export function Banner({ icon, caption, title, onPress }: BannerProps): ReactNod
           {caption}
         </Text>
         <Text variant="heading">{title}</Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption">
+            {detail}
+          </Text>
+        ))}
       </View>
       <Icon icon={ChevronRight} size={20} />
     </Touchable>
