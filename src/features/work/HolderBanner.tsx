@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
 import type { Institution } from '../../domain/catalogue/institution';
 import { getDayHours } from '../../domain/catalogue/openingHours';
+import type { Place } from '../../domain/catalogue/place';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatTodayHours } from '../../i18n/hoursLabels';
 import { formatInstitutionName } from '../../i18n/paintingLabels';
@@ -31,21 +32,24 @@ function LinkedHolder({ name, placeId }: { name: string; placeId: string }): Rea
   const openPlace = useOpenPlace();
   const today = useZurichDate();
   const { data: place } = usePlaceQuery(placeId);
-  if (!place) return <UnlinkedHolder name={name} />;
+  if (place === null) return <UnlinkedHolder name={name} />;
 
-  const hours = getDayHours(place.openingHours, today);
-  const details = [
-    // A foundation's works can be kept at another institution's museum.
-    ...(name.includes(place.name) ? [] : [place.name]),
-    ...(hours.status === 'unknown' ? [] : [formatTodayHours(hours, t)]),
-  ];
+  function listDetails({ name: placeName, openingHours }: Place): string[] {
+    const hours = getDayHours(openingHours, today);
+    return [
+      // A foundation's works can be kept at another institution's museum.
+      ...(name.includes(placeName) ? [] : [placeName]),
+      ...(hours.status === 'unknown' ? [] : [formatTodayHours(hours, t)]),
+    ];
+  }
+
   return (
     <View style={styles.holder}>
       <Banner
-        icon={PLACE_CATEGORY_ICONS[place.category]}
+        icon={PLACE_CATEGORY_ICONS.museum}
         caption={t('work.holder.caption')}
         title={name}
-        details={details}
+        details={place && listDetails(place)}
         onPress={() => openPlace(placeId)}
       />
       <Text variant="caption" colour="textSecondary">
