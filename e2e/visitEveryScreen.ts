@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { FILTER_NAMES } from '../src/features/explore/filterOption';
 import { de } from '../src/i18n/locales/de';
 import {
   buildCollection,
@@ -45,7 +46,13 @@ interface Screen {
 
 const SCREENS: Screen[] = [
   { path: 'today' },
-  { path: 'explore', sheetControlNames: Object.values(de.explore.filters) },
+  {
+    path: 'explore',
+    sheetControlNames: [
+      ...FILTER_NAMES.artwork.map((name) => de.explore.filters[name]),
+      `${de.work.list.sort}: ${de.work.list.orders.relevance}`,
+    ],
+  },
   { path: 'map' },
   { path: 'library' },
   { path: 'settings' },
@@ -55,7 +62,9 @@ const SCREENS: Screen[] = [
   { path: `work/${WORK_ID}/look-closely` },
   { path: `work/${WORK_ID}/compare` },
   { path: `work/${WORK_ID}/add` },
+  { path: 'work/wd-Q137798591' },
   { path: 'artist/sik-4002468' },
+  { path: 'artist/nb-artist-annemarie-schwarzenbach' },
   { path: 'quiz' },
   { path: `place/${PLACE_ID}` },
   { path: `place/${PLACE_ID}/works` },

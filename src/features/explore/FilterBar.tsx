@@ -66,6 +66,7 @@ export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps):
         onClose={() => setIsSheetOpen(false)}
       >
         <FilterOptionList
+          key={sheetFilterName}
           name={sheetFilterName}
           query={query}
           onSelect={(option) => {

@@ -6,6 +6,7 @@ import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons'
 import type { Institution } from '../../domain/catalogue/institution';
 import { getDayHours } from '../../domain/catalogue/openingHours';
 import type { Place } from '../../domain/catalogue/place';
+import { normalizeText } from '../../domain/search/normalizeText';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatTodayHours } from '../../i18n/hoursLabels';
 import { formatInstitutionName } from '../../i18n/paintingLabels';
@@ -38,7 +39,7 @@ function LinkedHolder({ name, placeId }: { name: string; placeId: string }): Rea
     const hours = getDayHours(openingHours, today);
     return [
       // A foundation's works can be kept at another institution's museum.
-      ...(name.includes(placeName) ? [] : [placeName]),
+      ...(normalizeText(name).includes(normalizeText(placeName)) ? [] : [placeName]),
       ...(hours.status === 'unknown' ? [] : [formatTodayHours(hours, t)]),
     ];
   }

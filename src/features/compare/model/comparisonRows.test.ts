@@ -17,8 +17,8 @@ const ENGRAVER = buildArtist({ id: 'sik-2', name: 'Beat Stecher' });
 
 function compareWorks(leftFields, rightFields) {
   const works = [
-    buildWorkDetail({ source: 'gugelmann', ...leftFields }),
-    buildWorkDetail({ source: 'swissViews', ...rightFields }),
+    buildWorkDetail({ id: 'nb-1', source: 'gugelmann', ...leftFields }),
+    buildWorkDetail({ id: 'nb-2', source: 'swissViews', ...rightFields }),
   ];
   return buildComparisonRows(works, [...RECORD_FIELDS, ...DERIVED_FIELDS], t, 'en');
 }
