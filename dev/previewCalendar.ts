@@ -3,11 +3,12 @@ import type { CalendarEvent, CalendarService } from '../src/services/calendar';
 const STORAGE_KEY = 'previewCalendarEvents';
 const CALENDAR = { id: 'preview', title: 'Preview calendar' };
 
-/** JSON stores the dates as ISO timestamps. */
-type StoredEvent = CalendarEvent & { startDate: string; endDate: string };
+function reviveDate(key: string, value: string): Date | string {
+  return key === 'startDate' || key === 'endDate' ? new Date(value) : value;
+}
 
-function readEvents(): StoredEvent[] {
-  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]') as StoredEvent[];
+function readEvents(): CalendarEvent[] {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]', reviveDate) as CalendarEvent[];
 }
 
 function writeEvents(events: CalendarEvent[]): void {
@@ -22,9 +23,7 @@ export function createPreviewCalendar(): CalendarService {
     resolveDefaultCalendarId: async () => CALENDAR.id,
     getEvent: async (eventId) => readEvents().find((event) => event.id === eventId) ?? null,
     listEvents: async (startDate, endDate) =>
-      readEvents().filter(
-        (event) => new Date(event.startDate) >= startDate && new Date(event.endDate) <= endDate,
-      ),
+      readEvents().filter((event) => event.startDate >= startDate && event.endDate <= endDate),
     async createEvent(calendarId, input) {
       const id = crypto.randomUUID();
       writeEvents([...readEvents(), { ...input, id, calendarId }]);

@@ -20,8 +20,8 @@ async function planChillonVisit(page: Page) {
   await expect(getButton(page, '15 May 2027')).toBeVisible();
 }
 
-async function exportPlan(page: Page) {
-  await getButton(page, 'Add selected to calendar').click();
+async function exportPlan(page: Page, buttonLabel = 'Add selected to calendar') {
+  await getButton(page, buttonLabel).click();
   await expect(page.getByText('saved in “Preview calendar”')).toBeVisible();
 }
 
@@ -53,7 +53,7 @@ test('an export after a reload updates the existing event', async ({ page }) => 
   await page.reload();
   await page.getByLabel('Start time', { exact: true }).fill('14:00');
 
-  await exportPlan(page);
+  await exportPlan(page, 'Update calendar');
 
   expect(await readCalendarEvents(page)).toMatchObject([
     { id, startDate: '2027-05-15T12:00:00.000Z' },
@@ -76,5 +76,25 @@ test('a stop dragged to the top gets the first time slot', async ({ page }) => {
   expect(await readCalendarEvents(page)).toMatchObject([
     { title: 'Schloss Spiez', startDate: '2027-05-15T07:00:00.000Z' },
     { title: CHILLON_NAME },
+  ]);
+});
+
+test('a journey from a station and a lunch break set the times of the events', async ({ page }) => {
+  await planChillonVisit(page);
+  await getButton(page, 'Add the journey there').click();
+  await page.getByRole('searchbox').fill('Bern');
+  await getButton(page, /^Bern, Train$/).click();
+  await getButton(page, `Journey to ${CHILLON_NAME}`).click();
+  await page.getByLabel('Travel time in minutes').fill('110');
+  await getButton(page, 'Close').click();
+  await expect(page.getByLabel('10:50 to 12:20')).toBeVisible();
+  await getButton(page, 'Add a break').click();
+  await getButton(page, /^Save$/).click();
+
+  await exportPlan(page, 'Add selected to calendar (2)');
+
+  expect(await readCalendarEvents(page)).toMatchObject([
+    { title: CHILLON_NAME, startDate: '2027-05-15T08:50:00.000Z' },
+    { title: 'Lunch', startDate: '2027-05-15T10:20:00.000Z' },
   ]);
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { DayPlanInput } from '../domain/library/dayPlan';
-import type { ScheduledStop } from '../domain/planning/schedule';
+import { isUnavailable, type Schedule, type ScheduledStop } from '../domain/planning/schedule';
 import { formatMinuteOfDay } from '../domain/time/minuteOfDay';
 import { getZurichMinuteOfDay } from '../domain/time/zurichTime';
 
@@ -16,4 +16,25 @@ export function formatStopName({ kind, place, title }: ScheduledStop, t: TFuncti
 
 export function formatZurichTime(instant: Date): string {
   return formatMinuteOfDay(getZurichMinuteOfDay(instant));
+}
+
+/** Names the next stop after `now`, or else the current one or the destination. */
+export function formatPlanProgress(schedule: Schedule, now: Date, t: TFunction): string {
+  const remainingStops = schedule.stops.filter((stop) => stop.end > now && !isUnavailable(stop));
+  const nextStop = remainingStops.find((stop) => stop.start > now);
+  const [currentStop] = remainingStops;
+  const { finalLeg, end } = schedule;
+  if (nextStop) {
+    const time = formatZurichTime(nextStop.start);
+    return t('dayPlanner.today.next', { time, name: formatStopName(nextStop, t) });
+  }
+  if (currentStop) {
+    const time = formatZurichTime(currentStop.end);
+    return t('dayPlanner.today.current', { time, name: formatStopName(currentStop, t) });
+  }
+  if (finalLeg && end > now) {
+    const time = formatZurichTime(end);
+    return t('dayPlanner.today.next', { time, name: finalLeg.destination.name });
+  }
+  return t('dayPlanner.today.finished');
 }

@@ -47,8 +47,14 @@ beforeEach(() => {
     getDefaultCalendarAsync: Platform.select({
       ios: jest.fn().mockRejectedValue(createCodedError('ERR_DEFAULT_CALENDAR_NOT_FOUND')),
     }),
-    getEventByIdAsync: jest.fn(async (id) => ({ id, calendarId: 'work', notes: null })),
-    getEventsAsync: jest.fn(async () => [{ id: '7', calendarId: 'work', title: 'Dentist' }]),
+    getEventByIdAsync: jest.fn(async (id) => ({
+      id,
+      calendarId: 'work',
+      ...EXPECTED_NATIVE_FIELDS,
+    })),
+    getEventsAsync: jest.fn(async () => [
+      { id: '7', calendarId: 'work', ...EXPECTED_NATIVE_FIELDS },
+    ]),
     getSourcesAsync: Platform.select({
       ios: jest.fn(async () => [
         { id: 'other', type: 'birthdays' },
@@ -123,8 +129,14 @@ describe('resolveDefaultCalendarId', () => {
 });
 
 describe('getEvent', () => {
-  it('returns empty notes for an event without notes', async () => {
-    expect(await calendar.getEvent('7')).toEqual({ id: '7', calendarId: 'work', notes: '' });
+  it('returns the texts and parses the timestamps', async () => {
+    expect(await calendar.getEvent('7')).toEqual({ id: '7', calendarId: 'work', ...EVENT_INPUT });
+  });
+
+  it('returns an empty string for a null or missing text', async () => {
+    nativeModule.getEventByIdAsync.mockResolvedValue({ id: '7', location: null, notes: null });
+
+    expect(await calendar.getEvent('7')).toMatchObject({ title: '', location: '', notes: '' });
   });
 
   it('returns null for a deleted event', async () => {
@@ -142,12 +154,12 @@ describe('getEvent', () => {
 });
 
 describe('listEvents', () => {
-  it('returns the identifying fields of the events in the writable calendars', async () => {
+  it('returns the events in the writable calendars', async () => {
     const { startDate, endDate } = EXPECTED_NATIVE_FIELDS;
 
     const events = await calendar.listEvents(EVENT_INPUT.startDate, EVENT_INPUT.endDate);
 
-    expect(events).toEqual([{ id: '7', calendarId: 'work', notes: '' }]);
+    expect(events).toEqual([{ id: '7', calendarId: 'work', ...EVENT_INPUT }]);
     expect(nativeModule.getEventsAsync).toHaveBeenCalledWith(startDate, endDate, ['work']);
   });
 

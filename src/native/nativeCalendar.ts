@@ -34,9 +34,17 @@ function convertNotFoundToNull(error: { code?: string }): null {
   throw error;
 }
 
-function convertEvent({ id, calendarId, notes }: Event): CalendarEvent {
-  // Contrary to its type, `notes` is null or missing when the event has none.
-  return { id, calendarId, notes: notes ?? '' };
+function convertEvent(event: Event): CalendarEvent {
+  return {
+    id: event.id,
+    calendarId: event.calendarId,
+    // Contrary to their types, the texts are null or missing when they are empty.
+    title: event.title ?? '',
+    location: event.location ?? '',
+    notes: event.notes ?? '',
+    startDate: new Date(event.startDate),
+    endDate: new Date(event.endDate),
+  };
 }
 
 function listCalendars(): Promise<Calendar[]> {

@@ -11,11 +11,9 @@ export interface CalendarEventInput {
   endDate: Date;
 }
 
-/** The fields that identify an event. No other content of the user's events reaches the app. */
-export interface CalendarEvent {
+export interface CalendarEvent extends CalendarEventInput {
   id: string;
   calendarId: string;
-  notes: string;
 }
 
 /** Calls must not overlap, because Android parses their dates with one shared formatter. */

@@ -29,6 +29,7 @@ type Operation =
   | 'runQuery'
   | 'setWakeLock'
   | 'sharePlace'
+  | 'sharePlan'
   | 'shareWork'
   | 'speakUtterance'
   | 'synchronizeImages'

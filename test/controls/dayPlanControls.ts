@@ -5,19 +5,31 @@ import { upsertDayPlans } from '../../src/storage/library/dayPlanRepository';
 import { openLibrary } from '../../src/storage/library/openLibrary';
 import { buildThreeStopPlan, PLAN_PLACES } from '../builders/dayPlanFixtures';
 import { createFakeServices } from '../fakes/createFakeServices';
+import type { FakeSnapshotOptions } from '../fakes/fakeSnapshot';
 import { pressControl, renderApp } from '../renderApp';
 
 /** Launches the app at `link`, with `plans` in its library and `PLAN_PLACES` in its catalogue. */
-export async function renderWithPlans(link: string, plans: PortableDayPlan[]) {
-  const services = createFakeServices({ places: PLAN_PLACES });
+export async function renderWithPlans(
+  link: string,
+  plans: PortableDayPlan[],
+  catalogue: FakeSnapshotOptions = {},
+) {
+  const services = createFakeServices({ places: PLAN_PLACES, ...catalogue });
   const library = await openLibrary(services.sqliteDriver);
   await upsertDayPlans(library, plans);
   await renderApp({ services, link });
   return { ...services, library };
 }
 
-export async function renderDayPlan(overrides: Partial<PortableDayPlan> = {}) {
-  const context = await renderWithPlans('day-plans/plan-1', [buildThreeStopPlan(overrides)]);
+export async function renderDayPlan(
+  overrides: Partial<PortableDayPlan> = {},
+  catalogue: FakeSnapshotOptions = {},
+) {
+  const context = await renderWithPlans(
+    'day-plans/plan-1',
+    [buildThreeStopPlan(overrides)],
+    catalogue,
+  );
   await screen.findByLabelText('Start time');
   return context;
 }

@@ -2,7 +2,7 @@ import type { CalendarEvent, CalendarEventInput } from '../../src/services/calen
 
 /** Grants permission and writes to "Home". A test edits `eventsById` as a calendar app would. */
 export function createFakeCalendar() {
-  const eventsById = new Map<string, CalendarEvent & CalendarEventInput>();
+  const eventsById = new Map<string, CalendarEvent>();
   let createdEventCount = 0;
 
   function getExistingEvent(eventId: string) {

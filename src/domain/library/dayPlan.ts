@@ -25,6 +25,8 @@ export interface PlanEndpoint extends Coordinates {
   name: string;
 }
 
+export type EndpointRole = 'origin' | 'destination';
+
 /** The travel between two stops or endpoints. `listLegs` defines the ids. */
 export interface Leg {
   fromId: string;

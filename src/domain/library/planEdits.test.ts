@@ -6,8 +6,10 @@ import {
   createStop,
   removeStop,
   reorderStops,
+  setLegDuration,
   toggleStopSelection,
 } from './planEdits';
+import { selectCurrentLegDurations } from './planLegs';
 
 function getEditedStops(edit, stops = buildStops(1, 2, 3)) {
   const plan = buildThreeStopPlan({ stops });
@@ -62,5 +64,32 @@ describe('plan edits', () => {
     const edit = reorderStops(['stop-3', 'stop-2', 'stop-1']);
 
     expect(getEditedStops(edit, buildStops(1, 3))).toEqual(buildStops(3, 1));
+  });
+});
+
+describe('leg durations', () => {
+  const FIRST_LEG = { fromId: 'stop-1', toId: 'stop-2', durationMin: 50 };
+  const SECOND_LEG = { fromId: 'stop-2', toId: 'stop-3', durationMin: 70 };
+
+  function getEditedLegDurations(edit) {
+    const plan = buildThreeStopPlan({ legDurations: [FIRST_LEG, SECOND_LEG] });
+    return selectCurrentLegDurations({ ...plan, ...edit(plan) });
+  }
+
+  it('replaces the duration of one leg', () => {
+    expect(getEditedLegDurations(setLegDuration(FIRST_LEG, 0))).toEqual([
+      { ...FIRST_LEG, durationMin: 0 },
+      SECOND_LEG,
+    ]);
+  });
+
+  it('restores the estimate for a duration of null', () => {
+    expect(getEditedLegDurations(setLegDuration(FIRST_LEG, null))).toEqual([SECOND_LEG]);
+  });
+
+  it('resets only the legs that a new order changes', () => {
+    const edit = reorderStops(['stop-3', 'stop-1', 'stop-2']);
+
+    expect(getEditedLegDurations(edit)).toEqual([FIRST_LEG]);
   });
 });

@@ -1,8 +1,10 @@
 import { sortByKeys } from '../sortByKeys';
-import type { DayPlanInput, DayPlanStopInput } from './dayPlan';
+import type { DayPlanInput, DayPlanStopInput, Leg } from './dayPlan';
 import { COUNT_LIMITS, INTEGER_LIMITS } from './limits';
+import { isSameLeg } from './planLegs';
 
 const DEFAULT_DURATION_MINUTES = 90;
+const DEFAULT_USER_STOP_MINUTES = 60;
 export const DURATION_STEP_MINUTES = 15;
 export const MAX_DURATION_MINUTES = INTEGER_LIMITS.stopDurationMin.max;
 
@@ -28,6 +30,15 @@ export function createStop(
   };
 }
 
+export function createUserStop(
+  id: string,
+  kind: 'break' | 'custom',
+  title: string,
+): DayPlanStopInput {
+  const durationMin = DEFAULT_USER_STOP_MINUTES;
+  return { id, kind, placeId: null, title, note: '', durationMin, selected: true };
+}
+
 export function isPlanFull({ stops }: DayPlanInput): boolean {
   return stops.length >= COUNT_LIMITS.dayPlanStops;
 }
@@ -37,16 +48,19 @@ export function appendStop(stop: DayPlanStopInput): PlanEdit {
   return ({ stops }) => (stops.some(({ id }) => id === stop.id) ? {} : { stops: [...stops, stop] });
 }
 
+export function insertStop(stop: DayPlanStopInput, index: number): PlanEdit {
+  return ({ stops }) => ({ stops: [...stops.slice(0, index), stop, ...stops.slice(index)] });
+}
+
 export function removeStop(stopId: string): PlanEdit {
   return ({ stops }) => ({ stops: stops.filter((stop) => stop.id !== stopId) });
 }
 
 /** Inserts `stop` at its index in `previousPlan`, with the durations of its legs. */
 function restoreStop(previousPlan: DayPlanInput, stop: DayPlanStopInput): PlanEdit {
-  const index = previousPlan.stops.indexOf(stop);
-  return ({ stops, legDurations }) => ({
-    stops: [...stops.slice(0, index), stop, ...stops.slice(index)],
-    legDurations: [...legDurations, ...previousPlan.legDurations],
+  return (plan) => ({
+    ...insertStop(stop, previousPlan.stops.indexOf(stop))(plan),
+    legDurations: [...plan.legDurations, ...previousPlan.legDurations],
   });
 }
 
@@ -72,6 +86,23 @@ function updateStop(
 
 export function toggleStopSelection(stopId: string): PlanEdit {
   return updateStop(stopId, ({ selected }) => ({ selected: !selected }));
+}
+
+export function setStopTexts(
+  stopId: string,
+  texts: Pick<DayPlanStopInput, 'title' | 'note'>,
+): PlanEdit {
+  return updateStop(stopId, () => texts);
+}
+
+/** A `durationMin` of null restores the estimate. */
+export function setLegDuration({ fromId, toId }: Leg, durationMin: number | null): PlanEdit {
+  return ({ legDurations }) => ({
+    legDurations: [
+      ...legDurations.filter((leg) => !isSameLeg(leg, { fromId, toId })),
+      ...(durationMin === null ? [] : [{ fromId, toId, durationMin }]),
+    ],
+  });
 }
 
 export function changeStopDuration(stopId: string, deltaMinutes: number): PlanEdit {

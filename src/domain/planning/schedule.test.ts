@@ -3,7 +3,7 @@ import {
   buildThreeStopPlan,
   PLAN_PLACES,
 } from '../../../test/builders/dayPlanFixtures';
-import { buildStop } from '../../../test/builders/libraryBuilders';
+import { buildBreak, buildEndpoint, buildStop } from '../../../test/builders/libraryBuilders';
 import { parseMinuteOfDay } from '../time/minuteOfDay';
 import { buildSchedule, getDayOffset, getExportableStops } from './schedule';
 
@@ -60,6 +60,45 @@ describe('buildSchedule', () => {
     const { stops } = schedulePlan({ stops: buildStops(1, 404, 3) });
 
     expect(stops[2].arrivalLeg.distanceKm).toBeCloseTo(20, 1);
+  });
+
+  it('uses the duration that the plan sets for a leg', () => {
+    const legDurations = [{ fromId: 'stop-1', toId: 'stop-2', durationMin: 60 }];
+
+    expect(formatTimeSlots(schedulePlan({ legDurations }))).toEqual([
+      '09:00-10:30',
+      '11:30-13:00',
+      '13:15-14:45',
+    ]);
+  });
+
+  it('travels after a break, with the duration of the leg that passes over it', () => {
+    const schedule = schedulePlan({
+      stops: buildStops(1, 2).toSpliced(1, 0, buildBreak()),
+      legDurations: [{ fromId: 'stop-1', toId: 'stop-2', durationMin: 60 }],
+    });
+
+    expect(formatTimeSlots(schedule)).toEqual(['09:00-10:30', '10:30-12:00', '13:00-14:30']);
+  });
+
+  it('has no estimate for the leg to a custom stop', () => {
+    const { stops } = schedulePlan({ stops: [...buildStops(1), buildBreak({ kind: 'custom' })] });
+
+    expect(stops[1].arrivalLeg).toMatchObject({ distanceKm: null, durationMin: 0 });
+  });
+
+  it('leaves the origin at the start time', () => {
+    const origin = buildEndpoint({ lat: 46.32, lon: PLAN_PLACES[0].lon });
+
+    expect(formatTimeSlots(schedulePlan({ origin, stops: buildStops(1) }))).toEqual([
+      '09:30-11:00',
+    ]);
+  });
+
+  it('ends on arrival at the destination', () => {
+    const destination = buildEndpoint({ lat: 46.32, lon: PLAN_PLACES[0].lon });
+
+    expect(schedulePlan({ destination }).end).toEqual(new Date('2027-05-15T15:00+02:00'));
   });
 
   it('accepts a plan without stops', () => {

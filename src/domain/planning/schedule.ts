@@ -140,6 +140,19 @@ export function listPlaceStops({ stops }: Schedule): PlaceStop[] {
   return stops.filter((stop): stop is PlaceStop => stop.place !== null);
 }
 
-export function getExportableStops(schedule: Schedule): PlaceStop[] {
-  return listPlaceStops(schedule).filter((stop) => stop.selected);
+/** Returns the checked stops, except those whose place is missing from the catalogue. */
+export function getExportableStops({ stops }: Schedule): ScheduledStop[] {
+  return stops.filter((stop) => stop.selected && !isUnavailable(stop));
+}
+
+export function isUnavailable({ kind, place }: ScheduledStop): boolean {
+  return kind === 'place' && place === null;
+}
+
+export function listScheduledLegs({ stops, finalLeg }: Schedule): ScheduledLeg[] {
+  return [...stops.map((stop) => stop.arrivalLeg), finalLeg].filter((leg) => leg !== null);
+}
+
+export function getRouteLengthKm(schedule: Schedule): number {
+  return listScheduledLegs(schedule).reduce((sumKm, leg) => sumKm + (leg.distanceKm ?? 0), 0);
 }

@@ -60,6 +60,24 @@ describe('exporting', () => {
     expect(calendar.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  it('says that the calendar is up to date', async () => {
+    await renderDayPlan();
+
+    await exportToCalendar();
+
+    expect(screen.getByText('Your calendar is up to date.')).toBeOnTheScreen();
+  });
+
+  it('offers an update when the date changes', async () => {
+    await renderDayPlan();
+    await exportToCalendar();
+
+    await enterText('Date', '2027-05-29');
+
+    expect(await screen.findByText('Your calendar is out of date.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Update calendar' })).toBeEnabled();
+  });
+
   it('withdraws the confirmation when the plan changes', async () => {
     await renderDayPlan();
     await exportToCalendar();
@@ -81,7 +99,7 @@ describe('the event of a stop unchecked since the export', () => {
     await pressControl(/Burg Zwei/, 'checkbox');
     dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-    await pressControl('Add selected to calendar (1)');
+    await pressControl('Update calendar');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(calendar.getEventTitles()).toEqual(expectedTitles);

@@ -18,7 +18,7 @@ describe('the timeline', () => {
     await renderDayPlan();
 
     expect(screen.getAllByText('10 km · about 15 min')).toHaveLength(2);
-    expect(screen.getByText(/straight-line estimate: 20 km at 40 km\/h/)).toBeOnTheScreen();
+    expect(screen.getByText(/20 km in a straight line, estimated at 40 km\/h/)).toBeOnTheScreen();
   });
 
   it('says that a plan passes midnight', async () => {
@@ -152,7 +152,7 @@ describe('editing', () => {
   });
 });
 
-describe('"Shortest order"', () => {
+describe('"Shortest route"', () => {
   it('is not applied without a request', async () => {
     await renderDayPlan({ stops: buildStops(1, 3, 2) });
 
@@ -162,7 +162,7 @@ describe('"Shortest order"', () => {
   it('reorders the stops', async () => {
     await renderDayPlan({ stops: buildStops(1, 3, 2) });
 
-    await pressControl('Shortest order');
+    await pressControl('Shortest route');
 
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Zwei', 'Burg Drei']));
   });
@@ -170,9 +170,9 @@ describe('"Shortest order"', () => {
   it('says so when no order is shorter', async () => {
     const { dialogs } = await renderDayPlan();
 
-    await pressControl('Shortest order');
+    await pressControl('Shortest route');
 
-    expect(dialogs.showToast).toHaveBeenCalledWith('No shorter order found');
+    await waitFor(() => expect(dialogs.showToast).toHaveBeenCalledWith('No shorter route found'));
   });
 });
 

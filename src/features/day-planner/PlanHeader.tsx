@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayPlan } from '../../domain/library/dayPlan';
-import { isPlanFull, type PlanEdit } from '../../domain/library/planEdits';
+import type { PlanEdit } from '../../domain/library/planEdits';
 import type { Schedule } from '../../domain/planning/schedule';
 import { getZurichDate } from '../../domain/time/zurichTime';
 import { formatDate } from '../../i18n/format';
 import { formatPlanTitle, formatZurichTime } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
+import { useZurichDate } from '../../services/useZurichDate';
 import { Notice } from '../../ui/feedback/Notice';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { Section } from '../../ui/layout/Section';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
 interface PlanHeaderProps {
@@ -25,6 +27,7 @@ export function PlanHeader({ plan, schedule, onEdit }: PlanHeaderProps): ReactNo
   const { t } = useTranslation();
   const language = useLanguage();
   const { DateTimePicker } = useServices();
+  const today = useZurichDate();
 
   return (
     <>
@@ -46,20 +49,25 @@ export function PlanHeader({ plan, schedule, onEdit }: PlanHeaderProps): ReactNo
           onChange={(startMinuteOfDay) => onEdit(() => ({ startMinuteOfDay }))}
         />
       </View>
-      {plan.stops.length > 0 && (
+      {getZurichDate(schedule.end) < today && <Notice message={t('dayPlanner.pastDate')} />}
+      {schedule.passesMidnight && (
+        <Notice
+          message={t('dayPlanner.passesMidnight', {
+            date: formatDate(getZurichDate(schedule.end), language, 'dayAndMonth'),
+            time: formatZurichTime(schedule.end),
+          })}
+        />
+      )}
+      {schedule.hasClockChange && <Notice message={t('dayPlanner.clockChange')} />}
+      {plan.stops.length === 0 ? (
+        <Section title={t('dayPlanner.noStopsTitle')}>
+          <Text>{t('dayPlanner.noStopsMessage')}</Text>
+        </Section>
+      ) : (
         <Section title={t('dayPlanner.stopCount', { count: plan.stops.length })}>
-          {schedule.passesMidnight && (
-            <Notice
-              message={t('dayPlanner.passesMidnight', {
-                date: formatDate(getZurichDate(schedule.end), language, 'dayAndMonth'),
-                time: formatZurichTime(schedule.end),
-              })}
-            />
-          )}
-          {schedule.hasClockChange && <Notice message={t('dayPlanner.clockChange')} />}
-          {isPlanFull(plan) && (
-            <Notice message={t('dayPlanner.fullMessage', { maxCount: plan.stops.length })} />
-          )}
+          <Text variant="caption" colour="textSecondary">
+            {t('dayPlanner.selectionHint')}
+          </Text>
         </Section>
       )}
     </>

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../ui/controls/Button';
-import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { spacing } from '../../ui/tokens';
+import { usePalette } from '../../ui/usePalette';
+import { TextButton } from './TextButton';
 
 interface PlanOptionsProps {
   /** True while the calendar is being changed. */
@@ -17,22 +17,27 @@ interface PlanOptionsProps {
 
 export function PlanOptions({ isBusy, onRename, onDelete }: PlanOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
 
   return (
-    <View style={styles.options}>
-      <ButtonRow>
-        <Button label={t('dayPlanner.rename')} icon={Pencil} onPress={onRename} />
-        <Button
-          label={t('dayPlanner.delete')}
-          icon={Trash}
-          isDisabled={isBusy}
-          onPress={onDelete}
-        />
-      </ButtonRow>
+    <View style={[styles.options, { borderColor: palette.separator }]}>
+      <TextButton label={t('dayPlanner.rename')} icon={Pencil} onPress={onRename} />
+      <TextButton
+        label={t('dayPlanner.delete')}
+        icon={Trash}
+        isDisabled={isBusy}
+        onPress={onDelete}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { marginTop: spacing.lg },
+  options: {
+    borderTopWidth: 1,
+    columnGap: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: spacing.lg,
+  },
 });

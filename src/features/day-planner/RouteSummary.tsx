@@ -1,69 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { reorderStops, type PlanEdit } from '../../domain/library/planEdits';
-import type { PlaceStop } from '../../domain/planning/schedule';
+import { getRouteLengthKm, type Schedule } from '../../domain/planning/schedule';
 import { TRAVEL_SPEED_KMH } from '../../domain/planning/travel';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/Button';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { findShortestOrder, getRouteLengthKm } from './model/shortestOrder';
-
-/** The first stop is fixed, so fewer stops have only one order. */
-const MIN_REORDERABLE_STOP_COUNT = 3;
+import { findShortestRoute, listMovableStops } from './model/shortestRoute';
 
 interface RouteSummaryProps {
-  stops: PlaceStop[];
+  plan: DayPlanInput;
+  schedule: Schedule;
   /** Reports its own failure in an alert. */
   onSaveEdit: (edit: PlanEdit) => Promise<void>;
 }
 
-/** States how the times are estimated, and offers the shortest order. */
-export function RouteSummary({ stops, onSaveEdit }: RouteSummaryProps): ReactNode {
+/** States where the times and hours come from, and offers the shortest route. */
+export function RouteSummary({ plan, schedule, onSaveEdit }: RouteSummaryProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { dialogs } = useServices();
-  const points = stops.map(({ id, place }) => ({ stopId: id, lat: place.lat, lon: place.lon }));
-  const travelNote = t('dayPlanner.travelNote', {
-    distance: formatDistance(getRouteLengthKm(points), language),
-    speedKmh: TRAVEL_SPEED_KMH,
+  const reordering = useMutation({
+    async mutationFn() {
+      const stopIds = await findShortestRoute(plan, schedule);
+      if (stopIds) await onSaveEdit(reorderStops(stopIds));
+      dialogs.showToast(t(stopIds ? 'dayPlanner.reordered' : 'dayPlanner.noShorterRoute'));
+    },
+    meta: { suppressesErrorAlert: true },
   });
-
-  function applyShortestOrder(): void {
-    const orderedPoints = findShortestOrder(points);
-    if (orderedPoints.every((point, index) => point === points[index])) {
-      dialogs.showToast(t('dayPlanner.noShorterOrder'));
-      return;
-    }
-    onSaveEdit(reorderStops(orderedPoints.map((point) => point.stopId))).then(
-      () => dialogs.showToast(t('dayPlanner.reordered')),
-      () => undefined,
-    );
-  }
+  const lengthKm = getRouteLengthKm(schedule);
+  const isReorderable = listMovableStops(plan, schedule).length > 1;
+  const sentences = [
+    lengthKm > 0 &&
+      t('dayPlanner.travelNote', {
+        distance: formatDistance(lengthKm, language),
+        speedKmh: TRAVEL_SPEED_KMH,
+      }),
+    t('dayPlanner.timeZoneNote'),
+    schedule.stops.some((stop) => stop.place?.openingHours) && t('dayPlanner.hours.credit'),
+  ];
 
   return (
-    <View style={styles.summary}>
+    <Section
+      title={t('dayPlanner.route')}
+      footnote={isReorderable ? t('dayPlanner.shortestRouteNote') : undefined}
+    >
       <Text variant="caption" colour="textSecondary">
-        {t('dayPlanner.timeZoneNote')}
-        {stops.length > 1 && ` ${travelNote}`}
+        {sentences.filter(Boolean).join(' ')}
       </Text>
-      {stops.length >= MIN_REORDERABLE_STOP_COUNT && (
-        <>
-          <Button label={t('dayPlanner.shortestOrder')} icon={Route} onPress={applyShortestOrder} />
-          <Text variant="caption" colour="textSecondary">
-            {t('dayPlanner.shortestOrderNote')}
-          </Text>
-        </>
+      {isReorderable && (
+        <Button
+          label={t('dayPlanner.shortestRoute')}
+          icon={Route}
+          isBusy={reordering.isPending}
+          onPress={reordering.mutate}
+          style={styles.button}
+        />
       )}
-    </View>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs, marginTop: spacing.md },
+  button: { marginTop: spacing.sm },
 });

@@ -20,12 +20,16 @@ export interface CalendarState {
   error: Error | null;
 }
 
-interface PlanActions {
-  calendarState: CalendarState;
+export interface PlanWriter {
   /** Shows an alert when the edit cannot be saved. */
   applyEdit: (edit: PlanEdit) => void;
   /** Like `applyEdit`, and also rejects. */
   saveEdit: (edit: PlanEdit) => Promise<void>;
+}
+
+interface PlanActions {
+  calendarState: CalendarState;
+  writer: PlanWriter;
   exportPlan: () => void;
   deletePlan: () => Promise<void>;
 }
@@ -37,7 +41,7 @@ export function usePlanActions(planId: string, places: readonly Place[]): PlanAc
   const saveUndoableEdit = useUndoablePlanEdit(planId);
   const planDeletion = useDeleteDayPlanMutation();
   const planExport = useExportPlanMutation(planId, places);
-  const eventDeletion = useDeletePlanEventsMutation(planId);
+  const eventDeletion = useDeletePlanEventsMutation(planId, places);
   const guardWrite = useWriteGuard();
 
   function saveEdit(edit: PlanEdit): Promise<void> {
@@ -74,8 +78,7 @@ export function usePlanActions(planId: string, places: readonly Place[]): PlanAc
       outcome: planExport.data,
       error: eventDeletion.error ?? planExport.error,
     },
-    applyEdit: (edit) => void saveEdit(edit).catch(() => undefined),
-    saveEdit,
+    writer: { applyEdit: (edit) => void saveEdit(edit).catch(() => undefined), saveEdit },
     exportPlan,
     deletePlan,
   };

@@ -5,6 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TodayPlanCards } from '../../components/plan/TodayPlanCards';
 import { WorkCard } from '../../components/work/WorkCard';
 import { getDailyWork } from '../../domain/catalogue/dailyWork';
 import { addDays, type IsoDate } from '../../domain/time/zurichTime';
@@ -49,6 +50,7 @@ export function TodayScreen(): ReactNode {
         <>
           <View style={styles.header}>
             <DateHeading date={today} />
+            <TodayPlanCards />
             <DailyWorkCard work={getDailyWork(snapshot.dailyWorks, today)} />
             <Banner
               icon={Lightbulb}

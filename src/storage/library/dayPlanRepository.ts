@@ -55,14 +55,15 @@ export async function listDayPlansUpcomingFirst(
   return rows.map(parseRow);
 }
 
-/** Returns at most `limit` plans of `date`, the earliest start first. */
+/** Returns at most `limit` plans of `date` that have a stop, the earliest start first. */
 export async function listDayPlansByDate(
   database: SqlExecutor,
   date: IsoDate,
   limit: number,
 ): Promise<PortableDayPlan[]> {
   const rows = await database.query<DayPlanRow>(
-    `${SELECT_PLANS} WHERE date = ? ORDER BY start_minute_of_day, rowid LIMIT ?`,
+    `${SELECT_PLANS} WHERE date = ? AND json_array_length(stops) > 0
+     ORDER BY start_minute_of_day, rowid LIMIT ?`,
     [date, limit],
   );
   return rows.map(parseRow);

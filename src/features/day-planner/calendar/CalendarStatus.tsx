@@ -1,12 +1,16 @@
 import type { TFunction } from 'i18next';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenSystemSettings } from '../../../hooks/useOpenSystemSettings';
 import { Notice } from '../../../ui/feedback/Notice';
+import { StatusLine } from '../StatusLine';
 import type { CalendarState } from '../usePlanActions';
 import { CalendarPermissionError } from './calendarExport';
 import type { ExportOutcome } from './calendarMutations';
+import type { SyncStatus } from './syncStatus';
 
 function formatOutcome(outcome: ExportOutcome, t: TFunction): string {
   const { savedEventCount, deletedEventCount, obsoleteEventCount } = outcome;
@@ -23,7 +27,11 @@ function formatOutcome(outcome: ExportOutcome, t: TFunction): string {
   return sentences.length > 0 ? sentences.join(' ') : t('dayPlanner.calendar.noEvents');
 }
 
-export function CalendarStatus({ outcome, error }: CalendarState): ReactNode {
+interface CalendarStatusProps extends CalendarState {
+  syncStatus: SyncStatus;
+}
+
+export function CalendarStatus({ outcome, error, syncStatus }: CalendarStatusProps): ReactNode {
   const { t } = useTranslation();
   const openSystemSettings = useOpenSystemSettings();
 
@@ -32,5 +40,15 @@ export function CalendarStatus({ outcome, error }: CalendarState): ReactNode {
     return <Notice isError message={t('dayPlanner.calendar.denied')} action={action} />;
   }
   if (error) return <Notice isError message={t('dayPlanner.calendar.failed')} />;
-  return outcome && <Notice message={formatOutcome(outcome, t)} />;
+  return (
+    <>
+      {outcome && <Notice message={formatOutcome(outcome, t)} />}
+      {syncStatus !== 'notExported' && (
+        <StatusLine
+          icon={syncStatus === 'upToDate' ? CalendarCheck : CalendarClock}
+          text={t(`dayPlanner.calendar.status.${syncStatus}`)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,6 +1,10 @@
 import { createExportContext } from '../../../../test/builders/calendarExportContext';
 import { simulateFullDisk } from '../../../../test/database/simulateFullDisk';
-import { clearStopEventId, setStopEventId } from '../../../storage/library/dayPlanRepository';
+import {
+  clearStopEventId,
+  listDayPlans,
+  setStopEventId,
+} from '../../../storage/library/dayPlanRepository';
 import { exportSelectedStops } from './calendarExport';
 
 const ALL_TITLES = ['Burg Eins', 'Burg Zwei', 'Burg Drei'];
@@ -42,6 +46,7 @@ describe('an export after changes outside the app', () => {
     const foreignEvent = {
       ...context.calendar.eventsById.get('event-2'),
       title: 'Dentist',
+      location: 'Bern',
       notes: '',
     };
     context.calendar.eventsById.set('event-2', { ...foreignEvent });
@@ -132,6 +137,17 @@ describe('an export after a failure', () => {
 
     expect(context.calendar.getEventTitles()).toEqual(ALL_TITLES);
   });
+});
+
+it('moves the events of a plan that was restored on another phone and postponed', async () => {
+  await exportPlan();
+  const [portablePlan] = await listDayPlans(context.library);
+  context = { ...(await createExportContext(portablePlan)), calendar: context.calendar };
+  await context.editPlan(() => ({ date: '2027-05-29' }));
+
+  await exportPlan();
+
+  expect(context.calendar.getEventTitles()).toEqual(ALL_TITLES);
 });
 
 it('creates each event once when two exports overlap', async () => {

@@ -1,6 +1,6 @@
 import { createExportContext } from '../../../../test/builders/calendarExportContext';
 import { buildStops, buildThreeStopPlan } from '../../../../test/builders/dayPlanFixtures';
-import { buildStop } from '../../../../test/builders/libraryBuilders';
+import { buildBreak, buildStop } from '../../../../test/builders/libraryBuilders';
 import { removeStop, toggleStopSelection } from '../../../domain/library/planEdits';
 import { parseMinuteOfDay } from '../../../domain/time/minuteOfDay';
 import { upsertDayPlans } from '../../../storage/library/dayPlanRepository';
@@ -65,6 +65,16 @@ describe('the first export', () => {
     await exportSelectedStops(context, 'plan-1');
 
     expect(context.calendar.getEventTitles()).toEqual(['Burg Eins', 'Burg Eins']);
+  });
+
+  it.each(['break', 'custom'])('exports a stop of kind %s with its note', async (kind) => {
+    const context = await createExportContext({ stops: [buildBreak({ kind, note: 'Table 4' })] });
+
+    await exportSelectedStops(context, 'plan-1');
+
+    expect(context.calendar.getAllEvents()).toMatchObject([
+      { title: 'Lunch', location: '', notes: expect.stringMatching(/^Table 4\n/) },
+    ]);
   });
 
   it('skips a stop whose place is missing from the catalogue', async () => {
@@ -183,6 +193,12 @@ describe('deleteStopEvents', () => {
     expect(context.calendar.getEventTitles()).toEqual(['Burg Eins', 'Burg Drei']);
   });
 
+  it('deletes the obsolete event of a place that a refresh has removed', async () => {
+    await deleteStopEvents({ ...context, places: context.places.slice(1) }, 'plan-1', 'obsolete');
+
+    expect(context.calendar.getEventTitles()).toEqual(['Burg Zwei', 'Burg Drei']);
+  });
+
   it('deletes all events and their ids, those of removed stops included', async () => {
     await context.editPlan(removeStop('stop-2'));
 
@@ -196,7 +212,11 @@ describe('deleteStopEvents', () => {
   });
 
   it('keeps a foreign event that has a stored id', async () => {
-    Object.assign(context.calendar.eventsById.get('event-2'), { title: 'Dentist', notes: '' });
+    Object.assign(context.calendar.eventsById.get('event-2'), {
+      title: 'Dentist',
+      location: 'Bern',
+      notes: '',
+    });
 
     await deleteStopEvents(context, 'plan-1', 'all');
 

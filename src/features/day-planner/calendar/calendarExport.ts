@@ -1,33 +1,34 @@
 import { Mutex } from 'async-mutex';
-import type { TFunction } from 'i18next';
 
-import type { Place } from '../../../domain/catalogue/place';
 import type { DayPlan } from '../../../domain/library/dayPlan';
 import { RecordNotFoundError } from '../../../domain/library/errors';
 import {
   buildSchedule,
   getExportableStops,
-  type PlaceStop,
+  type ScheduledStop,
 } from '../../../domain/planning/schedule';
-import type { CalendarEvent, CalendarEventInput } from '../../../services/calendar';
+import type { CalendarEvent } from '../../../services/calendar';
 import {
   clearStopEventId,
   getDayPlan,
+  recordEventSearchDate,
   setStopEventId,
 } from '../../../storage/library/dayPlanRepository';
-import { buildEventMarker, reconcileStopEvents, type CalendarContext } from './stopEvents';
-
-interface ExportContext extends CalendarContext {
-  places: readonly Place[];
-  t: TFunction;
-}
+import { buildEventInput, mergeUserEdits, serializeEventInput } from './eventContent';
+import { inferWrittenEvent, reconcileStopEvents, type CalendarContext } from './stopEvents';
 
 export interface ExportResult {
   savedEventCount: number;
   /** Has several titles when the user has moved an event to another calendar. */
   calendarTitles: string[];
-  /** The number of events whose stops are unchecked or removed. They are left unchanged. */
+  /** These events are left unchanged. */
   obsoleteEventCount: number;
+}
+
+interface PlanEvents {
+  plan: DayPlan;
+  exportableStops: ScheduledStop[];
+  eventsByStopId: Map<string, CalendarEvent>;
 }
 
 export class CalendarPermissionError extends Error {
@@ -41,101 +42,102 @@ const calendarMutex = new Mutex();
 function runCalendarOperation<Result>(
   context: CalendarContext,
   planId: string,
-  operation: (plan: DayPlan, eventsByStopId: Map<string, CalendarEvent>) => Promise<Result>,
+  operation: (planEvents: PlanEvents) => Promise<Result>,
 ): Promise<Result> {
   return calendarMutex.runExclusive(async () => {
     const isGranted = await context.calendar.requestPermission();
     if (!isGranted) throw new CalendarPermissionError('Calendar permission was not granted');
     const plan = await getDayPlan(context.library, planId);
     if (!plan) throw new RecordNotFoundError('day plan', planId);
-    return operation(plan, await reconcileStopEvents(context, plan));
+    return operation({
+      plan,
+      exportableStops: getExportableStops(buildSchedule(plan, context.places)),
+      eventsByStopId: await reconcileStopEvents(context, plan),
+    });
   });
 }
 
-function isStopSelected(plan: DayPlan, stopId: string): boolean {
-  return plan.stops.some((stop) => stop.id === stopId && stop.selected);
-}
-
-function buildEventInput(planId: string, stop: PlaceStop, t: TFunction): CalendarEventInput {
-  const { name, municipality, canton } = stop.place;
-  return {
-    title: name,
-    location: `${name}, ${[municipality, canton].filter(Boolean).join(' ')}`,
-    notes: [
-      t('dayPlanner.calendar.eventNote', { appName: t('common.appName') }),
-      buildEventMarker(planId, stop.id),
-    ].join('\n'),
-    startDate: stop.start,
-    endDate: stop.end,
-  };
+/** An event is obsolete when its stop is unchecked or removed, or its place is unavailable. */
+function listObsoleteEvents({
+  exportableStops,
+  eventsByStopId,
+}: PlanEvents): [stopId: string, event: CalendarEvent][] {
+  return [...eventsByStopId].filter(([stopId]) => !exportableStops.some(({ id }) => id === stopId));
 }
 
 /** Returns the id of the calendar that holds the new event. */
 async function createStopEvent(
-  { calendar, library, t }: ExportContext,
-  planId: string,
-  stop: PlaceStop,
+  { calendar, library, t }: CalendarContext,
+  plan: DayPlan,
+  stop: ScheduledStop,
 ): Promise<string> {
+  const planned = buildEventInput(plan.id, stop, t);
   const calendarId = await calendar.resolveDefaultCalendarId(t('common.appName'));
-  const eventId = await calendar.createEvent(calendarId, buildEventInput(planId, stop, t));
+  const eventId = await calendar.createEvent(calendarId, planned);
+  const writtenEvent = serializeEventInput(calendarId, planned);
   try {
-    await setStopEventId(library, planId, stop.id, eventId);
+    await setStopEventId(library, plan.id, stop.id, eventId, writtenEvent);
   } catch (error) {
-    // Without its id, the event could not be found once the plan has moved to a distant date.
+    // Without its id, the event could not be found once its stop is removed.
     await calendar.deleteEvent(eventId);
     throw error;
   }
   return calendarId;
 }
 
-/** Keeps the notes, which the user may have extended. Returns the id of the event's calendar. */
+/** Returns the id of the event's calendar. */
 async function updateStopEvent(
-  { calendar, library, t }: ExportContext,
-  planId: string,
-  stop: PlaceStop,
+  { calendar, library, t }: CalendarContext,
+  plan: DayPlan,
+  stop: ScheduledStop,
   event: CalendarEvent,
 ): Promise<string> {
-  await setStopEventId(library, planId, stop.id, event.id);
-  await calendar.updateEvent(event.id, { ...buildEventInput(planId, stop, t), notes: event.notes });
+  const planned = buildEventInput(plan.id, stop, t);
+  const previous =
+    plan.stops.find(({ id }) => id === stop.id)?.writtenEvent ??
+    inferWrittenEvent(plan.id, stop, event, t);
+  await calendar.updateEvent(event.id, mergeUserEdits(event, previous, planned));
+  // The record omits the user's edits, so that the next export detects them again.
+  const writtenEvent = serializeEventInput(event.calendarId, planned);
+  await setStopEventId(library, plan.id, stop.id, event.id, writtenEvent);
   return event.calendarId;
 }
 
 /** Creates or updates one event for each checked stop. After a failure it is safe to repeat. */
-export function exportSelectedStops(context: ExportContext, planId: string): Promise<ExportResult> {
-  return runCalendarOperation(context, planId, async (plan, eventsByStopId) => {
-    const stops = getExportableStops(buildSchedule(plan, context.places));
+export function exportSelectedStops(
+  context: CalendarContext,
+  planId: string,
+): Promise<ExportResult> {
+  return runCalendarOperation(context, planId, async (planEvents) => {
+    const { plan, exportableStops, eventsByStopId } = planEvents;
+    await recordEventSearchDate(context.library, plan);
     const calendarIds = new Set<string>();
-    for (const stop of stops) {
+    for (const stop of exportableStops) {
       const event = eventsByStopId.get(stop.id);
       const calendarId = event
-        ? await updateStopEvent(context, planId, stop, event)
-        : await createStopEvent(context, planId, stop);
+        ? await updateStopEvent(context, plan, stop, event)
+        : await createStopEvent(context, plan, stop);
       calendarIds.add(calendarId);
     }
 
     const calendars = await context.calendar.listCalendars();
-    const obsoleteStopIds = [...eventsByStopId.keys()].filter((id) => !isStopSelected(plan, id));
     return {
-      savedEventCount: stops.length,
+      savedEventCount: exportableStops.length,
       calendarTitles: calendars.filter(({ id }) => calendarIds.has(id)).map(({ title }) => title),
-      obsoleteEventCount: obsoleteStopIds.length,
+      obsoleteEventCount: listObsoleteEvents(planEvents).length,
     };
   });
 }
 
-/**
- * Deletes all events of the plan, or only the `obsolete` ones, whose stops are unchecked or
- * removed. Returns their number.
- */
+/** Returns the number of deleted events. */
 export function deleteStopEvents(
   context: CalendarContext,
   planId: string,
   scope: 'all' | 'obsolete',
 ): Promise<number> {
-  return runCalendarOperation(context, planId, async (plan, eventsByStopId) => {
-    const entries = [...eventsByStopId].filter(
-      ([stopId]) => scope === 'all' || !isStopSelected(plan, stopId),
-    );
+  return runCalendarOperation(context, planId, async (planEvents) => {
+    const entries =
+      scope === 'all' ? [...planEvents.eventsByStopId] : listObsoleteEvents(planEvents);
     for (const [stopId, event] of entries) {
       await context.calendar.deleteEvent(event.id);
       await clearStopEventId(context.library, planId, stopId);

@@ -6,7 +6,7 @@ import { useLibraryMutation } from '../../../queries/libraryQuery';
 import { useServices } from '../../../services/services';
 import { getDayPlan } from '../../../storage/library/dayPlanRepository';
 import { deleteStopEvents, exportSelectedStops, type ExportResult } from './calendarExport';
-import { hasStoredEvents } from './stopEvents';
+import { listStoredEvents } from './stopEvents';
 
 /** `CalendarStatus` shows the error, with a link to the system settings where that helps. */
 const INLINE_ERROR_META = { suppressesErrorAlert: true };
@@ -27,7 +27,7 @@ function useEventDeletionConfirmation(): (message: string) => Promise<boolean> {
     });
 }
 
-/** Exports the checked stops, then offers to delete the events of unchecked and removed stops. */
+/** Exports the checked stops, then offers to delete the obsolete events. */
 export function useExportPlanMutation(
   planId: string,
   places: readonly Place[],
@@ -54,7 +54,10 @@ export function useExportPlanMutation(
 }
 
 /** Offers to delete the events of a plan that is about to be deleted, when it has any. */
-export function useDeletePlanEventsMutation(planId: string): UseMutationResult<void, Error, void> {
+export function useDeletePlanEventsMutation(
+  planId: string,
+  places: readonly Place[],
+): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const { calendar } = useServices();
   const confirmDeletion = useEventDeletionConfirmation();
@@ -63,9 +66,9 @@ export function useDeletePlanEventsMutation(planId: string): UseMutationResult<v
     'dayPlans',
     async (library) => {
       const plan = await getDayPlan(library, planId);
-      if (!plan || !hasStoredEvents(plan)) return;
+      if (!plan || listStoredEvents(plan).length === 0) return;
       const isConfirmed = await confirmDeletion(t('dayPlanner.calendar.deleteAll'));
-      if (isConfirmed) await deleteStopEvents({ calendar, library }, planId, 'all');
+      if (isConfirmed) await deleteStopEvents({ calendar, library, places, t }, planId, 'all');
     },
     INLINE_ERROR_META,
   );

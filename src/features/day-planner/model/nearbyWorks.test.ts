@@ -17,7 +17,7 @@ async function listNearbyWorkIds({ depictedPlaces, stopPlaces, bundledIds = [] }
     }),
   );
   const catalogue = await openTestCatalogue({ works, places: ALL_PLACES });
-  const options = { stopPlaces, allPlaces: ALL_PLACES, bundledWorkIds: new Set(bundledIds) };
+  const options = { stopPlaces, bundledWorkIds: new Set(bundledIds) };
   return (await listNearbyWorks(catalogue, options)).map((work) => work.id);
 }
 

@@ -1,7 +1,7 @@
 import type { PlaceSummary } from '../../../domain/catalogue/place';
 import type { WorkSummary } from '../../../domain/catalogue/work';
 import { interleaveGroups } from '../../../domain/interleaveGroups';
-import { getDistanceKm } from '../../../domain/map/coordinates';
+import { listPlaceIdsWithin } from '../../../storage/catalogue/places/nearbyPlaceIds';
 import { listWorksByPlaces } from '../../../storage/catalogue/workRepository';
 import type { SqlExecutor } from '../../../storage/database';
 
@@ -11,7 +11,6 @@ const MAX_WORK_COUNT = 10;
 
 interface NearbyWorksOptions {
   stopPlaces: readonly PlaceSummary[];
-  allPlaces: readonly PlaceSummary[];
   /** These come first for each stop, because their images need no connection. */
   bundledWorkIds: ReadonlySet<string>;
 }
@@ -19,13 +18,11 @@ interface NearbyWorksOptions {
 /** Takes one work for each stop in turn, so that a much-depicted stop does not fill the list. */
 export async function listNearbyWorks(
   catalogue: SqlExecutor,
-  { stopPlaces, allPlaces, bundledWorkIds }: NearbyWorksOptions,
+  { stopPlaces, bundledWorkIds }: NearbyWorksOptions,
 ): Promise<WorkSummary[]> {
   const candidates: { work: WorkSummary; stopPlace: PlaceSummary }[] = [];
   for (const stopPlace of stopPlaces) {
-    const nearbyPlaceIds = allPlaces
-      .filter((place) => getDistanceKm(stopPlace, place) <= NEARBY_RADIUS_KM)
-      .map((place) => place.id);
+    const nearbyPlaceIds = await listPlaceIdsWithin(catalogue, stopPlace, NEARBY_RADIUS_KM);
     const works = await listWorksByPlaces(catalogue, nearbyPlaceIds);
     const orderedWorks = [
       ...works.filter((work) => bundledWorkIds.has(work.id)),

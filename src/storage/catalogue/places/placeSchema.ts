@@ -18,6 +18,7 @@ export const PLACE_SCHEMA_STATEMENTS = [
   ) STRICT`,
   // Covers the list of all places, which the map reads in this order.
   'CREATE INDEX places_by_name ON places (sort_key, id, summary)',
+  'CREATE INDEX places_by_location ON places (lat, lon, id)',
   // Maps a place's own id and each of its merged ids to the place.
   'CREATE TABLE place_ids (id TEXT PRIMARY KEY, place_id TEXT NOT NULL) STRICT, WITHOUT ROWID',
   'CREATE INDEX place_ids_by_place ON place_ids (place_id)',

@@ -9,34 +9,30 @@ import type { WorkSummary } from '../../domain/catalogue/work';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { useOfflineOrder } from '../../queries/images/offlineOrder';
 import { useServices } from '../../services/services';
-import { listPlaces } from '../../storage/catalogue/places/placeRepository';
 import { Section } from '../../ui/layout/Section';
 import { listNearbyWorks } from './model/nearbyWorks';
 
 function useNearbyWorksQuery(stopPlaces: PlaceSummary[]): UseQueryResult<WorkSummary[]> {
   const { snapshot } = useServices();
   return useCatalogueQuery<WorkSummary[]>(
-    ['nearbyWorks', stopPlaces],
+    ['nearbyWorks', stopPlaces.map((place) => place.id)],
     async (catalogue) =>
       listNearbyWorks(catalogue, {
         stopPlaces,
-        allPlaces: await listPlaces(catalogue),
         bundledWorkIds: new Set(snapshot.dailyWorks.map((work) => work.id)),
       }),
     { placeholderData: keepPreviousData },
   );
 }
 
-export function PicturedNearby({ stopPlaces }: { stopPlaces: PlaceSummary[] }): ReactNode {
+export function NearbyWorksSection({ stopPlaces }: { stopPlaces: PlaceSummary[] }): ReactNode {
   const { t } = useTranslation();
-  // A fixed order keeps the query key, and so the pictures, unchanged when stops are reordered.
-  const sortedPlaces = [...stopPlaces].sort((first, second) => first.lon - second.lon);
-  const worksQuery = useNearbyWorksQuery(sortedPlaces);
+  const worksQuery = useNearbyWorksQuery(stopPlaces);
   const works = useOfflineOrder(worksQuery.data);
   if (worksQuery.isPending || worksQuery.data?.length === 0) return null;
 
   return (
-    <Section title={t('dayPlanner.picturedNearby')}>
+    <Section title={t('dayPlanner.nearbyWorks')}>
       <QueryContent query={worksQuery}>
         {() => <WorkCarousel items={works.map((work) => ({ work }))} />}
       </QueryContent>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDayOffset, type ScheduledStop } from '../../domain/planning/schedule';
-import type { IsoDate } from '../../domain/time/zurichTime';
-import { formatZurichTime } from '../../i18n/planLabels';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { getDayOffset, type ScheduledStop } from '../../../domain/planning/schedule';
+import type { IsoDate } from '../../../domain/time/zurichTime';
+import { formatZurichTime } from '../../../i18n/planLabels';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
 
 interface StopTimesProps {
   stop: ScheduledStop;

@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+
+import type { OpenInterval } from '../../../domain/catalogue/openingHours';
+import type { Language } from '../../../domain/language';
+import type { ScheduledStop } from '../../../domain/planning/schedule';
+import { findNextOpenDay, getStopHours } from '../../../domain/planning/stopHours';
+import type { ScheduledLeg } from '../../../domain/planning/travel';
+import { formatMinuteOfDay } from '../../../domain/time/minuteOfDay';
+import { formatDate } from '../../../i18n/format';
+import { formatDistance } from '../../../i18n/placeLabels';
+
+function formatLegDuration(leg: ScheduledLeg, t: TFunction): string {
+  const { distanceKm, durationMin, isEstimate } = leg;
+  if (!isEstimate) return t('dayPlanner.duration', { durationMin });
+  if (distanceKm === null) return t('dayPlanner.leg.noDuration');
+  return durationMin === 0
+    ? t('dayPlanner.travelUnderOneMinute')
+    : t('dayPlanner.travelDuration', { durationMin });
+}
+
+/** Returns, for example, `10 km · about 15 min`. Only an estimate has "about". */
+export function formatLeg(leg: ScheduledLeg, language: Language, t: TFunction): string {
+  const duration = formatLegDuration(leg, t);
+  if (leg.distanceKm === null) return duration;
+  return `${formatDistance(leg.distanceKm, language)} · ${duration}`;
+}
+
+function formatIntervals(intervals: OpenInterval[]): string {
+  return intervals.map((interval) => interval.map(formatMinuteOfDay).join('–')).join(', ');
+}
+
+/** For a closed day, the text gives the hours of the next open day. */
+export function formatStopHours(stop: ScheduledStop, language: Language, t: TFunction): string {
+  const hours = getStopHours(stop);
+  if (hours.status === 'unknown') return t('dayPlanner.hours.unknown');
+  if (hours.status !== 'closed') {
+    return t(`dayPlanner.hours.${hours.status}`, { hours: formatIntervals(hours.intervals) });
+  }
+  const nextOpenDay = findNextOpenDay(stop);
+  if (!nextOpenDay) return t('dayPlanner.hours.closed');
+  return t('dayPlanner.hours.closedUntil', {
+    date: formatDate(nextOpenDay.date, language, 'dayAndMonth'),
+    hours: formatIntervals(nextOpenDay.intervals),
+  });
+}
