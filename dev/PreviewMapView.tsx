@@ -55,6 +55,7 @@ export function PreviewMapView({
   padding,
   animationDurationMs: duration,
   onPressPlaces,
+  onChangeCenter,
   ref,
 }: MapViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
@@ -73,6 +74,11 @@ export function PreviewMapView({
     map.easeTo({ center: cluster.center, zoom, duration });
   });
 
+  const handleMoveEnd = useEffectEvent((map: MapLibreMap) => {
+    const { lat, lng } = map.getCenter();
+    onChangeCenter?.({ lat, lon: lng });
+  });
+
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return;
@@ -89,6 +95,7 @@ export function PreviewMapView({
       if (isRemoved) return;
       for (const { name, image } of images) map.addImage(name, image);
       map.on('click', (event) => handleClick(event));
+      map.on('moveend', () => handleMoveEnd(map));
       map.on('render', () => container.setAttribute('aria-busy', 'true'));
       map.on('idle', () => container.setAttribute('aria-busy', 'false'));
       setLoadedMap(map);
@@ -114,6 +121,7 @@ export function PreviewMapView({
       const visibleBounds = loadedMap.getBounds().toArray().flat() as Bounds;
       loadedMap.easeTo({ center: getPannedCenter(visibleBounds, offset), duration });
     },
+    centerCamera: (center) => loadedMap?.easeTo({ center, duration }),
   }));
 
   return <div ref={containerRef} data-testid="map" aria-busy style={{ flex: 1 }} />;

@@ -31,6 +31,8 @@ test('draws the map, its overlays and both tile sets without a MapLibre error', 
 test('opens a place from its pin', async ({ page }) => {
   await page.goto('/map');
   await page.getByRole('searchbox').fill(CHILLON_NAME);
+  await expect(page.getByText('1 place', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Show map' }).click();
   await page.getByRole('button', { name: 'Close' }).click();
   const card = page.getByRole('button', { name: CHILLON_NAME });
 
@@ -43,6 +45,40 @@ test('opens a place from its pin', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: CHILLON_NAME })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Pictured here' })).toBeVisible();
+});
+
+test('finds a museum while typing, and shows its hours and works', async ({ page }) => {
+  await page.clock.setSystemTime(new Date('2027-01-09T10:00:00Z'));
+  await page.goto('/map');
+
+  await page.getByRole('searchbox').pressSequentially('kunsth');
+  const firstResult = page.getByRole('button', { name: / · / }).first();
+  await expect(firstResult).toContainText('Kunsthaus Zürich');
+  await firstResult.click();
+
+  await expect(page.getByText('Open today 10:00–18:00')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Website, kunsthaus.ch' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Play all' })).toBeVisible();
+});
+
+test('lists the art museums by town', async ({ page }) => {
+  await page.goto('/map');
+
+  await page.getByRole('button', { name: 'Art museum', exact: true }).click();
+  await page.getByRole('button', { name: 'Show list' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Aarau' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Aargauer Kunsthaus/ })).toBeVisible();
+});
+
+test('keeps an active filter in view', async ({ page }) => {
+  await page.goto('/map');
+  const lastFilter = page.getByRole('button', { name: 'Archaeology', exact: true });
+
+  await lastFilter.click();
+  await page.getByRole('button', { name: 'Open today' }).click();
+
+  await expect(lastFilter).toBeInViewport({ ratio: 0.99 });
 });
 
 test('lists the nearest place first', async ({ context, page }) => {

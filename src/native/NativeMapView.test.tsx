@@ -32,6 +32,7 @@ function renderMap() {
     padding: { top: 8, right: 8, bottom: 8, left: 8 },
     animationDurationMs: 300,
     onPressPlaces: jest.fn(),
+    onChangeCenter: jest.fn(),
     ref: createRef(),
   };
   render(<NativeMapView {...props} />);
@@ -134,6 +135,24 @@ describe('NativeMapView', () => {
     await pressFeatures([CLUSTER]);
 
     expect(setStop).not.toHaveBeenCalled();
+  });
+
+  it('centres the camera on a point', () => {
+    const { ref } = renderMap();
+    loadStyle();
+
+    ref.current.centerCamera({ lat: 46.7, lon: 7.6 });
+
+    expect(setStop.mock.lastCall[1]).toMatchObject({ center: [7.6, 46.7], duration: 300 });
+  });
+
+  it('reports the centre when the camera stops', () => {
+    const { onChangeCenter } = renderMap();
+    const event = { nativeEvent: { center: [7.6, 46.7] } };
+
+    fireEvent(screen.getByTestId('native-map'), 'regionDidChange', event);
+
+    expect(onChangeCenter).toHaveBeenCalledWith({ lat: 46.7, lon: 7.6 });
   });
 
   it('changes the zoom relative to the current level', async () => {

@@ -71,6 +71,7 @@ export function NativeMapView({
   padding,
   animationDurationMs: duration,
   onPressPlaces,
+  onChangeCenter,
   ref,
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapRef>(null);
@@ -95,6 +96,9 @@ export function NativeMapView({
       if (!isStyleLoaded || !mapRef.current) return;
       const center = getPannedCenter(await mapRef.current.getBounds(), offset);
       cameraRef.current?.easeTo({ center, duration });
+    },
+    centerCamera({ lon, lat }) {
+      if (isStyleLoaded) cameraRef.current?.easeTo({ center: [lon, lat], duration });
     },
   }));
 
@@ -123,6 +127,9 @@ export function NativeMapView({
       dragPan
       onDidFinishLoadingStyle={handleStyleLoad}
       onPress={() => onPressPlaces([])}
+      onRegionDidChange={({ nativeEvent: { center } }) =>
+        onChangeCenter?.({ lon: center[0], lat: center[1] })
+      }
     >
       <Camera ref={cameraRef} initialViewState={initialViewState} {...ZOOM_LIMITS} />
       <Images images={markerImageSources} />

@@ -2,6 +2,7 @@ import type { RasterLayerSpecification, StyleSpecification } from '@maplibre/map
 import type { Ref } from 'react';
 
 import type { Bounds, PanOffset } from '../domain/map/bounds';
+import type { Coordinates } from '../domain/map/coordinates';
 import type { MapOverlay } from '../domain/map/overlays';
 
 export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
@@ -9,6 +10,8 @@ export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
 export interface MapViewHandle {
   changeZoom(zoomDelta: number): void;
   panCamera(offset: PanOffset): void;
+  /** Keeps the zoom level. */
+  centerCamera(center: Coordinates): void;
 }
 
 /** `baseStyle`, `tileLayer` and `overlays` are drawn in this order. */
@@ -25,5 +28,7 @@ export interface MapViewProps {
   animationDurationMs: number;
   /** Receives every place under a press, or none. A press on a cluster zooms in instead. */
   onPressPlaces: (placeIds: string[]) => void;
+  /** Called when the camera has stopped moving. */
+  onChangeCenter?: (center: Coordinates) => void;
   ref?: Ref<MapViewHandle>;
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { LOCATION_TIMEOUT_MS } from '../../src/features/map/locateDevice';
+import { LOCATION_TIMEOUT_MS } from '../../src/features/map/near-me/locateDevice';
 import { buildPlace } from '../builders/catalogueBuilders';
 import { setFontScale } from '../controls/fontScale';
 import { getMapProps } from '../controls/mapControls';

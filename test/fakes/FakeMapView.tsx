@@ -7,10 +7,12 @@ import type { MapViewProps } from '../../src/services/mapView';
 export function FakeMapView({ ref, ...mapProps }: MapViewProps) {
   const [zoomOffset, setZoomOffset] = useState(0);
   const [panOffset, setPanOffset] = useState(null);
+  const [center, setCenter] = useState(null);
   useImperativeHandle(ref, () => ({
     changeZoom: (zoomDelta) => setZoomOffset((offset) => offset + zoomDelta),
     panCamera: setPanOffset,
+    centerCamera: setCenter,
   }));
 
-  return <View testID="map" {...{ ...mapProps, zoomOffset, panOffset }} />;
+  return <View testID="map" {...{ ...mapProps, zoomOffset, panOffset, center }} />;
 }

@@ -1,9 +1,10 @@
 import type { FeatureCollection } from 'geojson';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { OUTLINES_FILE_NAME } from '../../domain/catalogue/snapshot';
 import { buildBaseStyle, buildTileLayer, type TileSetId } from '../../domain/map/baseStyle';
+import type { Coordinates } from '../../domain/map/coordinates';
 import { useSnapshotFileQuery } from '../../queries/snapshotFiles';
 import type { MapViewHandle, MapViewProps } from '../../services/mapView';
 import { useServices } from '../../services/services';
@@ -15,7 +16,9 @@ import { useMapTheme } from './useMapTheme';
 /** Prevents the camera buttons from covering markers at the edge of `bounds`. */
 const DEFAULT_PADDING = { top: 80, right: 32, bottom: 80, left: 32 };
 
-interface BaseMapProps extends Pick<MapViewProps, 'bounds' | 'overlays'> {
+interface BaseMapProps extends Pick<MapViewProps, 'bounds' | 'overlays' | 'onChangeCenter'> {
+  /** The camera moves to it whenever its identity changes, and keeps its zoom level. */
+  center?: Coordinates;
   padding?: MapViewProps['padding'];
   tileSetId?: TileSetId;
   /** Covers the bottom of the map. Resizing the map instead would interrupt a camera animation. */
@@ -30,10 +33,12 @@ function LoadedMap({
   outlines,
   overlays,
   bounds,
+  center,
   padding = DEFAULT_PADDING,
   tileSetId = 'current',
   footer,
   onPressPlaces,
+  onChangeCenter,
 }: Omit<BaseMapProps, 'style'> & { outlines: FeatureCollection }): ReactNode {
   const { MapView, tileSource } = useServices();
   const theme = useMapTheme();
@@ -44,6 +49,10 @@ function LoadedMap({
     [outlines, theme, tileSource],
   );
   const tileLayer = useMemo(() => buildTileLayer(tileSetId, theme), [theme, tileSetId]);
+
+  useEffect(() => {
+    if (center) mapRef.current?.centerCamera(center);
+  }, [center]);
 
   return (
     <>
@@ -58,6 +67,7 @@ function LoadedMap({
           bounds={bounds}
           padding={padding}
           animationDurationMs={animationDurationMs}
+          onChangeCenter={onChangeCenter}
           onPressPlaces={(placeIds) => onPressPlaces?.(placeIds)}
         />
       </View>

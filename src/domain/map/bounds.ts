@@ -4,6 +4,9 @@ export type Bounds = [west: number, south: number, east: number, north: number];
 
 export const SWITZERLAND_BOUNDS: Bounds = [5.95, 45.81, 10.5, 47.81];
 
+/** The centre of `SWITZERLAND_BOUNDS`. */
+export const SWITZERLAND_CENTER: Coordinates = { lat: 46.81, lon: 8.225 };
+
 /** Both values hold at the latitude of Switzerland. */
 const KM_PER_DEGREE = { lat: 111, lon: 76 };
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace } from '../../../test/builders/catalogueBuilders';
+import { buildOpeningHours, buildPlace } from '../../../test/builders/catalogueBuilders';
 import { setFontScale } from '../../../test/controls/fontScale';
 import {
   getMapOverlay,
@@ -19,6 +19,8 @@ const PLACES = [
     id: 'kgs-3',
     name: 'Kunsthalle',
     category: 'museum',
+    isArtMuseum: true,
+    openingHours: buildOpeningHours(),
     municipality: 'Musterdorf',
     lat: 47.4,
     lon: 8.5,
@@ -70,20 +72,79 @@ describe('Map', () => {
     await renderMapTab();
 
     await enterText('Name or municipality', text);
-
     await screen.findByText('1 place');
+    await pressControl('Show map');
+
     expect(getMapPlaceIds('pins')).toEqual(['kgs-3']);
     expect(getMapProps().bounds).toEqual(
       [8.5, 47.4, 8.5, 47.4].map((edge) => expect.closeTo(edge, 1)),
     );
   });
 
-  it('shows the card of a single match', async () => {
+  it('lists the matches by name while the user types', async () => {
     await renderMapTab();
 
-    await enterText('Name or municipality', 'Musterdorf');
+    await enterText('Name or municipality', 'testb');
 
-    expect(await screen.findByRole('button', { name: 'Kunsthalle' })).toBeOnTheScreen();
+    await screen.findByText('2 places');
+    expect(screen.getAllByRole('button', { name: /Testberg/ })).toHaveLength(2);
+  });
+
+  it('returns to the map when the search is cleared', async () => {
+    await renderMapTab();
+    await enterText('Name or municipality', 'testb');
+
+    await pressControl('Clear search');
+
+    expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['selects a single exact match', 'Kunsthalle', /^1 place/, ['kgs-3']],
+    ['labels a corrected match and does not select it', 'Kunsthalke', /“.+” · 1 place/, []],
+  ])('%s', async (_, text, expectedSummary, expectedSelection) => {
+    await renderMapTab();
+    await enterText('Name or municipality', text);
+
+    await pressControl('Show map');
+
+    await screen.findByText(expectedSummary);
+    expect(getMapPlaceIds('selection')).toEqual(expectedSelection);
+  });
+
+  it('lists the art museums below their town', async () => {
+    await renderMapTab();
+    await pressControl('Art museum');
+
+    await pressControl('Show list');
+
+    expect(await screen.findByRole('heading', { name: 'Musterdorf' })).toBeOnTheScreen();
+  });
+
+  it('shows the places that are open today, and says which are left out', async () => {
+    await renderMapTab();
+
+    await pressControl('Open today');
+
+    expect(getMapPlaceIds('pins')).toEqual(['kgs-3']);
+    expect(screen.getByText(/unknown hours are left out/)).toBeOnTheScreen();
+  });
+
+  it('moves an active filter to the start of the row', async () => {
+    await renderMapTab();
+
+    await pressControl('Archaeology');
+
+    const [firstChip] = screen.getAllByLabelText(/^(Near me|Archaeology)$/);
+    expect(firstChip).toHaveAccessibleName('Archaeology');
+  });
+
+  it('centres a pressed pin, so that its card does not cover it', async () => {
+    await renderMapTab();
+
+    await pressMap(['kgs-3']);
+
+    expect(getMapProps().center).toEqual({ lat: 47.4, lon: 8.5 });
   });
 
   it('offers to clear the filters when nothing matches', async () => {
@@ -205,6 +266,18 @@ describe('Map without tiles', () => {
     await renderMapTab({ areTilesAvailable: false });
 
     expect(await screen.findByRole('button', { name: 'Kunsthalle' })).toBeOnTheScreen();
+  });
+
+  it('lists the places by distance from the centre of the map', async () => {
+    await renderMapTab({ areTilesAvailable: false });
+    await pressControl('Show map');
+    await screen.findByTestId('map');
+    await act(async () => getMapProps().onChangeCenter({ lat: 47.41, lon: 8.5 }));
+
+    await pressControl('Show list');
+
+    const [firstRow] = await screen.findAllByLabelText(/ km$/);
+    expect(firstRow).toHaveAccessibleName(/^Kunsthalle.*1.1 km$/);
   });
 
   it('still shows the outline map on request', async () => {

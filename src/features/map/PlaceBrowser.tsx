@@ -6,18 +6,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../components/states/QueryContent';
 import type { PlaceSummary } from '../../domain/catalogue/place';
-import { usePlaceSearchQuery } from '../../queries/places';
+import { useOpenPlaceIdsQuery, usePlaceSearchQuery } from '../../queries/places';
+import { useZurichDate } from '../../services/useZurichDate';
 import { IconButton } from '../../ui/controls/IconButton';
 import { SearchField } from '../../ui/controls/SearchField';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Sheet } from '../../ui/layout/Sheet';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
-import { CantonPicker } from './CantonPicker';
 import { FilterChips } from './FilterChips';
 import { EMPTY_FILTERS, hasFilters, type Area } from './model/placeFilters';
+import { CantonPicker } from './near-me/CantonPicker';
+import { useNearMe } from './near-me/useNearMe';
 import { PlaceResultsView } from './PlaceResultsView';
-import { useNearMe } from './useNearMe';
 import { useViewMode } from './useViewMode';
 
 /** The search text, the filters and the view mode, with their controls. */
@@ -26,8 +27,9 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
   const palette = usePalette();
   const [text, setText] = useState('');
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const { viewMode, setViewMode, areTilesAvailable } = useViewMode();
+  const { viewMode, setViewMode, areTilesAvailable } = useViewMode(text.trim());
   const searchQuery = usePlaceSearchQuery(text);
+  const openPlaceIdsQuery = useOpenPlaceIdsQuery(useZurichDate());
 
   function showAreaResults(area: Area): void {
     setText('');
@@ -72,15 +74,21 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
       </ContentColumn>
       <QueryContent query={searchQuery}>
         {(searchResult) => (
-          <PlaceResultsView
-            allPlaces={allPlaces}
-            searchResult={searchResult}
-            filters={filters}
-            position={nearMe.position}
-            viewMode={viewMode}
-            areTilesAvailable={areTilesAvailable}
-            resetAction={resetAction}
-          />
+          <QueryContent query={openPlaceIdsQuery}>
+            {(openPlaceIds) => (
+              <PlaceResultsView
+                allPlaces={allPlaces}
+                openPlaceIds={openPlaceIds}
+                searchResult={searchResult}
+                hasSearchText={text.trim() !== ''}
+                filters={filters}
+                position={nearMe.position}
+                viewMode={viewMode}
+                areTilesAvailable={areTilesAvailable}
+                resetAction={resetAction}
+              />
+            )}
+          </QueryContent>
         )}
       </QueryContent>
       <Sheet

@@ -1,23 +1,17 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import { SWITZERLAND_CENTER } from '../../domain/map/bounds';
 import type { DevicePosition } from '../../services/location';
-import type { PlaceSearchResult } from '../../storage/catalogue/search/searchPlaces';
 import type { Action } from '../../ui/controls/action';
-import { Notice } from '../../ui/feedback/Notice';
-import { ResultSummary } from '../../ui/lists/ResultSummary';
-import type { PlaceFilters } from './model/placeFilters';
 import { PlaceList } from './PlaceList';
+import { PlaceResultSummary } from './PlaceResultSummary';
 import { PlacesMap } from './PlacesMap';
-import { usePlaceResults } from './usePlaceResults';
+import { usePlaceResults, type PlaceResultInputs } from './usePlaceResults';
 import type { ViewMode } from './useViewMode';
 
-interface PlaceResultsViewProps {
-  allPlaces: PlaceSummary[];
-  searchResult: PlaceSearchResult;
-  filters: PlaceFilters;
+interface PlaceResultsViewProps extends PlaceResultInputs {
+  hasSearchText: boolean;
   position: DevicePosition | null;
   viewMode: ViewMode;
   areTilesAvailable: boolean;
@@ -26,30 +20,15 @@ interface PlaceResultsViewProps {
 
 /** The matching places, as a map or as a list. */
 export function PlaceResultsView({
-  allPlaces,
-  searchResult,
-  filters,
+  hasSearchText,
   position,
   viewMode,
   areTilesAvailable,
   resetAction,
+  ...inputs
 }: PlaceResultsViewProps): ReactNode {
-  const { t } = useTranslation();
-  const results = usePlaceResults(allPlaces, searchResult.placeIds, filters);
-  const { places, radiusKm } = results;
-  const count = places.length;
-  const countLabel = radiusKm
-    ? t('map.nearbyCount', { count, radiusKm })
-    : t('map.placeCount', { count });
-  const summary = (
-    <ResultSummary countLabel={countLabel} correctedText={searchResult.correctedText} />
-  );
-  const listHeader = (
-    <>
-      {!areTilesAvailable && <Notice message={t('map.tilesUnavailable')} />}
-      {summary}
-    </>
-  );
+  const results = usePlaceResults(inputs);
+  const [mapCenter, setMapCenter] = useState(SWITZERLAND_CENTER);
 
   return (
     <View style={styles.container}>
@@ -57,14 +36,18 @@ export function PlaceResultsView({
         isVisible={viewMode === 'map'}
         results={results}
         position={position}
-        summary={summary}
+        summary={<PlaceResultSummary results={results} filters={inputs.filters} />}
         resetAction={resetAction}
+        onChangeCenter={setMapCenter}
       />
       {viewMode === 'list' && (
         <PlaceList
-          places={places}
+          results={results}
+          filters={inputs.filters}
+          hasSearchText={hasSearchText}
           position={position}
-          header={listHeader}
+          mapCenter={mapCenter}
+          areTilesAvailable={areTilesAvailable}
           resetAction={resetAction}
         />
       )}

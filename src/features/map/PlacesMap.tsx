@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { BaseMap } from '../../components/map/BaseMap';
+import type { Coordinates } from '../../domain/map/coordinates';
 import type { DevicePosition } from '../../services/location';
 import type { Action } from '../../ui/controls/action';
 import { Notice } from '../../ui/feedback/Notice';
@@ -26,6 +27,7 @@ interface PlacesMapProps {
   summary: ReactNode;
   /** The action of the empty state. */
   resetAction: Action;
+  onChangeCenter: (center: Coordinates) => void;
 }
 
 export function PlacesMap({
@@ -34,6 +36,7 @@ export function PlacesMap({
   position,
   summary,
   resetAction,
+  onChangeCenter,
 }: PlacesMapProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -42,20 +45,20 @@ export function PlacesMap({
   const [drawnResults, setDrawnResults] = useState(results);
   if (isVisible && drawnResults !== results) setDrawnResults(results);
   const { places, bounds } = drawnResults;
-  const [selectedPlaces, selectPlaces] = useSelectedPlaces(places);
+  const [selectedPlaces, selectPlaces] = useSelectedPlaces(drawnResults);
+  const [pressedPoint, setPressedPoint] = useState<Coordinates>();
   const overlays = usePlaceOverlays(places, selectedPlaces, position);
 
   function handlePressPlaces(placeIds: string[]): void {
     Keyboard.dismiss();
     selectPlaces(placeIds);
+    // The card would cover a pin near the bottom, so the camera centres it.
+    const place = places.find(({ id }) => id === placeIds[0]);
+    setPressedPoint(place && { lat: place.lat, lon: place.lon });
   }
 
-  const header =
-    places.length === 0 ? (
-      <ContentColumn>
-        <Notice message={t('map.noPlaces')} action={resetAction} />
-      </ContentColumn>
-    ) : (
+  const header = (
+    <>
       <View style={styles.headerRow}>
         <View style={[styles.summary, { backgroundColor: palette.background }]}>{summary}</View>
         <DufourSwitch
@@ -63,7 +66,13 @@ export function PlacesMap({
           onPress={() => setIsDufourVisible(!isDufourVisible)}
         />
       </View>
-    );
+      {places.length === 0 && (
+        <ContentColumn>
+          <Notice message={t('map.noPlaces')} action={resetAction} />
+        </ContentColumn>
+      )}
+    </>
+  );
   const selectionCard = selectedPlaces.length > 0 && (
     <SelectionCard places={selectedPlaces} position={position} onClose={() => selectPlaces([])} />
   );
@@ -81,6 +90,8 @@ export function PlacesMap({
         padding={CAMERA_PADDING}
         tileSetId={isDufourVisible ? 'dufour' : 'current'}
         footer={isVisible && selectionCard}
+        center={pressedPoint}
+        onChangeCenter={onChangeCenter}
         onPressPlaces={handlePressPlaces}
         style={StyleSheet.absoluteFill}
       />
@@ -93,7 +104,7 @@ const styles = StyleSheet.create({
   // `display: 'none'` would destroy the native map.
   hidden: { opacity: 0, pointerEvents: 'none' },
   headerRow: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     columnGap: spacing.xs,
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -101,5 +112,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxs,
     pointerEvents: 'box-none',
   },
-  summary: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.xxs },
+  summary: {
+    flexShrink: 1,
+    marginTop: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xxs,
+  },
 });

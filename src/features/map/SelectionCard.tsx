@@ -37,7 +37,7 @@ export function SelectionCard({ places, position, onClose }: SelectionCardProps)
     >
       <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
         {places.map((place) => (
-          <PlaceResultRow key={place.id} place={place} position={position} />
+          <PlaceResultRow key={place.id} place={place} origin={position} />
         ))}
       </ScrollView>
       <View style={styles.closeButton}>

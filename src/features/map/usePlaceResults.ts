@@ -2,40 +2,58 @@ import { useMemo } from 'react';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import { getBounds, type Bounds } from '../../domain/map/bounds';
-import { filterPlaces, type FilteredPlaces, type PlaceFilters } from './model/placeFilters';
+import type { PlaceSearchResult } from '../../storage/catalogue/search/searchPlaces';
+import {
+  filterByArea,
+  filterPlaces,
+  type FilteredPlaces,
+  type PlaceFilters,
+} from './model/placeFilters';
 
 const MIN_SPAN_KM = 1;
 
-export interface PlaceResults extends FilteredPlaces {
+export interface PlaceResultInputs {
+  allPlaces: PlaceSummary[];
+  openPlaceIds: string[];
+  searchResult: PlaceSearchResult;
+  filters: PlaceFilters;
+}
+
+export interface PlaceResults extends FilteredPlaces, Pick<PlaceSearchResult, 'correctedText'> {
   /** The bounds that the map's camera fits. */
   bounds: Bounds;
 }
 
-/** Applies `filters` to the search matches `placeIds`, in their order. */
-export function usePlaceResults(
-  allPlaces: readonly PlaceSummary[],
-  placeIds: readonly string[],
-  filters: PlaceFilters,
-): PlaceResults {
+/** Applies `filters` to the matches of the search, in their order. */
+export function usePlaceResults({
+  allPlaces,
+  openPlaceIds,
+  searchResult: { placeIds, correctedText },
+  filters,
+}: PlaceResultInputs): PlaceResults {
   const { area } = filters;
-  const matches = useMemo(() => {
-    const placesById = new Map(allPlaces.map((place) => [place.id, place]));
-    return placeIds.flatMap((placeId) => placesById.get(placeId) ?? []);
-  }, [allPlaces, placeIds]);
+  const placesById = useMemo(
+    () => new Map(allPlaces.map((place) => [place.id, place])),
+    [allPlaces],
+  );
+  const matches = useMemo(
+    () => placeIds.map((placeId) => placesById.get(placeId)).filter((place) => place !== undefined),
+    [placeIds, placesById],
+  );
 
-  // Independent of the categories, so that selecting a category does not move the camera.
+  // Independent of the other filters, so that selecting one does not move the camera.
   const areaBounds = useMemo(
-    () => getBounds(filterPlaces(matches, { categories: [], area }).places, MIN_SPAN_KM),
+    () => getBounds(filterByArea(matches, area).places, MIN_SPAN_KM),
     [area, matches],
   );
 
   return useMemo(() => {
-    const filtered = filterPlaces(matches, filters);
-    if (filters.area.kind !== 'nearby') return { ...filtered, bounds: areaBounds };
-    // A category can widen the radius, so here the camera follows the results.
-    return {
-      ...filtered,
-      bounds: getBounds([filters.area.origin, ...filtered.places], MIN_SPAN_KM),
-    };
-  }, [areaBounds, filters, matches]);
+    const filtered = filterPlaces(matches, filters, openPlaceIds);
+    // A filter can widen the radius of a nearby area, so there the camera follows the results.
+    const bounds =
+      filters.area.kind === 'nearby'
+        ? getBounds([filters.area.origin, ...filtered.places], MIN_SPAN_KM)
+        : areaBounds;
+    return { ...filtered, bounds, correctedText };
+  }, [areaBounds, correctedText, filters, matches, openPlaceIds]);
 }

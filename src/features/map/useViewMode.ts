@@ -15,8 +15,11 @@ interface ViewModeState {
   areTilesAvailable: boolean;
 }
 
-/** Switches to the list once when tiles become unavailable. Only user input switches otherwise. */
-export function useViewMode(): ViewModeState {
+/**
+ * Shows the list after each change of `searchText`, and the previous mode when the text is empty.
+ * Also switches to the list once when tiles become unavailable.
+ */
+export function useViewMode(searchText: string): ViewModeState {
   const { tileSource } = useServices();
   const { data: areTilesAvailable = true } = useQuery({
     queryKey: queryKeys.service('tileAvailability'),
@@ -25,13 +28,20 @@ export function useViewMode(): ViewModeState {
     refetchOnReconnect: 'always',
     staleTime: AVAILABILITY_STALE_TIME_MS,
   });
-  const [viewMode, setViewMode] = useState<ViewMode>('map');
+  const [browseMode, setBrowseMode] = useState<ViewMode>('map');
+  const [search, setSearch] = useState({ text: searchText, mode: 'list' as ViewMode });
   const [wereTilesAvailable, setWereTilesAvailable] = useState(true);
 
   if (areTilesAvailable !== wereTilesAvailable) {
     setWereTilesAvailable(areTilesAvailable);
-    if (!areTilesAvailable) setViewMode('list');
+    if (!areTilesAvailable) setBrowseMode('list');
+  }
+  if (search.text !== searchText) setSearch({ text: searchText, mode: 'list' });
+
+  function setViewMode(mode: ViewMode): void {
+    setBrowseMode(mode);
+    setSearch({ text: searchText, mode });
   }
 
-  return { viewMode, setViewMode, areTilesAvailable };
+  return { viewMode: searchText === '' ? browseMode : search.mode, setViewMode, areTilesAvailable };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../tokens';
@@ -6,12 +6,18 @@ import { layout, spacing } from '../tokens';
 interface HorizontalScrollProps {
   children: ReactNode;
   gap?: number;
+  ref?: Ref<ScrollView>;
 }
 
 /** A row inside the screen margins whose content scrolls to the screen edges. */
-export function HorizontalScroll({ children, gap = spacing.xs }: HorizontalScrollProps): ReactNode {
+export function HorizontalScroll({
+  children,
+  gap = spacing.xs,
+  ref,
+}: HorizontalScrollProps): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

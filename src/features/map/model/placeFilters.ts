@@ -8,13 +8,20 @@ export type Area =
   | { kind: 'canton'; canton: CantonCode }
   | { kind: 'nearby'; origin: Coordinates };
 
+export type CategoryFilter = PlaceCategory | 'artMuseum';
+
 export interface PlaceFilters {
-  /** An empty list matches every category. */
-  categories: PlaceCategory[];
+  /** A place needs any of them. An empty list matches every place. */
+  categories: CategoryFilter[];
   area: Area;
+  isOpenToday: boolean;
 }
 
-export const EMPTY_FILTERS: PlaceFilters = { categories: [], area: { kind: 'country' } };
+export const EMPTY_FILTERS: PlaceFilters = {
+  categories: [],
+  area: { kind: 'country' },
+  isOpenToday: false,
+};
 
 export interface FilteredPlaces {
   places: PlaceSummary[];
@@ -22,23 +29,41 @@ export interface FilteredPlaces {
   radiusKm?: number;
 }
 
-export function hasFilters({ categories, area }: PlaceFilters): boolean {
-  return categories.length > 0 || area.kind !== 'country';
+export function hasFilters({ categories, area, isOpenToday }: PlaceFilters): boolean {
+  return categories.length > 0 || area.kind !== 'country' || isOpenToday;
 }
 
-export function filterPlaces(
-  places: readonly PlaceSummary[],
-  { categories, area }: PlaceFilters,
-): FilteredPlaces {
-  const candidates = places.filter(
-    (place) => categories.length === 0 || categories.includes(place.category),
-  );
+function matchesCategory(place: PlaceSummary, category: CategoryFilter): boolean {
+  return category === 'artMuseum' ? place.isArtMuseum : place.categories.includes(category);
+}
+
+export function filterByArea(places: PlaceSummary[], area: Area): FilteredPlaces {
   switch (area.kind) {
     case 'country':
-      return { places: candidates };
+      return { places };
     case 'canton':
-      return { places: candidates.filter((place) => place.canton === area.canton) };
+      return { places: places.filter((place) => place.canton === area.canton) };
     case 'nearby':
-      return findNearbyPlaces(candidates, area.origin);
+      return findNearbyPlaces(places, area.origin);
   }
+}
+
+/** `openPlaceIds` are the places that are known to be open today. */
+export function filterPlaces(
+  places: PlaceSummary[],
+  { categories, area, isOpenToday }: PlaceFilters,
+  openPlaceIds: readonly string[],
+): FilteredPlaces {
+  let matches = places;
+  if (categories.length > 0) {
+    matches = matches.filter((place) =>
+      categories.some((category) => matchesCategory(place, category)),
+    );
+  }
+  if (isOpenToday) {
+    const openIds = new Set(openPlaceIds);
+    matches = matches.filter((place) => openIds.has(place.id));
+  }
+  // Last, because the radius of a nearby area widens when the other filters leave nothing in it.
+  return filterByArea(matches, area);
 }

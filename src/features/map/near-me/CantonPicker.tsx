@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CANTON_CODES, type CantonCode } from '../../domain/catalogue/canton';
-import { WIDENED_RADIUS_KM } from '../../domain/places/nearbyPlaces';
-import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
-import { sortByLabel } from '../../i18n/format';
-import { useLanguage } from '../../i18n/useLanguage';
-import { Notice } from '../../ui/feedback/Notice';
-import { ScrollScreen } from '../../ui/layout/ScrollScreen';
-import { ListRow } from '../../ui/lists/ListRow';
+import { CANTON_CODES, type CantonCode } from '../../../domain/catalogue/canton';
+import { WIDENED_RADIUS_KM } from '../../../domain/places/nearbyPlaces';
+import { useOpenSystemSettings } from '../../../hooks/useOpenSystemSettings';
+import { sortByLabel } from '../../../i18n/format';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { Notice } from '../../../ui/feedback/Notice';
+import { ScrollScreen } from '../../../ui/layout/ScrollScreen';
+import { ListRow } from '../../../ui/lists/ListRow';
 import type { NearMeFailure } from './useNearMe';
 
 interface CantonPickerProps {

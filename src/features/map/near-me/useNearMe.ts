@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { PlaceSummary } from '../../domain/catalogue/place';
-import { findNearbyPlaces } from '../../domain/places/nearbyPlaces';
-import type { DevicePosition } from '../../services/location';
-import { useServices } from '../../services/services';
+import type { PlaceSummary } from '../../../domain/catalogue/place';
+import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
+import type { DevicePosition } from '../../../services/location';
+import { useServices } from '../../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
 
 export type NearMeFailure = LocationFailure | 'outOfRange';

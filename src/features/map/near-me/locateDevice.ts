@@ -1,7 +1,7 @@
 import pTimeout, { TimeoutError } from 'p-timeout';
 
-import type { LogError } from '../../services/errorLog';
-import type { DevicePosition, LocationService } from '../../services/location';
+import type { LogError } from '../../../services/errorLog';
+import type { DevicePosition, LocationService } from '../../../services/location';
 
 export const LOCATION_TIMEOUT_MS = 12_000;
 

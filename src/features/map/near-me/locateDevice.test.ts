@@ -1,4 +1,4 @@
-import { createFakeLocation } from '../../../test/fakes/fakeLocation';
+import { createFakeLocation } from '../../../../test/fakes/fakeLocation';
 import { LOCATION_TIMEOUT_MS, locateDevice } from './locateDevice';
 
 function resolveAfterDelay(delayMs, value) {
