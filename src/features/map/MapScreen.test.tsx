@@ -139,6 +139,14 @@ describe('Map', () => {
     expect(firstChip).toHaveAccessibleName('Archaeology');
   });
 
+  it('names the categories when three filters are active', async () => {
+    await renderMapTab();
+
+    for (const label of ['Castle', 'Museum', 'Open today']) await pressControl(label);
+
+    expect(screen.getByText('Only: Castle, Museum')).toBeOnTheScreen();
+  });
+
   it('centres a pressed pin, so that its card does not cover it', async () => {
     await renderMapTab();
 

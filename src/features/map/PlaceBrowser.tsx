@@ -15,7 +15,7 @@ import { Sheet } from '../../ui/layout/Sheet';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import { FilterChips } from './FilterChips';
-import { EMPTY_FILTERS, hasFilters, type Area } from './model/placeFilters';
+import { countActiveFilters, EMPTY_FILTERS, type Area } from './model/placeFilters';
 import { CantonPicker } from './near-me/CantonPicker';
 import { useNearMe } from './near-me/useNearMe';
 import { PlaceResultsView } from './PlaceResultsView';
@@ -38,9 +38,10 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
   }
 
   const nearMe = useNearMe(allPlaces, (origin) => showAreaResults({ kind: 'nearby', origin }));
-  const resetAction = hasFilters(filters)
-    ? { label: t('map.clearFilters'), onPress: () => setFilters(EMPTY_FILTERS) }
-    : { label: t('common.clearSearch'), onPress: () => setText('') };
+  const resetAction =
+    countActiveFilters(filters) > 0
+      ? { label: t('map.clearFilters'), onPress: () => setFilters(EMPTY_FILTERS) }
+      : { label: t('common.clearSearch'), onPress: () => setText('') };
 
   return (
     <>

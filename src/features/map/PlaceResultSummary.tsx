@@ -6,8 +6,11 @@ import { ResultSummary } from '../../ui/lists/ResultSummary';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { formatCategoryFilter } from './categoryFilterLabel';
-import type { PlaceFilters } from './model/placeFilters';
+import { countActiveFilters, type PlaceFilters } from './model/placeFilters';
 import type { PlaceResults } from './usePlaceResults';
+
+/** On a narrow screen, a further active chip is out of view. */
+const VISIBLE_CHIP_COUNT = 2;
 
 interface PlaceResultSummaryProps {
   results: PlaceResults;
@@ -16,7 +19,7 @@ interface PlaceResultSummaryProps {
   note?: string;
 }
 
-/** The count, and the filters behind it: a narrow screen has no room for three active chips. */
+/** The number of results, and what the filters leave out. */
 export function PlaceResultSummary({ results, filters, note }: PlaceResultSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { places, radiusKm, correctedText } = results;
@@ -25,8 +28,9 @@ export function PlaceResultSummary({ results, filters, note }: PlaceResultSummar
     ? t('map.nearbyCount', { count, radiusKm })
     : t('map.placeCount', { count });
   const categories = filters.categories.map((name) => formatCategoryFilter(name, t)).join(', ');
+  const hasHiddenChip = countActiveFilters(filters) > VISIBLE_CHIP_COUNT;
   const notes = [
-    categories && t('map.activeCategories', { categories }),
+    hasHiddenChip && t('map.activeCategories', { categories }),
     filters.isOpenToday && t('map.openTodayNote'),
     note,
   ].filter(Boolean);

@@ -29,8 +29,8 @@ export interface FilteredPlaces {
   radiusKm?: number;
 }
 
-export function hasFilters({ categories, area, isOpenToday }: PlaceFilters): boolean {
-  return categories.length > 0 || area.kind !== 'country' || isOpenToday;
+export function countActiveFilters({ categories, area, isOpenToday }: PlaceFilters): number {
+  return categories.length + Number(area.kind !== 'country') + Number(isOpenToday);
 }
 
 function matchesCategory(place: PlaceSummary, category: CategoryFilter): boolean {
