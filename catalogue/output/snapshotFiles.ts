@@ -19,6 +19,7 @@ import type { RenderedImage } from '../images/renderImages';
 import { buildNameRecords } from '../search/buildNameRecords';
 import { computeSha256 } from '../sha256';
 import type { OutputFiles } from './outputDirectory';
+import { buildWorkIndexFiles, omitIndexFields } from './workIndexFiles';
 
 const RECORDS_PER_FILE = 2000;
 
@@ -28,11 +29,20 @@ export function buildSnapshotFiles(
   images: RenderedImage[],
   missingSources: string[],
 ): OutputFiles {
-  const workFiles = buildRecordFiles('works', addFlatDateFields(catalogue.works));
+  const workFiles = buildRecordFiles(
+    'works',
+    addFlatDateFields(catalogue.works.map(omitIndexFields)),
+  );
   const artistFiles = buildRecordFiles('artists', catalogue.artists);
   const placeFiles = buildRecordFiles('places', catalogue.places);
   const dataFiles: Record<string, string> = {
     ...workFiles,
+    ...Object.fromEntries(
+      buildWorkIndexFiles(catalogue.works).map(([fileName, content]) => [
+        fileName,
+        formatAsciiJson(content),
+      ]),
+    ),
     ...artistFiles,
     ...placeFiles,
     [NAMES_FILE_NAME]: JSON.stringify(buildNameRecords(catalogue)),
@@ -76,11 +86,19 @@ function addFlatDateFields(works: Work[]): object[] {
   }));
 }
 
+/** JavaScript engines keep an ASCII string in one byte a character, and bind it without transcoding. */
+function formatAsciiJson(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function buildRecordFiles(baseName: string, records: object[]): Record<string, string> {
   return Object.fromEntries(
     splitIntoChunks(records, RECORDS_PER_FILE).map((chunk, index) => [
       `${baseName}-${index}.${SNAPSHOT_FILE_EXTENSION}`,
-      JSON.stringify(chunk),
+      formatAsciiJson(chunk),
     ]),
   );
 }

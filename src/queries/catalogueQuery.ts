@@ -39,12 +39,11 @@ function mergePages<Item>({ pages }: InfiniteData<ResultPage<Item>>): ResultPage
 /** Returns the loaded pages as one. After `id` changes, the old result stays until the new one. */
 export function usePagedCatalogueQuery<Item>(
   id: QueryId,
-  readPage: (catalogue: Database, pageIndex: number) => Promise<ResultPage<Item>>,
+  readPage: (pageIndex: number) => Promise<ResultPage<Item>>,
 ): PagedQueryResult<Item> {
-  const { getCatalogue } = useDatabases();
   return useInfiniteQuery({
     queryKey: queryKeys.catalogue(...id),
-    queryFn: async ({ pageParam }) => readPage(await getCatalogue(), pageParam),
+    queryFn: ({ pageParam }) => readPage(pageParam),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
       pages.length * PAGE_SIZE < lastPage.totalCount ? pages.length : undefined,

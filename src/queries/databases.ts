@@ -1,20 +1,21 @@
 import { createContext, useContext } from 'react';
 
 import type { Services } from '../services/services';
+import { type CatalogueOpener, createCatalogueOpener } from '../storage/catalogue/catalogueOpener';
 import { openCatalogue } from '../storage/catalogue/openCatalogue';
 import type { Database } from '../storage/database';
 import { memoizeOpening } from '../storage/delegation';
 import { openLibrary } from '../storage/library/openLibrary';
 
-export interface Databases {
-  /** Resolves once the snapshot is imported. */
-  getCatalogue(): Promise<Database>;
+export interface Databases extends CatalogueOpener {
   getLibrary(): Promise<Database>;
 }
 
 export function createDatabases({ logError, snapshot, sqliteDriver }: Services): Databases {
   return {
-    getCatalogue: memoizeOpening(() => openCatalogue(sqliteDriver, snapshot, logError)),
+    ...createCatalogueOpener((onWorksSearchable) =>
+      openCatalogue(sqliteDriver, snapshot, logError, onWorksSearchable),
+    ),
     getLibrary: memoizeOpening(() => openLibrary(sqliteDriver)),
   };
 }

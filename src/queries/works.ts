@@ -8,6 +8,7 @@ import { listConnections } from '../storage/catalogue/connections';
 import { searchWorks } from '../storage/catalogue/search/searchWorks';
 import { getWork, listWorksByPlaces } from '../storage/catalogue/workRepository';
 import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
+import { useDatabases } from './databases';
 
 /** The data is null for an unknown id. A bundled work is available before the import finishes. */
 export function useWorkQuery(workId: string): UseQueryResult<WorkDetail | null> {
@@ -19,8 +20,12 @@ export function useWorkQuery(workId: string): UseQueryResult<WorkDetail | null> 
 }
 
 export function useWorkSearchQuery(query: WorkQuery): PagedQueryResult<WorkSummary> {
-  return usePagedCatalogueQuery(['workSearch', query], (catalogue, pageIndex) =>
-    searchWorks(catalogue, query, pageIndex),
+  const { getCatalogue, getWorkIndex } = useDatabases();
+  // These filters read the places, which are imported after the work index.
+  const getDatabase =
+    query.filters.placeId || query.filters.holderPlaceId ? getCatalogue : getWorkIndex;
+  return usePagedCatalogueQuery(['workSearch', query], async (pageIndex) =>
+    searchWorks(await getDatabase(), query, pageIndex),
   );
 }
 

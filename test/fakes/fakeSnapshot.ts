@@ -1,4 +1,5 @@
 import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
+import { buildWorkIndexFiles, omitIndexFields } from '../../catalogue/output/workIndexFiles';
 import { buildNameRecords } from '../../catalogue/search/buildNameRecords';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
 import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
@@ -83,7 +84,8 @@ export function createFakeSnapshot({
     .filter((work) => work.bundled)
     .map((work) => buildWorkDetail(work, artists, institutions));
   const files = new Map<string, unknown>([
-    ['works-0.snapshot', records.works],
+    ['works-0.snapshot', records.works.map(omitIndexFields)],
+    ...buildWorkIndexFiles(records.works),
     ['artists-0.snapshot', records.artists],
     ['places-0.snapshot', records.places],
     [NAMES_FILE_NAME, buildNameRecords(records)],

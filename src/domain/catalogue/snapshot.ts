@@ -12,6 +12,16 @@ export const TOURS_FILE_NAME = `tours.${SNAPSHOT_FILE_EXTENSION}`;
 export const TRANSPORT_STOPS_FILE_NAME = `transport-stops.${SNAPSHOT_FILE_EXTENSION}`;
 export const OUTLINES_FILE_NAME = `outlines.${SNAPSHOT_FILE_EXTENSION}`;
 
+/** Each file is an array with one element for each work, in the order of the work files. */
+export const WORK_INDEX_FILE_NAMES = {
+  /** The values of `WORK_COLUMNS`. */
+  rows: `work-rows.${SNAPSHOT_FILE_EXTENSION}`,
+  artistIds: `work-artist-ids.${SNAPSHOT_FILE_EXTENSION}`,
+  /** The name, aliases and context columns of the full-text index. */
+  searchTexts: `work-search-texts.${SNAPSHOT_FILE_EXTENSION}`,
+  summaries: `work-summaries.${SNAPSHOT_FILE_EXTENSION}`,
+};
+
 export function getGuideTextsFileName(language: Language): string {
   return `guide-texts-${language}.${SNAPSHOT_FILE_EXTENSION}`;
 }

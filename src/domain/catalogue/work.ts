@@ -61,6 +61,7 @@ export interface WorkSummary extends Pick<
   | 'title'
   | 'date'
   | 'canton'
+  | 'colour'
   | 'journey'
   | 'source'
   | 'institutionId'

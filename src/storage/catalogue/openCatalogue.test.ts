@@ -135,7 +135,7 @@ describe('openCatalogue recovery', () => {
     expect(await searchTitles(database)).toEqual(['Spiez']);
   });
 
-  it.each(['works', 'work_records', 'work_search_data', 'work_search_config'])(
+  it.each(['works', 'work_summaries', 'work_search_data', 'work_search_config'])(
     'answers a query that detects corruption in the table %s',
     async (tableName) => {
       const driver = await installCatalogueWithDamagedTable(tableName);

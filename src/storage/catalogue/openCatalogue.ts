@@ -1,4 +1,3 @@
-import { NAMES_FILE_NAME } from '../../domain/catalogue/snapshot';
 import { isCorruptionError, isStorageError } from '../../domain/sqliteErrors';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { LogError } from '../../services/errorLog';
@@ -6,9 +5,8 @@ import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase } from '../database';
 import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
 import { importSnapshotPlaces } from './import/placeImport';
-import { replaceArtists, replaceWorks } from './import/snapshotImport';
+import { replaceArtists, replaceWorkIndex, replaceWorkRecords } from './import/snapshotImport';
 import { createRecoveringDatabase } from './recoveringDatabase';
-import { replaceNames } from './search/nameLookup';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
@@ -19,6 +17,9 @@ const SCHEMA_VERSION = CATALOGUE_SCHEMA_STATEMENTS.join(';');
 const CATALOGUE_PRAGMAS = ['page_size = 32768', 'cache_size = -8000'];
 
 const SCHEMA_MISMATCH_PATTERN = /no such (column|table)/;
+
+/** Called during an import, as soon as `database` can answer `searchWorks`. */
+type WorksSearchableListener = (database: Database) => void;
 
 function openFile(driver: SqliteDriver): Promise<Database> {
   return openDatabase(driver, CATALOGUE_FILE_NAME, CATALOGUE_PRAGMAS);
@@ -44,6 +45,7 @@ function initializeSchema(database: Database): Promise<string> {
 async function importSnapshotIfChanged(
   database: Database,
   snapshot: CatalogueSnapshot,
+  onWorksSearchable?: WorksSearchableListener,
 ): Promise<void> {
   const { version } = snapshot.manifest;
   const rows = await database.query('SELECT 1 FROM versions WHERE snapshot_version = ?', [version]);
@@ -51,10 +53,12 @@ async function importSnapshotIfChanged(
 
   await database.runTransaction(async (transaction) => {
     await transaction.execute('UPDATE versions SET snapshot_version = NULL');
-    await replaceWorks(transaction, snapshot);
-    await replaceArtists(transaction, snapshot);
-    await replaceNames(transaction, await snapshot.readFile(NAMES_FILE_NAME));
+    await replaceWorkIndex(transaction, snapshot);
   });
+  onWorksSearchable?.(database);
+  // Outside a transaction, so that searches can run between the files.
+  await replaceWorkRecords(database, snapshot);
+  await database.runTransaction((transaction) => replaceArtists(transaction, snapshot));
   await importSnapshotPlaces(database, snapshot);
   // Written last, so that the next launch repeats an interrupted import.
   await database.execute('UPDATE versions SET snapshot_version = ?', [version]);
@@ -106,10 +110,11 @@ export async function openCatalogue(
   driver: SqliteDriver,
   snapshot: CatalogueSnapshot,
   logError?: LogError,
+  onWorksSearchable?: WorksSearchableListener,
 ): Promise<Database> {
   const onError = (error: unknown): void => logError?.('readCatalogue', error);
   const importSnapshot = (database: Database): Promise<void> =>
-    importSnapshotIfChanged(database, snapshot);
+    importSnapshotIfChanged(database, snapshot, onWorksSearchable);
 
   /** The previous snapshot stays in use when the storage refuses the import of a new one. */
   async function importOrKeepSnapshot(database: Database): Promise<void> {

@@ -1,49 +1,14 @@
 import type { ArtistReference } from '../../domain/catalogue/artist';
 import type { Institution } from '../../domain/catalogue/institution';
 import type { WorkDetail, WorkSummary } from '../../domain/catalogue/work';
-import type { WorkDate } from '../../domain/catalogue/workDate';
-import type { SnapshotWork } from '../../domain/search/snapshotRecords';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
 import { buildPlaceIdsQuery } from './places/placeIdSql';
 
-export const SUMMARY_FIELDS: (keyof WorkSummary)[] = [
-  'id',
-  'kind',
-  'title',
-  'artistName',
-  'date',
-  'canton',
-  'journey',
-  'source',
-  'institutionId',
-  'shelfMark',
-  'commonsFileName',
-  'scanWidth',
-  'scanHeight',
-  'thumbHash',
-];
-
-const INDEX_FIELDS: Exclude<keyof SnapshotWork, keyof WorkDetail>[] = [
-  'searchName',
-  'searchAliases',
-  'searchContext',
-  'browseTier',
-  'titleWordCount',
-  'centuryMask',
-  'themeMask',
-];
-
-const WORK_SUMMARY_COLUMNS = SUMMARY_FIELDS.map(
-  (field) => `record ->> '$.${field}' AS ${field}`,
-).join(', ');
-
-const INDEX_FIELD_PATHS = INDEX_FIELDS.map((field) => `'$.${field}'`).join(', ');
-
 export async function getWork(database: SqlExecutor, id: string): Promise<WorkDetail | null> {
   const [row] = await database.query<{ workJson: string }>(
-    `SELECT json_remove(record, ${INDEX_FIELD_PATHS}) AS workJson
+    `SELECT json(record) AS workJson
      FROM works JOIN work_records USING (position) WHERE id = ?`,
     [id],
   );
@@ -62,21 +27,19 @@ export async function getWork(database: SqlExecutor, id: string): Promise<WorkDe
   return { ...work, artists, institution };
 }
 
-/** `fromClause` must include the table `work_records`. */
+/** `fromClause` must include the table `work_summaries`. */
 export async function selectWorkSummaries(
   database: SqlExecutor,
   fromClause: string,
   parameters: SqlValue[],
 ): Promise<WorkSummary[]> {
-  const rows = await database.query<Omit<WorkSummary, 'date'> & { date: string | null }>(
-    `SELECT ${WORK_SUMMARY_COLUMNS} ${fromClause}`,
+  // One JSON array is cheaper than many rows. SQLite keeps a subquery's ORDER BY for an aggregate
+  // that depends on the order.
+  const [row] = await database.query<{ summariesJson: string }>(
+    `SELECT json_group_array(summary) AS summariesJson FROM (SELECT summary ${fromClause})`,
     parameters,
   );
-  return rows.map((row) => ({
-    ...row,
-    date: JSON.parse(row.date ?? 'null') as WorkDate | null,
-    journey: row.journey ?? undefined,
-  }));
+  return JSON.parse(row?.summariesJson ?? '[]') as WorkSummary[];
 }
 
 /** Returns the works in the order of `ids`. An id that is not in the catalogue is omitted. */
@@ -86,7 +49,7 @@ export function getWorkSummaries(
 ): Promise<WorkSummary[]> {
   return selectWorkSummaries(
     database,
-    `FROM json_each(?) CROSS JOIN works ON works.id = value JOIN work_records USING (position)
+    `FROM json_each(?) CROSS JOIN works ON works.id = value JOIN work_summaries USING (position)
      ORDER BY key`,
     [JSON.stringify(ids)],
   );
@@ -99,9 +62,9 @@ export function listWorksByPlaces(
 ): Promise<WorkSummary[]> {
   return selectWorkSummaries(
     database,
-    `FROM works JOIN work_records USING (position)
+    `FROM works JOIN work_summaries USING (position)
      WHERE place_id IN (${buildPlaceIdsQuery('json_each(?)')})
-     ORDER BY record ->> '$.date.year' NULLS LAST, position`,
+     ORDER BY first_year NULLS LAST, position`,
     [JSON.stringify(placeIds)],
   );
 }

@@ -3,14 +3,19 @@ import { SEARCH_INDEX_STATEMENTS } from '../search/searchIndexSchema';
 
 /** `position` is a record's index in the snapshot, which is in browse order. */
 export const CATALOGUE_SCHEMA_STATEMENTS = [
-  // Each record is a SnapshotWork as JSONB. A query reads it only for the rows that it returns.
+  // A Work and a WorkSummary, as JSONB. A query reads them only for the rows that it returns.
   'CREATE TABLE work_records (position INTEGER PRIMARY KEY, record BLOB NOT NULL)',
+  'CREATE TABLE work_summaries (position INTEGER PRIMARY KEY, summary BLOB NOT NULL)',
   // Only the columns that filter and sort, so that a scan of all works reads few pages.
   `CREATE TABLE works (
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     kind TEXT NOT NULL,
     canton TEXT,
+    century_mask INTEGER NOT NULL,
+    theme_mask INTEGER NOT NULL,
+    browse_tier INTEGER NOT NULL,
+    title_word_count INTEGER NOT NULL,
     colour TEXT,
     place_id TEXT,
     source TEXT NOT NULL,
@@ -23,11 +28,7 @@ export const CATALOGUE_SCHEMA_STATEMENTS = [
     journey TEXT,
     view_key TEXT,
     series_key TEXT,
-    series_index INTEGER,
-    century_mask INTEGER NOT NULL,
-    theme_mask INTEGER NOT NULL,
-    browse_tier INTEGER NOT NULL,
-    title_word_count INTEGER NOT NULL
+    series_index INTEGER
   )`,
   'CREATE INDEX works_by_place ON works (place_id) WHERE place_id IS NOT NULL',
   'CREATE INDEX works_by_view ON works (view_key) WHERE view_key IS NOT NULL',

@@ -1,55 +1,78 @@
+import { NAMES_FILE_NAME, WORK_INDEX_FILE_NAMES } from '../../../domain/catalogue/snapshot';
+import { WORK_COLUMNS } from '../../../domain/search/workIndex';
 import type { CatalogueSnapshot } from '../../../services/catalogueSnapshot';
 import type { SqlExecutor } from '../../database';
 import { updateIndexedWords } from '../search/indexedWords';
+import { replaceNames } from '../search/nameLookup';
 
 const SEARCH_TEXT_COLUMNS =
   "record ->> '$.searchName', record ->> '$.searchAliases', record ->> '$.searchContext'";
 
 // Each file is bound as text, so SQLite parses it off the JavaScript thread.
 
-export async function replaceWorks(
+const WORK_COLUMN_NAMES = Object.keys(WORK_COLUMNS);
+
+const WORK_INDEX_STATEMENTS: [fileName: string, sql: string][] = [
+  [
+    WORK_INDEX_FILE_NAMES.searchTexts,
+    `INSERT INTO work_search (rowid, name, aliases, context)
+     SELECT key + 1, value ->> '$[0]', value ->> '$[1]', value ->> '$[2]'
+     FROM jsonb_each(?)`,
+  ],
+  [
+    WORK_INDEX_FILE_NAMES.artistIds,
+    `INSERT OR IGNORE INTO work_artists (artist_id, work_position)
+     SELECT artist.value, work.key + 1
+     FROM jsonb_each(?) AS work, jsonb_each(work.value) AS artist`,
+  ],
+  [
+    WORK_INDEX_FILE_NAMES.rows,
+    `INSERT INTO works (${WORK_COLUMN_NAMES.join(', ')})
+     SELECT ${WORK_COLUMN_NAMES.map((_, index) => `value ->> '$[${index}]'`).join(', ')}
+     FROM jsonb_each(?)`,
+  ],
+  [
+    WORK_INDEX_FILE_NAMES.summaries,
+    'INSERT INTO work_summaries (summary) SELECT value FROM jsonb_each(?)',
+  ],
+];
+
+/** Imports everything that a search of works reads. */
+export async function replaceWorkIndex(
   transaction: SqlExecutor,
   snapshot: CatalogueSnapshot,
 ): Promise<void> {
-  await transaction.execute('DELETE FROM work_records');
-  await transaction.execute('DELETE FROM works');
-  await transaction.execute('DELETE FROM work_artists');
-  await transaction.execute('DELETE FROM institutions');
-  await transaction.execute("INSERT INTO work_search (work_search) VALUES ('delete-all')");
-
-  for (const fileName of snapshot.manifest.workFileNames) {
-    await transaction.execute('INSERT INTO work_records (record) SELECT value FROM jsonb_each(?)', [
-      await snapshot.readFile(fileName),
-    ]);
+  for (const tableName of ['works', 'work_artists', 'work_summaries', 'institutions']) {
+    await transaction.execute(`DELETE FROM ${tableName}`);
   }
+  await transaction.execute("INSERT INTO work_search (work_search) VALUES ('delete-all')");
+  // The default buffer of 1 MB would write many segments, and merge them again.
   await transaction.execute(
-    `INSERT INTO works (position, id, kind, canton, colour, place_id, century_mask, theme_mask,
-       browse_tier, title_word_count, source, institution_id, first_year, last_year, month, day,
-       country, journey, view_key, series_key, series_index)
-     SELECT position, record ->> '$.id', record ->> '$.kind', record ->> '$.canton',
-       record ->> '$.colour', record ->> '$.placeId', record ->> '$.centuryMask',
-       record ->> '$.themeMask', record ->> '$.browseTier', record ->> '$.titleWordCount',
-       record ->> '$.source', record ->> '$.institutionId', record ->> '$.date.year',
-       coalesce(record ->> '$.date.end.year', record ->> '$.date.year'),
-       record ->> '$.date.month', record ->> '$.date.day', record ->> '$.country',
-       record ->> '$.journey', record ->> '$.viewKey', record ->> '$.seriesKey',
-       record ->> '$.seriesIndex'
-     FROM work_records`,
+    "INSERT INTO work_search (work_search, rank) VALUES ('hashsize', 16000000)",
   );
+
+  for (const [fileName, statement] of WORK_INDEX_STATEMENTS) {
+    await transaction.execute(statement, [await snapshot.readFile(fileName)]);
+  }
   await transaction.execute(
     `INSERT INTO institutions (id, name, place_id)
      SELECT value ->> '$.id', value ->> '$.name', value ->> '$.placeId' FROM jsonb_each(?)`,
     [JSON.stringify(snapshot.institutions)],
   );
-  await transaction.execute(
-    `INSERT OR IGNORE INTO work_artists (artist_id, work_position)
-     SELECT value, position FROM work_records, jsonb_each(record, '$.artistIds')`,
-  );
-  await transaction.execute(
-    `INSERT INTO work_search (rowid, name, aliases, context)
-     SELECT position, ${SEARCH_TEXT_COLUMNS} FROM work_records`,
-  );
   await updateIndexedWords(transaction, 'work_search');
+  await replaceNames(transaction, await snapshot.readFile(NAMES_FILE_NAME));
+}
+
+export async function replaceWorkRecords(
+  database: SqlExecutor,
+  snapshot: CatalogueSnapshot,
+): Promise<void> {
+  await database.execute('DELETE FROM work_records');
+  for (const fileName of snapshot.manifest.workFileNames) {
+    await database.execute('INSERT INTO work_records (record) SELECT value FROM jsonb_each(?)', [
+      await snapshot.readFile(fileName),
+    ]);
+  }
 }
 
 export async function replaceArtists(

@@ -49,24 +49,29 @@ export function buildWholeNameExpression(terms: readonly SearchTerm[]): string {
   return `{name aliases}: (${joinTerms(terms, formatWholeWord)})`;
 }
 
-/** Returns an expression over a row of `indexName` whose value is lower for a better match. */
-export function buildMatchTier(
-  indexName: SearchIndexName,
-  terms: readonly SearchTerm[],
-): SqlFragment {
-  if (isSingleCharacter(terms)) return { sql: 'NULL', parameters: [] };
-
+/** Returns the FTS5 queries for the matches of `terms` that rank first, from the best down. */
+export function listTierExpressions(terms: readonly SearchTerm[]): string[] {
+  if (isSingleCharacter(terms)) return [];
   const wholeWords = joinTerms(terms, formatWholeWord);
-  const tierExpressions = [
+  return [
     `name: (${wholeWords})`,
     buildWholeNameExpression(terms),
     buildNamePrefixExpression(terms),
     wholeWords,
   ];
+}
+
+/** Returns an expression over a row of `indexName` whose value is lower for a better match. */
+export function buildMatchTier(
+  indexName: SearchIndexName,
+  terms: readonly SearchTerm[],
+): SqlFragment {
+  const tierExpressions = listTierExpressions(terms);
   const cases = tierExpressions.map(
     (_, tier) =>
       `WHEN ${indexName}.rowid IN (SELECT rowid FROM ${indexName} WHERE ${indexName} MATCH ?)
        THEN ${tier}`,
   );
-  return { sql: `CASE ${cases.join(' ')} ELSE ${cases.length} END`, parameters: tierExpressions };
+  const sql = cases.length > 0 ? `CASE ${cases.join(' ')} ELSE ${cases.length} END` : 'NULL';
+  return { sql, parameters: tierExpressions };
 }

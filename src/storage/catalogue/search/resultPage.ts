@@ -11,25 +11,49 @@ interface PageRequest {
   pageIndex: number;
   /** Returns a SELECT of the `position` of each match, in a total order. */
   buildMatches(terms: readonly SearchTerm[]): SqlFragment;
+  /** Returns such SELECTs for the matches that precede the others, the best first. */
+  listTiers(terms: readonly SearchTerm[]): SqlFragment[];
 }
 
-/** Returns one page of record positions. */
+async function selectPositions(
+  database: SqlExecutor,
+  { sql, parameters }: SqlFragment,
+  maxCount = -1,
+): Promise<number[]> {
+  // One JSON array is cheaper than many rows, and it keeps the order of the subquery. SQLite would
+  // compile the statement twice for a bound LIMIT.
+  const [row] = await database.query<{ positionsJson: string }>(
+    `SELECT json_group_array(position) AS positionsJson FROM (${sql} LIMIT ${maxCount})`,
+    parameters,
+  );
+  return JSON.parse(row?.positionsJson ?? '[]') as number[];
+}
+
+/** Returns one page of record positions. It ranks the matches only as far as the page reaches. */
 export async function selectPositionPage(
   database: SqlExecutor,
-  { indexName, text, pageIndex, buildMatches }: PageRequest,
+  { indexName, text, pageIndex, buildMatches, listTiers }: PageRequest,
 ): Promise<ResultPage<number>> {
-  const { rows, correctedText } = await selectWithCorrection(database, indexName, text, (terms) => {
-    const matches = buildMatches(terms);
-    // One pass gives both the order and the total, and one JSON array is cheaper than many rows.
-    // SQLite keeps a subquery's ORDER BY for an aggregate that depends on the order.
-    return database.query<{ positionsJson: string }>(
-      `SELECT json_group_array(position) AS positionsJson FROM (${matches.sql}) HAVING count(*) > 0`,
-      matches.parameters,
-    );
-  });
-  const positions = JSON.parse(rows[0]?.positionsJson ?? '[]') as number[];
+  const {
+    rows: positions,
+    terms,
+    correctedText,
+  } = await selectWithCorrection(database, indexName, text, (searchedTerms) =>
+    selectPositions(database, buildMatches(searchedTerms)),
+  );
+  const pageEnd = Math.min(positions.length, (pageIndex + 1) * PAGE_SIZE);
+
+  let rankedPositions = new Set<number>();
+  for (const tier of terms.length > 0 ? listTiers(terms) : []) {
+    if (rankedPositions.size >= pageEnd) break;
+    rankedPositions = new Set([
+      ...rankedPositions,
+      ...(await selectPositions(database, tier, pageEnd)),
+    ]);
+  }
+  const items = [...new Set([...rankedPositions, ...positions.slice(0, pageEnd)])];
   return {
-    items: positions.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
+    items: items.slice(pageIndex * PAGE_SIZE, pageEnd),
     totalCount: positions.length,
     correctedText,
   };

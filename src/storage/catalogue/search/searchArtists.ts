@@ -1,21 +1,17 @@
 import type { ArtistSummary } from '../../../domain/catalogue/artist';
-import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { ResultPage } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import { ARTIST_REFERENCE_COLUMNS } from '../artistRepository';
-import { buildMatchExpression, buildMatchTier } from './matchExpression';
+import { buildMatchExpression, listTierExpressions } from './matchExpression';
 import { selectPositionPage } from './resultPage';
 import type { SqlFragment } from './sqlFragment';
 
-function buildArtistMatches(terms: readonly SearchTerm[]): SqlFragment {
-  if (terms.length === 0) {
-    return { sql: 'SELECT position FROM artists ORDER BY position', parameters: [] };
-  }
-  const tier = buildMatchTier('artist_search', terms);
+const ALL_ARTISTS = { sql: 'SELECT position FROM artists ORDER BY position', parameters: [] };
+
+function buildArtistMatches(matchExpression: string): SqlFragment {
   return {
-    sql: `SELECT rowid AS position FROM artist_search WHERE artist_search MATCH ?
-          ORDER BY ${tier.sql}, position`,
-    parameters: [buildMatchExpression(terms), ...tier.parameters],
+    sql: 'SELECT rowid AS position FROM artist_search WHERE artist_search MATCH ? ORDER BY rowid',
+    parameters: [matchExpression],
   };
 }
 
@@ -29,7 +25,9 @@ export async function searchArtists(
     indexName: 'artist_search',
     text,
     pageIndex,
-    buildMatches: buildArtistMatches,
+    buildMatches: (terms) =>
+      terms.length > 0 ? buildArtistMatches(buildMatchExpression(terms)) : ALL_ARTISTS,
+    listTiers: (terms) => listTierExpressions(terms).map(buildArtistMatches),
   });
   const items = await database.query<ArtistSummary>(
     `SELECT ${ARTIST_REFERENCE_COLUMNS}, work_count AS workCount

@@ -15,7 +15,8 @@ export const PLACE_SEARCH_INDEX_STATEMENT = `
 
 /** In the indexes of works, artists and transport stops, `rowid` is the record's `position`. */
 export const SEARCH_INDEX_STATEMENTS = [
-  `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '')`,
+  // Without a prefix index, a query of one to three letters merges the lists of thousands of words.
+  `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '', prefix = '1 2 3')`,
   `CREATE VIRTUAL TABLE artist_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   `CREATE VIRTUAL TABLE stop_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   ...SEARCH_INDEX_NAMES.flatMap((indexName) => [

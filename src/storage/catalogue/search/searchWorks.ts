@@ -4,7 +4,7 @@ import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { ResultPage, WorkOrder, WorkQuery } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
 import { selectWorkSummaries } from '../workRepository';
-import { buildMatchTier } from './matchExpression';
+import { listTierExpressions } from './matchExpression';
 import { selectPositionPage } from './resultPage';
 import type { SqlFragment } from './sqlFragment';
 import { buildWorkFilterSql } from './workFilterSql';
@@ -12,7 +12,7 @@ import { buildWorkFilterSql } from './workFilterSql';
 const JOURNEY_INDEX = `CASE journey
   ${JOURNEY_IDS.map((id, index) => `WHEN '${id}' THEN ${index}`).join(' ')} END`;
 
-/** The sort keys that precede relevance. Works without the sorted value are last. */
+/** Works without the sorted value are last. */
 const SORT_KEYS: Record<WorkOrder, string[]> = {
   relevance: [],
   oldest: ['first_year NULLS LAST', 'month', 'day', 'last_year'],
@@ -23,20 +23,27 @@ const SORT_KEYS: Record<WorkOrder, string[]> = {
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
   const { sql, parameters } = buildWorkFilterSql(terms, query);
   const sortKeys = [...SORT_KEYS[query.order ?? 'relevance']];
-  if (terms.length > 0) {
-    // Within a tier, bundled works are first, then titles with as many words as the query.
-    const tier = buildMatchTier('work_search', terms);
-    sortKeys.push(tier.sql, 'browse_tier', 'title_word_count != ?');
-    parameters.push(...tier.parameters, terms.length);
-  } else if (query.leadingWorkIds?.length) {
+  if (terms.length === 0 && query.leadingWorkIds?.length) {
     sortKeys.unshift('works.id NOT IN (SELECT value FROM json_each(?))');
     parameters.push(JSON.stringify(query.leadingWorkIds));
   }
-  sortKeys.push('position');
+  // The full-text index returns its rows in the order of their `rowid`, which is the position.
+  sortKeys.push(terms.length > 0 ? 'work_search.rowid' : 'position');
   return { sql: `SELECT position ${sql} ORDER BY ${sortKeys.join(', ')}`, parameters };
 }
 
-/** Sorts by `query.order`, then by match quality, then in browse order: bundled first, untitled last. */
+function listWorkTiers(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment[] {
+  if ((query.order ?? 'relevance') !== 'relevance') return [];
+  // In the best tier, bundled works are first, then titles with as many words as the query.
+  const bestTierOrder = `browse_tier, title_word_count != ${terms.length}, position`;
+  return listTierExpressions(terms).map((expression, tier) => {
+    const { sql, parameters } = buildWorkFilterSql(terms, query, expression);
+    const order = tier === 0 ? bestTierOrder : 'work_search.rowid';
+    return { sql: `SELECT position ${sql} ORDER BY ${order}`, parameters };
+  });
+}
+
+/** Sorts by `query.order` or by match quality, then in browse order: bundled first, untitled last. */
 export async function searchWorks(
   database: SqlExecutor,
   query: WorkQuery,
@@ -47,10 +54,11 @@ export async function searchWorks(
     text: query.text,
     pageIndex,
     buildMatches: (terms) => buildWorkMatches(terms, query),
+    listTiers: (terms) => listWorkTiers(terms, query),
   });
   const items = await selectWorkSummaries(
     database,
-    `FROM json_each(?) CROSS JOIN work_records ON position = value ORDER BY key`,
+    `FROM json_each(?) CROSS JOIN work_summaries ON position = value ORDER BY key`,
     [JSON.stringify(page.items)],
   );
   return { ...page, items };

@@ -14,6 +14,8 @@ const MAX_SHORT_WORD_LENGTH = 3;
 
 export interface CorrectedRows<Row> {
   rows: Row[];
+  /** The terms that gave `rows`. */
+  terms: readonly SearchTerm[];
   /** The text that was searched for, when it differs from the typed text. */
   correctedText: string | null;
 }
@@ -33,9 +35,10 @@ interface CountedTerm extends SearchTerm {
 async function countMatches(
   { database, indexName }: SearchIndex,
   matchExpression: string,
+  maxCount = 1,
 ): Promise<number> {
   const [row] = await database.query<{ matchCount: number }>(
-    `SELECT count(*) AS matchCount FROM ${indexName} WHERE ${indexName} MATCH ?`,
+    `SELECT count(*) AS matchCount FROM (SELECT 1 FROM ${indexName} WHERE ${indexName} MATCH ? LIMIT ${maxCount})`,
     [matchExpression],
   );
   return row?.matchCount ?? 0;
@@ -64,7 +67,11 @@ async function replaceMisspelledName(
     // A whole word of a title is spelled correctly, however rare it is.
     if (!bestName || (await countMatches(index, buildWholeNameExpression([term]))) > 0) continue;
 
-    const recordCount = await countMatches(index, buildMatchExpression([term]));
+    const recordCount = await countMatches(
+      index,
+      buildMatchExpression([term]),
+      MAX_RARE_RECORD_COUNT + 1,
+    );
     if (recordCount > MAX_RARE_RECORD_COUNT) continue;
     for (const name of names.filter((candidate) => candidate.recordCount > recordCount)) {
       const correctedTerms = replaceTerm(terms, term, name.text);
@@ -152,7 +159,7 @@ export async function selectWithCorrection<Row>(
 ): Promise<CorrectedRows<Row>> {
   const terms = parseSearchTerms(text);
   if (terms.length === 0) {
-    return { rows: text.trim() === '' ? await selectRows(terms) : [], correctedText: null };
+    return { rows: text.trim() === '' ? await selectRows(terms) : [], terms, correctedText: null };
   }
 
   const index = { database, indexName };
@@ -166,5 +173,9 @@ export async function selectWithCorrection<Row>(
     }
   }
   const searchedText = searchedTerms.map((term) => term.word).join(' ');
-  return { rows, correctedText: searchedTerms === terms ? null : searchedText };
+  return {
+    rows,
+    terms: searchedTerms,
+    correctedText: searchedTerms === terms ? null : searchedText,
+  };
 }

@@ -27,6 +27,7 @@ export const WORK_CONDITIONS = {
 export function buildWorkFilterSql(
   terms: readonly SearchTerm[],
   { kind, filters }: Omit<WorkQuery, 'text'>,
+  matchExpression = buildMatchExpression(terms),
 ): SqlFragment {
   const conditions: string[] = [];
   const parameters: SqlValue[] = [];
@@ -35,7 +36,7 @@ export function buildWorkFilterSql(
     parameters.push(parameter);
   }
 
-  if (terms.length > 0) addCondition('work_search MATCH ?', buildMatchExpression(terms));
+  if (terms.length > 0) addCondition('work_search MATCH ?', matchExpression);
   if (kind) addCondition(WORK_CONDITIONS.kind, kind);
   if (filters.artistId) addCondition(WORK_CONDITIONS.artist, filters.artistId);
   if (filters.century) addCondition(WORK_CONDITIONS.century, buildCenturyMask([filters.century]));
