@@ -15,6 +15,7 @@ import {
 
 const WORK_ID = 'nb-480240';
 const WORK_IDS = [WORK_ID, 'nb-476900', 'nb-missing'];
+const MUSEUM_ID = 'kgs-7858';
 const PLACE_ID = 'kgs-6544';
 const TIMESTAMP = EARLIER_TIME.toISOString();
 
@@ -68,6 +69,8 @@ const SCREENS: Screen[] = [
   { path: 'quiz' },
   { path: `place/${PLACE_ID}` },
   { path: `place/${PLACE_ID}/works` },
+  { path: `place/${MUSEUM_ID}` },
+  { path: `place/${MUSEUM_ID}/collection` },
   { path: `place/${PLACE_ID}/add` },
   { path: 'tours' },
   { path: 'tour/lake-geneva-to-chillon' },
