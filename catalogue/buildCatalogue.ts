@@ -14,6 +14,7 @@ import { createWorkClassifier } from './classification/classifyWork';
 import type { CuratedContent } from './curated/curatedContent';
 import { EMPTY_GAZETTEER, parseGazetteer } from './geonames/gazetteer';
 import { buildGuideTexts } from './guide/buildGuideTexts';
+import { readPaletteColours } from './images/paletteColours';
 import { buildOutlines } from './map/buildOutlines';
 import { applyCurrentExports } from './national-library/currentExports';
 import { readNationalLibraryRecords } from './national-library/readNationalLibraryRecords';
@@ -49,14 +50,14 @@ export interface Catalogue extends SnapshotRecords {
 /** Combines the curated content with the sources that are present. */
 export async function buildCatalogue(
   content: CuratedContent,
-  { files, isMirror }: LoadedSources,
+  { files, isDownloaded }: LoadedSources,
   reporter: Reporter,
 ): Promise<Catalogue> {
   const gazetteerArchive = files.get(SOURCE_FILE_NAMES.gazetteer);
   const gazetteer = gazetteerArchive ? parseGazetteer(gazetteerArchive) : EMPTY_GAZETTEER;
   const transportStops = readTransportStops(files);
   const { places, sourceDates } = await buildPlaces(
-    { files, isMirror, content, transportStops },
+    { files, isDownloaded, content, transportStops },
     reporter,
   );
 
@@ -75,6 +76,7 @@ export async function buildCatalogue(
   });
   const paintings = buildPaintings({
     records: readWikidataRecords(files),
+    paletteColours: readPaletteColours(files),
     content,
     resolveCreatorId: artistRegistry.resolveCreatorId,
     resolveInstitutionId: institutionRegistry.resolveInstitutionId,

@@ -40,7 +40,7 @@ export async function generateSnapshot(
     return;
   }
 
-  const originLabel = sources.isMirror ? 'mirrored' : 'downloaded';
+  const originLabel = sources.isDownloaded ? 'downloaded' : 'mirrored';
   reporter.logMessage(`Building records from ${sources.files.size} ${originLabel} source files`);
   const catalogue = await buildCatalogue(content, sources, reporter);
   validateCatalogue(catalogue, { hasAllSources });

@@ -26,15 +26,16 @@ runCommand(async () => {
       download: { type: 'boolean', default: false },
     },
   });
+  const allowMissingSources = flags['allow-missing-sources'];
   await generateSnapshot(
     {
       contentDirectory: CONTENT_DIRECTORY,
       outputDirectory: OUTPUT_DIRECTORY,
       cacheDirectory: CACHE_DIRECTORY,
-      sourceOrigin: selectSourceOrigin({ forceDownload: flags.download }),
+      sourceOrigin: selectSourceOrigin({ forceDownload: flags.download, allowMissingSources }),
       toolFilePaths: listToolFilePaths(),
       onlyIfStale: flags['if-stale'],
-      allowMissingSources: flags['allow-missing-sources'],
+      allowMissingSources,
     },
     consoleReporter,
   );

@@ -12,6 +12,8 @@ export interface RequestPolicy {
   retryDelayMs: number;
   /** A response with a longer `Retry-After` is not retried. */
   maxRetryAfterMs: number;
+  /** No retry starts later than this after the first attempt. The default is no limit. */
+  maxRetryTimeMs?: number;
 }
 
 interface RequestFailure {
@@ -74,9 +76,10 @@ export function retryRequest<Result>(
   return pRetry(attemptRequest, {
     retries: policy.retryCount,
     minTimeout: policy.retryDelayMs,
+    maxRetryTime: policy.maxRetryTimeMs,
     shouldRetry: ({ error }) => isRetryable(error),
-    onFailedAttempt: async ({ error }) => {
-      if (isRetryable(error)) await sleep(error.retryAfterMs);
+    onFailedAttempt: async ({ error, retriesLeft }) => {
+      if (retriesLeft > 0 && isRetryable(error)) await sleep(error.retryAfterMs);
     },
   });
 }

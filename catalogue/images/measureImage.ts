@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 import type { ImageMetrics } from '../curated/imageMetrics';
-import { selectColour } from './selectColour';
+import { selectImageColour } from './selectColour';
 
 /** The largest image that ThumbHash accepts. */
 const SAMPLE_SIDE = 100;
@@ -30,7 +30,7 @@ export async function measureImage(
     .toBuffer();
 
   return {
-    colour: selectColour(centreRgba),
+    colour: selectImageColour(centreRgba),
     thumbHash: Buffer.from(rgbaToThumbHash(width, height, rgba)).toString('base64'),
   };
 }

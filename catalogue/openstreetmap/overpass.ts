@@ -7,7 +7,7 @@ import type { IsoDate } from '../../src/domain/time/zurichTime';
 import { buildUserAgent } from '../../src/sources/userAgent';
 import { writeFileAtomically } from '../atomicFile';
 import { getErrorMessage } from '../errorMessage';
-import { type RequestPolicy, retryRequest, sendRequest } from '../http/request';
+import { retryRequest, sendRequest } from '../http/request';
 import { parseJson } from '../json';
 import type { Reporter } from '../reporter';
 import type { DownloadOptions } from '../sources/downloadSources';
@@ -63,11 +63,12 @@ function buildQuery(elementIds: string[]): string {
 async function downloadTags(
   extract: Uint8Array,
   overpassUrl: string,
-  policy: RequestPolicy,
+  options: Pick<DownloadOptions, 'contact' | 'policy'>,
 ): Promise<Uint8Array> {
+  const policy = { ...options.policy, ...REQUEST_LIMITS };
   const request = {
     method: 'POST',
-    headers: { 'User-Agent': buildUserAgent() },
+    headers: { 'User-Agent': buildUserAgent(options.contact) },
     body: new URLSearchParams({ data: buildQuery(parseExtract(extract).map((row) => row.id)) }),
   };
   const { body } = await retryRequest(
@@ -85,17 +86,15 @@ async function downloadTags(
  */
 export async function addOverpassResponse(
   files: SourceFiles,
-  { cacheDirectory, refreshUnpinned, policy, overpassUrl }: Omit<DownloadOptions, 'probeTimeoutMs'>,
+  options: DownloadOptions,
   reporter: Reporter,
 ): Promise<SourceFiles> {
+  const { cacheDirectory, refreshUnpinned, overpassUrl } = options;
   const extract = files.get(SOURCE_FILE_NAMES.openStreetMap);
   const cachePath = path.join(cacheDirectory, OVERPASS_FILE_NAME);
   if (extract && overpassUrl && (refreshUnpinned || !existsSync(cachePath))) {
     try {
-      writeFileAtomically(
-        cachePath,
-        await downloadTags(extract, overpassUrl, { ...policy, ...REQUEST_LIMITS }),
-      );
+      writeFileAtomically(cachePath, await downloadTags(extract, overpassUrl, options));
     } catch (error) {
       reporter.logMessage(`Opening hours and websites were not updated: ${getErrorMessage(error)}`);
     }

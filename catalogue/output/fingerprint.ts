@@ -6,7 +6,7 @@ import type { LoadedSources } from '../sources/loadSources';
 
 /** Hashes everything that determines a build's output, including which sources are present. */
 export function computeFingerprint(
-  { files, isMirror }: LoadedSources,
+  { files, isDownloaded }: LoadedSources,
   contentDirectory: string,
   toolFilePaths: string[],
 ): string {
@@ -18,5 +18,5 @@ export function computeFingerprint(
       `${path.relative(contentDirectory, filePath)} ${computeSha256(readFileSync(filePath))}`,
   );
   const sourceHashes = [...files].map(([fileName, bytes]) => `${fileName} ${computeSha256(bytes)}`);
-  return computeSha256(JSON.stringify([isMirror, localHashes.sort(), sourceHashes.sort()]));
+  return computeSha256(JSON.stringify([isDownloaded, localHashes.sort(), sourceHashes.sort()]));
 }

@@ -12,7 +12,11 @@ const FEATURED_WORK = {
 function buildFrom(records, featuredWork = FEATURED_WORK) {
   return buildPaintings({
     records,
-    content: { featuredWorks: [featuredWork], imageMetrics: {} },
+    content: { featuredWorks: [featuredWork], imageMetrics: { 'wd-Q1': { colour: 'red' } } },
+    paletteColours: new Map([
+      ['wd-Q1', 'blue'],
+      ['wd-Q2', 'green'],
+    ]),
     resolveCreatorId: () => 'sik-1',
     resolveInstitutionId: () => null,
     classifyPainting: () => ({ canton: null, placeId: null, themes: [] }),
@@ -31,6 +35,14 @@ it('keeps another version that has the title of a featured work', () => {
   const works = buildFrom([{ id: 'wd-Q2', title: 'Curated title', commonsFileName: 'Second.jpg' }]);
 
   expect(works).toMatchObject([{ id: 'wd-Q1' }, { id: 'wd-Q2', bundled: false }]);
+});
+
+it("prefers the measured image's colour to the palette's", () => {
+  expect(buildFrom([])[0].colour).toBe('red');
+});
+
+it("uses the palette's colour for a work without a measured image", () => {
+  expect(buildFrom([{ id: 'wd-Q2', commonsFileName: 'Second.jpg' }])[1].colour).toBe('green');
 });
 
 it('drops a depicted place that the catalogue lacks', () => {

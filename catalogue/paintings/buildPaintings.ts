@@ -1,3 +1,4 @@
+import type { ColourId } from '../../src/domain/catalogue/colour';
 import type { Work } from '../../src/domain/catalogue/work';
 import { buildCommonsPageUrl } from '../../src/sources/commonsUrls';
 import type { ArtistRegistry } from '../artists/artistRegistry';
@@ -10,6 +11,7 @@ import type { PaintingRecord } from './paintingRecord';
 
 interface PaintingInputs {
   records: PaintingRecord[];
+  paletteColours: ReadonlyMap<string, ColourId>;
   content: Pick<CuratedContent, 'featuredWorks' | 'imageMetrics'>;
   resolveCreatorId: ArtistRegistry['resolveCreatorId'];
   resolveInstitutionId: InstitutionRegistry['resolveInstitutionId'];
@@ -70,7 +72,7 @@ function buildRecordedWork(record: PaintingRecord, inputs: PaintingInputs): Work
 
 function buildCommonFields(
   { id, heightCm, widthCm }: Pick<Work, 'id' | 'heightCm' | 'widthCm'>,
-  { content }: PaintingInputs,
+  { content, paletteColours }: PaintingInputs,
 ): Pick<Work, CommonField> {
   const metrics = content.imageMetrics[id];
   return {
@@ -80,7 +82,7 @@ function buildCommonFields(
     // Every source of paintings is limited to works in the public domain.
     rights: 'Public domain',
     dimensions: heightCm && widthCm ? `${heightCm} × ${widthCm} cm` : '',
-    colour: metrics?.colour ?? null,
+    colour: metrics?.colour ?? paletteColours.get(id) ?? null,
     thumbHash: metrics?.thumbHash ?? null,
   };
 }

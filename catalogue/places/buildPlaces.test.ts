@@ -32,11 +32,14 @@ function buildFromSources(
       bytes,
     ]),
   );
-  return buildPlaces({ files, content, isMirror: false, transportStops: [], ...inputs }, reporter);
+  return buildPlaces(
+    { files, content, isDownloaded: true, transportStops: [], ...inputs },
+    reporter,
+  );
 }
 
-async function buildPlaceById(placeId: string, { isMirror = false } = {}) {
-  const { places } = await buildFromSources(ARCHIVES, { isMirror });
+async function buildPlaceById(placeId: string, { isDownloaded = true } = {}) {
+  const { places } = await buildFromSources(ARCHIVES, { isDownloaded });
   return places.find((place) => place.id === placeId);
 }
 
@@ -60,12 +63,17 @@ describe('buildPlaces', () => {
   });
 
   it.each([
-    ['isos-1', true, true],
-    ['isos-1', false, false],
-    ['kgs-1', true, false],
-  ])('for %s with isMirror %s sets isApproximate to %s', async (placeId, isMirror, expected) => {
-    expect(await buildPlaceById(placeId, { isMirror })).toMatchObject({ isApproximate: expected });
-  });
+    ['isos-1', false, true],
+    ['isos-1', true, false],
+    ['kgs-1', false, false],
+  ])(
+    'for %s with isDownloaded %s sets isApproximate to %s',
+    async (placeId, isDownloaded, expected) => {
+      expect(await buildPlaceById(placeId, { isDownloaded })).toMatchObject({
+        isApproximate: expected,
+      });
+    },
+  );
 
   it('reports a skipped record', async () => {
     const sites = Array.from({ length: 100 }, (_, siteNumber) => ({ siteNumber }));

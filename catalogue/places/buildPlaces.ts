@@ -23,7 +23,7 @@ import {
   localizePlace,
 } from './placeLocations';
 
-interface PlaceInputs extends Pick<LoadedSources, 'files' | 'isMirror'> {
+interface PlaceInputs extends Pick<LoadedSources, 'files' | 'isDownloaded'> {
   content: Pick<CuratedContent, 'guide' | 'placeOverrides' | 'places' | 'tours'>;
   transportStops: SourceTransportStop[];
 }

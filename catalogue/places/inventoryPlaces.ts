@@ -14,7 +14,7 @@ import { SOURCE_FILE_NAMES } from '../sources/sourceFiles';
 /** Returns the places of one inventory, and none when its archive is missing. */
 export async function readInventoryPlaces(
   sourceId: PlaceSourceId,
-  { files, isMirror }: Pick<LoadedSources, 'files' | 'isMirror'>,
+  { files, isDownloaded }: Pick<LoadedSources, 'files' | 'isDownloaded'>,
   overrides: PlaceOverride[],
   reporter: Reporter,
 ): Promise<{ places: Place[]; date: IsoDate }> {
@@ -33,7 +33,7 @@ export async function readInventoryPlaces(
       reporter.logMessage(`Skipped record ${id} of ${fileName}: ${reason}`);
     }
     // The mirror's ISOS coordinates come from a gazetteer, not from the inventory.
-    const isApproximate = isMirror && sourceId === 'isos';
+    const isApproximate = !isDownloaded && sourceId === 'isos';
     return { places: places.map((place) => ({ ...place, isApproximate })), date: inventory.date };
   } catch (error) {
     throw createInvalidInputError(fileName, error);

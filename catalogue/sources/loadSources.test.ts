@@ -1,9 +1,11 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createFakeReporter, FAST_REQUEST_POLICY } from '../../test/builders/catalogueFixtures';
+import { buildImage, buildTime, createFakeWikidata } from '../../test/fakes/fakeWikidata';
 import { startLoopbackServer } from '../../test/loopbackServer';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
+import { OVERPASS_FILE_NAME } from '../openstreetmap/overpass';
 import { computeSha256 } from '../sha256';
 import { loadSources, selectSourceOrigin } from './loadSources';
 import { SOURCE_FILE_NAMES } from './sourceFiles';
@@ -22,9 +24,11 @@ function buildSource(overrides = {}) {
 function buildDownloadOptions(overrides = {}) {
   return {
     cacheDirectory: createTemporaryDirectory(),
+    contact: 'test@example.org',
     refreshUnpinned: false,
     probeTimeoutMs: 30_000,
     policy: FAST_REQUEST_POLICY,
+    wikidataPolicy: FAST_REQUEST_POLICY,
     ...overrides,
   };
 }
@@ -73,6 +77,26 @@ describe('with a mirror', () => {
     const { text } = await loadSource(buildSource(), { mirrorDirectory });
 
     expect(text).toBe('content');
+  });
+
+  it('does not count the files as downloaded', async () => {
+    const origin = { mirrorDirectory: createTemporaryDirectory() };
+
+    expect((await loadSources([], origin, createFakeReporter())).isDownloaded).toBe(false);
+  });
+
+  it('loads a copy of the download cache like the download', async () => {
+    const sources = [buildSource({ url: (await startFileServer(() => 'content')).url })];
+    const options = buildDownloadOptions();
+    writeFileSync(path.join(options.cacheDirectory, OVERPASS_FILE_NAME), '{}');
+    await loadSources(sources, options, createFakeReporter());
+    const mirrorDirectory = createTemporaryDirectory();
+    cpSync(options.cacheDirectory, mirrorDirectory, { recursive: true });
+
+    const loadedSources = await loadSources(sources, { mirrorDirectory }, createFakeReporter());
+
+    expect([...loadedSources.files.keys()]).toEqual(['data.csv', OVERPASS_FILE_NAME]);
+    expect(loadedSources.isDownloaded).toBe(true);
   });
 
   it('reports an absent file without downloading it', async () => {
@@ -182,6 +206,80 @@ describe('without a mirror', () => {
     );
 
     expect(reason).toBe(`${url} is unreachable`);
+  });
+});
+
+describe('Wikidata', () => {
+  const source = buildSource({ fileName: SOURCE_FILE_NAMES.wikidata, sha256: null });
+  const answerQuery = createFakeWikidata({
+    Q1: { P31: 'wd:Q3305213', P18: buildImage('Test.jpg'), P170: 'wd:Q2' },
+    Q2: { P27: 'wd:Q39', P570: buildTime(1918) },
+  });
+
+  /** Each of `failures` answers one query, before the service answers the others. */
+  async function startQueryService(...failures) {
+    const queries = [];
+    const wikidataUrl = await startLoopbackServer((request, response) => {
+      if (request.method === 'HEAD') return response.end();
+      queries.push({ userAgent: request.headers['user-agent'], timeMs: performance.now() });
+      const sendFailure = failures.shift();
+      return sendFailure ? sendFailure(response) : answerQuery(request, response);
+    });
+    return { options: buildDownloadOptions({ wikidataUrl }), queries };
+  }
+
+  it('is read from the cache after the first download', async () => {
+    const { options, queries } = await startQueryService();
+    await loadSource(source, options);
+    const expectedQueryCount = queries.length;
+
+    const { text } = await loadSource(source, options);
+
+    expect(JSON.parse(text)).toMatchObject([{ id: 'Q1' }]);
+    expect(queries).toHaveLength(expectedQueryCount);
+  });
+
+  it('receives the contact in the User-Agent', async () => {
+    const { options, queries } = await startQueryService();
+
+    await loadSource(source, options);
+
+    expect(queries[0].userAgent).toMatch(/^SwissArtMuseumGuide\/\S+ \(test@example\.org\)$/);
+  });
+
+  it('is queried again after its Retry-After', async () => {
+    const { options, queries } = await startQueryService((response) =>
+      response.writeHead(429, { 'Retry-After': '1' }).end(),
+    );
+
+    await loadSource(source, options);
+
+    expect(queries[1].timeMs - queries[0].timeMs).toBeGreaterThan(990);
+  });
+
+  it('is not cached after a truncated response', async () => {
+    const { options } = await startQueryService((response) =>
+      response.end('{"results": {"bindings": [java.util.concurrent.TimeoutException'),
+    );
+
+    const { reason } = await loadSource(source, options);
+
+    expect(reason).toContain(options.wikidataUrl);
+    expect(readdirSync(options.cacheDirectory)).toEqual([]);
+  });
+
+  it('is missing after a long Retry-After, when the build allows missing sources', async () => {
+    const { options } = await startQueryService((response) =>
+      response.writeHead(429, { 'Retry-After': '60' }).end(),
+    );
+    const { wikidataPolicy } = selectSourceOrigin({
+      forceDownload: true,
+      allowMissingSources: true,
+    });
+
+    const { reason } = await loadSource(source, { ...options, wikidataPolicy });
+
+    expect(reason).toContain('HTTP 429');
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Source } from '../curated/sources';
 import { computeSha256 } from '../sha256';
 
-/** The data files of `content/sources.json`. Every other source is the image of a bundled work. */
+/** The data files of `content/sources.json`. The others are palettes and bundled images. */
 export const SOURCE_FILE_NAMES = {
   gugelmann: 'gugelmann-records.json',
   gugelmannExport: 'Gugelmann_metadata.csv',
@@ -18,6 +18,11 @@ export const SOURCE_FILE_NAMES = {
   transportStops: 'public-transport-stops.csv',
   gazetteer: 'geonames-ch.zip',
 } as const;
+
+export const PALETTE_DIRECTORY = 'palettes/';
+
+/** Has the time of the last download, and identifies a mirror that is a copy of the cache. */
+export const DOWNLOAD_MARKER_FILE_NAME = 'downloaded-at.txt';
 
 /** File contents by file name. A missing source has no entry. */
 export type SourceFiles = ReadonlyMap<string, Uint8Array>;
