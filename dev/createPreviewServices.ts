@@ -13,6 +13,7 @@ import { createPreviewErrorLog } from './previewErrorLog';
 import { createPreviewImageStore } from './previewImageStore';
 import { createPreviewLocation } from './previewLocation';
 import { PreviewMapView } from './PreviewMapView';
+import { createPreviewPdfExporter } from './previewPdfExporter';
 import { createPreviewPlacesSources } from './previewPlacesSources';
 import { createPreviewSpeech } from './previewSpeech';
 import { createPreviewSqliteDriver } from './previewSqliteDriver';
@@ -40,6 +41,7 @@ export function createPreviewServices(bundledSnapshot: BundledSnapshot): Service
     imageStore: createPreviewImageStore(),
     location: createPreviewLocation(),
     MapView: PreviewMapView,
+    pdfExporter: createPreviewPdfExporter(),
     placesSources: createPreviewPlacesSources(snapshot),
     snapshot,
     speech: createPreviewSpeech(),

@@ -34,6 +34,12 @@ export function formatWorkByline(work: WorkSummary, t: TFunction): string {
   return [work.artistName, formatWorkDate(work.date, t)].filter(Boolean).join(', ');
 }
 
+/** Like `formatWorkByline`, but states that a work is undated. For a work that is shown alone. */
+export function formatFullByline(work: WorkSummary, t: TFunction): string {
+  const dateText = formatWorkDate(work.date, t) || t('work.undated');
+  return [work.artistName, dateText].filter(Boolean).join(', ');
+}
+
 /** Returns an empty string when neither year is recorded. */
 export function formatLifeDates({ birthYear, deathYear }: ArtistReference, t: TFunction): string {
   if (birthYear === null) {

@@ -14,6 +14,7 @@ import { createNativeErrorLog } from './nativeErrorLog';
 import { createNativeImageStore } from './nativeImageStore';
 import { createNativeLocation } from './nativeLocation';
 import { NativeMapView } from './NativeMapView';
+import { createNativePdfExporter } from './nativePdfExporter';
 import { createNativeSpeech } from './nativeSpeech';
 import { createNativeSqliteDriver } from './nativeSqliteDriver';
 import { readAssetText } from './readAssetText';
@@ -34,6 +35,7 @@ export function createNativeServices(bundledSnapshot: BundledSnapshot): Services
     location: createNativeLocation(),
     logError,
     MapView: NativeMapView,
+    pdfExporter: createNativePdfExporter(),
     placesSources: createPlacesSources(),
     readErrorLog,
     snapshot,

@@ -30,6 +30,7 @@ import { QuizScreen } from '../features/quiz/QuizScreen';
 import { RecoverySheet } from '../features/recovery/RecoverySheet';
 import { CreditsScreen } from '../features/settings/CreditsScreen';
 import { PrivacyScreen } from '../features/settings/PrivacyScreen';
+import { StoryScreen } from '../features/stories/StoryScreen';
 import { TourScreen } from '../features/tours/TourScreen';
 import { ToursScreen } from '../features/tours/ToursScreen';
 import { WishlistScreen } from '../features/wishlist/WishlistScreen';
@@ -89,6 +90,7 @@ export const RootStack = createNativeStackNavigator({
     },
     Compare: { screen: CompareScreen, linking: 'work/:workId/compare' },
     Quiz: { screen: QuizScreen, linking: 'quiz' },
+    Story: { screen: StoryScreen, linking: 'story/:storyId', ...galleryScreenConfig },
 
     Place: { screen: PlaceScreen, linking: 'place/:placeId' },
     PlaceWorks: { screen: PlaceWorksScreen, linking: 'place/:placeId/works' },

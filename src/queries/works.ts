@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { findBundledWork } from '../domain/catalogue/bundledWorks';
 import type { Connection } from '../domain/catalogue/connection';
 import type { WorkDetail, WorkSummary } from '../domain/catalogue/work';
 import type { WorkQuery } from '../domain/search/workQuery';
@@ -14,8 +15,7 @@ import { useDatabases } from './databases';
 export function useWorkQuery(workId: string): UseQueryResult<WorkDetail | null> {
   const { snapshot } = useServices();
   return useCatalogueQuery(['work', workId], (catalogue) => getWork(catalogue, workId), {
-    initialData: () =>
-      [...snapshot.dailyWorks, ...snapshot.featuredWorks].find((work) => work.id === workId),
+    initialData: () => findBundledWork(snapshot, workId),
   });
 }
 

@@ -12,6 +12,7 @@ import type { ErrorLog } from './errorLog';
 import type { ImageStore } from './imageStore';
 import type { LocationService } from './location';
 import type { MapViewProps } from './mapView';
+import type { PdfExporter } from './pdfExporter';
 import type { PlacesSource } from './placesSource';
 import type { Speech } from './speech';
 import type { SqliteDriver } from './sqlite';
@@ -31,6 +32,7 @@ export interface Services extends ErrorLog {
   imageStore: ImageStore;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
+  pdfExporter: PdfExporter;
   placesSources: PlacesSource[];
   snapshot: CatalogueSnapshot;
   speech: Speech;

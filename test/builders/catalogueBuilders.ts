@@ -2,6 +2,7 @@ import type { Artist } from '../../src/domain/catalogue/artist';
 import type { Institution } from '../../src/domain/catalogue/institution';
 import type { OpeningHours, OpenInterval } from '../../src/domain/catalogue/openingHours';
 import { createPlace, type Place, type PlacePhotograph } from '../../src/domain/catalogue/place';
+import type { Story } from '../../src/domain/catalogue/story';
 import type { TransportStop } from '../../src/domain/catalogue/transportStop';
 import type { Work, WorkDetail } from '../../src/domain/catalogue/work';
 
@@ -44,6 +45,17 @@ export function buildPainting(overrides: Partial<Work> = {}): Work {
     commonsFileName: 'Test painting.jpg',
     ...overrides,
   });
+}
+
+export function buildStory(overrides: Partial<Story> = {}): Story {
+  return {
+    id: 'glaciers',
+    title: 'Glaciers',
+    intro: 'They were larger once.',
+    workIds: ['nb-1'],
+    workNotes: [{ workId: 'nb-1', note: 'The ice reached the village.' }],
+    ...overrides,
+  };
 }
 
 export function buildInstitution(overrides: Partial<Institution> = {}): Institution {

@@ -12,6 +12,7 @@ import { createFakeErrorLog } from './fakeErrorLog';
 import { createFakeImageStore } from './fakeImageStore';
 import { createFakeLocation } from './fakeLocation';
 import { FakeMapView } from './FakeMapView';
+import { createFakePdfExporter } from './fakePdfExporter';
 import { createFakePlacesSource } from './fakePlacesSource';
 import { createFakeSnapshot, type FakeSnapshotOptions } from './fakeSnapshot';
 import { createFakeSpeech } from './fakeSpeech';
@@ -32,6 +33,7 @@ export function createFakeServices(catalogue: FakeSnapshotOptions = {}) {
     imageStore: createFakeImageStore(),
     location: createFakeLocation(),
     MapView: FakeMapView,
+    pdfExporter: createFakePdfExporter(),
     placesSources: PLACE_SOURCE_IDS.map(createFakePlacesSource),
     snapshot: createFakeSnapshot({ ...SAMPLE_CATALOGUE, ...catalogue }),
     speech: createFakeSpeech(),

@@ -10,7 +10,7 @@ import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 
 /** The row or grid cell for a saved id that has no catalogue record. */
-export function UnavailableRow({ onRemove }: { onRemove: () => void }): ReactNode {
+export function UnavailableRow({ onRemove }: { onRemove?: () => void }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -19,7 +19,7 @@ export function UnavailableRow({ onRemove }: { onRemove: () => void }): ReactNod
       <Text colour="textSecondary" style={styles.label}>
         {t('common.noLongerAvailable')}
       </Text>
-      <Button label={t('common.remove')} onPress={onRemove} />
+      {onRemove && <Button label={t('common.remove')} onPress={onRemove} />}
     </View>
   );
 }

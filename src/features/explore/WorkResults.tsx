@@ -10,6 +10,7 @@ import { useResultListRef } from '../../hooks/useResultListRef';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useWorkSearchQuery } from '../../queries/works';
 import { NameMatchRows } from './NameMatchRows';
+import { StoryRow } from './StoryRow';
 
 const ARTWORK_ORDERS: WorkOrder[] = ['relevance', 'oldest', 'newest'];
 const PHOTO_ORDERS: WorkOrder[] = [...ARTWORK_ORDERS, 'journey'];
@@ -38,6 +39,7 @@ export function WorkResults({ query, emptyState }: WorkResultsProps): ReactNode 
           ListHeaderComponent={
             <>
               <NameMatchRows text={query.text} correctedText={page.correctedText} />
+              <StoryRow query={query} />
               <WorkListSummary
                 page={page}
                 orders={orders}

@@ -17,6 +17,7 @@ import quiz from './de/quiz.json';
 import recovery from './de/recovery.json';
 import refresh from './de/refresh.json';
 import settings from './de/settings.json';
+import stories from './de/stories.json';
 import today from './de/today.json';
 import tours from './de/tours.json';
 import vocabulary from './de/vocabulary.json';
@@ -44,6 +45,7 @@ export const de = {
   recovery,
   refresh,
   settings,
+  stories,
   today,
   tours,
   vocabulary,

@@ -17,6 +17,7 @@ import quiz from './en/quiz.json';
 import recovery from './en/recovery.json';
 import refresh from './en/refresh.json';
 import settings from './en/settings.json';
+import stories from './en/stories.json';
 import today from './en/today.json';
 import tours from './en/tours.json';
 import vocabulary from './en/vocabulary.json';
@@ -44,6 +45,7 @@ export const en = {
   recovery,
   refresh,
   settings,
+  stories,
   today,
   tours,
   vocabulary,

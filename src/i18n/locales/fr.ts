@@ -17,6 +17,7 @@ import quiz from './fr/quiz.json';
 import recovery from './fr/recovery.json';
 import refresh from './fr/refresh.json';
 import settings from './fr/settings.json';
+import stories from './fr/stories.json';
 import today from './fr/today.json';
 import tours from './fr/tours.json';
 import vocabulary from './fr/vocabulary.json';
@@ -44,6 +45,7 @@ export const fr = {
   recovery,
   refresh,
   settings,
+  stories,
   today,
   tours,
   vocabulary,

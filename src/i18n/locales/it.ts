@@ -17,6 +17,7 @@ import quiz from './it/quiz.json';
 import recovery from './it/recovery.json';
 import refresh from './it/refresh.json';
 import settings from './it/settings.json';
+import stories from './it/stories.json';
 import today from './it/today.json';
 import tours from './it/tours.json';
 import vocabulary from './it/vocabulary.json';
@@ -44,6 +45,7 @@ export const it = {
   recovery,
   refresh,
   settings,
+  stories,
   today,
   tours,
   vocabulary,

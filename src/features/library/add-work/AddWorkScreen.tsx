@@ -11,6 +11,7 @@ import type { Collection, Exhibition } from '../../../domain/library/records';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { formatWorkTitle } from '../../../i18n/workLabels';
 import { loadNextPage } from '../../../queries/catalogueQuery';
+import { useCreateExhibitionMutation } from '../../../queries/exhibitions';
 import { useWorkQuery } from '../../../queries/works';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { ScreenTitle } from '../../../ui/layout/ScreenTitle';
@@ -21,7 +22,6 @@ import {
   useSetCollectionMembershipMutation,
 } from '../collections/collectionQueries';
 import {
-  useCreateExhibitionMutation,
   useExhibitionsQuery,
   useSetExhibitionMembershipMutation,
 } from '../exhibitions/exhibitionQueries';

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { buildExhibition } from '../../../../test/builders/libraryBuilders';
 import { renderWithLibrary } from '../../../../test/controls/libraryControls';
@@ -34,6 +35,17 @@ describe('Exhibition preview', () => {
     await pressControl('Next page');
 
     expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
+  });
+
+  it('counts a press that precedes the end of the scroll animation', async () => {
+    await renderPreview({ workIds: ['nb-2', 'nb-3'] });
+    await pressControl('Next page');
+    const nativeEvent = { contentOffset: { x: 1, y: 0 } };
+    await act(async () => fireEvent.scroll(screen.UNSAFE_getByType(FlatList), { nativeEvent }));
+
+    await pressControl('Next page');
+
+    expect(screen.getByText('Page 3 of 3')).toBeOnTheScreen();
   });
 
   it('returns to the previous page when a missing last work is removed', async () => {

@@ -1,41 +1,32 @@
-import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ExhibitionPresentation } from '../../../components/exhibition/ExhibitionPresentation';
+import { PlayAllButton } from '../../../components/PlayAllButton';
 import { QueryContent } from '../../../components/states/QueryContent';
-import type { Exhibition } from '../../../domain/library/records';
-import { useWakeLock } from '../../../hooks/useWakeLock';
-import { useWorkReferencesQuery, type WorkReference } from '../../../queries/workReferences';
-import { IntroPage, TitlePage, UnavailablePage, WorkPage } from './ExhibitionPages';
+import { buildExhibitionPlaylist } from '../../../domain/library/exhibitionPlaylist';
 import { useExhibitionQuery, useSetExhibitionMembershipMutation } from './exhibitionQueries';
-import { Pager } from './Pager';
-
-function ExhibitionPresentation({ id, title, intro, workIds }: Exhibition): ReactNode {
-  const referencesQuery = useWorkReferencesQuery(workIds);
-  const { mutate: setMembership } = useSetExhibitionMembershipMutation();
-  useWakeLock(useIsFocused());
-
-  const textPages = [<TitlePage key="title" title={title} workCount={workIds.length} />];
-  if (intro !== '') textPages.push(<IntroPage key="intro" intro={intro} />);
-
-  function renderWorkPage({ workId, work }: WorkReference): ReactElement {
-    if (work) return <WorkPage key={workId} work={work} />;
-    const removeWork = (): void => setMembership({ groupId: id, workId, isMember: false });
-    return <UnavailablePage key={workId} onRemove={removeWork} />;
-  }
-
-  return (
-    <QueryContent query={referencesQuery}>
-      {(references) => <Pager pages={[...textPages, ...references.map(renderWorkPage)]} />}
-    </QueryContent>
-  );
-}
 
 export function ExhibitionPreviewScreen({
   route,
 }: StaticScreenProps<{ exhibitionId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const { exhibitionId } = route.params;
+  const { mutate: setMembership } = useSetExhibitionMembershipMutation();
   return (
-    <QueryContent query={useExhibitionQuery(route.params.exhibitionId)}>
-      {(exhibition) => <ExhibitionPresentation key={exhibition.id} {...exhibition} />}
+    <QueryContent query={useExhibitionQuery(exhibitionId)}>
+      {(exhibition) => (
+        <ExhibitionPresentation
+          key={exhibitionId}
+          exhibition={exhibition}
+          subtitle={t('exhibitions.personalExhibition')}
+          actions={<PlayAllButton playlist={buildExhibitionPlaylist(exhibition)} />}
+          onRemoveWork={(workId) =>
+            setMembership({ groupId: exhibitionId, workId, isMember: false })
+          }
+        />
+      )}
     </QueryContent>
   );
 }

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HeaderActions } from '../../../components/HeaderActions';
+import { PlayAllButton } from '../../../components/PlayAllButton';
 import { QueryContent } from '../../../components/states/QueryContent';
+import { buildExhibitionPlaylist } from '../../../domain/library/exhibitionPlaylist';
 import type { Exhibition } from '../../../domain/library/records';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../../hooks/useDestructiveConfirmation';
@@ -24,8 +26,10 @@ import {
 } from './exhibitionQueries';
 import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
 import { ExhibitionWorkList } from './ExhibitionWorkList';
+import { SharePdfButton } from './pdf/SharePdfButton';
 
-function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode {
+function ExhibitionEditor({ exhibition }: { exhibition: Exhibition }): ReactNode {
+  const { id, title, intro, workIds } = exhibition;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
@@ -33,6 +37,7 @@ function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode 
   const { mutateAsync: updateTexts } = useUpdateExhibitionTextsMutation(id);
   const { mutate: deleteExhibition } = useDeleteExhibitionMutation();
   const [isEditingTexts, setIsEditingTexts] = useState(false);
+  const hasWorks = workIds.length > 0;
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,6 +70,8 @@ function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode 
           icon={Pencil}
           onPress={() => setIsEditingTexts(true)}
         />
+        {hasWorks && <PlayAllButton playlist={buildExhibitionPlaylist(exhibition)} />}
+        {hasWorks && <SharePdfButton exhibition={exhibition} />}
       </ButtonRow>
     </>
   );
@@ -74,7 +81,7 @@ function ExhibitionEditor({ id, title, intro, workIds }: Exhibition): ReactNode 
       <HeaderActions>
         <IconButton label={t('exhibitions.delete')} icon={Trash} onPress={confirmDeletion} />
       </HeaderActions>
-      <ExhibitionWorkList exhibitionId={id} workIds={workIds} header={header} />
+      <ExhibitionWorkList exhibition={exhibition} header={header} />
       <ExhibitionTextsSheet
         title={t('exhibitions.editTexts')}
         isOpen={isEditingTexts}
@@ -92,7 +99,7 @@ export function ExhibitionScreen({
 }: StaticScreenProps<{ exhibitionId: string }>): ReactNode {
   return (
     <QueryContent query={useExhibitionQuery(route.params.exhibitionId)}>
-      {(exhibition) => <ExhibitionEditor key={exhibition.id} {...exhibition} />}
+      {(exhibition) => <ExhibitionEditor key={exhibition.id} exhibition={exhibition} />}
     </QueryContent>
   );
 }

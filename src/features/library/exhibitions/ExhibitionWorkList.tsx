@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../../components/states/QueryContent';
 import { UnavailableRow } from '../../../components/states/UnavailableRow';
-import { WorkRow } from '../../../components/work/WorkRow';
+import type { WorkSummary } from '../../../domain/catalogue/work';
 import { COUNT_LIMITS } from '../../../domain/library/limits';
-import { useOpenWork } from '../../../hooks/useOpenWork';
+import type { Exhibition } from '../../../domain/library/records';
+import { getWorkNote } from '../../../domain/library/workNotes';
 import { formatWorkTitle } from '../../../i18n/workLabels';
 import { useWorkReferencesQuery, type WorkReference } from '../../../queries/workReferences';
 import { Button } from '../../../ui/controls/Button';
@@ -20,10 +21,11 @@ import {
   useReorderExhibitionMutation,
   useSetExhibitionMembershipMutation,
 } from './exhibitionQueries';
+import { ExhibitionWorkRow } from './ExhibitionWorkRow';
+import { WorkNoteSheet } from './WorkNoteSheet';
 
 interface ExhibitionWorkListProps {
-  exhibitionId: string;
-  workIds: string[];
+  exhibition: Exhibition;
   header: ReactNode;
 }
 
@@ -31,26 +33,36 @@ function getWorkId(reference: WorkReference): string {
   return reference.workId;
 }
 
-export function ExhibitionWorkList({
-  exhibitionId,
-  workIds,
-  header,
-}: ExhibitionWorkListProps): ReactNode {
+export function ExhibitionWorkList({ exhibition, header }: ExhibitionWorkListProps): ReactNode {
   const { t } = useTranslation();
-  const openWork = useOpenWork();
+  const { id: exhibitionId, workIds } = exhibition;
   const referencesQuery = useWorkReferencesQuery(workIds);
   const { mutateAsync: reorderWorks } = useReorderExhibitionMutation(exhibitionId);
   const { mutate: setMembership } = useSetExhibitionMembershipMutation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'addWorks' | 'note' | null>(null);
+  // Stays set while the note's sheet is closing.
+  const [noteWork, setNoteWork] = useState<WorkSummary | null>(null);
   const maxCount = COUNT_LIMITS.exhibitionWorks;
 
   function removeWork(workId: string): void {
     setMembership({ groupId: exhibitionId, workId, isMember: false });
   }
 
+  function editNote(work: WorkSummary): void {
+    setNoteWork(work);
+    setOpenSheet('note');
+  }
+
   function renderRow({ workId, work }: WorkReference, handle: ReactNode): ReactNode {
     if (!work) return <UnavailableRow onRemove={() => removeWork(workId)} />;
-    return <WorkRow work={work} actions={handle} onPress={() => openWork(workId)} />;
+    return (
+      <ExhibitionWorkRow
+        work={work}
+        note={getWorkNote(exhibition, workId)}
+        dragHandle={handle}
+        onEditNote={() => editNote(work)}
+      />
+    );
   }
 
   const footer = (
@@ -62,7 +74,7 @@ export function ExhibitionWorkList({
         label={t('library.addWorks')}
         icon={Plus}
         isDisabled={workIds.length >= maxCount}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setOpenSheet('addWorks')}
       />
     </View>
   );
@@ -98,10 +110,19 @@ export function ExhibitionWorkList({
       <AddWorksSheet
         groupId={exhibitionId}
         workIds={workIds}
-        isOpen={isSheetOpen}
+        isOpen={openSheet === 'addWorks'}
         onChangeMembership={setMembership}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={() => setOpenSheet(null)}
       />
+      {noteWork && (
+        <WorkNoteSheet
+          key={noteWork.id}
+          exhibition={exhibition}
+          work={noteWork}
+          isOpen={openSheet === 'note'}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }

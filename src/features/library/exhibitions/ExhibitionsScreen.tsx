@@ -3,9 +3,10 @@ import Frame from 'lucide-react-native/icons/frame';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCreateExhibitionMutation } from '../../../queries/exhibitions';
 import { CoverCard } from '../CoverCard';
 import { WorkGroupList } from '../WorkGroupList';
-import { useCreateExhibitionMutation, useExhibitionsQuery } from './exhibitionQueries';
+import { useExhibitionsQuery } from './exhibitionQueries';
 import { ExhibitionTextsSheet } from './ExhibitionTextsSheet';
 
 export function ExhibitionsScreen(): ReactNode {

@@ -4,29 +4,26 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Exhibition } from '../../../domain/library/records';
+import type { Exhibition, WorkNote } from '../../../domain/library/records';
 import {
   useLibraryMutation,
   useLibraryQuery,
   usePagedLibraryQuery,
 } from '../../../queries/libraryQuery';
-import { useServices } from '../../../services/services';
 import {
   addWorkToExhibition,
-  createExhibition,
   deleteExhibition,
   getExhibition,
   listExhibitions,
   removeWorkFromExhibition,
   reorderExhibitionWorks,
+  setExhibitionWorkNote,
   updateExhibitionTexts,
 } from '../../../storage/library/exhibitionRepository';
 import type { MembershipChange } from '../membershipChange';
 import { useOfferWorkUndo } from './useOfferWorkUndo';
 
 export type ExhibitionTexts = Pick<Exhibition, 'intro' | 'title'>;
-
-type NewExhibition = Pick<Exhibition, 'intro' | 'title' | 'workIds'>;
 
 export function useExhibitionsQuery(): UseInfiniteQueryResult<Exhibition[]> {
   return usePagedLibraryQuery(['exhibitions', 'list'], listExhibitions);
@@ -36,18 +33,17 @@ export function useExhibitionQuery(id: string): UseQueryResult<Exhibition | null
   return useLibraryQuery(['exhibitions', 'record', id], (library) => getExhibition(library, id));
 }
 
-export function useCreateExhibitionMutation(): UseMutationResult<void, Error, NewExhibition> {
-  const { device } = useServices();
-  return useLibraryMutation('exhibitions', (library, exhibition: NewExhibition, now) =>
-    createExhibition(library, { ...exhibition, id: device.createUuid() }, now),
-  );
-}
-
 export function useUpdateExhibitionTextsMutation(
   id: string,
 ): UseMutationResult<void, Error, ExhibitionTexts> {
   return useLibraryMutation('exhibitions', (library, texts: ExhibitionTexts, now) =>
     updateExhibitionTexts(library, id, texts, now),
+  );
+}
+
+export function useSetWorkNoteMutation(id: string): UseMutationResult<void, Error, WorkNote> {
+  return useLibraryMutation('exhibitions', (library, workNote: WorkNote, now) =>
+    setExhibitionWorkNote(library, id, workNote, now),
   );
 }
 

@@ -1,17 +1,21 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { IconButton } from '../../../ui/controls/IconButton';
-import { Text } from '../../../ui/Text';
-import { layout, spacing } from '../../../ui/tokens';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Text } from '../../ui/Text';
+import { layout, spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
-/** `minimumViewTime` ignores the pages that an animated scroll only passes. */
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60, minimumViewTime: 150 };
 /** The current page and its two neighbours. */
 const MOUNTED_PAGE_COUNT = 3;
 
@@ -20,6 +24,8 @@ export function Pager({ pages }: { pages: ReactElement[] }): ReactNode {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<ReactElement>>(null);
+  /** The page that a button is scrolling to, or null. */
+  const targetIndexRef = useRef<number | null>(null);
   const windowSize = useWindowDimensions();
   const [{ width, height }, setPageSize] = useState({ width: windowSize.width, height: 0 });
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -28,18 +34,31 @@ export function Pager({ pages }: { pages: ReactElement[] }): ReactNode {
   const positionLabel = t('exhibitions.page', { position: pageIndex + 1, total: pages.length });
   useAnnouncement(positionLabel);
 
-  const selectVisiblePage = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setSelectedIndex((index) => viewableItems[0]?.index ?? index);
-  }, []);
+  function clearTargetIndex(): void {
+    targetIndexRef.current = null;
+  }
+
+  function selectVisiblePage(scrollOffset: number): void {
+    const visibleIndex = Math.max(0, Math.round(scrollOffset / width));
+    if (visibleIndex === targetIndexRef.current) clearTargetIndex();
+    // A page that the animation only passes must not undo a later button press.
+    if (targetIndexRef.current === null) setSelectedIndex(visibleIndex);
+  }
+
+  function updatePageSize({ nativeEvent }: LayoutChangeEvent): void {
+    // A hidden screen has no width.
+    if (nativeEvent.layout.width > 0) setPageSize(nativeEvent.layout);
+  }
 
   function scrollToPage(index: number): void {
+    targetIndexRef.current = index;
     setSelectedIndex(index);
     listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
   return (
     <>
-      <View style={styles.fill} onLayout={(event) => setPageSize(event.nativeEvent.layout)}>
+      <View style={styles.fill} onLayout={updatePageSize}>
         <FlatList
           // After a rotation, a new list starts at the current page.
           key={width}
@@ -57,8 +76,8 @@ export function Pager({ pages }: { pages: ReactElement[] }): ReactNode {
           initialScrollIndex={pageIndex}
           initialNumToRender={MOUNTED_PAGE_COUNT}
           windowSize={MOUNTED_PAGE_COUNT}
-          viewabilityConfig={VIEWABILITY_CONFIG}
-          onViewableItemsChanged={selectVisiblePage}
+          onScroll={(event) => selectVisiblePage(event.nativeEvent.contentOffset.x)}
+          onScrollBeginDrag={clearTargetIndex}
         />
       </View>
       <View style={styles.controls}>
