@@ -1,3 +1,4 @@
+import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
 import { listDeletions } from '../../src/domain/search/singleEdits';
 import type { SnapshotName } from '../../src/domain/search/snapshotRecords';
@@ -17,6 +18,8 @@ const GENERATION_WORDS = new Set([
   'younger',
   'pere',
   'fils',
+  'vater',
+  'sohn',
   'junior',
   'senior',
 ]);
@@ -56,6 +59,17 @@ function listDistinctiveWords(names: readonly string[]): string[] {
   );
 }
 
+/** A name that occurs in several cantons has none. */
+function mapTownsToCantons(places: readonly Place[]): Map<string, CantonCode | undefined> {
+  const cantons = new Map<string, CantonCode | undefined>();
+  for (const { municipality, canton } of places) {
+    const spelling = splitWords(municipality).join('');
+    const isAmbiguous = cantons.has(spelling) && cantons.get(spelling) !== canton;
+    cantons.set(spelling, isAmbiguous ? undefined : canton);
+  }
+  return cantons;
+}
+
 /** Lists the surnames of artists with works, and the names of towns and regions. */
 export function buildNameRecords({ works, artists, places }: SnapshotRecords): SnapshotName[] {
   const placeNames = listPlaceNames(places);
@@ -71,10 +85,11 @@ export function buildNameRecords({ works, artists, places }: SnapshotRecords): S
     ...works.flatMap((work) => `${work.searchName} ${work.searchAliases}`.split(' ')),
     ...places.flatMap((place) => splitWords(place.municipality)),
   ]);
+  const cantonsBySpelling = mapTownsToCantons(places);
 
   return [...textsBySpelling].map(([spelling, text]) => {
     const recordCount = Math.min(...listNameWords(text).map((word) => recordCounts.get(word) ?? 0));
     const deletions = recordCount >= MIN_PROMINENT_RECORD_COUNT ? listDeletions(spelling) : [];
-    return { spelling, text, recordCount, deletions };
+    return { spelling, text, canton: cantonsBySpelling.get(spelling), recordCount, deletions };
   });
 }

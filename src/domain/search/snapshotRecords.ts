@@ -1,4 +1,5 @@
 import type { Artist } from '../catalogue/artist';
+import type { CantonCode } from '../catalogue/canton';
 import type { Place } from '../catalogue/place';
 import type { Work, WorkSummary } from '../catalogue/work';
 import type { SearchText } from './searchText';
@@ -24,6 +25,8 @@ export interface SnapshotName {
   spelling: string;
   /** The normalized words to search for: `le locle` for `lelocle`. */
   text: string;
+  /** Set when the name is that of municipalities in only one canton. */
+  canton?: CantonCode;
   /** The number of works and places with the name. */
   recordCount: number;
   /** The keys by which a misspelling finds a prominent name. Empty for any other name. */

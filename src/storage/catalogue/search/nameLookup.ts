@@ -9,6 +9,7 @@ export const NAME_SCHEMA_STATEMENTS = [
   `CREATE TABLE names (
     spelling TEXT PRIMARY KEY,
     text TEXT NOT NULL,
+    canton TEXT,
     record_count INTEGER NOT NULL,
     is_prominent INTEGER NOT NULL
   ) WITHOUT ROWID`,
@@ -21,8 +22,8 @@ export async function replaceNames(transaction: SqlExecutor, namesJson: string):
   await transaction.execute('DELETE FROM names');
   await transaction.execute('DELETE FROM name_keys');
   await transaction.execute(
-    `INSERT INTO names SELECT value ->> 'spelling', value ->> 'text', value ->> 'recordCount',
-       json_array_length(value, '$.deletions') > 0
+    `INSERT INTO names SELECT value ->> 'spelling', value ->> 'text', value ->> 'canton',
+       value ->> 'recordCount', json_array_length(value, '$.deletions') > 0
      FROM jsonb_each(?)`,
     [namesJson],
   );

@@ -38,9 +38,9 @@ export async function searchByName(
   database: SqlExecutor,
   texts: readonly string[],
 ): Promise<NameMatches> {
-  for (const terms of texts.map(parseSearchTerms)) {
-    if (terms.every(({ word }) => word.length < MIN_WORD_LENGTH)) continue;
-    for (const buildExpression of [buildWholeNameExpression, buildNamePrefixExpression]) {
+  for (const buildExpression of [buildWholeNameExpression, buildNamePrefixExpression]) {
+    for (const terms of texts.map(parseSearchTerms)) {
+      if (terms.every(({ word }) => word.length < MIN_WORD_LENGTH)) continue;
       const matches = await selectMatches(database, terms, buildExpression(terms));
       if (matches.artists.length > 0 || matches.places.length > 0) return matches;
     }

@@ -17,6 +17,21 @@ describe('searchPlaces', () => {
     expect(placeIds).toEqual(['isos-1', 'kgs-1']);
   });
 
+  it.each([
+    ['a prominent prefix above an obscure whole word', 'kunst', 'kgs-1'],
+    ['a named town above its prominent museum', 'Testau', 'isos-1'],
+  ])('ranks %s', async (_description, text, expectedId) => {
+    const database = await openTestCatalogue({
+      places: [
+        buildPlace({ id: 'kgs-1', name: 'Kunsthaus Testau', prominence: 90 }),
+        buildPlace({ id: 'kgs-2', name: 'Kunst im Stall', prominence: 10 }),
+        buildPlace({ id: 'isos-1', name: 'Testau', category: 'townscape', prominence: 10 }),
+      ],
+    });
+
+    expect((await searchPlaces(database, text)).placeIds[0]).toBe(expectedId);
+  });
+
   it('matches words of the name and the municipality together', async () => {
     const database = await openTestCatalogue({ places: PLACES });
 

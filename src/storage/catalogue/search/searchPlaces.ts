@@ -4,13 +4,17 @@ import { buildMatchExpression, buildMatchTier } from './matchExpression';
 import { getNameTexts } from './nameLookup';
 import { selectWithCorrection } from './spellingCorrection';
 
+const LAST_WHOLE_NAME_TIER = 1;
+/** Of 100. `Zür` finds Zürich, by its prefix, before a little-known `Haus zur Sonne`. */
+const PROMINENCE_PER_TIER = 12;
+
 export interface PlaceSearchResult {
   placeIds: string[];
   /** The text that was searched for, when it differs from the typed text. */
   correctedText: string | null;
 }
 
-/** Returns the best matches first. Of equal ones, a named town precedes the most prominent. */
+/** Returns a named town first, then the places by match quality and prominence. */
 export async function selectPlaceIds(
   database: SqlExecutor,
   terms: readonly SearchTerm[],
@@ -23,9 +27,11 @@ export async function selectPlaceIds(
   );
   const tier = buildMatchTier('place_search', terms);
   const rows = await database.query<{ id: string }>(
-    `SELECT id FROM place_search CROSS JOIN places ON id = place_id WHERE place_search MATCH ?
-     ORDER BY ${tier.sql}, NOT (? AND category = 'townscape'), prominence DESC, sort_key, id`,
-    [matchExpression, ...tier.parameters, Number(nameTexts.size > 0)],
+    `SELECT id, ${tier.sql} AS tier
+     FROM place_search CROSS JOIN places ON id = place_id WHERE place_search MATCH ?
+     ORDER BY NOT (? AND category = 'townscape' AND tier <= ${LAST_WHOLE_NAME_TIER}),
+       coalesce(tier, 0) * ${PROMINENCE_PER_TIER} - prominence, sort_key, id`,
+    [...tier.parameters, matchExpression, Number(nameTexts.size > 0)],
   );
   return rows.map((row) => row.id);
 }

@@ -225,3 +225,15 @@ it.each([
 
   expect(await searchIds(database, { text })).toEqual(['nb-1']);
 });
+
+it('ranks the works in the canton of a named town above a namesake', async () => {
+  const database = await openTestCatalogue({
+    works: [
+      buildWork({ id: 'nb-1', title: 'St. Moritz', canton: 'VS' }),
+      buildWork({ id: 'nb-2', title: 'St. Moritz im Winter', canton: 'GR' }),
+    ],
+    places: [buildPlace({ municipality: 'St. Moritz', canton: 'GR' })],
+  });
+
+  expect(await searchIds(database, { text: 'St. Moritz' })).toEqual(['nb-2', 'nb-1']);
+});

@@ -20,6 +20,14 @@ const SORT_KEYS: Record<WorkOrder, string[]> = {
   journey: [`${JOURNEY_INDEX} NULLS LAST`, 'first_year NULLS LAST', 'month', 'day', 'works.id'],
 };
 
+/**
+ * Bundled works are first, then those in the canton of a named town (old titles call Saint-Maurice
+ * `St. Moritz`), then titles with as many words as the query.
+ */
+const BEST_TIER_SORT_KEYS = `browse_tier,
+  works.canton = (SELECT names.canton FROM names WHERE spelling = ?) DESC,
+  title_word_count != ?, position`;
+
 function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
   const { sql, parameters } = buildWorkFilterSql(terms, query);
   const sortKeys = [...SORT_KEYS[query.order ?? 'relevance']];
@@ -34,12 +42,14 @@ function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFr
 
 function listWorkTiers(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment[] {
   if ((query.order ?? 'relevance') !== 'relevance') return [];
-  // In the best tier, bundled works are first, then titles with as many words as the query.
-  const bestTierOrder = `browse_tier, title_word_count != ${terms.length}, position`;
+  const joinedWords = terms.map((term) => term.word).join('');
   return listTierExpressions(terms).map((expression, tier) => {
     const { sql, parameters } = buildWorkFilterSql(terms, query, expression);
-    const order = tier === 0 ? bestTierOrder : 'work_search.rowid';
-    return { sql: `SELECT position ${sql} ORDER BY ${order}`, parameters };
+    if (tier > 0) return { sql: `SELECT position ${sql} ORDER BY work_search.rowid`, parameters };
+    return {
+      sql: `SELECT position ${sql} ORDER BY ${BEST_TIER_SORT_KEYS}`,
+      parameters: [...parameters, joinedWords, terms.length],
+    };
   });
 }
 
