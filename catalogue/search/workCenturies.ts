@@ -1,6 +1,6 @@
 import type { Artist } from '../../src/domain/catalogue/artist';
 import type { Work } from '../../src/domain/catalogue/work';
-import { getYearBounds } from '../../src/domain/catalogue/workDate';
+import { getSortYear, getYearBounds } from '../../src/domain/catalogue/workDate';
 import { CENTURIES } from '../../src/domain/search/filterMasks';
 
 const ADULT_AGE = 18;
@@ -22,8 +22,7 @@ export function listWorkCenturies(
   { date }: Pick<Work, 'date'>,
   artists: readonly Pick<Artist, 'birthYear' | 'deathYear'>[],
 ): number[] {
-  // "Before 1800" is in the 18th century.
-  if (date?.qualifier === 'before' && !date.month) return [getCentury(date.year - 1)];
+  if (date?.qualifier === 'before') return [getCentury(getSortYear(date))];
   const { yearFrom, yearTo } = getYearBounds(date);
   if (date) return listCenturiesBetween(yearFrom, yearTo);
 

@@ -14,6 +14,11 @@ export interface WorkDate extends PartialDate {
   qualifier?: (typeof DATE_QUALIFIERS)[number];
 }
 
+/** Returns the year under which `date` is sorted and grouped: 1799 for "before 1800". */
+export function getSortYear({ year, month, qualifier }: WorkDate): number {
+  return qualifier === 'before' && !month ? year - 1 : year;
+}
+
 /** A bound is null when `date` is null or open on that side. */
 export function getYearBounds(date: WorkDate | null): Record<'yearFrom' | 'yearTo', number | null> {
   if (!date) return { yearFrom: null, yearTo: null };

@@ -1,4 +1,5 @@
 import type { WorkSummary } from '../catalogue/work';
+import { getSortYear } from '../catalogue/workDate';
 import type { SnapshotWork } from './snapshotRecords';
 
 /** The columns by which works are filtered and sorted, each with its value. */
@@ -17,8 +18,8 @@ export const WORK_COLUMNS: Record<
   place_id: (work) => work.placeId,
   source: (work) => work.source,
   institution_id: (work) => work.institutionId,
-  first_year: ({ date }) => date?.year,
-  last_year: ({ date }) => (date?.end ?? date)?.year,
+  first_year: ({ date }) => date && getSortYear(date),
+  last_year: ({ date }) => date && getSortYear(date.end ?? date),
   month: ({ date }) => date?.month,
   day: ({ date }) => date?.day,
   country: (work) => work.country,

@@ -5,6 +5,7 @@ import {
   buildPainting,
   buildWork,
 } from '../../../test/builders/catalogueBuilders';
+import { getListedTexts } from '../../../test/controls/listControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 
@@ -39,10 +40,7 @@ async function renderSegment(segmentName) {
 }
 
 function expectTitles(expectedTitles) {
-  return waitFor(() => {
-    const titles = screen.getAllByText(/^Bild /).map((text) => text.props.children);
-    expect(titles).toEqual(expectedTitles);
-  });
+  return waitFor(() => expect(getListedTexts(/^Bild /)).toEqual(expectedTitles));
 }
 
 it.each([

@@ -28,9 +28,12 @@ async function renderOffline(link) {
 it.each([
   [`artist/${SAMPLE_ARTIST.id}`, 'Blatt 54'],
   [`place/${placeId}`, 'Blatt 54'],
+  [`place/${placeId}/works`, 'Blatt 54'],
   ['explore', 'Blatt 10'],
 ])('begins the works of %s with %s while offline', async (link, expectedTitle) => {
   await renderOffline(link);
 
-  await waitFor(() => expect(screen.getAllByText(/^Blatt/)[0]).toHaveTextContent(expectedTitle));
+  await waitFor(() =>
+    expect(screen.getAllByText(/^Blatt \d+$/)[0]).toHaveTextContent(expectedTitle),
+  );
 });

@@ -7,6 +7,7 @@ import {
   buildPlace,
 } from '../../../../test/builders/catalogueBuilders';
 import { SAMPLE_DAILY_WORK } from '../../../../test/builders/sampleCatalogue';
+import { getListedTexts } from '../../../../test/controls/listControls';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 
@@ -25,10 +26,7 @@ function renderMuseumWorks() {
 }
 
 function expectTitles(expectedTitles) {
-  return waitFor(() => {
-    const titles = screen.getAllByText(/^Bild /).map((text) => text.props.children);
-    expect(titles).toEqual(expectedTitles);
-  });
+  return waitFor(() => expect(getListedTexts(/^Bild /)).toEqual(expectedTitles));
 }
 
 it('lists the featured works of a museum first', async () => {

@@ -29,3 +29,15 @@ it.each([
     );
   },
 );
+
+it('lists "before 1800" under the 1790s', () => {
+  const work = buildWorkDetail({ date: { year: 1800, qualifier: 'before' } });
+
+  const [heading] = insertHeadings(
+    { items: [work], totalCount: 24, correctedText: null },
+    'oldest',
+    t,
+  );
+
+  expect(heading).toBe('1790–1799');
+});

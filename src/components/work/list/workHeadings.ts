@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { WorkSummary } from '../../../domain/catalogue/work';
+import { getSortYear } from '../../../domain/catalogue/workDate';
 import type { ResultPage, WorkOrder } from '../../../domain/search/workQuery';
 
 /** From this number of works, a list in date order has headings. */
@@ -11,7 +12,7 @@ export type WorkGridItem = WorkSummary | string;
 
 function formatPeriod({ date }: WorkSummary, t: TFunction): string {
   if (!date) return t('work.undated');
-  const decade = Math.floor(date.year / 10) * 10;
+  const decade = Math.floor(getSortYear(date) / 10) * 10;
   return `${decade}–${decade + 9}`;
 }
 
