@@ -7,7 +7,7 @@ import type { WorkQuery } from '../domain/search/workQuery';
 import { useServices } from '../services/services';
 import { listConnections } from '../storage/catalogue/connections';
 import { searchWorks } from '../storage/catalogue/search/searchWorks';
-import { getWork, listWorksByPlaces } from '../storage/catalogue/workRepository';
+import { getWork } from '../storage/catalogue/workRepository';
 import { useCatalogueQuery, usePagedCatalogueQuery, type PagedQueryResult } from './catalogueQuery';
 import { useDatabases } from './databases';
 
@@ -32,12 +32,5 @@ export function useWorkSearchQuery(query: WorkQuery): PagedQueryResult<WorkSumma
 export function useConnectionsQuery(work: WorkDetail): UseQueryResult<Connection[]> {
   return useCatalogueQuery(['connections', work.id], (catalogue) =>
     listConnections(catalogue, work),
-  );
-}
-
-/** The works that depict any of `placeIds`, oldest first. */
-export function useWorksByPlacesQuery(placeIds: string[]): UseQueryResult<WorkSummary[]> {
-  return useCatalogueQuery(['worksByPlaces', placeIds], (catalogue) =>
-    listWorksByPlaces(catalogue, placeIds),
   );
 }
