@@ -13,10 +13,12 @@ import { buildSourceCondition } from './placeWrites';
 
 /** Returns all places, ordered by name without regard to case or accents. */
 export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  const rows = await database.query<{ summary: string }>(
-    'SELECT summary FROM places ORDER BY sort_key, id',
+  // One JSON array allocates less than thousands of rows, which shortens garbage collection.
+  const [row] = await database.query<{ jsonArray: string | null }>(
+    `SELECT '[' || group_concat(summary) || ']' AS jsonArray
+     FROM (SELECT summary FROM places ORDER BY sort_key, id)`,
   );
-  return rows.map((row) => JSON.parse(row.summary) as PlaceSummary);
+  return JSON.parse(row?.jsonArray ?? '[]') as PlaceSummary[];
 }
 
 /**
