@@ -1,17 +1,14 @@
-import type { Coordinates } from '../domain/map/coordinates';
 import type { ScheduledLeg, Waypoint } from '../domain/planning/travel';
 
 export type MapsProvider = 'apple' | 'google';
 
 const APPLE_MODE_FLAGS = { walking: 'w', transit: 'r' };
 
-function encodeCoordinates({ lat, lon }: Coordinates): string {
-  return `${lat.toFixed(5)},${lon.toFixed(5)}`;
-}
-
 /** The maps app searches for the name of a waypoint without a location. */
 function encodeWaypoint({ location, name }: Waypoint): string {
-  return location ? encodeCoordinates(location) : encodeURIComponent(name);
+  return location
+    ? `${location.lat.toFixed(5)},${location.lon.toFixed(5)}`
+    : encodeURIComponent(name);
 }
 
 /**
@@ -30,9 +27,4 @@ export function buildRouteUrl(
   }
   const originParameter = origin ? `&origin=${encodeWaypoint(origin)}` : '';
   return `https://www.google.com/maps/dir/?api=1&destination=${target}${originParameter}&travelmode=${mode}`;
-}
-
-/** Returns a link to `location` that opens on any phone and in a browser. */
-export function buildMapUrl(location: Coordinates): string {
-  return `https://www.google.com/maps/search/?api=1&query=${encodeCoordinates(location)}`;
 }

@@ -3,8 +3,6 @@ import { addDays, getZurichDate, getZurichMinuteOfDay, type IsoDate } from '../t
 import type { ScheduledStop } from './schedule';
 
 const MINUTES_PER_DAY = 24 * 60;
-/** Covers a winter closure. */
-const MAX_CLOSED_DAY_COUNT = 270;
 
 /** `outsideHours` means that the place opens on the day, but not for the whole time slot. */
 export type StopHours =
@@ -47,16 +45,13 @@ export function hasHoursConflict(stop: ScheduledStop): boolean {
   return status === 'closed' || status === 'outsideHours';
 }
 
-/** Returns the first day after the stop's own on which its place is known to be open. */
-export function findNextOpenDay({
-  place,
-  start,
-}: ScheduledStop): { date: IsoDate; intervals: OpenInterval[] } | null {
-  const stopDate = getZurichDate(start);
-  for (let dayOffset = 1; dayOffset <= MAX_CLOSED_DAY_COUNT; dayOffset += 1) {
-    const date = addDays(stopDate, dayOffset);
-    const hours = getDayHours(place?.openingHours ?? null, date);
-    if (hours.status === 'open') return { date, intervals: hours.intervals };
-  }
-  return null;
+/** Returns the last start on the stop's day that ends by closing time. Null unless it is open. */
+export function getLatestStart(stop: ScheduledStop): Date | null {
+  const hours = getStopHours(stop);
+  if (hours.status !== 'open') return null;
+  const closingMinute = Math.max(...hours.intervals.map(([, endMinute]) => endMinute));
+  // Hours that end at midnight can continue on the next day.
+  const startMinute =
+    closingMinute === MINUTES_PER_DAY ? closingMinute : closingMinute - stop.durationMin;
+  return getZurichInstant(getZurichDate(stop.start), startMinute);
 }

@@ -60,7 +60,7 @@ describe('the timeline', () => {
     await renderDayPlan();
 
     await pressControl(/^Burg Zwei/);
-    await pressControl('View place');
+    await pressControl(/^View place/);
 
     expect(await screen.findByRole('heading', { name: 'Burg Zwei' })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { ScrollScreen } from '../../ui/layout/ScrollScreen';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 
-const TOPICS = ['library', 'network', 'location', 'calendar', 'speech'] as const;
+const TOPICS = ['library', 'network', 'links', 'location', 'calendar', 'speech'] as const;
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -43,7 +43,7 @@ https://www.sbb.ch/en?stops=_I8500001~_I8500002&day=2027-05-15&time=09_00&moment
 09:15–10:45 Burg Eins
 Castle · Testwil BE
 Tickets booked
-https://www.google.com/maps/search/?api=1&query=46.49000,7.50000
+https://www.openstreetmap.org/?mlat=46.49&mlon=7.5#map=16/46.49/7.5
 
 10:45–11:45 Lunch
 

@@ -12,7 +12,7 @@ import type { ScheduledLeg } from '../../../domain/planning/travel';
 import { formatDate } from '../../../i18n/format';
 import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
 import { formatPlanTitle, formatStopName, formatZurichTime } from '../../../i18n/planLabels';
-import { buildMapUrl } from '../../../sources/routeUrls';
+import { buildWebMapUrl } from '../../../sources/directionsUrl';
 import { listLegLinks } from './legLinks';
 import { formatLeg, formatStopHours } from './timelineLabels';
 
@@ -42,7 +42,7 @@ export function formatPlanText(
       stop.place && formatPlaceSubtitle(stop.place, t),
       hasHoursConflict(stop) && formatStopHours(stop, language, t),
       stop.note,
-      stop.place && buildMapUrl(stop.place),
+      stop.place && buildWebMapUrl(stop.place),
     ]);
   }
 

@@ -10,7 +10,7 @@ import {
   type Schedule,
   type ScheduledStop,
 } from '../../../domain/planning/schedule';
-import { getStopHours, hasHoursConflict } from '../../../domain/planning/stopHours';
+import { getLatestStart, hasHoursConflict } from '../../../domain/planning/stopHours';
 import { mapInTimeSlices } from '../../../domain/time/mapInTimeSlices';
 import { getSpanningTreeKm, type DistanceMatrix } from './spanningTree';
 
@@ -70,7 +70,8 @@ export async function findShortestRoute(
   if (!origin) return null;
   const movableIds = new Set(movableStops.map((stop) => stop.id));
   const conflictingIds = new Set(schedule.stops.filter(hasHoursConflict).map((stop) => stop.id));
-  const dependsOnTime = movableStops.some((stop) => getStopHours(stop).status === 'open');
+  const deadlines = movableStops.map((stop) => getLatestStart(stop)?.getTime() ?? Infinity);
+  const dependsOnTime = deadlines.some(Number.isFinite);
   const measureDistances = (point: Coordinates): number[] =>
     movableStops.map(({ place }) => getDistanceKm(point, place));
   const matrix = [...movableStops.map((stop) => stop.place), origin].map(measureDistances);
@@ -117,6 +118,8 @@ export async function findShortestRoute(
       bestLengthKm = route.lengthKm + (destinationDistancesKm[lastIndex] ?? 0);
       return;
     }
+    const time = route.departure.start.getTime();
+    if (unvisitedIndexes.some((index) => time > (deadlines[index] ?? Infinity))) return;
 
     const minRemainingKm = getLowerBoundKm(visitedMask, unvisitedIndexes);
     for (const index of unvisitedIndexes) {

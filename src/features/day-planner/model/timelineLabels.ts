@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { OpenInterval } from '../../../domain/catalogue/openingHours';
+import { getDayHours } from '../../../domain/catalogue/openingHours';
 import type { Language } from '../../../domain/language';
+import { findNextOpenDate } from '../../../domain/places/nextOpenDate';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
-import { findNextOpenDay, getStopHours } from '../../../domain/planning/stopHours';
+import { getStopHours } from '../../../domain/planning/stopHours';
 import type { ScheduledLeg } from '../../../domain/planning/travel';
-import { formatMinuteOfDay } from '../../../domain/time/minuteOfDay';
+import { getZurichDate } from '../../../domain/time/zurichTime';
 import { formatDate } from '../../../i18n/format';
+import { formatDayHours } from '../../../i18n/hoursLabels';
 import { formatDistance } from '../../../i18n/placeLabels';
 
 function formatLegDuration(leg: ScheduledLeg, t: TFunction): string {
@@ -25,21 +27,26 @@ export function formatLeg(leg: ScheduledLeg, language: Language, t: TFunction): 
   return `${formatDistance(leg.distanceKm, language)} · ${duration}`;
 }
 
-function formatIntervals(intervals: OpenInterval[]): string {
-  return intervals.map((interval) => interval.map(formatMinuteOfDay).join('–')).join(', ');
+function formatClosedDay(
+  { place, start }: ScheduledStop,
+  language: Language,
+  t: TFunction,
+): string {
+  const openingHours = place?.openingHours;
+  const nextOpenDate = openingHours && findNextOpenDate(openingHours, getZurichDate(start));
+  if (!nextOpenDate) return t('dayPlanner.hours.closed');
+  return t('dayPlanner.hours.closedUntil', {
+    date: formatDate(nextOpenDate, language, 'dayAndMonth'),
+    hours: formatDayHours(getDayHours(openingHours, nextOpenDate), t),
+  });
 }
 
 /** For a closed day, the text gives the hours of the next open day. */
 export function formatStopHours(stop: ScheduledStop, language: Language, t: TFunction): string {
   const hours = getStopHours(stop);
   if (hours.status === 'unknown') return t('dayPlanner.hours.unknown');
-  if (hours.status !== 'closed') {
-    return t(`dayPlanner.hours.${hours.status}`, { hours: formatIntervals(hours.intervals) });
-  }
-  const nextOpenDay = findNextOpenDay(stop);
-  if (!nextOpenDay) return t('dayPlanner.hours.closed');
-  return t('dayPlanner.hours.closedUntil', {
-    date: formatDate(nextOpenDay.date, language, 'dayAndMonth'),
-    hours: formatIntervals(nextOpenDay.intervals),
+  if (hours.status === 'closed') return formatClosedDay(stop, language, t);
+  return t(`dayPlanner.hours.${hours.status}`, {
+    hours: formatDayHours({ status: 'open', intervals: hours.intervals }, t),
   });
 }

@@ -135,7 +135,12 @@ export function EndpointSheet({
 
   return (
     <Sheet title={t(`dayPlanner.${endpointRole}.title`)} isOpen={isOpen} onClose={onClose}>
-      <EndpointPicker plan={plan} endpointRole={endpointRole} onSelect={selectEndpoint} />
+      <EndpointPicker
+        key={endpointRole}
+        plan={plan}
+        endpointRole={endpointRole}
+        onSelect={selectEndpoint}
+      />
     </Sheet>
   );
 }

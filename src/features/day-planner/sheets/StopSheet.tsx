@@ -9,6 +9,7 @@ import { removeStop, setStopTexts } from '../../../domain/library/planEdits';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
 import { formatStopName, formatZurichTime } from '../../../i18n/planLabels';
 import { Icon } from '../../../ui/Icon';
 import { ScrollScreen } from '../../../ui/layout/ScrollScreen';
@@ -86,7 +87,13 @@ function StopDetails({ planId, stop, writer, onClose }: StopDetailsProps): React
       <StopHoursLine stop={stop} />
       <DurationStepper stop={stop} onEdit={writer.applyEdit} />
       <StopTextsRow planId={planId} stop={stop} writer={writer} />
-      {place && <ListRow title={t('dayPlanner.showPlace')} onPress={() => showPlace(place.id)} />}
+      {place && (
+        <ListRow
+          title={t('dayPlanner.showPlace')}
+          subtitle={formatPlaceSubtitle(place, t)}
+          onPress={() => showPlace(place.id)}
+        />
+      )}
       {website ? (
         <ListRow
           role="link"
@@ -115,7 +122,7 @@ export function StopSheet({ stop, isOpen, ...detailsProps }: StopSheetProps): Re
       isOpen={isOpen}
       onClose={detailsProps.onClose}
     >
-      {stop && <StopDetails stop={stop} {...detailsProps} />}
+      {stop && <StopDetails key={stop.id} stop={stop} {...detailsProps} />}
     </Sheet>
   );
 }

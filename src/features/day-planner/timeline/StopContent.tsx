@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { toggleStopSelection, type PlanEdit } from '../../../domain/library/planEdits';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
-import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
 import { formatStopName } from '../../../i18n/planLabels';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/Icon';
@@ -33,8 +32,8 @@ export function StopContent({
   const { t } = useTranslation();
   const name = formatStopName(stop, t);
   const subtitle = [
-    stop.place && formatPlaceSubtitle(stop.place, t),
     t('dayPlanner.duration', { durationMin: stop.durationMin }),
+    stop.place?.municipality,
   ]
     .filter(Boolean)
     .join(' · ');

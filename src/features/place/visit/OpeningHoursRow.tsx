@@ -10,6 +10,7 @@ import {
   getDayHours,
   type OpeningHours,
 } from '../../../domain/catalogue/openingHours';
+import { findNextOpenDate } from '../../../domain/places/nextOpenDate';
 import { addDays, type IsoDate } from '../../../domain/time/zurichTime';
 import { formatDate } from '../../../i18n/format';
 import { formatDayHours, formatTodayHours } from '../../../i18n/hoursLabels';
@@ -20,7 +21,6 @@ import { ListRow } from '../../../ui/lists/ListRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { usePalette } from '../../../ui/usePalette';
-import { findNextOpenDate } from '../model/nextOpenDate';
 
 interface WeekHoursProps {
   openingHours: OpeningHours;

@@ -1,5 +1,5 @@
-import { getDayHours, type OpeningHours } from '../../../domain/catalogue/openingHours';
-import { addDays, type IsoDate } from '../../../domain/time/zurichTime';
+import { getDayHours, type OpeningHours } from '../catalogue/openingHours';
+import { addDays, type IsoDate } from '../time/zurichTime';
 
 /**
  * Returns the date on which a place that is closed on `startDate` opens again. Returns null when it
