@@ -1,5 +1,11 @@
 import { getDayHours, type OpeningHours, type OpenInterval } from '../catalogue/openingHours';
-import { addDays, getZurichDate, getZurichMinuteOfDay, type IsoDate } from '../time/zurichTime';
+import {
+  addDays,
+  getZurichDate,
+  getZurichInstant,
+  getZurichMinuteOfDay,
+  type IsoDate,
+} from '../time/zurichTime';
 import type { ScheduledStop } from './schedule';
 
 const MINUTES_PER_DAY = 24 * 60;
