@@ -18,7 +18,8 @@ import {
 
 import { getPannedCenter, type Bounds } from '../src/domain/map/bounds';
 import { findPressedCluster, getPressedPlaceIds } from '../src/domain/map/pressedFeatures';
-import { ZOOM_LIMITS, type MapViewProps } from '../src/services/mapView';
+import { ZOOM_LIMITS } from '../src/domain/map/zoomLimits';
+import type { MapViewProps } from '../src/services/mapView';
 import { markerImageSources } from '../src/ui/markerImageSources';
 
 type StyleParts = Pick<MapViewProps, 'baseStyle' | 'overlays' | 'tileLayer'>;

@@ -17,7 +17,8 @@ import type { NativeSyntheticEvent } from 'react-native';
 import { getPannedCenter } from '../domain/map/bounds';
 import type { MapOverlay } from '../domain/map/overlays';
 import { findPressedCluster, getPressedPlaceIds } from '../domain/map/pressedFeatures';
-import { ZOOM_LIMITS, type MapViewProps } from '../services/mapView';
+import { ZOOM_LIMITS } from '../domain/map/zoomLimits';
+import type { MapViewProps } from '../services/mapView';
 import { buildUserAgent } from '../sources/userAgent';
 import { markerImageSources } from '../ui/markerImageSources';
 

@@ -5,8 +5,6 @@ import type { Bounds, PanOffset } from '../domain/map/bounds';
 import type { Coordinates } from '../domain/map/coordinates';
 import type { MapOverlay } from '../domain/map/overlays';
 
-export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
-
 export interface MapViewHandle {
   changeZoom(zoomDelta: number): void;
   panCamera(offset: PanOffset): void;

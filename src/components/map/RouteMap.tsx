@@ -8,6 +8,8 @@ import { BaseMap } from './BaseMap';
 import { useMapTheme } from './useMapTheme';
 
 const MIN_SPAN_KM = 0.3;
+/** Keeps an offset marker inside the map and clear of the camera buttons. */
+const PADDING = { top: 56, right: 56, bottom: 108, left: 56 };
 
 interface RouteMapProps {
   /** At most 20, in visiting order. The camera fits them whenever the array's identity changes. */
@@ -16,7 +18,7 @@ interface RouteMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Numbered stops joined by a line. A press on overlapping stops zooms in on them. */
+/** Numbered stops joined by a line. A press that hits several stops zooms in on them. */
 export function RouteMap({ places, onPressPlace, style }: RouteMapProps): ReactNode {
   const theme = useMapTheme();
   const [zoomedPlaceIds, setZoomedPlaceIds] = useState<string[]>([]);
@@ -38,6 +40,7 @@ export function RouteMap({ places, onPressPlace, style }: RouteMapProps): ReactN
     <BaseMap
       overlays={overlays}
       bounds={bounds}
+      padding={PADDING}
       onPressPlaces={handlePressPlaces}
       style={[styles.map, style]}
     />

@@ -5,7 +5,7 @@ export interface Coordinates {
 }
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceKm(origin: Coordinates, destination: Coordinates): number {

@@ -43,6 +43,14 @@ describe('buildRouteStopOverlay', () => {
       { placeId: 'kgs-1', image: 'number-2' },
     ]);
   });
+
+  it('offsets a marker, in image pixels, only at the zoom levels where it would overlap', () => {
+    const adjacentMuseum = { ...MUSEUM, lat: CASTLE.lat, lon: CASTLE.lon + 0.005 };
+
+    const [, marker] = buildRouteStopOverlay([CASTLE, adjacentMuseum]).data.features;
+
+    expect(marker.properties).toMatchObject({ offset9: [96, 0], offset14: [0, 0] });
+  });
 });
 
 describe('buildRouteLineOverlay', () => {

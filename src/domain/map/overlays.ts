@@ -18,6 +18,8 @@ import {
   MARKER_NUMBERS,
   MARKER_PIXEL_RATIO,
 } from './markerImages';
+import { computeMarkerOffsets } from './markerOffsets';
+import { ZOOM_LIMITS } from './zoomLimits';
 
 /** A GeoJSON source and the layers that draw it. */
 export interface MapOverlay {
@@ -48,10 +50,27 @@ const CLUSTER_LAYOUT: SymbolLayerSpecification['layout'] = {
   ],
 };
 
-/** Where stops overlap, the earliest is drawn on top. */
+const ZOOM_LEVELS = Array.from(
+  { length: ZOOM_LIMITS.maxZoom - ZOOM_LIMITS.minZoom + 1 },
+  (_, index) => ZOOM_LIMITS.minZoom + index,
+);
+
+function getOffsetPropertyName(zoom: number): string {
+  return `offset${zoom}`;
+}
+
+function buildOffsetExpression(zoom: number): ['get', string] {
+  return ['get', getOffsetPropertyName(zoom)];
+}
+
 const STOP_LAYOUT: SymbolLayerSpecification['layout'] = {
   ...MARKER_LAYOUT,
-  'symbol-sort-key': ['get', 'sortKey'],
+  'icon-offset': [
+    'step',
+    ['zoom'],
+    buildOffsetExpression(ZOOM_LIMITS.minZoom),
+    ...ZOOM_LEVELS.slice(1).flatMap((zoom) => [zoom, buildOffsetExpression(zoom)]),
+  ],
 };
 
 function buildFeatureCollection(features: Feature[]): FeatureCollection {
@@ -160,11 +179,22 @@ export function buildRouteLineOverlay(stops: readonly Coordinates[], theme: MapT
   };
 }
 
+/** A marker has an offset for each zoom level, so that it covers no other stop. */
 export function buildRouteStopOverlay(stops: readonly PlaceSummary[]): MapOverlay {
   const source = 'route-stops';
-  const points = stops.map((place, index) =>
-    buildPoint(place, { placeId: place.id, image: getNumberImageName(index + 1), sortKey: -index }),
-  );
+  const levels = ZOOM_LEVELS.map((zoom) => ({ zoom, offsets: computeMarkerOffsets(stops, zoom) }));
+  const points = stops.map((place, index) => {
+    const offsetEntries = levels.map(({ zoom, offsets }) => [
+      getOffsetPropertyName(zoom),
+      // MapLibre multiplies `icon-offset` by `icon-size`.
+      offsets[index]?.map((length) => length * MARKER_PIXEL_RATIO),
+    ]);
+    return buildPoint(place, {
+      placeId: place.id,
+      image: getNumberImageName(index + 1),
+      ...Object.fromEntries(offsetEntries),
+    });
+  });
   return {
     sourceId: source,
     data: buildFeatureCollection(points),

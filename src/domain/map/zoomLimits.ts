@@ -1,0 +1,1 @@
+export const ZOOM_LIMITS = { minZoom: 5, maxZoom: 17 };
