@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
+import { SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { SAMPLE_VOICES } from '../../../test/fakes/fakeSpeech';
@@ -44,6 +45,14 @@ describe('AudioGuideScreen', () => {
     await pressControl('Blick vom Ufer auf das Schloss.');
 
     expect(speech.getQueuedUtterances()).toMatchObject([{ language: 'de', voiceId: 'voice-de' }]);
+  });
+
+  it('shows the credit line with the picture', async () => {
+    const works = [{ ...SAMPLE_DAILY_WORK, creditLine: 'Photo: Kunstmuseum Testwil' }];
+
+    await startGuide(createFakeServices({ works }));
+
+    expect(screen.getByText('Photo: Kunstmuseum Testwil')).toBeOnTheScreen();
   });
 
   it('skips forward', async () => {

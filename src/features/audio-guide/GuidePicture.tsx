@@ -5,14 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CatalogueImage } from '../../components/image/CatalogueImage';
 import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
-import { useImageAspectRatio } from '../../components/work/useImageAspectRatio';
 import { WorkImage } from '../../components/work/WorkImage';
 import type { Place } from '../../domain/catalogue/place';
-import type { WorkSummary } from '../../domain/catalogue/work';
+import type { WorkDetail } from '../../domain/catalogue/work';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { layout } from '../../ui/tokens';
+import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import type { GuideSubject } from './model/guide';
 
@@ -21,18 +20,29 @@ const MAX_HEIGHT_FRACTION = 0.45;
 /** For the header, the heading, the controls and eight lines of transcript at a font scale of 1. */
 const RESERVED_HEIGHT = 560;
 
-function ZoomButton({ work, height }: { work: WorkSummary; height: number }): ReactNode {
+/** Small and nearly fixed in size, because it takes its height from the picture. */
+function Credit({ text }: { text: string }): ReactNode {
+  return (
+    <Text colour="textSecondary" maxFontSizeMultiplier={1.2} style={styles.credit}>
+      {text}
+    </Text>
+  );
+}
+
+function WorkPicture({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const aspectRatio = useImageAspectRatio(work);
-  const width = Math.min(useWindowDimensions().width, height * aspectRatio);
   return (
-    <Touchable
-      aria-label={t('audioGuide.enlargeImage')}
-      onPress={() => navigation.navigate('WorkZoom', { workId: work.id })}
-    >
-      <WorkImage work={work} rendition="display" style={{ aspectRatio, width }} />
-    </Touchable>
+    <View style={StyleSheet.absoluteFill}>
+      <Touchable
+        aria-label={t('audioGuide.enlargeImage')}
+        onPress={() => navigation.navigate('WorkZoom', { workId: work.id })}
+        style={styles.image}
+      >
+        <WorkImage work={work} rendition="display" style={styles.image} />
+      </Touchable>
+      {work.creditLine ? <Credit text={work.creditLine} /> : null}
+    </View>
   );
 }
 
@@ -48,11 +58,9 @@ function PlacePicture({ place: { id, category, photograph } }: { place: Place })
         rendition="display"
         contentFit="cover"
         isCompact
-        style={styles.photograph}
+        style={styles.image}
       />
-      <Text variant="caption" colour="textSecondary" style={styles.credit}>
-        {t('audioGuide.photographCredit', { author, licence })}
-      </Text>
+      <Credit text={t('audioGuide.photographCredit', { author, licence })} />
     </View>
   );
 }
@@ -67,7 +75,7 @@ export function GuidePicture({ subject }: { subject: GuideSubject | undefined })
   );
   return (
     <View style={[styles.frame, { backgroundColor: palette.surface, height }]}>
-      {subject?.kind === 'work' && <ZoomButton work={subject.work} height={height} />}
+      {subject?.kind === 'work' && <WorkPicture work={subject.work} />}
       {subject?.kind === 'place' && <PlacePicture place={subject.place} />}
     </View>
   );
@@ -75,6 +83,11 @@ export function GuidePicture({ subject }: { subject: GuideSubject | undefined })
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  photograph: { flex: 1 },
-  credit: { paddingHorizontal: layout.margin },
+  image: { flex: 1 },
+  credit: {
+    fontSize: 11,
+    lineHeight: 14,
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: layout.margin,
+  },
 });

@@ -1,15 +1,16 @@
-import { buildWorkDetail } from '../../../../test/builders/catalogueBuilders';
+import { buildArtist, buildWorkDetail } from '../../../../test/builders/catalogueBuilders';
 import { createI18n } from '../../../i18n/createI18n';
 import { buildGuide } from './guide';
+import { getAdjacentPosition, recordArtist } from './playlistPosition';
 
-const WORK = buildWorkDetail({ id: 'nb-1' });
+const WORK = buildWorkDetail({ id: 'nb-1', artists: [buildArtist({ id: 'sik-1' })] });
 const ITEM = { kind: 'work', id: WORK.id };
 const CONTEXT = {
   language: 'en',
   t: createI18n('en').t,
   texts: {
     works: { [WORK.id]: { description: ['A tower stands by a lake.'], lookingPrompt: 'Look.' } },
-    artists: {},
+    artists: { 'sik-1': ['She painted lakes.'] },
     techniques: {},
   },
 };
@@ -55,5 +56,32 @@ describe('buildGuide', () => {
       { text: 'Ein Boot', language: 'de' },
       { text: 'Schön!', language: 'de' },
     ]);
+  });
+});
+
+describe('the biography in a playlist', () => {
+  const firstPosition = { playlist: { items: [ITEM, ITEM] }, itemIndex: 0 };
+
+  function stepFromArtist(position, artistId, step) {
+    return getAdjacentPosition(recordArtist(position, artistId), step);
+  }
+
+  function hasBiography(position) {
+    const { script } = buildGuide({ kind: 'work', work: WORK }, position, CONTEXT);
+    return script.sentences.some(({ text }) => text === 'She painted lakes.');
+  }
+
+  it('is omitted after an item by the same artist', () => {
+    expect(hasBiography(stepFromArtist(firstPosition, 'sik-1', 1))).toBe(false);
+  });
+
+  it('is spoken after an item by another artist', () => {
+    expect(hasBiography(stepFromArtist(firstPosition, 'sik-2', 1))).toBe(true);
+  });
+
+  it('stays in the first item after a step back to it', () => {
+    const secondPosition = stepFromArtist(firstPosition, 'sik-1', 1);
+
+    expect(hasBiography(stepFromArtist(secondPosition, 'sik-1', -1))).toBe(true);
   });
 });

@@ -3,7 +3,7 @@ import type { WorkDetail } from '../../../domain/catalogue/work';
 import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
 import { formatWorkTitle } from '../../../i18n/workLabels';
 import type { GuideScript } from './guideScript';
-import type { PlaylistPosition } from './playlistPosition';
+import { hasEarlierItemByArtist, type PlaylistPosition } from './playlistPosition';
 import { buildPlaceScript } from './script/buildPlaceScript';
 import { buildWorkScript } from './script/buildWorkScript';
 import { buildPlaylistSentences } from './script/playlistSentences';
@@ -15,6 +15,8 @@ export interface Guide {
   subject: GuideSubject;
   title: string;
   subtitle: string;
+  /** The principal artist of a work. */
+  artistId?: string;
   script: GuideScript;
 }
 
@@ -33,10 +35,13 @@ export function buildGuide(
       script: buildPlaceScript(subject.place, context, playlistSentences),
     };
   }
+  const artistId = subject.work.artists[0]?.id;
+  const isArtistIntroduced = artistId !== undefined && hasEarlierItemByArtist(position, artistId);
   return {
     subject,
     title: formatWorkTitle(subject.work, context.t),
     subtitle: subject.work.artistName,
-    script: buildWorkScript(subject.work, context, playlistSentences),
+    artistId,
+    script: buildWorkScript(subject.work, context, { ...playlistSentences, isArtistIntroduced }),
   };
 }

@@ -7,10 +7,23 @@ export interface PlaylistPosition {
   itemIndex: number;
   /** The step that led here. An item without a record is skipped in the same direction. */
   lastStep: ItemStep;
+  /** By artist id: the index of the artist's first item. Only that item has the biography. */
+  firstItemIndexes?: Record<string, number>;
 }
 
 export function getCurrentItem(position: PlaylistPosition | null): PlaylistItem | undefined {
   return position?.playlist.items[position.itemIndex];
+}
+
+/** Records the current item as the first by `artistId`, unless an earlier one is recorded. */
+export function recordArtist(position: PlaylistPosition, artistId: string): PlaylistPosition {
+  const firstItemIndexes = { [artistId]: position.itemIndex, ...position.firstItemIndexes };
+  return { ...position, firstItemIndexes };
+}
+
+export function hasEarlierItemByArtist(position: PlaylistPosition, artistId: string): boolean {
+  const firstItemIndex = position.firstItemIndexes?.[artistId];
+  return firstItemIndex !== undefined && firstItemIndex < position.itemIndex;
 }
 
 /** Returns null past either end of the playlist. */

@@ -32,6 +32,16 @@ describe('a playlist', () => {
     expect(screen.getByText('2 of 2 · Favourites')).toBeOnTheScreen();
   });
 
+  it('has the biography only in the first item by an artist', async () => {
+    const services = await playFavourites(['nb-1', 'nb-2']);
+    expect(screen.getByText(/1760/)).toBeOnTheScreen();
+
+    await finishItem(services, '1 of 2 · Favourites');
+
+    await expectFirstSentence(services);
+    expect(screen.queryByText(/1760/)).not.toBeOnTheScreen();
+  });
+
   it('ends after the last item', async () => {
     const services = await playFavourites(['nb-1', 'nb-2']);
     await pressControl('Next guide');

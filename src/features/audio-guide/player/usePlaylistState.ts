@@ -12,6 +12,7 @@ import {
 import {
   getAdjacentPosition,
   getStartPosition,
+  recordArtist,
   type ItemStep,
   type PlaylistPosition,
 } from '../model/playlistPosition';
@@ -46,7 +47,9 @@ export function usePlaylistState(): PlaylistState {
   );
 
   function stepItem(step: ItemStep): void {
-    const adjacentPosition = getAdjacentPosition(position, step);
+    const artistId = guideQuery.data?.artistId;
+    const currentPosition = position && artistId ? recordArtist(position, artistId) : position;
+    const adjacentPosition = getAdjacentPosition(currentPosition, step);
     if (!adjacentPosition) return dispatch({ type: 'pause' });
     setPosition(adjacentPosition);
     dispatch({ type: 'scriptChanged', shouldPlay: true });

@@ -75,7 +75,7 @@ function buildClosing(work: WorkDetail, { language, texts, t }: ScriptContext): 
 export function buildWorkScript(
   work: WorkDetail,
   context: ScriptContext,
-  { introduction, itemText, hasNextItem } = SINGLE_GUIDE,
+  { introduction, itemText, hasNextItem, isArtistIntroduced } = SINGLE_GUIDE,
 ): GuideScript {
   // A story's paragraph replaces the details, which it would repeat. A user's note precedes them.
   const hasDetails = itemText[0]?.kind !== 'modelWritten';
@@ -92,7 +92,7 @@ export function buildWorkScript(
     ...itemText,
     ...(hasDetails ? details : []),
     ...describeHolder(work, context),
-    ...(hasDetails ? describePrincipalArtist(work, context) : []),
+    ...(hasDetails && !isArtistIntroduced ? describePrincipalArtist(work, context) : []),
     // The next item would interrupt the listener who follows the looking prompt.
     ...(hasNextItem ? [] : buildClosing(work, context)),
   ]);

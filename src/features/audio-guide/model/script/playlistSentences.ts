@@ -11,6 +11,8 @@ export interface PlaylistSentences {
   introduction: GuideSentence[];
   itemText: GuideSentence[];
   hasNextItem: boolean;
+  /** True when an earlier item has the biography of the work's principal artist. */
+  isArtistIntroduced?: boolean;
 }
 
 export const SINGLE_GUIDE: PlaylistSentences = {
