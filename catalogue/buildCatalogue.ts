@@ -87,7 +87,6 @@ export async function buildCatalogue(
   const institutions = institutionRegistry.listInstitutions();
   const works = annotateWorks(mixWorks([...paintings, ...nationalLibraryWorks], content), artists);
 
-  const dailyWorkIds = content.dailyWorks.map((work) => work.id);
   const bundledWorkIds = works.filter((work) => work.bundled).map((work) => work.id);
   const listDetails = (entries: { id: string }[]): WorkDetail[] =>
     entries
@@ -107,7 +106,7 @@ export async function buildCatalogue(
     featuredWorks: listDetails(content.featuredWorks),
     institutions,
     placeSourceDates: sourceDates,
-    tours: buildTours(content.tours, places, dailyWorkIds),
+    tours: buildTours(content.tours, places, bundledWorkIds),
     stories: buildStories(content.stories, bundledWorkIds),
     transportStops: buildSnapshotTransportStops(transportStops),
     outlines: buildOutlines(),

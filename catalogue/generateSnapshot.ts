@@ -9,6 +9,7 @@ import { isOutputCurrent, type OutputLocation, replaceOutput } from './output/ou
 import { buildSnapshotFiles } from './output/snapshotFiles';
 import type { Reporter } from './reporter';
 import { formatMissingSources, loadSources, type SourceOrigin } from './sources/loadSources';
+import { reportHoursConflicts } from './tours/tourHours';
 import { validateCatalogue } from './validateCatalogue';
 
 interface SnapshotOptions extends OutputLocation {
@@ -44,6 +45,7 @@ export async function generateSnapshot(
   reporter.logMessage(`Building records from ${sources.files.size} ${originLabel} source files`);
   const catalogue = await buildCatalogue(content, sources, reporter);
   validateCatalogue(catalogue, { hasAllSources });
+  reportHoursConflicts(content.tours, catalogue.places, reporter);
   const imageCacheDirectory = path.join(cacheDirectory, 'images');
   const images = await renderImages(
     [...content.dailyWorks, ...content.featuredWorks],

@@ -1,9 +1,12 @@
+import { isInSeason } from '../../src/domain/catalogue/tour';
 import { getDistanceKm } from '../../src/domain/map/coordinates';
-import { listTourStops, readTours } from '../curated/tourContent';
+import { estimateTravelMin } from '../../src/domain/planning/travel';
+import { readCuratedContent } from '../curated/curatedContent';
+import { listTourStops } from '../curated/tourContent';
 import { CONTENT_DIRECTORY } from '../directories';
 import { buildTours } from './buildTours';
 
-const tourContents = readTours(CONTENT_DIRECTORY);
+const { tours: tourContents, dailyWorks, featuredWorks } = readCuratedContent(CONTENT_DIRECTORY);
 const tourStops = listTourStops(tourContents);
 
 describe('buildTours', () => {
@@ -14,7 +17,7 @@ describe('buildTours', () => {
     expect(tourIds).toEqual([...new Set(tourIds)]);
   });
 
-  it('keeps only the covers that are daily works', () => {
+  it('keeps only the covers that are bundled works', () => {
     const tours = buildTours(tourContents, tourStops, ['nb-480240']);
 
     expect(tours.filter((tour) => tour.coverWorkId !== null)).toMatchObject([
@@ -29,16 +32,40 @@ describe('buildTours', () => {
   });
 });
 
-describe.each(tourContents)('the tour $id', (tour) => {
-  it('takes at most nine hours, at 90 minutes a stop and 40 km/h', () => {
-    const places = tour.stops.map((stop) => stop.place);
+it('allows the time to go around Lake Lugano from Morcote to Riva San Vitale', () => {
+  const { stops } = tourContents.find((tour) => tour.id === 'lake-lugano');
 
-    const distanceKm = places.reduce(
-      (total, place, index) => total + getDistanceKm(places[index - 1] ?? place, place),
+  const { travelMin } = stops.find((stop) => stop.place.name === 'Riva San Vitale');
+
+  expect(travelMin).toBeGreaterThanOrEqual(45);
+});
+
+describe.each(tourContents)('the tour $id', (tour) => {
+  it('takes at most nine hours', () => {
+    const totalMin = tour.stops.reduce(
+      (sum, { travelMin = 0, durationMin }) => sum + travelMin + durationMin,
       0,
     );
 
-    expect(places.length * 1.5 + distanceKm / 40).toBeLessThanOrEqual(9);
+    expect(totalMin).toBeLessThanOrEqual(9 * 60);
+  });
+
+  it('gives each leg more time than the straight-line estimate', () => {
+    tour.stops.slice(1).forEach(({ place, travelMin }, previousIndex) => {
+      const distanceKm = getDistanceKm(tour.stops[previousIndex].place, place);
+
+      expect(travelMin).toBeGreaterThan(estimateTravelMin(distanceKm));
+    });
+  });
+
+  it('is in season in July', () => {
+    expect(isInSeason('2027-07-10', tour.season)).toBe(true);
+  });
+
+  it('has a bundled cover or none', () => {
+    const bundledWorkIds = [...dailyWorks, ...featuredWorks].map((work) => work.id);
+
+    expect([...bundledWorkIds, null]).toContain(tour.coverWorkId);
   });
 
   it('uses Swiss spelling', () => {

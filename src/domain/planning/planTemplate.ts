@@ -22,7 +22,7 @@ export interface PlanTemplate {
 }
 
 /** Returns the date of the next `startMinuteOfDay` in Zurich after `now`. */
-function getDefaultDate(startMinuteOfDay: number, now: Date): IsoDate {
+export function getDefaultDate(startMinuteOfDay: number, now: Date): IsoDate {
   return addDays(getZurichDate(now), getZurichMinuteOfDay(now) < startMinuteOfDay ? 0 : 1);
 }
 

@@ -11,6 +11,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { formatSeason } from './formatSeason';
 import { useCoverWork } from './useCoverWork';
 
 function CoverImage({ work }: { work: WorkSummary }): ReactNode {
@@ -24,7 +25,11 @@ export function TourCard({ tour }: { tour: Tour }): ReactNode {
   const navigation = useNavigation();
   const coverWork = useCoverWork(tour);
   const title = tour.titleByLang[language];
-  const subtitle = `${t(`tours.themes.${tour.theme}`)} · ${t('dayPlanner.stopCount', { count: tour.stopIds.length })}`;
+  const subtitle = [
+    t(`tours.themes.${tour.theme}`),
+    t('dayPlanner.stopCount', { count: tour.stopIds.length }),
+    ...(tour.season ? [formatSeason(tour.season, language, t)] : []),
+  ].join(' · ');
 
   return (
     <Touchable

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPlace } from '../../../test/builders/catalogueBuilders';
+import {
+  buildInstitution,
+  buildPainting,
+  buildPlace,
+} from '../../../test/builders/catalogueBuilders';
+import { SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeDevice } from '../../../test/fakes/fakeDevice';
@@ -25,9 +30,13 @@ const TOUR = {
   introByLang: buildLocalizedText('A day of castles.'),
   coverWorkId: 'nb-1',
   stopIds: ['kgs-3', 'kgs-1', 'kgs-2'],
-  stopTexts: Object.fromEntries(
-    PLACES.map(({ id, name }) => [id, buildLocalizedText(`About ${name}.`)]),
-  ),
+  startMinuteOfDay: 630,
+  season: { firstMonth: 4, lastMonth: 10 },
+  stopDetails: {
+    'kgs-3': { text: buildLocalizedText('About Burg Drei.'), durationMin: 60 },
+    'kgs-1': { text: buildLocalizedText('About Burg Eins.'), durationMin: 45, travelMin: 75 },
+    'kgs-2': { text: buildLocalizedText('About Burg Zwei.'), durationMin: 30, travelMin: 20 },
+  },
 };
 
 async function renderTour(places = PLACES) {
@@ -49,17 +58,68 @@ describe('Tours', () => {
     });
 
     await pressControl('Tours');
-    await pressControl('Three castles, Castles · 3 stops');
+    await pressControl('Three castles, Castles · 3 stops · April to October');
 
     expect(await screen.findByText('A day of castles.')).toBeOnTheScreen();
+  });
+
+  it('lists the tours of art museums first', async () => {
+    const tours = [TOUR, { ...TOUR, id: 'three-museums', theme: 'paintings' }];
+
+    await renderApp({ services: createFakeServices({ tours }), link: 'tours' });
+
+    const [firstSubtitle] = await screen.findAllByText(/3 stops/);
+    expect(firstSubtitle).toHaveTextContent(/^Art museums/);
   });
 
   it('shows the stops in visiting order, on the map and with their sentences', async () => {
     await renderTour();
 
-    const sentences = screen.getAllByText(/^About/).map((text) => text.props.children);
+    const sentences = screen.getAllByText(/^About Burg/).map((text) => text.props.children);
     expect(sentences).toEqual(['About Burg Drei.', 'About Burg Eins.', 'About Burg Zwei.']);
     expect(getMapPlaceIds('route-stops')).toEqual(TOUR.stopIds);
+  });
+
+  it('shows the start time, the season and the time slot of each stop', async () => {
+    await renderTour();
+
+    for (const text of ['10:30', 'April to October', '10:30–11:30', '12:45–13:30', '13:50–14:20']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('shows only the featured paintings that a stop holds', async () => {
+    const services = createFakeServices({
+      places: PLACES,
+      tours: [TOUR],
+      institutions: [
+        buildInstitution({ id: 'visited', placeId: 'kgs-1' }),
+        buildInstitution({ id: 'other', placeId: null }),
+      ],
+      works: [
+        SAMPLE_DAILY_WORK,
+        buildPainting({
+          id: 'wd-Q1',
+          title: 'Painting A',
+          institutionId: 'visited',
+          bundled: true,
+        }),
+        buildPainting({ id: 'wd-Q2', title: 'Painting B', institutionId: 'other', bundled: true }),
+      ],
+    });
+
+    await renderApp({ services, link: 'tour/three-castles' });
+
+    expect(await screen.findByText(/^Painting/)).toHaveTextContent('Painting A');
+  });
+
+  it('plays the stops in visiting order', async () => {
+    await renderTour();
+
+    await pressControl('Play all');
+
+    expect(await screen.findByText('1 of 3 · Three castles')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Burg Drei' })).toBeOnTheScreen();
   });
 
   it('marks the texts as model-written', async () => {
@@ -88,7 +148,7 @@ describe('Tours', () => {
     expect(await screen.findByRole('heading', { name: 'Burg Eins' })).toBeOnTheScreen();
   });
 
-  it('zooms in on overlapping stops', async () => {
+  it('zooms in when a press hits several stops', async () => {
     await renderTour();
 
     await pressMap(['kgs-1', 'kgs-2']);
@@ -115,6 +175,22 @@ describe('Tours', () => {
     await waitFor(() => expect(screen.queryByText('A day of castles.')).not.toBeOnTheScreen());
     expect(await readDayPlans(services)).toMatchObject([
       { title: 'Three castles', stops: expectedPlaceIds.map((placeId) => ({ placeId })) },
+    ]);
+  });
+
+  it('starts a day plan with the times of the tour, on a date in its season', async () => {
+    const services = await renderTour();
+
+    await pressControl('Start as day plan');
+
+    await waitFor(() => expect(screen.queryByText('A day of castles.')).not.toBeOnTheScreen());
+    expect(await readDayPlans(services)).toMatchObject([
+      {
+        date: '2027-04-01',
+        startMinuteOfDay: 630,
+        stops: [{ durationMin: 60 }, { durationMin: 45 }, { durationMin: 30 }],
+        legDurations: [{ durationMin: 75 }, { durationMin: 20 }],
+      },
     ]);
   });
 

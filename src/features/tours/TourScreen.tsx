@@ -3,47 +3,47 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RouteMap } from '../../components/map/RouteMap';
 import { QueryContent } from '../../components/states/QueryContent';
 import { UnavailableState } from '../../components/states/UnavailableState';
 import { HeroImage } from '../../components/work/HeroImage';
 import type { Place } from '../../domain/catalogue/place';
 import type { Tour } from '../../domain/catalogue/tour';
-import { useOpenPlace } from '../../hooks/useOpenPlace';
+import { buildTourSchedule, findTourDate } from '../../domain/planning/tourPlan';
 import { useOpenWork } from '../../hooks/useOpenWork';
+import { formatZurichTime } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { usePlacesByIdsQuery } from '../../queries/places';
 import { useToursQuery } from '../../queries/tours';
-import { Notice } from '../../ui/feedback/Notice';
+import { useServices } from '../../services/services';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
-import { Section } from '../../ui/layout/Section';
+import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { StartTourButton } from './StartTourButton';
-import { TourStop } from './TourStop';
+import { formatSeason } from './formatSeason';
+import { TourActions } from './TourActions';
+import { TourRoute } from './TourRoute';
 import { useCoverWork } from './useCoverWork';
 
 /** `places` are the stops that the catalogue still has. */
-function TourRoute({ tour, places }: { tour: Tour; places: Place[] }): ReactNode {
+function TourItinerary({ tour, places }: { tour: Tour; places: Place[] }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const openPlace = useOpenPlace();
-  const missingCount = tour.stopIds.length - places.length;
+  const { clock } = useServices();
+  const date = findTourDate(tour, places, clock.getCurrentTime());
+  const schedule = buildTourSchedule(tour, places, date);
+  const times = { start: formatZurichTime(schedule.start), end: formatZurichTime(schedule.end) };
 
   return (
-    <Section title={t('dayPlanner.stopCount', { count: places.length })}>
-      {missingCount > 0 && <Notice message={t('tours.missingStops', { count: missingCount })} />}
-      <RouteMap places={places} onPressPlace={openPlace} />
-      {places.map((place, index) => (
-        <TourStop
-          key={place.id}
-          place={place}
-          stopNumber={index + 1}
-          sentence={tour.stopTexts[place.id]?.[language]}
-        />
-      ))}
-    </Section>
+    <>
+      <FieldRow label={t('tours.start')} value={t('tours.startAndEnd', times)} />
+      <FieldRow label={t('tours.season')} value={formatSeason(tour.season, language, t)} />
+      <TourActions tour={tour} places={places} date={date} />
+      <Text variant="caption" colour="textSecondary">
+        {t('tours.modelWritten')}
+      </Text>
+      <TourRoute tour={tour} places={places} schedule={schedule} />
+    </>
   );
 }
 
@@ -58,26 +58,19 @@ function TourContent({ tour }: { tour: Tour }): ReactNode {
   return (
     <ScrollScreen>
       {coverWork && <HeroImage work={coverWork} onPress={() => openWork(coverWork.id)} />}
+      {coverWork?.creditLine ? (
+        <Text variant="caption" colour="textSecondary" style={styles.credit}>
+          {coverWork.creditLine}
+        </Text>
+      ) : null}
       <View style={styles.introduction}>
         <ScreenTitle variant="title" title={title} subtitle={t(`tours.themes.${tour.theme}`)} />
         <Text variant="prose" selectable>
           {tour.introByLang[language]}
         </Text>
-        <Text variant="caption" colour="textSecondary" style={styles.note}>
-          {t('tours.modelWritten')}
-        </Text>
       </View>
       <QueryContent query={placesQuery}>
-        {(places) => (
-          <>
-            <StartTourButton
-              tourId={tour.id}
-              title={title}
-              placeIds={places.map((place) => place.id)}
-            />
-            <TourRoute tour={tour} places={places} />
-          </>
-        )}
+        {(places) => <TourItinerary tour={tour} places={places} />}
       </QueryContent>
     </ScrollScreen>
   );
@@ -97,6 +90,6 @@ export function TourScreen({ route }: StaticScreenProps<{ tourId: string }>): Re
 }
 
 const styles = StyleSheet.create({
+  credit: { marginTop: spacing.xxs },
   introduction: { paddingVertical: spacing.md },
-  note: { marginTop: spacing.xs },
 });

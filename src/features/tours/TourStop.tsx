@@ -3,32 +3,38 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { PlaceStop } from '../../domain/planning/schedule';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
+import { formatZurichTime } from '../../i18n/planLabels';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { FeaturedWorks } from './FeaturedWorks';
 
 interface TourStopProps {
-  place: PlaceSummary;
+  stop: PlaceStop;
   /** Equals the number of the stop's marker on the route map. */
   stopNumber: number;
   sentence: string | undefined;
+  /** Undefined for the last stop. */
+  nextLegMin: number | undefined;
 }
 
-export function TourStop({ place, stopNumber, sentence }: TourStopProps): ReactNode {
+export function TourStop({ stop, stopNumber, sentence, nextLegMin }: TourStopProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const openPlace = useOpenPlace();
+  const { place, start, end } = stop;
   const subtitle = formatPlaceSubtitle(place, t);
+  const timeSlot = `${formatZurichTime(start)}–${formatZurichTime(end)}`;
 
   return (
     <View style={[styles.stop, { borderColor: palette.separator }]}>
       <Touchable
-        aria-label={`${t('tours.stopLabel', { number: stopNumber, name: place.name })}, ${subtitle}`}
+        aria-label={`${t('tours.stopLabel', { number: stopNumber, name: place.name })}, ${subtitle}, ${timeSlot}`}
         onPress={() => openPlace(place.id)}
         style={styles.heading}
       >
@@ -36,6 +42,7 @@ export function TourStop({ place, stopNumber, sentence }: TourStopProps): ReactN
           {stopNumber}
         </Text>
         <View style={styles.names}>
+          <Text variant="captionStrong">{timeSlot}</Text>
           <Text variant="heading">{place.name}</Text>
           <Text variant="caption" colour="textSecondary">
             {subtitle}
@@ -46,6 +53,12 @@ export function TourStop({ place, stopNumber, sentence }: TourStopProps): ReactN
       <Text variant="prose" selectable>
         {sentence}
       </Text>
+      <FeaturedWorks placeId={place.id} />
+      {nextLegMin !== undefined && (
+        <Text variant="caption" colour="textSecondary">
+          {t('tours.travel', { minutes: nextLegMin })}
+        </Text>
+      )}
     </View>
   );
 }
