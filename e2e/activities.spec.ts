@@ -2,13 +2,13 @@ import { expect, test } from '@playwright/test';
 
 const CHILLON_WORK_ID = 'nb-480240';
 
-test('completes a quiz on the real daily works', async ({ page }) => {
+test('shows the result of a quiz whose buttons are double-tapped', async ({ page }) => {
   await page.goto('/quiz');
 
   for (let questionIndex = 0; questionIndex < 10; questionIndex++) {
     await page.getByTestId('answer-option').first().click();
     await expect(page.getByText(/^(Correct|Not quite)/)).toBeInViewport();
-    await page.getByRole('button', { name: /^(Next question|Show result)$/ }).click();
+    await page.getByRole('button', { name: /^(Next question|Show result)$/ }).dblclick();
   }
 
   await expect(page.getByText(/^Best score: \d+ of 10$/)).toBeVisible();

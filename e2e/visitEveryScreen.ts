@@ -67,6 +67,7 @@ const SCREENS: Screen[] = [
   { path: 'artist/sik-4002468' },
   { path: 'artist/nb-artist-annemarie-schwarzenbach' },
   { path: 'quiz' },
+  { path: 'story/turner-in-switzerland' },
   { path: `place/${PLACE_ID}` },
   { path: `place/${PLACE_ID}/works` },
   { path: `place/${MUSEUM_ID}` },

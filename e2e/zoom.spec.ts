@@ -14,3 +14,11 @@ test('reaches the left edge of a zoomed image with the buttons alone', async ({ 
 
   await expect.poll(readImageOffset).toBe(0);
 });
+
+test('offers the pan buttons after a double tap', async ({ page }) => {
+  await page.goto('/work/nb-477290/zoom');
+
+  await page.getByRole('img', { name: /snow peaks/ }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Pan left' })).toBeVisible();
+});

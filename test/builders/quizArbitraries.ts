@@ -48,5 +48,5 @@ export const quizInputArbitrary = fc
   .tuple(fc.array(workArbitrary, { minLength: 40, maxLength: 60 }), fc.nat(60))
   .map(([works, imageCount]) => {
     const dailyWorks = works.map((work, index) => ({ ...work, id: `nb-${index}` }));
-    return { dailyWorks, images: buildImages(dailyWorks.slice(0, imageCount)) };
+    return { dailyWorks, featuredWorks: [], images: buildImages(dailyWorks.slice(0, imageCount)) };
   });

@@ -48,6 +48,10 @@ export function ZoomableImage({ work, onAvailabilityChange }: ZoomableImageProps
     setHasPanButtons(scale > 1);
   }
 
+  function updatePanButtons(): void {
+    if (zoomRef.current) setHasPanButtons(zoomRef.current.getState().scale > 1);
+  }
+
   function translateImage({ x, y }: { x: number; y: number }): void {
     if (!zoomRef.current) return;
     const { scale, translateX, translateY } = zoomRef.current.getState();
@@ -61,7 +65,7 @@ export function ZoomableImage({ work, onAvailabilityChange }: ZoomableImageProps
   return (
     <View style={styles.container}>
       <View style={styles.viewport} onLayout={(event) => setViewportSize(event.nativeEvent.layout)}>
-        <ResumableZoom ref={zoomRef} extendGestures>
+        <ResumableZoom ref={zoomRef} extendGestures onGestureEnd={updatePanButtons}>
           <WorkImage
             work={work}
             rendition="zoom"

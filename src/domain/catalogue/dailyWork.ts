@@ -9,9 +9,14 @@ export function getDailyWorkIndex(zurichDate: IsoDate, workCount: number): numbe
   return ((dayCount % workCount) + workCount) % workCount;
 }
 
+/** Rotates through `items`, one a day. Returns undefined when `items` is empty. */
+export function getDailyItem<Item>(items: readonly Item[], zurichDate: IsoDate): Item | undefined {
+  return items[getDailyWorkIndex(zurichDate, items.length)];
+}
+
 /** Returns the work that Today and both widgets show on `zurichDate`. */
 export function getDailyWork(dailyWorks: readonly WorkDetail[], zurichDate: IsoDate): WorkDetail {
-  const work = dailyWorks[getDailyWorkIndex(zurichDate, dailyWorks.length)];
+  const work = getDailyItem(dailyWorks, zurichDate);
   if (!work) {
     throw new Error(`No daily work for ${zurichDate}: dailyWorks.length is ${dailyWorks.length}`);
   }

@@ -152,10 +152,20 @@ describe('Look closely', () => {
     expect(device.hasWakeLock()).toBe(false);
   });
 
+  it('ignores a tap that directly follows the last skip', async () => {
+    await renderLookClosely();
+    await skipPrompts(5);
+
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Write a journal note' })).toBeOnTheScreen();
+  });
+
   it('clears the paused state on a restart', async () => {
     await renderLookClosely();
     await pressControl('Pause');
     await skipPrompts(5);
+    await advanceSeconds(1);
 
     await pressControl('Start again');
     await advanceSeconds(1);
@@ -166,6 +176,7 @@ describe('Look closely', () => {
   it('ends with a journal note that is linked to the work', async () => {
     const { sqliteDriver } = await renderLookClosely();
     await skipPrompts(5);
+    await advanceSeconds(1);
 
     await pressControl('Write a journal note');
     await enterText('Your notes', 'A small dog');

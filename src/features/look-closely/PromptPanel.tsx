@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Work } from '../../domain/catalogue/work';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
+import { PressGuard } from '../../ui/controls/PressGuard';
 import { StepProgress } from '../../ui/feedback/StepProgress';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
@@ -29,7 +30,13 @@ export function PromptPanel({ work, hasImage }: { work: Work; hasImage: boolean 
   useWakeLock(timer.isRunning);
   useAnnouncement(prompt && `${progressLabel}. ${prompt}`);
 
-  if (!prompt) return <CompletionPanel workId={work.id} onRestart={timer.restartTimer} />;
+  if (!prompt) {
+    return (
+      <PressGuard>
+        <CompletionPanel workId={work.id} onRestart={timer.restartTimer} />
+      </PressGuard>
+    );
+  }
 
   const remainingTime = t('lookClosely.remainingSeconds', {
     count: PROMPT_DURATION_SECONDS - timer.elapsedSeconds,

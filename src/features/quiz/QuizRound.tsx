@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { Button } from '../../ui/controls/Button';
+import { PressGuard } from '../../ui/controls/PressGuard';
 import { StepProgress } from '../../ui/feedback/StepProgress';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { spacing } from '../../ui/tokens';
@@ -12,6 +13,7 @@ import { calculateScore, type QuizQuestion } from './model/question';
 import { QuestionView } from './QuestionView';
 import { useSaveResultMutation } from './quizQueries';
 import { ResultView } from './ResultView';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 interface QuizRoundProps {
   /** The id of the stored result, which makes a repeated save idempotent. */
@@ -30,6 +32,7 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
   const selectedIndex = selectedIndexes[questionIndex];
   const isLastQuestion = questionIndex === questions.length - 1;
   const position = t('quiz.position', { position: questionIndex + 1, total: questions.length });
+  useLeaveConfirmation(question !== undefined && selectedIndexes.length > 0);
   useAnnouncement(question && `${position}. ${t(`quiz.questions.${question.type}`)}`);
 
   function saveResult(indexes: number[]): Promise<unknown> {
@@ -45,13 +48,15 @@ export function QuizRound({ roundId, questions, onRestart }: QuizRoundProps): Re
 
   if (!question) {
     return (
-      <ResultView
-        questions={questions}
-        selectedIndexes={selectedIndexes}
-        saveMutation={saveMutation}
-        onRetrySave={() => guardWrite(() => saveResult(selectedIndexes))}
-        onRestart={onRestart}
-      />
+      <PressGuard>
+        <ResultView
+          questions={questions}
+          selectedIndexes={selectedIndexes}
+          saveMutation={saveMutation}
+          onRetrySave={() => guardWrite(() => saveResult(selectedIndexes))}
+          onRestart={onRestart}
+        />
+      </PressGuard>
     );
   }
   return (

@@ -9,13 +9,23 @@ import {
 } from '../../../test/controls/quizControls';
 import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { pressControl, renderApp } from '../../../test/renderApp';
+import { navigationRef } from '../../navigation/linking';
 import { openLibrary } from '../../storage/library/openLibrary';
 import { listQuizResults, saveQuizResult } from '../../storage/library/quizRepository';
+import { PRESS_GUARD_DURATION_MS } from '../../ui/controls/PressGuard';
 
 async function renderQuiz(services = createQuizServices()) {
   const library = await openLibrary(services.sqliteDriver);
   await renderApp({ services, link: 'quiz' });
   return library;
+}
+
+function goBack() {
+  return act(async () => navigationRef.goBack());
+}
+
+function waitForPressGuard() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, PRESS_GUARD_DURATION_MS)));
 }
 
 function expectStoredScores(library, expectedScores) {
@@ -121,6 +131,31 @@ describe('Quiz question', () => {
   });
 });
 
+describe('Going back', () => {
+  it('needs no confirmation before the first answer', async () => {
+    const services = createQuizServices();
+    await renderQuiz(services);
+
+    await goBack();
+
+    expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [false, 'Question 2 of 10'],
+    [true, 'Previous days'],
+  ])('in a round with the confirmation %s shows "%s"', async (isConfirmed, expectedText) => {
+    const services = createQuizServices();
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+    await renderQuiz(services);
+    await answerQuestions({ score: 1, questionCount: 1 });
+
+    await goBack();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
 describe('Quiz result', () => {
   it('is saved with the last answer, before it is opened', async () => {
     const library = await renderQuiz();
@@ -171,6 +206,7 @@ describe('Quiz result', () => {
     const freeDiskSpace = await simulateFullDisk(library);
     await answerQuestions({ score: 5 });
     await freeDiskSpace();
+    await waitForPressGuard();
 
     await pressControl('Save again');
 
@@ -180,6 +216,7 @@ describe('Quiz result', () => {
   it('links to the works', async () => {
     await renderQuiz();
     await answerQuestions({ score: 10 });
+    await waitForPressGuard();
 
     await pressControl('Testberg C, Correct: Bern');
 
@@ -189,6 +226,7 @@ describe('Quiz result', () => {
   it('of a second round is saved separately', async () => {
     const library = await renderQuiz();
     await answerQuestions({ score: 10 });
+    await waitForPressGuard();
 
     await pressControl('Play again');
     await answerQuestions({ score: 0 });

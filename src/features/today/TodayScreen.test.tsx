@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders/catalogueBuilders';
+import {
+  buildInstitution,
+  buildPainting,
+  buildPlace,
+  buildStory,
+  buildWork,
+} from '../../../test/builders/catalogueBuilders';
 import { setAppState } from '../../../test/controls/systemEvents';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -61,5 +67,57 @@ describe('Today', () => {
     await setAppState('active');
 
     expect(screen.getByText('1803')).toBeOnTheScreen();
+  });
+});
+
+describe('Below the daily work', () => {
+  const place = buildPlace({ name: 'Schloss Testberg' });
+  const museum = buildInstitution({ name: 'Museum Testberg', placeId: place.id });
+  const works = [
+    buildWork({ id: 'nb-1', date: null, placeId: place.id, bundled: true }),
+    buildPainting({
+      title: 'Abendrot',
+      date: { year: 1900 },
+      institutionId: museum.id,
+      bundled: true,
+    }),
+  ];
+  const workTexts = { 'nb-1': { description: ['A castle.', 'A lake.', 'A boat.'] } };
+
+  beforeEach(async () => {
+    const services = createFakeServices({
+      works,
+      places: [place],
+      institutions: [museum],
+      stories: [buildStory()],
+      guideTexts: { en: { works: workTexts, artists: {}, places: {}, techniques: {} } },
+    });
+    await renderApp({ services });
+  });
+
+  it.each([
+    ['the first two sentences of its description', 'A castle. A lake.'],
+    ['that it is undated', 'Undated'],
+    ['its place', 'Schloss Testberg'],
+  ])('Today shows %s', async (_content, expectedText) => {
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('a button makes it a favourite', async () => {
+    await pressControl('Add to favourites');
+
+    expect(await screen.findByLabelText('Remove from favourites')).toBeOnTheScreen();
+  });
+
+  it('a card with the museum opens the painting of the day', async () => {
+    await pressControl('Abendrot, 1900, Museum Testberg');
+
+    expect(await screen.findByRole('heading', { name: 'Abendrot' })).toBeOnTheScreen();
+  });
+
+  it('a card opens the story of the day', async () => {
+    await pressControl('Glaciers, 1 work');
+
+    expect(await screen.findByRole('heading', { name: 'Glaciers' })).toBeOnTheScreen();
   });
 });

@@ -17,6 +17,8 @@ import { Banner } from '../../ui/feedback/Banner';
 import { Section } from '../../ui/layout/Section';
 import { Grid } from '../../ui/lists/Grid';
 import { spacing } from '../../ui/tokens';
+import { DailyPaintingSection } from './DailyPaintingSection';
+import { DailyStorySection } from './DailyStorySection';
 import { DailyWorkCard } from './DailyWorkCard';
 import { DateHeading } from './DateHeading';
 
@@ -52,6 +54,10 @@ export function TodayScreen(): ReactNode {
             <DateHeading date={today} />
             <TodayPlanCards />
             <DailyWorkCard work={getDailyWork(snapshot.dailyWorks, today)} />
+          </View>
+          <DailyPaintingSection date={today} />
+          <DailyStorySection date={today} />
+          <View style={styles.quiz}>
             <Banner
               icon={Lightbulb}
               caption={t('today.quizCaption')}
@@ -68,4 +74,5 @@ export function TodayScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
+  quiz: { marginTop: spacing.lg },
 });

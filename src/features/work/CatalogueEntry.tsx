@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getRightsStatement } from '../../components/work/rightsStatement';
 import type { Work, WorkDetail } from '../../domain/catalogue/work';
 import { getRecordUrl, getShelfMarkField, WORK_SOURCES } from '../../domain/catalogue/workSource';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -13,7 +14,6 @@ import {
 import { formatWorkTechniques } from '../../i18n/techniqueLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { formatWorkDate } from '../../i18n/workLabels';
-import { buildCommonsPageUrl } from '../../sources/commonsUrls';
 import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
@@ -21,20 +21,15 @@ import { CreditRows, JourneyRow } from './AnnotationRows';
 import { CopyCitationButton } from './CopyCitationButton';
 import { RacistTermsNote } from './RecordNotes';
 
-/** Shows `work.rights`, else the holding collection's terms, else a link to the Commons page. */
 function RightsRow({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const label = t('vocabulary.fields.rights');
-  if (work.isPublicDomain) return <FieldRow label={label} value={t('work.publicDomain')} />;
-  if (work.rights) return <FieldRow label={label} value={work.rights} />;
-  if (!work.commonsFileName) return null;
+  const statement = getRightsStatement(work, t);
+  if (!statement) return null;
 
-  const { terms } = WORK_SOURCES[work.source];
-  const { value, url } = terms
-    ? { value: t(terms.nameKey), url: terms.url }
-    : { value: t('work.seeCommons'), url: buildCommonsPageUrl(work.commonsFileName) };
-  return <FieldRow label={label} value={value} onPress={() => openUrl(url)} />;
+  const { text, url } = statement;
+  const openTerms = url ? () => openUrl(url) : undefined;
+  return <FieldRow label={t('vocabulary.fields.rights')} value={text} onPress={openTerms} />;
 }
 
 function DimensionsRow({ work }: { work: Work }): ReactNode {

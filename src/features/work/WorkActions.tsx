@@ -1,31 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Heart from 'lucide-react-native/icons/heart';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
+import { FavouriteButton } from '../../components/work/FavouriteButton';
 import type { WorkDetail } from '../../domain/catalogue/work';
 import { formatShareText } from '../../i18n/citation';
-import { useIsFavouriteQuery, useSetFavouriteMutation } from '../../queries/favourites';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/controls/IconButton';
-
-function FavouriteButton({ workId }: { workId: string }): ReactNode {
-  const { t } = useTranslation();
-  const isFavourite = useIsFavouriteQuery(workId).data ?? false;
-  const { mutate: setFavourite } = useSetFavouriteMutation();
-  return (
-    <IconButton
-      label={t(isFavourite ? 'work.removeFavourite' : 'work.addFavourite')}
-      icon={Heart}
-      isSelected={isFavourite}
-      onPress={() => setFavourite({ workId, isFavourite: !isFavourite })}
-    />
-  );
-}
 
 export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { JournalSection } from '../../components/journal/JournalSection';
 import { ModelWrittenSection } from '../../components/ModelWrittenSection';
+import { SettlementBanner } from '../../components/place/SettlementBanner';
+import { VisitPlaceBanner } from '../../components/place/VisitPlaceBanner';
 import { QueryContent } from '../../components/states/QueryContent';
 import { GuideButtons } from '../../components/work/GuideButtons';
 import { HeroImage } from '../../components/work/HeroImage';
@@ -22,8 +24,6 @@ import { Classification } from './Classification';
 import { Connections } from './Connections';
 import { HolderBanner } from './HolderBanner';
 import { ScaleDrawing } from './scale/ScaleDrawing';
-import { SettlementBanner } from './SettlementBanner';
-import { VisitPlaceBanner } from './VisitPlaceBanner';
 import { WorkActions } from './WorkActions';
 import { WorkHeading } from './WorkHeading';
 

@@ -30,7 +30,7 @@ function getTimeline() {
 
 function getImageFiles() {
   return getTimeline()
-    .slice(0, -1)
+    .filter(({ props }) => props.imageUri)
     .map(({ props }) => new File(props.imageUri));
 }
 
@@ -44,6 +44,21 @@ it('schedules the next work for Zurich midnight', async () => {
     { timestamp: Date.parse('2024-01-01T10:00Z'), props: { url: 'swissart://work/nb-0' } },
     { timestamp: Date.parse('2024-01-01T23:00Z'), props: { url: 'swissart://work/nb-1' } },
   ]);
+});
+
+it('has images for eight days', async () => {
+  await createPublisher().publisher.publishDailyWorks('en');
+
+  expect(getImageFiles()).toHaveLength(8);
+});
+
+it.each([8, 59])('has the caption without an image after %i days', async (dayIndex) => {
+  await createPublisher({ workCount: 60 }).publisher.publishDailyWorks('en');
+
+  expect(getTimeline()[dayIndex].props).toMatchObject({
+    title: `Ansicht ${dayIndex}`,
+    imageUri: '',
+  });
 });
 
 it('ends the timeline with "Open the app" in the published language', async () => {

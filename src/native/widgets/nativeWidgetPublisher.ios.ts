@@ -53,9 +53,10 @@ export function createNativeWidgetPublisher(
   async function publishTimeline(language: Language): Promise<void> {
     const { t } = createI18n(language);
     const directory = createImageDirectory();
+    const timeline = buildWidgetTimeline(dailyWorks, clock.getCurrentTime());
     const entries = [];
-    for (const { startTime, work } of buildWidgetTimeline(dailyWorks, clock.getCurrentTime())) {
-      const imageUri = work ? await copyThumbnail(work, directory) : '';
+    for (const { startTime, work, hasImage } of timeline) {
+      const imageUri = work && hasImage ? await copyThumbnail(work, directory) : '';
       entries.push({ date: startTime, props: { ...buildWidgetCaption(work, t), imageUri } });
     }
     widget.updateTimeline(entries);

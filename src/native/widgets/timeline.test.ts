@@ -33,9 +33,10 @@ it('has the work that Today shows at the start time of each entry', () => {
   expect(entries.map((entry) => entry.work)).toEqual(expectedWorks);
 });
 
-it('ends without a work after the seventh following day', () => {
+it('ends without a work after 60 days', () => {
   expect(buildWidgetTimeline(DAILY_WORKS, NOW).at(-1)).toEqual({
-    startTime: new Date('2027-01-14T23:00Z'),
+    startTime: new Date('2027-03-07T23:00Z'),
     work: null,
+    hasImage: false,
   });
 });

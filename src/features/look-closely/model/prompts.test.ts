@@ -13,6 +13,9 @@ describe('listPrompts', () => {
     ['town', { themes: ['churches'] }],
     ['town', { themes: ['rivers', 'towns'] }],
     ['people', { themes: ['ruralLife', 'costume'] }],
+    ['people', { themes: ['mythology'] }],
+    ['landscape', { themes: ['gardens'] }],
+    ['general', { themes: ['stillLife'] }],
     ['general', { themes: ['animals'] }],
     ['general', { themes: [] }],
   ])('returns the %s set for %j', (promptSet, fields) => {

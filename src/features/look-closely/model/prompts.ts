@@ -12,9 +12,20 @@ const SUBJECTS = ['people', 'town', 'landscape'] as const;
 type Subject = (typeof SUBJECTS)[number];
 
 const SUBJECT_THEMES: Record<Subject, ThemeId[]> = {
-  people: ['costume', 'portraits', 'streetLife'],
+  people: ['costume', 'portraits', 'streetLife', 'history', 'religion', 'mythology'],
   town: ['towns', 'castles', 'churches', 'monasteries', 'inns'],
-  landscape: ['lakes', 'mountains', 'glaciers', 'waterfalls', 'rivers', 'gorges', 'deserts'],
+  landscape: [
+    'lakes',
+    'mountains',
+    'glaciers',
+    'waterfalls',
+    'rivers',
+    'gorges',
+    'deserts',
+    'landscapes',
+    'sea',
+    'gardens',
+  ],
 };
 
 /** Returns the subject that most themes of `work` belong to, or `general` when none matches. */

@@ -6,26 +6,36 @@ import { buildImages, createRandomFunctions } from '../../../../test/builders/qu
 import { generateQuiz } from './generateQuiz';
 
 const content = readCuratedContent(CONTENT_DIRECTORY);
-let dailyWorks;
+let input;
+let askedWorkIds;
 
 beforeAll(async () => {
   const sources = { files: new Map(), missingSources: [], isMirror: false };
-  ({ dailyWorks } = await buildCatalogue(content, sources, createFakeReporter()));
+  const { dailyWorks, featuredWorks } = await buildCatalogue(
+    content,
+    sources,
+    createFakeReporter(),
+  );
+  input = { dailyWorks, featuredWorks, images: buildImages([...dailyWorks, ...featuredWorks]) };
+  const questions = createRandomFunctions(300).flatMap((random) => generateQuiz(input, random));
+  askedWorkIds = new Set(questions.map(({ work }) => work.id));
 });
 
-describe('generateQuiz on the curated daily works', () => {
+describe('generateQuiz on the curated works', () => {
   it('returns ten questions without images', () => {
     const [random] = createRandomFunctions(1);
 
-    expect(generateQuiz({ dailyWorks, images: {} }, random)).toHaveLength(10);
+    expect(generateQuiz({ ...input, images: {} }, random)).toHaveLength(10);
   });
 
   it('omits exactly the works that the content marks with hasCaption', () => {
-    const input = { dailyWorks, images: buildImages(dailyWorks) };
-    const expectedIds = content.dailyWorks.filter((work) => !work.hasCaption).map(({ id }) => id);
+    const works = [...content.dailyWorks, ...content.featuredWorks];
+    const expectedIds = works.filter((work) => !work.hasCaption).map(({ id }) => id);
 
-    const questions = createRandomFunctions(150).flatMap((random) => generateQuiz(input, random));
+    expect(askedWorkIds).toEqual(new Set(expectedIds));
+  });
 
-    expect(new Set(questions.map(({ work }) => work.id))).toEqual(new Set(expectedIds));
+  it('omits the print whose margin reads "à Morat"', () => {
+    expect(askedWorkIds).not.toContain('nb-476900');
   });
 });

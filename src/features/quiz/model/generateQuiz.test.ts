@@ -18,7 +18,9 @@ const WORKS = [...'abcdefghij'].map((letter, index) =>
 );
 
 function generateQuizzes(dailyWorks, images = buildImages(dailyWorks)) {
-  return createRandomFunctions(20).map((random) => generateQuiz({ dailyWorks, images }, random));
+  return createRandomFunctions(20).map((random) =>
+    generateQuiz({ dailyWorks, featuredWorks: [], images }, random),
+  );
 }
 
 function listAskedWorks(quizzes) {

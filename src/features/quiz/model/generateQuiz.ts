@@ -1,4 +1,5 @@
 import type { ArtistReference } from '../../../domain/catalogue/artist';
+import { listBundledWorks } from '../../../domain/catalogue/bundledWorks';
 import type { BundledSnapshot } from '../../../domain/catalogue/snapshot';
 import type { WorkDetail } from '../../../domain/catalogue/work';
 import { buildArtistQuestion } from './artistQuestion';
@@ -7,13 +8,16 @@ import { QUESTION_COUNT, type QuizQuestion } from './question';
 import { shuffleItems, type RandomFunction } from './random';
 import { buildYearRangeQuestion } from './yearRangeQuestion';
 
-type QuizInput = Pick<BundledSnapshot, 'dailyWorks' | 'images'>;
+type QuizInput = Pick<BundledSnapshot, 'dailyWorks' | 'featuredWorks' | 'images'>;
 
-function isEligibleWork(work: WorkDetail, { dailyWorks, images }: QuizInput): boolean {
+function isEligibleWork(work: WorkDetail, input: QuizInput): boolean {
   // A caption would reveal the answer.
-  if (work.id in images) return !work.hasCaption;
+  if (work.id in input.images) return !work.hasCaption;
   // Without an image the title is the whole prompt, so it must identify one work.
-  return work.title !== '' && dailyWorks.filter(({ title }) => title === work.title).length === 1;
+  return (
+    work.title !== '' &&
+    listBundledWorks(input).filter(({ title }) => title === work.title).length === 1
+  );
 }
 
 function listPrincipalArtists(works: WorkDetail[]): ArtistReference[] {
@@ -30,14 +34,15 @@ function countQuestionsOfType(questions: QuizQuestion[], type: QuizQuestion['typ
 }
 
 /**
- * Returns `QUESTION_COUNT` questions on distinct daily works, or null when too few works allow a
+ * Returns `QUESTION_COUNT` questions on distinct bundled works, or null when too few works allow a
  * question. Each work gets the least used question type that it allows.
  */
 export function generateQuiz(input: QuizInput, random: RandomFunction): QuizQuestion[] | null {
-  const artists = listPrincipalArtists(input.dailyWorks);
+  const works = listBundledWorks(input);
+  const artists = listPrincipalArtists(works);
   const questions: QuizQuestion[] = [];
 
-  for (const work of shuffleItems(input.dailyWorks, random)) {
+  for (const work of shuffleItems(works, random)) {
     if (!isEligibleWork(work, input)) continue;
     const candidates = [
       buildArtistQuestion(work, artists, random),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { usePlaceQuery } from '../../queries/places';
 import { Banner } from '../../ui/feedback/Banner';
+import { PLACE_CATEGORY_ICONS } from './placeCategoryIcons';
 
 /** Renders nothing when a refresh has removed the place. */
 export function VisitPlaceBanner({ placeId }: { placeId: string }): ReactNode {
