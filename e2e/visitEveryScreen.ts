@@ -76,7 +76,10 @@ const SCREENS: Screen[] = [
   { path: 'tours' },
   { path: 'tour/lake-geneva-to-chillon' },
   { path: 'day-plans' },
-  { path: 'day-plans/plan-1', sheetControlNames: [de.dayPlanner.addStop] },
+  {
+    path: 'day-plans/plan-1',
+    sheetControlNames: [de.dayPlanner.addStop, de.dayPlanner.addBreak, de.dayPlanner.origin.add],
+  },
   { path: 'day-plans/plan-1/map' },
   { path: 'library/favourites', sheetControlNames: [de.library.removeWorks] },
   { path: 'library/recently-viewed' },

@@ -42,7 +42,7 @@ export function CalendarStatus({ outcome, error, syncStatus }: CalendarStatusPro
   if (error) return <Notice isError message={t('dayPlanner.calendar.failed')} />;
   return (
     <>
-      {outcome && <Notice message={formatOutcome(outcome, t)} />}
+      {outcome && syncStatus !== 'outdated' && <Notice message={formatOutcome(outcome, t)} />}
       {syncStatus !== 'notExported' && (
         <StatusLine
           icon={syncStatus === 'upToDate' ? CalendarCheck : CalendarClock}
