@@ -41,6 +41,15 @@ async function renderUnavailableImage() {
   await failLoad('width=500');
 }
 
+it('tints the placeholder of a work without a ThumbHash in its main colour', async () => {
+  const work = { ...REMOTE_WORK, colour: 'blue', thumbHash: null };
+  services = createFakeServices({ works: [SAMPLE_DAILY_WORK, work] });
+
+  await renderApp({ services, link: 'work/nb-2' });
+
+  expect(await screen.findByTestId('colour-tint')).toHaveStyle({ backgroundColor: '#5482B0' });
+});
+
 describe('sources', () => {
   it('requests a remote image with the User-Agent header', async () => {
     await renderApp({ services, link: 'work/nb-2' });

@@ -6,11 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColourId } from '../../domain/catalogue/colour';
 import type { ImageReference } from '../../domain/catalogue/imageReference';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { SWATCH_FILLS } from './swatchFills';
 import type { ImageStatus } from './useImageLoader';
 
 const ICON_BY_STATUS = { loading: ImageIcon, offline: CloudOff, unavailable: ImageOff };
@@ -37,6 +39,7 @@ export function ImagePlaceholder({ image, status, hasCaption }: ImagePlaceholder
           style={StyleSheet.absoluteFill}
         />
       )}
+      {!image.thumbHash && image.colour && <ColourTint colour={image.colour} />}
       {hasCaption ? (
         <View style={[styles.label, surfaceStyle]}>
           <Icon icon={icon} size={20} colour="textSecondary" />
@@ -53,8 +56,19 @@ export function ImagePlaceholder({ image, status, hasCaption }: ImagePlaceholder
   );
 }
 
+function ColourTint({ colour }: { colour: ColourId }): ReactNode {
+  const [backgroundColor] = SWATCH_FILLS[colour === 'blackAndWhite' ? 'grey' : colour];
+  return (
+    <View
+      testID="colour-tint"
+      style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor }]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   placeholder: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  tint: { opacity: 0.35 },
   label: { alignItems: 'center', gap: spacing.xxs, maxWidth: '90%', padding: spacing.xs },
   caption: { textAlign: 'center' },
   mark: { bottom: 0, padding: spacing.xxs, position: 'absolute', right: 0 },

@@ -1,3 +1,4 @@
+import type { ColourId } from './colour';
 import type { Place } from './place';
 
 /** Identifies the image of a work or of a place. A `WorkSummary` is one. */
@@ -10,6 +11,7 @@ export interface ImageReference {
   scanHeight?: number | null;
   /** Base64. */
   thumbHash?: string | null;
+  colour?: ColourId | null;
 }
 
 export function getPlaceImage({ id, photograph }: Place): ImageReference | null {
