@@ -13,6 +13,7 @@ const CREDITS = [
   { topic: 'paintings', hosts: ['www.wikidata.org', 'kdb.e-pics.ethz.ch'] },
   { topic: 'works', hosts: ['www.helveticarchives.ch', 'commons.wikimedia.org'] },
   { topic: 'wording', hosts: [] },
+  { topic: 'colours', hosts: ['github.com/dmekibel/colorhub'] },
   { topic: 'artists', hosts: ['recherche.sik-isea.ch'] },
   { topic: 'culturalProperty', hosts: ['www.babs.admin.ch'] },
   { topic: 'townscapes', hosts: ['www.bak.admin.ch'] },
