@@ -1,4 +1,5 @@
 import {
+  HOLDERS_FILE_NAME,
   NAMES_FILE_NAME,
   getGuideTextsFileName,
   getStoriesFileName,
@@ -16,6 +17,7 @@ import { formatWorkDate } from '../../src/i18n/workLabels';
 import type { Catalogue } from '../buildCatalogue';
 import { splitIntoChunks } from '../chunks';
 import type { RenderedImage } from '../images/renderImages';
+import { buildHolderRecords } from '../search/buildHolderRecords';
 import { buildNameRecords } from '../search/buildNameRecords';
 import { computeSha256 } from '../sha256';
 import type { OutputFiles } from './outputDirectory';
@@ -45,6 +47,7 @@ export function buildSnapshotFiles(
     ),
     ...artistFiles,
     ...placeFiles,
+    [HOLDERS_FILE_NAME]: JSON.stringify(buildHolderRecords(catalogue.institutions)),
     [NAMES_FILE_NAME]: JSON.stringify(buildNameRecords(catalogue)),
     [TOURS_FILE_NAME]: JSON.stringify(catalogue.tours),
     [TRANSPORT_STOPS_FILE_NAME]: JSON.stringify(catalogue.transportStops),

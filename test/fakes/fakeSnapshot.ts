@@ -1,5 +1,6 @@
 import { EMPTY_GAZETTEER } from '../../catalogue/geonames/gazetteer';
 import { buildWorkIndexFiles, omitIndexFields } from '../../catalogue/output/workIndexFiles';
+import { buildHolderRecords } from '../../catalogue/search/buildHolderRecords';
 import { buildNameRecords } from '../../catalogue/search/buildNameRecords';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
 import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
@@ -10,6 +11,7 @@ import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
 import type { Institution } from '../../src/domain/catalogue/institution';
 import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
+  HOLDERS_FILE_NAME,
   NAMES_FILE_NAME,
   getGuideTextsFileName,
   getStoriesFileName,
@@ -88,6 +90,7 @@ export function createFakeSnapshot({
     ...buildWorkIndexFiles(records.works),
     ['artists-0.snapshot', records.artists],
     ['places-0.snapshot', records.places],
+    [HOLDERS_FILE_NAME, buildHolderRecords(institutions)],
     [NAMES_FILE_NAME, buildNameRecords(records)],
     [TOURS_FILE_NAME, tours],
     [TRANSPORT_STOPS_FILE_NAME, buildSnapshotTransportStops(transportStops)],

@@ -7,6 +7,7 @@ import type { WorkDetail } from './work';
 /** JSON files with this extension are Metro assets, so they stay out of the JavaScript bundle. */
 export const SNAPSHOT_FILE_EXTENSION = 'snapshot';
 
+export const HOLDERS_FILE_NAME = `holders.${SNAPSHOT_FILE_EXTENSION}`;
 export const NAMES_FILE_NAME = `names.${SNAPSHOT_FILE_EXTENSION}`;
 export const TOURS_FILE_NAME = `tours.${SNAPSHOT_FILE_EXTENSION}`;
 export const TRANSPORT_STOPS_FILE_NAME = `transport-stops.${SNAPSHOT_FILE_EXTENSION}`;

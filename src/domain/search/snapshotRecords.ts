@@ -19,6 +19,11 @@ export interface SnapshotArtist extends Artist, SearchText {
 
 export interface SnapshotPlace extends Place, SearchText {}
 
+/** An institution or a holding collection. */
+export interface SnapshotHolder extends SearchText {
+  id: string;
+}
+
 /** A spelling by which a query names a town, a region or an artist. */
 export interface SnapshotName {
   /** One normalized word: `hodler`, `locle` or `lelocle`. */

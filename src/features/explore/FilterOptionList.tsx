@@ -13,7 +13,7 @@ import { OptionRow } from '../../ui/lists/OptionRow';
 import { ColourCoverageNotice } from './ColourCoverageNotice';
 import { ColourSwatch } from './ColourSwatch';
 import type { FilterName, FilterOption } from './filterOption';
-import { buildOptionRows, filterOptionRows } from './optionRows';
+import { buildOptionRows } from './optionRows';
 import { useFilterOptionsQuery } from './useFilterOptionsQuery';
 
 interface FilterOptionListProps {
@@ -26,9 +26,7 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
   const { t } = useTranslation();
   const language = useLanguage();
   const [text, setText] = useState('');
-  // The catalogue searches the artists. Holders are matched here, by their translated labels.
-  const optionsQuery = useFilterOptionsQuery(query, name, name === 'artistId' ? text : '');
-  const labelText = name === 'holderId' ? text : '';
+  const optionsQuery = useFilterOptionsQuery(query, name, text);
 
   return (
     <>
@@ -48,7 +46,7 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
       <QueryContent query={optionsQuery}>
         {({ options, correctedText }) => (
           <List
-            data={filterOptionRows(buildOptionRows(name, options, t, language), labelText)}
+            data={buildOptionRows(name, options, t, language)}
             keyExtractor={({ option }) => String(option.value)}
             ListHeaderComponent={
               correctedText ? (

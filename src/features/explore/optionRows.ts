@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../../domain/language';
-import { normalizeText } from '../../domain/search/normalizeText';
 import { sortByLabel } from '../../i18n/format';
 import { formatFilterOption, type FilterName } from './filterOption';
 import type { CountedOption } from './useFilterOptionsQuery';
@@ -33,10 +32,4 @@ export function buildOptionRows(
     default:
       return rows;
   }
-}
-
-/** Returns the rows whose label contains every word of `text`, ignoring case and accents. */
-export function filterOptionRows(rows: OptionRow[], text: string): OptionRow[] {
-  const words = normalizeText(text).split(' ');
-  return rows.filter(({ label }) => words.every((word) => normalizeText(label).includes(word)));
 }

@@ -15,6 +15,7 @@ import {
   listArtistFilterOptions,
   listCenturies,
 } from '../../storage/catalogue/search/filterCounts';
+import { searchHolders } from '../../storage/catalogue/search/searchHolders';
 import type { Database } from '../../storage/database';
 import type { FilterName, FilterOption } from './filterOption';
 
@@ -26,18 +27,18 @@ export interface CountedOption {
 
 interface FilterOptions {
   options: CountedOption[];
-  /** The correction of the text that was typed in the artist filter. */
+  /** The correction of the text that was typed in the artist or holder filter. */
   correctedText: string | null;
 }
 
-interface OptionSources {
+interface OptionContext {
   catalogue: Database;
   institutions: Institution[];
 }
 
 /** Lists a short fixed vocabulary in full, and otherwise only the options in `workCounts`. */
 async function listOptions(
-  { catalogue, institutions }: OptionSources,
+  { catalogue, institutions }: OptionContext,
   name: Exclude<FilterName, 'artistId'>,
   workCounts: Record<string, number>,
 ): Promise<FilterOption[]> {
@@ -70,14 +71,14 @@ async function listOptions(
 }
 
 async function listCountedOptions(
-  sources: OptionSources,
+  context: OptionContext,
   query: WorkQuery,
   name: FilterName,
-  artistText: string,
+  optionText: string,
 ): Promise<FilterOptions> {
-  const { catalogue } = sources;
+  const { catalogue } = context;
   if (name === 'artistId') {
-    const { rows, correctedText } = await listArtistFilterOptions(catalogue, query, artistText);
+    const { rows, correctedText } = await listArtistFilterOptions(catalogue, query, optionText);
     const options = rows.map((artist) => ({
       option: { name, value: artist.id, artistName: artist.name },
       workCount: artist.workCount,
@@ -85,22 +86,26 @@ async function listCountedOptions(
     return { options, correctedText };
   }
   const workCounts = await countFilterOptions(catalogue, query, name);
-  const options = await listOptions(sources, name, workCounts);
-  return {
-    options: options.map((option) => ({ option, workCount: workCounts[option.value] ?? 0 })),
-    correctedText: null,
-  };
+  const options = (await listOptions(context, name, workCounts)).map((option) => ({
+    option,
+    workCount: workCounts[option.value] ?? 0,
+  }));
+  if (name !== 'holderId') return { options, correctedText: null };
+
+  const { rows, correctedText } = await searchHolders(catalogue, optionText);
+  const holderIds = new Set<FilterOption['value']>(rows.map((holder) => holder.id));
+  return { options: options.filter(({ option }) => holderIds.has(option.value)), correctedText };
 }
 
 export function useFilterOptionsQuery(
   query: WorkQuery,
   name: FilterName,
-  artistText = '',
+  optionText = '',
 ): UseQueryResult<FilterOptions> {
   const { institutions } = useServices().snapshot;
   return useCatalogueQuery<FilterOptions>(
-    ['filterOptions', name, query, artistText],
-    (catalogue) => listCountedOptions({ catalogue, institutions }, query, name, artistText),
+    ['filterOptions', name, query, optionText],
+    (catalogue) => listCountedOptions({ catalogue, institutions }, query, name, optionText),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
 }

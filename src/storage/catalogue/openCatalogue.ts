@@ -1,3 +1,4 @@
+import { HOLDERS_FILE_NAME } from '../../domain/catalogue/snapshot';
 import { isCorruptionError, isStorageError } from '../../domain/sqliteErrors';
 import type { CatalogueSnapshot } from '../../services/catalogueSnapshot';
 import type { LogError } from '../../services/errorLog';
@@ -7,6 +8,7 @@ import { CATALOGUE_SCHEMA_STATEMENTS } from './import/catalogueSchema';
 import { importSnapshotPlaces } from './import/placeImport';
 import { replaceArtists, replaceWorkIndex, replaceWorkRecords } from './import/snapshotImport';
 import { createRecoveringDatabase } from './recoveringDatabase';
+import { replaceHolders } from './search/searchHolders';
 
 export const CATALOGUE_FILE_NAME = 'catalogue.db';
 
@@ -58,7 +60,10 @@ async function importSnapshotIfChanged(
   onWorksSearchable?.(database);
   // Outside a transaction, so that searches can run between the files.
   await replaceWorkRecords(database, snapshot);
-  await database.runTransaction((transaction) => replaceArtists(transaction, snapshot));
+  await database.runTransaction(async (transaction) => {
+    await replaceArtists(transaction, snapshot);
+    await replaceHolders(transaction, await snapshot.readFile(HOLDERS_FILE_NAME));
+  });
   await importSnapshotPlaces(database, snapshot);
   // Written last, so that the next launch repeats an interrupted import.
   await database.execute('UPDATE versions SET snapshot_version = ?', [version]);

@@ -1,6 +1,12 @@
 import { NAME_SCHEMA_STATEMENTS } from './nameLookup';
 
-const SEARCH_INDEX_NAMES = ['work_search', 'artist_search', 'place_search', 'stop_search'] as const;
+const SEARCH_INDEX_NAMES = [
+  'work_search',
+  'artist_search',
+  'place_search',
+  'stop_search',
+  'holder_search',
+] as const;
 
 export type SearchIndexName = (typeof SEARCH_INDEX_NAMES)[number];
 
@@ -19,6 +25,7 @@ export const SEARCH_INDEX_STATEMENTS = [
   `CREATE VIRTUAL TABLE work_search USING fts5(${INDEX_DEFINITION}, content = '', prefix = '1 2 3')`,
   `CREATE VIRTUAL TABLE artist_search USING fts5(${INDEX_DEFINITION}, content = '')`,
   `CREATE VIRTUAL TABLE stop_search USING fts5(${INDEX_DEFINITION}, content = '')`,
+  `CREATE VIRTUAL TABLE holder_search USING fts5(id UNINDEXED, ${INDEX_DEFINITION})`,
   ...SEARCH_INDEX_NAMES.flatMap((indexName) => [
     `CREATE VIRTUAL TABLE ${indexName}_vocab USING fts5vocab(${indexName}, row)`,
     `CREATE TABLE ${indexName}_words (word TEXT PRIMARY KEY, record_count INTEGER) WITHOUT ROWID`,
