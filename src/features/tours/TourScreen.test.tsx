@@ -83,7 +83,13 @@ describe('Tours', () => {
   it('shows the start time, the season and the time slot of each stop', async () => {
     await renderTour();
 
-    for (const text of ['10:30', 'April to October', '10:30–11:30', '12:45–13:30', '13:50–14:20']) {
+    for (const text of [
+      /^10:30, until/,
+      'April to October',
+      '10:30–11:30',
+      '12:45–13:30',
+      '13:50–14:20',
+    ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
   });
