@@ -31,12 +31,24 @@ const placeListSchema = type({ '[string]': 'string' }).pipe(
 const namesSchema = type({ '[string]': type('string > 0').array().atLeastLength(1) });
 const joinsSchema = type({ '[string]': placeIdSchema.array() });
 
+/** `reason` only documents the entry. */
+const correctionSchema = type({
+  '+': 'reject',
+  reason: 'string > 0',
+  'municipality?': 'string > 0',
+  'website?': /^https:\/\/\S+$/,
+  'photograph?': 'null',
+});
+const correctionsSchema = type({ '[string]': correctionSchema });
+
 /** The model-labelled files of `content/places/`. */
 export interface PlaceContent {
   /** By place id: the local name, followed by other names for the search. */
   names: Record<string, string[]>;
   /** By place id: the other records of the site. An empty list prevents a KGS object's join. */
   joins: Record<string, string[]>;
+  /** By place id: values that replace those of the sources. */
+  corrections: typeof correctionsSchema.infer;
   artMuseumIds: string[];
   /** Castles with a museum that no source lists as one. */
   castleMuseumIds: string[];
@@ -60,6 +72,7 @@ export function readPlaceContent(contentDirectory: string): PlaceContent {
   return {
     names: readJsonFile(getPath('names.json'), namesSchema),
     joins: readJsonFile(getPath('joins.json'), joinsSchema),
+    corrections: readJsonFile(getPath('corrections.json'), correctionsSchema),
     artMuseumIds: readJsonFile(getPath('art-museums.json'), placeListSchema),
     castleMuseumIds: readJsonFile(getPath('castle-museums.json'), placeListSchema),
     wellKnownIds: readJsonFile(getPath('well-known.json'), placeListSchema),

@@ -109,9 +109,17 @@ describe('buildPlaces', () => {
 describe('buildPlaces with OpenStreetMap', () => {
   const KGS_POINT = { lat: 46.95108, lng: 7.43863 };
   const CASTLE_ROW = { r: 'burgen-schloesser', id: 'w2', name: 'Schloss Testberg' };
+  const IMAGE = {
+    page: 'https://commons.wikimedia.org/wiki/File:Museum.jpg',
+    by: 'Muster',
+    lic: 'CC0',
+    w: 400,
+    h: 300,
+  };
   const EMPTY_PLACE_CONTENT = {
     names: {},
     joins: {},
+    corrections: {},
     artMuseumIds: [],
     castleMuseumIds: [],
     wellKnownIds: [],
@@ -181,6 +189,18 @@ describe('buildPlaces with OpenStreetMap', () => {
 
     expect(museum).toMatchObject({ name: 'Musée Muster', alternativeNames: ['Museum Muster'] });
   });
+
+  it.each([{ municipality: 'Köniz' }, { website: 'https://example.org/' }, { photograph: null }])(
+    'applies the curated correction %j',
+    async (fields) => {
+      const row = { web: 'https://example.ch/', img: IMAGE };
+      const corrections = { 'osm-n1': { reason: 'The source is wrong.', ...fields } };
+
+      const [museum] = await buildSites([row], undefined, { corrections });
+
+      expect(museum).toMatchObject(fields);
+    },
+  );
 
   it('ranks a well-known place above one with visitor information', async () => {
     const rows = [{}, { id: 'n2', web: 'https://example.ch/', hours: '10:00-17:00' }];

@@ -33,6 +33,17 @@ function applyNames(place: Place, names: PlaceContent['names']): Place {
   );
 }
 
+function applyCorrection(place: Place, corrections: PlaceContent['corrections']): Place {
+  const [correction] = listPlaceIds(place).flatMap((id) => corrections[id] ?? []);
+  if (correction === undefined) return place;
+  return {
+    ...place,
+    municipality: correction.municipality ?? place.municipality,
+    website: correction.website ?? place.website,
+    photograph: correction.photograph === null ? null : place.photograph,
+  };
+}
+
 /** Applies the entries of `content` that name any id of `place`, and ranks it. */
 export function curatePlace(place: Place, content: PlaceContent): Place {
   const isListedIn = (ids: string[]): boolean => listPlaceIds(place).some((id) => ids.includes(id));
@@ -41,7 +52,7 @@ export function curatePlace(place: Place, content: PlaceContent): Place {
   if (isArtMuseum || isListedIn(content.castleMuseumIds)) categories.add('museum');
 
   const curatedPlace = applyNames(
-    { ...place, isArtMuseum, categories: [...categories] },
+    { ...applyCorrection(place, content.corrections), isArtMuseum, categories: [...categories] },
     content.names,
   );
   return { ...curatedPlace, prominence: computeProminence(curatedPlace, content.wellKnownIds) };
