@@ -15,7 +15,8 @@ test('draws the map, its overlays and both tile sets without a MapLibre error', 
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
     const isImageMissing = message.text().includes('could not be loaded');
-    if (message.type() === 'error' || isImageMissing) errors.push(message.text());
+    if (message.type() === 'error' || isImageMissing)
+      errors.push(`${message.text()} ${message.location().url}`);
   });
 
   await page.goto('/map');
