@@ -1,6 +1,6 @@
 import { buildArtist, buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { createI18n } from './createI18n';
-import { formatLifeDates, formatWorkTitle, formatWorkDate } from './workLabels';
+import { formatFullByline, formatLifeDates, formatWorkTitle, formatWorkDate } from './workLabels';
 
 const { t } = createI18n('en');
 
@@ -48,5 +48,15 @@ describe('formatLifeDates', () => {
     [null, null, ''],
   ])('formats birthYear %s and deathYear %s as "%s"', (birthYear, deathYear, expectedText) => {
     expect(formatLifeDates(buildArtist({ birthYear, deathYear }), t)).toBe(expectedText);
+  });
+});
+
+describe('formatFullByline', () => {
+  it.each([
+    ['Anna Muster', { year: 1790 }, 'Anna Muster, 1790'],
+    ['Anna Muster', null, 'Anna Muster, undated'],
+    ['', null, 'Undated'],
+  ])('formats the artist "%s" and the date %j', (artistName, date, expectedText) => {
+    expect(formatFullByline({ artistName, date }, createI18n('en').t)).toBe(expectedText);
   });
 });

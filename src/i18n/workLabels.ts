@@ -36,8 +36,8 @@ export function formatWorkByline(work: WorkSummary, t: TFunction): string {
 
 /** Like `formatWorkByline`, but states that a work is undated. For a work that is shown alone. */
 export function formatFullByline(work: WorkSummary, t: TFunction): string {
-  const dateText = formatWorkDate(work.date, t) || t('work.undated');
-  return [work.artistName, dateText].filter(Boolean).join(', ');
+  if (work.date) return formatWorkByline(work, t);
+  return work.artistName ? `${work.artistName}, ${t('work.citation.undated')}` : t('work.undated');
 }
 
 /** Returns an empty string when neither year is recorded. */

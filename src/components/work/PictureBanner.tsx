@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xs,
   },
-  image: { height: 78, width: 104 },
+  image: { height: 88, width: 104 },
   texts: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { useOpenWork } from '../../hooks/useOpenWork';
 import { formatFullByline, formatWorkTitle } from '../../i18n/workLabels';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { Touchable } from '../../ui/controls/Touchable';
+import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
@@ -32,6 +33,17 @@ function DescriptionExcerpt({ workId }: { workId: string }): ReactNode {
   );
 }
 
+/** The most precise location that the catalogue has for `work`. */
+function DepictedPlace({ work: { placeId, settlement, canton } }: { work: WorkDetail }): ReactNode {
+  const { t } = useTranslation();
+  if (placeId) return <VisitPlaceBanner placeId={placeId} />;
+  if (settlement) return <SettlementBanner settlement={settlement} />;
+  if (!canton) return null;
+  return (
+    <FieldRow label={t('vocabulary.fields.canton')} value={t(`vocabulary.cantons.${canton}`)} />
+  );
+}
+
 export function DailyWorkCard({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const openWork = useOpenWork();
@@ -49,8 +61,7 @@ export function DailyWorkCard({ work }: { work: WorkDetail }): ReactNode {
       </View>
       <GuideButtons workId={work.id} primaryScreen="LookClosely" />
       <DescriptionExcerpt workId={work.id} />
-      {work.placeId && <VisitPlaceBanner placeId={work.placeId} />}
-      {work.settlement && <SettlementBanner settlement={work.settlement} />}
+      <DepictedPlace work={work} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function SegmentedTabs<Segment extends string>({
       collapsable={false}
       style={[styles.tabList, { borderColor: palette.separator }]}
     >
-      <HorizontalScroll gap={spacing.lg}>
+      <HorizontalScroll gap={spacing.md}>
         {segments.map((segment) => {
           const isSelected = segment === selectedSegment;
           return (

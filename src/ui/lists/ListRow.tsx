@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   indicator?: ReactNode;
   /** Buttons beside the row. Screen readers cannot reach a button inside another one. */
   actions?: ReactNode;
+  /** False when more content of the same item follows. */
+  hasSeparator?: boolean;
 }
 
 export function ListRow({
@@ -26,12 +28,15 @@ export function ListRow({
   detail,
   leading,
   actions,
+  hasSeparator = true,
   indicator = actions ? null : <Icon icon={ChevronRight} size={20} colour="textSecondary" />,
   ...touchableProps
 }: ListRowProps): ReactNode {
   const palette = usePalette();
   return (
-    <View style={[styles.row, { borderColor: palette.separator }]}>
+    <View
+      style={[styles.row, hasSeparator && styles.separator, { borderColor: palette.separator }]}
+    >
       <Touchable
         aria-label={[title, subtitle, detail].filter(Boolean).join(', ')}
         style={styles.target}
@@ -57,7 +62,8 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', borderBottomWidth: 1, flexDirection: 'row' },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  separator: { borderBottomWidth: 1 },
   target: {
     alignItems: 'center',
     flex: 1,

@@ -65,11 +65,6 @@ function ExhibitionEditor({ exhibition }: { exhibition: Exhibition }): ReactNode
           variant="primary"
           onPress={() => navigation.navigate('ExhibitionPreview', { exhibitionId: id })}
         />
-        <Button
-          label={t('exhibitions.editTexts')}
-          icon={Pencil}
-          onPress={() => setIsEditingTexts(true)}
-        />
         {hasWorks && <PlayAllButton playlist={buildExhibitionPlaylist(exhibition)} />}
         {hasWorks && <SharePdfButton exhibition={exhibition} />}
       </ButtonRow>
@@ -79,6 +74,11 @@ function ExhibitionEditor({ exhibition }: { exhibition: Exhibition }): ReactNode
   return (
     <>
       <HeaderActions>
+        <IconButton
+          label={t('exhibitions.editTexts')}
+          icon={Pencil}
+          onPress={() => setIsEditingTexts(true)}
+        />
         <IconButton label={t('exhibitions.delete')} icon={Trash} onPress={confirmDeletion} />
       </HeaderActions>
       <ExhibitionWorkList exhibition={exhibition} header={header} />

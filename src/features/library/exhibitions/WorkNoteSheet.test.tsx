@@ -14,19 +14,21 @@ beforeEach(async () => {
 
 describe('The note of an exhibition work', () => {
   it('is listed after it is added', async () => {
-    await pressControl('Add a note: Blatt 2');
+    await pressControl('Add a note, Blatt 2');
     await enterText('Your note on “Blatt 2”', 'Seen in May.');
     await pressControl('Save');
 
-    expect(await screen.findByLabelText('Blatt 2, Seen in May.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Edit the note, Blatt 2')).toHaveTextContent(
+      'Seen in May.',
+    );
   });
 
   it('is removed by saving an empty text', async () => {
-    await pressControl('Edit the note: Blatt 1');
+    await pressControl('Edit the note, Blatt 1');
     await enterText('Your note on “Blatt 1”', '');
     await pressControl('Save');
 
-    expect(await screen.findByLabelText('Add a note: Blatt 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Add a note, Blatt 1')).toBeOnTheScreen();
   });
 
   it('is shown in the preview', async () => {

@@ -4,7 +4,7 @@ const { separator, textPrimary, textSecondary } = palettes.light;
 
 /**
  * Uses system fonts, because neither renderer waits for an embedded one, and no page-sized box,
- * which would add a blank page. Two works with a full note fit on a page.
+ * which would add a blank page.
  */
 export const STYLE_SHEET = `
 * { box-sizing: border-box; margin: 0; }
