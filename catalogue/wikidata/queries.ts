@@ -3,7 +3,7 @@
 
 export const ENTITY_NAMESPACE = 'http://www.wikidata.org/entity/';
 
-export const PREFIXES = `
+const PREFIXES = `
 PREFIX wd: <${ENTITY_NAMESPACE}>
 PREFIX wdt: <http://www.wikidata.org/prop/direct/>
 PREFIX p: <http://www.wikidata.org/prop/>
