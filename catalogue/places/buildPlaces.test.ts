@@ -59,7 +59,7 @@ describe('buildPlaces', () => {
   it('gives a tour stop its curated name and the description of the inventory', async () => {
     const place = await buildPlaceById(`kgs-${CHILLON_NUMBER}`);
 
-    expect(place).toMatchObject({ name: 'Château de Chillon', description: 'Burg am See\nBurgen' });
+    expect(place).toMatchObject({ name: 'Château de Chillon', description: 'Burg am See' });
   });
 
   it.each([
