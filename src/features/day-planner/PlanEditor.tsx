@@ -57,12 +57,14 @@ export function PlanEditor({ plan, places }: { plan: DayPlan; places: Place[] })
         ListHeaderComponent={
           <>
             <PlanHeader plan={plan} schedule={schedule} onEdit={writer.applyEdit} />
-            <EndpointRow
-              endpointRole="origin"
-              endpoint={plan.origin}
-              time={schedule.start}
-              onPress={() => openSheet({ type: 'origin' })}
-            />
+            {(hasStops || plan.origin !== null) && (
+              <EndpointRow
+                endpointRole="origin"
+                endpoint={plan.origin}
+                time={schedule.start}
+                onPress={() => openSheet({ type: 'origin' })}
+              />
+            )}
           </>
         }
         ListFooterComponent={

@@ -5,12 +5,13 @@ import {
   buildPainting,
   buildPlace,
 } from '../../../test/builders/catalogueBuilders';
+import { buildDayPlan } from '../../../test/builders/libraryBuilders';
 import { SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { getMapPlaceIds, getMapProps, pressMap } from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeDevice } from '../../../test/fakes/fakeDevice';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { listDayPlans } from '../../storage/library/dayPlanRepository';
+import { listDayPlans, upsertDayPlans } from '../../storage/library/dayPlanRepository';
 import { openLibrary } from '../../storage/library/openLibrary';
 
 function buildLocalizedText(text) {
@@ -198,6 +199,21 @@ describe('Tours', () => {
         legDurations: [{ durationMin: 75 }, { durationMin: 20 }],
       },
     ]);
+  });
+
+  it.each([
+    ['opens the existing plan of the tour', false, 1],
+    ['creates a second plan of the tour on request', true, 2],
+  ])('%s', async (_, isConfirmed, expectedPlanCount) => {
+    const services = await renderTour();
+    const library = await openLibrary(services.sqliteDriver);
+    await upsertDayPlans(library, [buildDayPlan({ tourId: TOUR.id })]);
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+    await pressControl('Start as day plan');
+
+    await screen.findByLabelText('Start time');
+    expect(await listDayPlans(library)).toHaveLength(expectedPlanCount);
   });
 
   it('shows "No longer available" for an unknown tour', async () => {
