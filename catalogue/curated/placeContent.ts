@@ -38,6 +38,8 @@ const correctionSchema = type({
   'municipality?': 'string > 0',
   'website?': /^https:\/\/\S+$/,
   'photograph?': 'null',
+  // In the syntax of OpenStreetMap's `opening_hours`.
+  'hours?': 'string > 0',
 });
 const correctionsSchema = type({ '[string]': correctionSchema });
 

@@ -1,3 +1,4 @@
+import { getDayHours } from '../../src/domain/catalogue/openingHours';
 import { listPlaceIds, PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
 import { createFakeReporter } from '../../test/builders/catalogueFixtures';
 import { buildIsosArchive, buildKgsArchive } from '../../test/builders/inventoryArchives';
@@ -201,6 +202,19 @@ describe('buildPlaces with OpenStreetMap', () => {
       expect(museum).toMatchObject(fields);
     },
   );
+
+  it.each([
+    ['2027-01-09', 'closed'],
+    ['2027-05-08', 'unknown'],
+    ['2027-07-10', 'open'],
+  ])('applies corrected hours, by which %s is %s', async (date, expectedStatus) => {
+    const hours = 'Jun-Sep 10:00-17:00; May "varies by year"';
+    const corrections = { 'osm-n1': { reason: 'The season is missing.', hours } };
+
+    const [museum] = await buildSites([{ hours: '10:00-17:00' }], undefined, { corrections });
+
+    expect(getDayHours(museum.openingHours, date).status).toBe(expectedStatus);
+  });
 
   it('ranks a well-known place above one with visitor information', async () => {
     const rows = [{}, { id: 'n2', web: 'https://example.ch/', hours: '10:00-17:00' }];

@@ -1,6 +1,8 @@
 import { isPlaceFromSource, listPlaceIds, type Place } from '../../src/domain/catalogue/place';
 import { mergePlaces } from '../../src/domain/places/joinInventory';
 import type { PlaceContent } from '../curated/placeContent';
+import { evaluateOpeningHours } from '../openstreetmap/evaluateOpeningHours';
+import { EXTRACT_DATE } from '../openstreetmap/extract';
 
 const MAX_PROMINENCE = 100;
 const MIN_WELL_KNOWN_PROMINENCE = 60;
@@ -36,11 +38,19 @@ function applyNames(place: Place, names: PlaceContent['names']): Place {
 function applyCorrection(place: Place, corrections: PlaceContent['corrections']): Place {
   const [correction] = listPlaceIds(place).flatMap((id) => corrections[id] ?? []);
   if (correction === undefined) return place;
+  const hoursContext = {
+    canton: place.canton,
+    dataDate: EXTRACT_DATE,
+    isMuseum: place.categories.includes('museum'),
+  };
   return {
     ...place,
     municipality: correction.municipality ?? place.municipality,
     website: correction.website ?? place.website,
     photograph: correction.photograph === null ? null : place.photograph,
+    openingHours: correction.hours
+      ? evaluateOpeningHours(correction.hours, hoursContext)
+      : place.openingHours,
   };
 }
 
