@@ -45,7 +45,7 @@ export async function generateSnapshot(
   reporter.logMessage(`Building records from ${sources.files.size} ${originLabel} source files`);
   const catalogue = await buildCatalogue(content, sources, reporter);
   validateCatalogue(catalogue, { hasAllSources });
-  reportHoursConflicts(content.tours, catalogue.places, reporter);
+  if (hasAllSources) reportHoursConflicts(content.tours, catalogue.places, reporter);
   const imageCacheDirectory = path.join(cacheDirectory, 'images');
   const images = await renderImages(
     [...content.dailyWorks, ...content.featuredWorks],

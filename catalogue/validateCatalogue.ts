@@ -5,6 +5,14 @@ import type { Work } from '../src/domain/catalogue/work';
 import { getYearBounds } from '../src/domain/catalogue/workDate';
 import { isHoldingCollectionId } from '../src/domain/catalogue/workSource';
 
+/** A count below the minimum means that a source was truncated or changed its format. */
+export const MIN_RECORD_COUNTS = {
+  prints: 6122,
+  paintings: 2000,
+  photographs: 3475,
+  artists: 2221,
+};
+
 interface CatalogueRecords {
   works: Work[];
   artists: Artist[];
@@ -43,16 +51,16 @@ function findWorkProblems(work: Work, knownIds: ReadonlySet<string>): string[] {
   return problems;
 }
 
-/** A count below the minimum means that a source was truncated or changed its format. */
 function findCountProblems(works: Work[], artists: Artist[]): string[] {
   const artworkCount = works.filter((work) => work.kind === 'artwork').length;
   const paintingCount = works.filter((work) => !isHoldingCollectionId(work.source)).length;
-  return [
-    { label: 'prints', count: artworkCount - paintingCount, minCount: 6122 },
-    { label: 'paintings', count: paintingCount, minCount: 2000 },
-    { label: 'photographs', count: works.length - artworkCount, minCount: 3475 },
-    { label: 'artists', count: artists.length, minCount: 2221 },
-  ]
-    .filter(({ count, minCount }) => count < minCount)
-    .map(({ label, count, minCount }) => `Expected at least ${minCount} ${label}, got ${count}`);
+  const counts = [
+    ['prints', artworkCount - paintingCount],
+    ['paintings', paintingCount],
+    ['photographs', works.length - artworkCount],
+    ['artists', artists.length],
+  ] as const;
+  return counts
+    .filter(([kind, count]) => count < MIN_RECORD_COUNTS[kind])
+    .map(([kind, count]) => `Expected at least ${MIN_RECORD_COUNTS[kind]} ${kind}, got ${count}`);
 }

@@ -6,6 +6,12 @@ import type { PaintingRules } from '../curated/paintingRules';
 /** Parentheses often name the city of a version: "Saint Sebastian (Basel)". */
 const PARENTHESES_PATTERN = /\([^)]*\)?/g;
 
+/** A study for a quoted title can show any detail of that work, such as one figure. */
+const QUOTED_WORK_PATTERN = /\b(for|für|zu[mr]?|pour|per) ["'«„“‘].*/;
+
+/** "Modern Rütli" is a metaphor, and "New Glarus" is another town. */
+const NAMESAKE_PATTERN = /\b(moderne?[rs]?|new|nouve(au|lle)) \w+|\w+ moderne$/;
+
 /** A title with one of these words names a place where the work is kept or was exhibited. */
 const HOLDER_PATTERN = /\b(\w*museum|musee|kunsthaus|kunsthalle|collection|sammlung)\b/;
 
@@ -52,7 +58,10 @@ export function createPaintedPlaceFinder({
   }));
 
   return (title, showsLake) => {
-    const text = normalizeText(title.replace(PARENTHESES_PATTERN, ''))
+    const text = normalizeText(
+      title.replace(PARENTHESES_PATTERN, '').replace(QUOTED_WORK_PATTERN, ''),
+    )
+      .replace(NAMESAKE_PATTERN, '')
       .replace(VERSION_PATTERN, '')
       .replace(DESTINATION_PATTERN, '')
       .replace(VIEW_INTRODUCTION_PATTERN, '')

@@ -10,6 +10,7 @@ const pageSchema = type({ result: { records: 'unknown[]', total: 'number.integer
  */
 export async function downloadDatastore(
   url: string,
+  minRecordCount: number,
   fetchBytes: (url: string) => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
   const pageUrl = new URL(url);
@@ -18,6 +19,9 @@ export async function downloadDatastore(
   do {
     const { result } = parseJson(await fetchBytes(pageUrl.href), pageSchema, pageUrl.href);
     total = result.total;
+    if (total < minRecordCount) {
+      throw new Error(`Expected at least ${minRecordCount} records from ${url}, got ${total}`);
+    }
     if (result.records.length === 0) {
       throw new Error(`${url} returned an empty page at offset ${records.length} of ${total}`);
     }

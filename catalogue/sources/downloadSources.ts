@@ -37,6 +37,8 @@ export interface DownloadOptions {
   /** Replaces the SPARQL endpoint in `content/sources.json`. */
   wikidataUrl?: string;
   wikidataPolicy: RequestPolicy;
+  /** A query result with fewer records is a failed download, and is not cached. */
+  minRecordCounts: { paintings: number; artists: number };
 }
 
 /** Returns each source from the cache or from its URL. A failed download is a missing source. */
@@ -125,11 +127,12 @@ async function findUnreachableOrigins(
 
 async function downloadSource(
   source: Source,
-  { contact, policy, wikidataPolicy }: DownloadOptions,
+  { contact, policy, wikidataPolicy, minRecordCounts }: DownloadOptions,
   reporter: Reporter,
 ): Promise<Uint8Array> {
   if (isWikidata(source)) {
-    return downloadArtworks({ url: source.url, contact, policy: wikidataPolicy }, reporter);
+    const endpoint = { url: source.url, contact, policy: wikidataPolicy };
+    return downloadArtworks(endpoint, minRecordCounts.paintings, reporter);
   }
   const headers = { 'User-Agent': buildUserAgent(contact) };
   const fetchBytes = async (url: string): Promise<Uint8Array> => {
@@ -142,7 +145,7 @@ async function downloadSource(
 
   const bytes =
     source.fileName === SOURCE_FILE_NAMES.sikart
-      ? await downloadDatastore(source.url, fetchBytes)
+      ? await downloadDatastore(source.url, minRecordCounts.artists, fetchBytes)
       : await fetchBytes(source.url);
   verifyChecksum(source, bytes);
   // The archives have no checksum. Reading the index keeps an error page out of the cache.

@@ -29,6 +29,7 @@ function buildDownloadOptions(overrides = {}) {
     probeTimeoutMs: 30_000,
     policy: FAST_REQUEST_POLICY,
     wikidataPolicy: FAST_REQUEST_POLICY,
+    minRecordCounts: { paintings: 1, artists: 3 },
     ...overrides,
   };
 }
@@ -268,6 +269,15 @@ describe('Wikidata', () => {
     expect(readdirSync(options.cacheDirectory)).toEqual([]);
   });
 
+  it('is not cached with fewer paintings than the minimum', async () => {
+    const { options } = await startQueryService();
+
+    const { reason } = await loadSource(source, { ...options, minRecordCounts: { paintings: 2 } });
+
+    expect(reason).toMatch(/at least 2 paintings .* got 1/);
+    expect(readdirSync(options.cacheDirectory)).toEqual([]);
+  });
+
   it('is missing after a long Retry-After, when the build allows missing sources', async () => {
     const { options } = await startQueryService((response) =>
       response.writeHead(429, { 'Retry-After': '60' }).end(),
@@ -297,6 +307,12 @@ describe('a CKAN datastore', () => {
     const { text } = await loadDatastore([1, 2, 3, 4, 5], 5);
 
     expect(JSON.parse(text).result.records).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('is missing with fewer records than the minimum', async () => {
+    const { reason } = await loadDatastore([1, 2], 2);
+
+    expect(reason).toMatch(/at least 3 records .* got 2/);
   });
 
   it('is missing when its pages end before the total', async () => {

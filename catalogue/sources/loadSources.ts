@@ -7,6 +7,7 @@ import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../directories';
 import type { RequestPolicy } from '../http/request';
 import { addOverpassResponse, OVERPASS_FILE_NAME, OVERPASS_URL } from '../openstreetmap/overpass';
 import type { Reporter } from '../reporter';
+import { MIN_RECORD_COUNTS } from '../validateCatalogue';
 import { type DownloadOptions, downloadSources } from './downloadSources';
 import {
   DOWNLOAD_MARKER_FILE_NAME,
@@ -66,6 +67,7 @@ export function selectSourceOrigin({
     policy: { timeoutMs: 300_000, retryCount: 3, retryDelayMs: 1000, maxRetryAfterMs: 60_000 },
     wikidataUrl: process.env.CATALOGUE_WIKIDATA_URL,
     wikidataPolicy: allowMissingSources ? FAIL_FAST_WIKIDATA_POLICY : WIKIDATA_POLICY,
+    minRecordCounts: MIN_RECORD_COUNTS,
   };
 }
 

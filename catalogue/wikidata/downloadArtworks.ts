@@ -23,6 +23,7 @@ const ITEMS_PER_QUERY = 200;
 /** Queries Wikidata and returns the content of `wikidata-artworks.json`. */
 export async function downloadArtworks(
   endpoint: SparqlEndpoint,
+  minPaintingCount: number,
   reporter: Reporter,
 ): Promise<Uint8Array> {
   if (!endpoint.contact) {
@@ -63,7 +64,11 @@ export async function downloadArtworks(
     .filter((id) => isPublicDomain(id, index, currentYear))
     .flatMap((id) => buildArtwork(id, index) ?? []);
   // Both checks keep a file that the build would reject out of the cache.
-  if (artworks.length === 0) throw new Error(`${endpoint.url} returned no paintings`);
+  if (artworks.length < minPaintingCount) {
+    throw new Error(
+      `Expected at least ${minPaintingCount} paintings from ${endpoint.url}, got ${artworks.length}`,
+    );
+  }
   return Buffer.from(JSON.stringify(artworkSchema.array().assert(artworks)));
 }
 

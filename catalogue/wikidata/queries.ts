@@ -56,17 +56,18 @@ function buildTextPattern(predicate: string): string {
 
 const CURRENT_COLLECTION = buildCurrentValuePattern('P195');
 
+const NOT_HELD_ABROAD = `FILTER NOT EXISTS {
+  ?value ${COUNTRY} ?country . ${CURRENT_COLLECTION} FILTER (?country != ${SWITZERLAND})
+}`;
+
 /** Each criterion is a query of its own, to stay within the service's timeout of 60 s. */
 const SELECTION_CRITERIA = [
   `?value ${COUNTRY} ${SWITZERLAND} . ${CURRENT_COLLECTION}`,
   `?item ${CREATOR}/${CITIZENSHIP} ${SWITZERLAND} .`,
   `?item ${CREATOR}/${BIRTHPLACE}/${COUNTRY} ${SWITZERLAND} .`,
-  `?item ${CREATOR}/${RESIDENCE}/${COUNTRY} ${SWITZERLAND} .`,
-  // SIKART also lists foreign artists, such as Courbet, so a work that is held abroad does not count.
-  `?item ${CREATOR}/${SIKART_ID} ?sikartId .
-    FILTER NOT EXISTS {
-      ?value ${COUNTRY} ?country . ${CURRENT_COLLECTION} FILTER (?country != ${SWITZERLAND})
-    }`,
+  // Residents and SIKART include foreign artists, such as Courbet.
+  `?item ${CREATOR}/${RESIDENCE}/${COUNTRY} ${SWITZERLAND} . ${NOT_HELD_ABROAD}`,
+  `?item ${CREATOR}/${SIKART_ID} ?sikartId . ${NOT_HELD_ABROAD}`,
 ];
 
 /** The union of these queries' results is the set of paintings to fetch. */
