@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { Linking, NativeModules, Platform } from 'react-native';
 
+import { setAppState } from '../../test/controls/systemEvents';
 import { createNativeDevice } from './nativeDevice';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -16,7 +17,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
-  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  getNetworkStateAsync: jest.fn(),
 }));
 
 const device = createNativeDevice(jest.fn());
@@ -87,6 +88,10 @@ describe('acquireWakeLock', () => {
 });
 
 describe('subscribeToConnectivity', () => {
+  beforeEach(() => {
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+  });
+
   it.each([
     [{ isConnected: true }, true],
     [{ isConnected: false }, false],
@@ -117,6 +122,22 @@ describe('subscribeToConnectivity', () => {
     const isOnline = await new Promise((resolve) => device.subscribeToConnectivity(resolve));
 
     expect(isOnline).toBe(false);
+  });
+
+  it.each([
+    ['reports a network that was unblocked without an event', false, true],
+    ['stays online after a failed query', true, false],
+  ])('%s on return to the foreground', async (_behaviour, eventValue, queryValue) => {
+    const listener = jest.fn();
+    device.subscribeToConnectivity(listener);
+    await setAppState('background');
+    const [emitNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall;
+    emitNetworkState({ isConnected: eventValue });
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: queryValue });
+
+    await setAppState('active');
+
+    expect(listener).toHaveBeenLastCalledWith(true);
   });
 
   it('removes the native listener', () => {

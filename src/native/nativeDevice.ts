@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { Linking, Platform, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 
 import type { Device } from '../services/device';
 import type { LogError } from '../services/errorLog';
@@ -40,16 +40,24 @@ export function createNativeDevice(logError: LogError): Device {
         if (isOnline !== wasOnline) listener(isOnline);
         wasOnline = isOnline;
       }
+      function queryState(): void {
+        getNetworkStateAsync()
+          .then(({ isConnected = false }) => {
+            // A failed query also resolves as disconnected, so that result overrides no event.
+            if (isConnected || wasOnline === undefined) reportState(isConnected);
+          })
+          .catch((error: unknown) => logError('getNetworkState', error));
+      }
       // Android emits no event when the app is launched without a network.
-      getNetworkStateAsync()
-        .then(({ isConnected }) => {
-          if (!isConnected && wasOnline === undefined) reportState(false);
-        })
-        .catch((error: unknown) => logError('getNetworkState', error));
-      const subscription = addNetworkStateListener((state) =>
-        reportState(state.isConnected === true),
-      );
-      return () => subscription.remove();
+      queryState();
+      const subscriptions = [
+        addNetworkStateListener(({ isConnected = false }) => reportState(isConnected)),
+        // Android blocks the network of a background app, and emits no event when it unblocks it.
+        AppState.addEventListener('change', (appState) => {
+          if (appState === 'active') queryState();
+        }),
+      ];
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
 }
