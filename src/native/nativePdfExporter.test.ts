@@ -33,6 +33,12 @@ describe('sharePdf', () => {
     );
   });
 
+  it("overrides the phone's text size", async () => {
+    await pdfExporter.sharePdf(DOCUMENT);
+
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   it('keeps the shared file readable after the sheet closes', async () => {
     await pdfExporter.sharePdf(DOCUMENT);
 

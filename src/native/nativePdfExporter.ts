@@ -21,9 +21,9 @@ async function renderPdf(html: string): Promise<File> {
   const { width, height, margin } = PDF_PAGE;
   // Android ignores `margins`.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await pTimeout(printToFileAsync({ html, width, height, margins }), {
-    milliseconds: RENDER_TIMEOUT_MS,
-  });
+  // Without `textZoom`, Android scales the document's text by the phone's text size setting.
+  const options = { html, width, height, margins, textZoom: 100 };
+  const { uri } = await pTimeout(printToFileAsync(options), { milliseconds: RENDER_TIMEOUT_MS });
   return new File(uri);
 }
 
