@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,6 +13,9 @@ import { Text } from '../Text';
 import { spacing } from '../tokens';
 import { usePalette } from '../usePalette';
 import { ContentColumn } from './ContentColumn';
+
+/** Lets a nested sheet report whether it covers its parent sheet. */
+const ParentSheetContext = createContext<(isCovered: boolean) => void>(() => undefined);
 
 interface SheetProps {
   title: string;
@@ -38,16 +41,28 @@ export function Sheet({
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
   const isScreenFocused = useIsFocused();
+  // When iOS is asked to dismiss a covered sheet, it dismisses only the covering one, and the
+  // covered one can never be closed. So a sheet stays visible until its nested sheet is dismissed.
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(ParentSheetContext);
+  // An unmounted modal does not call `onDismiss`.
+  useEffect(() => () => setIsParentCovered(false), [setIsParentCovered]);
+
+  function handleShow(): void {
+    if (Platform.OS === 'ios') setIsParentCovered(true);
+    onShow?.();
+  }
 
   return (
     <Modal
       // A link can open another screen, which the sheet would otherwise cover.
-      visible={isOpen && isScreenFocused}
+      visible={(isOpen && isScreenFocused) || isCovered}
       animationType={isMotionReduced ? 'none' : 'slide'}
       presentationStyle="pageSheet"
       backdropColor={palette.background}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onShow={onShow}
+      onShow={handleShow}
+      onDismiss={() => setIsParentCovered(false)}
       // Called for Android's back button and for a downward swipe on iOS.
       onRequestClose={onClose}
     >
@@ -55,15 +70,18 @@ export function Sheet({
       <SafeAreaProvider style={{ backgroundColor: palette.background }}>
         <SafeAreaView style={styles.fill}>
           <ContentColumn style={styles.header}>
-            <Text variant="title" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <View style={styles.buttons}>
-              {primaryAction && <Button {...primaryAction} variant="primary" />}
-              <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+            {/* Yoga resolves the title's `minWidth` against the parent of the row. */}
+            <View style={styles.row}>
+              <Text variant="title" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <View style={styles.buttons}>
+                {primaryAction && <Button {...primaryAction} variant="primary" />}
+                <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+              </View>
             </View>
           </ContentColumn>
-          {children}
+          <ParentSheetContext value={setIsCovered}>{children}</ParentSheetContext>
         </SafeAreaView>
       </SafeAreaProvider>
     </Modal>
@@ -72,13 +90,12 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
+  header: { paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  row: {
     alignItems: 'center',
     flexDirection: 'row',
     // The title moves below buttons that leave it less than its `minWidth`.
     flexWrap: 'wrap-reverse',
-    paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
     rowGap: spacing.xs,
   },
   title: { flex: 1, minWidth: '55%' },
