@@ -8,7 +8,7 @@ import { TextFormSheet } from '../../../components/forms/TextFormSheet';
 import { removeStop, setStopTexts } from '../../../domain/library/planEdits';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { useOpenWebUrl } from '../../../hooks/useOpenUrl';
 import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
 import { formatStopName, formatZurichTime } from '../../../i18n/planLabels';
 import { Icon } from '../../../ui/Icon';
@@ -62,7 +62,7 @@ function StopTextsRow({ planId, stop, writer }: Omit<StopDetailsProps, 'onClose'
 function StopDetails({ planId, stop, writer, onClose }: StopDetailsProps): ReactNode {
   const { t } = useTranslation();
   const openPlace = useOpenPlace();
-  const openUrl = useOpenUrl();
+  const openWebUrl = useOpenWebUrl();
   const { place } = stop;
   const website = place?.website;
 
@@ -99,7 +99,7 @@ function StopDetails({ planId, stop, writer, onClose }: StopDetailsProps): React
           role="link"
           title={t('dayPlanner.hours.checkWebsite')}
           indicator={<Icon icon={ExternalLink} size={20} colour="textSecondary" />}
-          onPress={() => openUrl(website)}
+          onPress={() => openWebUrl(website)}
         />
       ) : null}
       <View style={styles.removal}>
