@@ -96,6 +96,14 @@ describe('the Overpass update', () => {
     expect(reporter.messages).toEqual([expect.stringContaining('were not updated')]);
   });
 
+  it('does not repeat a throttled request', async () => {
+    const handleRequest = jest.fn(respondWith('', 429));
+
+    await readUpdatedPlaces(handleRequest);
+
+    expect(handleRequest).toHaveBeenCalledTimes(1);
+  });
+
   it('uses the cached response after a failure', async () => {
     const cacheDirectory = createTemporaryDirectory();
     await readUpdatedPlaces(respondWith(buildResponse({ website: NEW_WEBSITE })), {

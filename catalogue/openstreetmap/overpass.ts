@@ -7,7 +7,7 @@ import type { IsoDate } from '../../src/domain/time/zurichTime';
 import { buildUserAgent } from '../../src/sources/userAgent';
 import { writeFileAtomically } from '../atomicFile';
 import { getErrorMessage } from '../errorMessage';
-import { retryRequest, sendRequest } from '../http/request';
+import { sendRequest } from '../http/request';
 import { parseJson } from '../json';
 import type { Reporter } from '../reporter';
 import type { DownloadOptions } from '../sources/downloadSources';
@@ -18,7 +18,7 @@ export const OVERPASS_FILE_NAME = 'overpass-tags.json';
 
 export const OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
 /** The tags are optional, so a busy server must not delay the build for long. */
-const REQUEST_LIMITS = { timeoutMs: 60_000, retryCount: 1 };
+const REQUEST_TIMEOUT_MS = 60_000;
 const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
 
 const responseSchema = type({
@@ -63,18 +63,15 @@ function buildQuery(elementIds: string[]): string {
 async function downloadTags(
   extract: Uint8Array,
   overpassUrl: string,
-  options: Pick<DownloadOptions, 'contact' | 'policy'>,
+  contact: string,
 ): Promise<Uint8Array> {
-  const policy = { ...options.policy, ...REQUEST_LIMITS };
   const request = {
     method: 'POST',
-    headers: { 'User-Agent': buildUserAgent(options.contact) },
+    headers: { 'User-Agent': buildUserAgent(contact) },
     body: new URLSearchParams({ data: buildQuery(parseExtract(extract).map((row) => row.id)) }),
   };
-  const { body } = await retryRequest(
-    () => sendRequest(overpassUrl, request, policy.timeoutMs),
-    policy,
-  );
+  // Not retried: the server's operators block a client that repeats a request within 30 s of a 429.
+  const { body } = await sendRequest(overpassUrl, request, REQUEST_TIMEOUT_MS);
   // Keeps an invalid response out of the cache.
   parseOverpassResponse(body);
   return body;
@@ -89,12 +86,12 @@ export async function addOverpassResponse(
   options: DownloadOptions,
   reporter: Reporter,
 ): Promise<SourceFiles> {
-  const { cacheDirectory, refreshUnpinned, overpassUrl } = options;
+  const { cacheDirectory, contact, refreshUnpinned, overpassUrl } = options;
   const extract = files.get(SOURCE_FILE_NAMES.openStreetMap);
   const cachePath = path.join(cacheDirectory, OVERPASS_FILE_NAME);
   if (extract && overpassUrl && (refreshUnpinned || !existsSync(cachePath))) {
     try {
-      writeFileAtomically(cachePath, await downloadTags(extract, overpassUrl, options));
+      writeFileAtomically(cachePath, await downloadTags(extract, overpassUrl, contact));
     } catch (error) {
       reporter.logMessage(`Opening hours and websites were not updated: ${getErrorMessage(error)}`);
     }
