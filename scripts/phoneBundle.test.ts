@@ -31,6 +31,14 @@ it.each([
   expect(listViolations(addModule(modulePath))).toEqual([`Bundle contains ${modulePath}`]);
 });
 
+it('reports a package that is not linked on the platform', () => {
+  const modulePath = '/node_modules/expo-audio/build/index.js';
+
+  const violations = listViolations(addModule(modulePath), ['expo-audio']);
+
+  expect(violations).toEqual([`Bundle contains ${modulePath}`]);
+});
+
 it.each(['bytecodeByteCount', 'deflatedAssetByteCount'])(
   'reports %s one byte over its limit',
   (field) => {

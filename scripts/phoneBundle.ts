@@ -38,14 +38,18 @@ export function readPhoneBundle(exportDirectory: string, platform: string): Phon
   };
 }
 
-/** Returns one message for each rule that `bundle` breaks. */
-export function listViolations({
-  modulePaths,
-  bytecodeByteCount,
-  deflatedAssetByteCount,
-}: PhoneBundle): string[] {
+/**
+ * Returns one message for each rule that the bundle breaks. `unlinkedPackages` have no native module
+ * on the bundle's platform, so importing one throws.
+ */
+export function listViolations(
+  { modulePaths, bytecodeByteCount, deflatedAssetByteCount }: PhoneBundle,
+  unlinkedPackages: string[] = [],
+): string[] {
+  const isUnlinked = (modulePath: string): boolean =>
+    unlinkedPackages.some((name) => modulePath.includes(`node_modules/${name}/`));
   const violations = modulePaths
-    .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath))
+    .filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath) || isUnlinked(modulePath))
     .map((modulePath) => `Bundle contains ${modulePath}`);
   // With another path format the pattern would match nothing.
   if (!modulePaths.includes('/src/App.tsx'))
