@@ -53,7 +53,7 @@ const reactNativeOptions = {
   setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
 };
 
-const NATIVE_TEST_PATTERN = '**/native/**/*.test.{ts,tsx}';
+const NATIVE_TEST_PATTERN = '<rootDir>/src/native/**/*.test.{ts,tsx}';
 
 module.exports = {
   // The default leaves one core to the main process, which is idle.
@@ -68,7 +68,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '/native/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/native/'],
     },
     {
       ...reactNativeOptions,
