@@ -3,14 +3,14 @@ import type { TFunction } from 'i18next';
 import type { WorkDetail } from '../domain/catalogue/work';
 import { getRecordUrl, isHoldingCollectionId } from '../domain/catalogue/workSource';
 import { formatHolderName, formatInstitutionName } from './paintingLabels';
-import { formatWorkDate, formatWorkTitle } from './workLabels';
+import { formatArtistName, formatWorkDate, formatWorkTitle } from './workLabels';
 
 function joinRecorded(parts: string[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
-function formatArtistNames({ artists }: WorkDetail): string {
-  return artists.map(({ name }) => name).join('; ');
+function formatArtistNames({ artists }: WorkDetail, t: TFunction): string {
+  return artists.map(({ name }) => formatArtistName(name, t)).join('; ');
 }
 
 /** Returns the institution and, where the work belongs to one, its holding collection. */
@@ -26,7 +26,7 @@ export function formatCitation(work: WorkDetail, t: TFunction): string {
   const title = work.title || `[${formatWorkTitle(work, t)}]`;
   const datedTitle = `${title}, ${formatWorkDate(work.date, t) || t('work.citation.undated')}`;
   const sentences = [
-    joinRecorded([formatArtistNames(work), datedTitle], ': '),
+    joinRecorded([formatArtistNames(work, t), datedTitle], ': '),
     joinRecorded([formatFullHolderName(work, t), work.shelfMark], ', '),
   ].map((sentence) => sentence.replace(/\.$/, ''));
   return joinRecorded([...sentences, getRecordUrl(work)], '. ');
@@ -34,7 +34,7 @@ export function formatCitation(work: WorkDetail, t: TFunction): string {
 
 /** Returns one line each for the title, the artists and date, the holder and the record's URL. */
 export function formatShareText(work: WorkDetail, t: TFunction): string {
-  const byline = joinRecorded([formatArtistNames(work), formatWorkDate(work.date, t)], ', ');
+  const byline = joinRecorded([formatArtistNames(work, t), formatWorkDate(work.date, t)], ', ');
   return joinRecorded(
     [formatWorkTitle(work, t), byline, formatFullHolderName(work, t), getRecordUrl(work)],
     '\n',

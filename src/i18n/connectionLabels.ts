@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ConnectionReason } from '../domain/catalogue/connection';
+import { formatArtistName } from './workLabels';
 
 function getSharedValueName(reason: ConnectionReason, t: TFunction): string {
   switch (reason.type) {
@@ -10,7 +11,7 @@ function getSharedValueName(reason: ConnectionReason, t: TFunction): string {
     case 'place':
       return reason.placeName;
     case 'artist':
-      return reason.artistName;
+      return formatArtistName(reason.artistName, t);
     case 'theme':
       return t(`vocabulary.themes.${reason.theme}`);
     case 'canton':

@@ -1,8 +1,25 @@
 import { buildArtist, buildWorkDetail } from '../../test/builders/catalogueBuilders';
 import { createI18n } from './createI18n';
-import { formatFullByline, formatLifeDates, formatWorkTitle, formatWorkDate } from './workLabels';
+import {
+  formatArtistName,
+  formatFullByline,
+  formatLifeDates,
+  formatWorkTitle,
+  formatWorkDate,
+} from './workLabels';
 
 const { t } = createI18n('en');
+
+describe('formatArtistName', () => {
+  it.each([
+    ['en', 'Hans Muster (der Jüngere)', 'Hans Muster (the Younger)'],
+    ['fr', 'Hans Muster (der Ältere)', 'Hans Muster (l’Ancien)'],
+    ['it', 'Hans Muster (fils)', 'Hans Muster (figlio)'],
+    ['en', 'Hans Muster (II.)', 'Hans Muster (II.)'],
+  ])('in %s, formats %s as %s', (language, name, expectedName) => {
+    expect(formatArtistName(name, createI18n(language).t)).toBe(expectedName);
+  });
+});
 
 describe('formatWorkTitle', () => {
   it.each([

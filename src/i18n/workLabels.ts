@@ -5,6 +5,24 @@ import type { WorkSummary } from '../domain/catalogue/work';
 import type { PartialDate, WorkDate } from '../domain/catalogue/workDate';
 import { WORK_SOURCES } from '../domain/catalogue/workSource';
 
+/** Keyed by the suffix that distinguishes relatives, as in `Gabriel Lory (père)`. */
+const GENERATION_KEYS: Record<string, 'elder' | 'younger' | 'father' | 'son'> = {
+  'der Ältere': 'elder',
+  'der Jüngere': 'younger',
+  Vater: 'elder',
+  Sohn: 'younger',
+  père: 'father',
+  fils: 'son',
+};
+
+/** Translates the generation suffix of `name`: `Hans Holbein (the Younger)`. */
+export function formatArtistName(name: string, t: TFunction): string {
+  return name.replace(/\((.*?)\)/g, (match, suffix: string) => {
+    const key = GENERATION_KEYS[suffix];
+    return key ? `(${t(`artist.generations.${key}`)})` : match;
+  });
+}
+
 /** Returns the title, or a label with the canton or holding collection of an untitled work. */
 export function formatWorkTitle(work: WorkSummary, t: TFunction): string {
   if (work.title) return work.title;
@@ -31,13 +49,16 @@ export function formatWorkDate(date: WorkDate | null, t: TFunction): string {
 
 /** Returns the principal artist and the date, whichever are recorded. */
 export function formatWorkByline(work: WorkSummary, t: TFunction): string {
-  return [work.artistName, formatWorkDate(work.date, t)].filter(Boolean).join(', ');
+  return [formatArtistName(work.artistName, t), formatWorkDate(work.date, t)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** Like `formatWorkByline`, but states that a work is undated. For a work that is shown alone. */
 export function formatFullByline(work: WorkSummary, t: TFunction): string {
   if (work.date) return formatWorkByline(work, t);
-  return work.artistName ? `${work.artistName}, ${t('work.citation.undated')}` : t('work.undated');
+  const artistName = formatArtistName(work.artistName, t);
+  return artistName ? `${artistName}, ${t('work.citation.undated')}` : t('work.undated');
 }
 
 /** Returns an empty string when neither year is recorded. */

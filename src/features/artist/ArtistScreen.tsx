@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
 import type { Artist } from '../../domain/catalogue/artist';
-import { formatLifeDates } from '../../i18n/workLabels';
+import { formatArtistName, formatLifeDates } from '../../i18n/workLabels';
 import { useArtistQuery } from '../../queries/artists';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
 import { getArtistOverview } from '../../storage/catalogue/artistOverview';
@@ -19,7 +19,11 @@ function ArtistWithoutWorks({ artist }: { artist: Artist }): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollScreen>
-      <ScreenTitle variant="title" title={artist.name} subtitle={formatLifeDates(artist, t)} />
+      <ScreenTitle
+        variant="title"
+        title={formatArtistName(artist.name, t)}
+        subtitle={formatLifeDates(artist, t)}
+      />
       <ArtistProfile artist={artist} />
       <EmptyState icon={Frame} title={t('artist.noWorks')} />
     </ScrollScreen>

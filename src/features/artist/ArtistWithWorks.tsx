@@ -6,7 +6,7 @@ import { LARGE_LIST_WORK_COUNT } from '../../components/work/list/workHeadings';
 import { WorkList, type WorkListProps } from '../../components/work/list/WorkList';
 import type { JourneyId } from '../../domain/catalogue/annotations/journey';
 import type { Artist } from '../../domain/catalogue/artist';
-import { formatLifeDates } from '../../i18n/workLabels';
+import { formatArtistName, formatLifeDates } from '../../i18n/workLabels';
 import type { ArtistOverview } from '../../storage/catalogue/artistOverview';
 import { Chip } from '../../ui/controls/Chip';
 import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
@@ -34,7 +34,7 @@ export function ArtistWithWorks({ artist, overview }: ArtistWithWorksProps): Rea
 
   return (
     <WorkList
-      title={artist.name}
+      title={formatArtistName(artist.name, t)}
       subtitle={formatLifeDates(artist, t)}
       filters={{ artistId: artist.id, journey: selectedJourney }}
       orders={listOrders()}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ArtistSummary } from '../../domain/catalogue/artist';
-import { formatLifeDates } from '../../i18n/workLabels';
+import { formatArtistName, formatLifeDates } from '../../i18n/workLabels';
 import { ListRow } from '../../ui/lists/ListRow';
 
 interface ArtistRowProps {
@@ -17,7 +17,7 @@ export function ArtistRow({ artist, leading }: ArtistRowProps): ReactNode {
   const workCountLabel = artist.workCount > 0 && t('common.workCount', { count: artist.workCount });
   return (
     <ListRow
-      title={artist.name}
+      title={formatArtistName(artist.name, t)}
       subtitle={[formatLifeDates(artist, t), workCountLabel].filter(Boolean).join(' · ')}
       leading={leading}
       onPress={() => navigation.navigate('Artist', { artistId: artist.id })}

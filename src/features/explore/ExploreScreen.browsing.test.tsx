@@ -80,7 +80,7 @@ it('does not apply a filter of the photographs to the artworks', async () => {
 it('sorts by date', async () => {
   await renderSegment('Artworks');
 
-  await pressControl('Sort order: Most relevant');
+  await pressControl('Sort order: Highlights first');
   await pressControl('Newest first', 'radio');
 
   await expectTitles(['Bild Wald', 'Bild Thun']);

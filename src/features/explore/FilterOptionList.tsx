@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
+import { findHostInstitution } from '../../domain/catalogue/institution';
 import type { WorkQuery } from '../../domain/search/workQuery';
 import { formatNumber } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useServices } from '../../services/services';
 import { SearchField } from '../../ui/controls/SearchField';
 import { Notice } from '../../ui/feedback/Notice';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
@@ -27,6 +29,13 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
   const language = useLanguage();
   const [text, setText] = useState('');
   const optionsQuery = useFilterOptionsQuery(query, name, text);
+  const { institutions } = useServices().snapshot;
+
+  function formatHost(option: FilterOption): string | undefined {
+    if (option.name !== 'holderId' || !option.institution) return undefined;
+    const host = findHostInstitution(option.institution, institutions);
+    return host && t('explore.hostedBy', { museum: host.name });
+  }
 
   return (
     <>
@@ -61,6 +70,7 @@ export function FilterOptionList({ name, query, onSelect }: FilterOptionListProp
             renderItem={({ item: { option, label, workCount } }) => (
               <OptionRow
                 title={label}
+                subtitle={formatHost(option)}
                 detail={formatNumber(workCount, language)}
                 aria-label={`${label}, ${t('common.workCount', { count: workCount })}`}
                 leading={option.name === 'colour' && <ColourSwatch colour={option.value} />}

@@ -44,6 +44,7 @@ export function WorkResults({ query, emptyState }: WorkResultsProps): ReactNode 
                 page={page}
                 orders={orders}
                 order={order}
+                isSearching={query.text.trim() !== ''}
                 onChangeOrder={setSelectedOrder}
               />
             </>

@@ -10,6 +10,7 @@ import type { ThemeId } from '../../domain/catalogue/theme';
 import type { HoldingCollectionId, WorkKind } from '../../domain/catalogue/work';
 import type { WorkFilters } from '../../domain/search/workQuery';
 import { formatInstitutionName } from '../../i18n/paintingLabels';
+import { formatArtistName } from '../../i18n/workLabels';
 
 export type FilterName = FilterOption['name'];
 
@@ -43,7 +44,7 @@ export type FilterOption =
 export function formatFilterOption(option: FilterOption, t: TFunction): string {
   switch (option.name) {
     case 'artistId':
-      return option.artistName;
+      return formatArtistName(option.artistName, t);
     case 'century':
       return `${option.value * 100 - 100}–${option.value * 100 - 1}`;
     case 'decade':

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { formatWorkDate } from '../../i18n/workLabels';
+import { formatArtistName, formatWorkDate } from '../../i18n/workLabels';
 import type { QuizQuestion } from './model/question';
 
 export function listOptionLabels(question: QuizQuestion, t: TFunction): string[] {
   switch (question.type) {
     case 'artist':
-      return question.options.map((artist) => artist.name);
+      return question.options.map((artist) => formatArtistName(artist.name, t));
     case 'yearRange':
       return question.options.map(({ yearFrom, yearTo }) =>
         formatWorkDate({ year: yearFrom, end: { year: yearTo } }, t),

@@ -23,6 +23,8 @@ function StoryActions({ story }: { story: Story }): ReactNode {
   const guardWrite = useWriteGuard();
   const { mutateAsync: createExhibition } = useCreateExhibitionMutation();
   const playlist = { ...buildExhibitionPlaylist(story), isModelWritten: true };
+  // As part of the introduction, the credit reaches the preview, the audio guide and the PDF.
+  const copy = { ...story, intro: `${story.intro}\n\n${t('stories.copyCredit')}` };
 
   function openCopy(exhibitionId: string): void {
     dialogs.showToast(t('stories.copied'));
@@ -35,7 +37,7 @@ function StoryActions({ story }: { story: Story }): ReactNode {
       <Button
         label={t('stories.copy')}
         icon={Copy}
-        onPress={() => guardWrite(() => createExhibition(story), openCopy)}
+        onPress={() => guardWrite(() => createExhibition(copy), openCopy)}
       />
     </ButtonRow>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { PRINT_TECHNIQUE_IDS } from '../../domain/catalogue/annotations/technique';
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { formatArtistName } from '../../i18n/workLabels';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
@@ -27,7 +28,7 @@ export function PosthumousNote({ work }: { work: WorkDetail }): ReactNode {
   if (!artist) return null;
 
   const isPrint = PRINT_TECHNIQUE_IDS.some((id) => id === work.techniques?.[0]?.id);
-  const values = { name: artist.name, year: artist.deathYear };
+  const values = { name: formatArtistName(artist.name, t), year: artist.deathYear };
   return <Note text={t(isPrint ? 'work.notes.laterPrint' : 'work.notes.laterDate', values)} />;
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WorkDetail } from '../../domain/catalogue/work';
 import { useLanguage } from '../../i18n/useLanguage';
-import { formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
+import { formatArtistName, formatWorkTitle, formatWorkDate } from '../../i18n/workLabels';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -30,7 +30,7 @@ export function WorkHeading({ work }: { work: WorkDetail }): ReactNode {
         {work.artists.map((artist) => (
           <TextLink
             key={artist.id}
-            label={artist.name}
+            label={formatArtistName(artist.name, t)}
             onPress={() => navigation.navigate('Artist', { artistId: artist.id })}
           />
         ))}

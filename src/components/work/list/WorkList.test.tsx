@@ -36,7 +36,7 @@ it('lists the featured works of a museum first', async () => {
 });
 
 it.each([
-  [true, 'Most relevant'],
+  [true, 'Highlights first'],
   [false, 'Stored images first'],
 ])('with isOnline %s, changes the order from "%s" to the date', async (isOnline, defaultOrder) => {
   onlineManager.setOnline(isOnline);

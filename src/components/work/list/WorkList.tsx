@@ -74,6 +74,7 @@ export function WorkList({
                 page={page}
                 orders={listOrders}
                 order={order}
+                isSearching={isSearching}
                 onChangeOrder={setSelectedOrder}
               />
             </>

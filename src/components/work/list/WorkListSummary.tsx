@@ -20,17 +20,24 @@ export type ListOrder = WorkOrder | 'stored';
 interface SortButtonProps<Order> {
   orders: readonly Order[];
   order: Order;
+  /** Without a search text, `relevance` begins with the featured works, and is labelled so. */
+  isSearching: boolean;
   onChangeOrder: (order: Order) => void;
 }
 
 function SortButton<Order extends ListOrder>({
   orders,
   order,
+  isSearching,
   onChangeOrder,
 }: SortButtonProps<Order>): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const formatOrder = (option: ListOrder): string => t(`work.list.orders.${option}`);
+
+  function formatOrder(option: ListOrder): string {
+    const key = option === 'relevance' && !isSearching ? 'featured' : option;
+    return t(`work.list.orders.${key}`);
+  }
 
   function selectOrder(option: Order): void {
     onChangeOrder(option);

@@ -1,7 +1,7 @@
 import type { Place } from '../../../domain/catalogue/place';
 import type { WorkDetail } from '../../../domain/catalogue/work';
 import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
-import { formatWorkTitle } from '../../../i18n/workLabels';
+import { formatArtistName, formatWorkTitle } from '../../../i18n/workLabels';
 import type { GuideScript } from './guideScript';
 import { hasEarlierItemByArtist, type PlaylistPosition } from './playlistPosition';
 import { buildPlaceScript } from './script/buildPlaceScript';
@@ -40,7 +40,7 @@ export function buildGuide(
   return {
     subject,
     title: formatWorkTitle(subject.work, context.t),
-    subtitle: subject.work.artistName,
+    subtitle: formatArtistName(subject.work.artistName, context.t),
     artistId,
     script: buildWorkScript(subject.work, context, { ...playlistSentences, isArtistIntroduced }),
   };

@@ -5,7 +5,7 @@ import { getShelfMarkField } from '../../../domain/catalogue/workSource';
 import type { Language } from '../../../domain/language';
 import { formatFullHolderName } from '../../../i18n/citation';
 import { formatDimensions, formatMaterials } from '../../../i18n/paintingLabels';
-import { formatWorkDate } from '../../../i18n/workLabels';
+import { formatArtistName, formatWorkDate } from '../../../i18n/workLabels';
 
 /** Fields of the publisher's record. */
 export const RECORD_FIELDS = [
@@ -52,7 +52,7 @@ function listValues(
 ): FieldValue[] {
   switch (field) {
     case 'artist':
-      return work.artists.map(({ id, name }) => ({ key: id, label: name }));
+      return work.artists.map(({ id, name }) => ({ key: id, label: formatArtistName(name, t) }));
     case 'date':
       return createValues([formatWorkDate(work.date, t)]);
     case 'technique':

@@ -2,24 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { ArtistReference } from '../../../../domain/catalogue/artist';
 import type { WorkDetail } from '../../../../domain/catalogue/work';
+import { formatArtistName } from '../../../../i18n/workLabels';
 import { formatDatePhrase } from './datePhrase';
 import { formatList, markModelWritten, type ScriptContext, type ScriptPart } from './scriptContext';
 
-/** Keyed by the suffix that distinguishes relatives, as in `Gabriel Lory (père)`. */
-const GENERATION_KEYS: Record<string, 'elder' | 'younger' | 'father' | 'son'> = {
-  'der Ältere': 'elder',
-  'der Jüngere': 'younger',
-  Vater: 'elder',
-  Sohn: 'younger',
-  père: 'father',
-  fils: 'son',
-};
-
 function formatSpokenName(artist: ArtistReference, t: TFunction): string {
-  return artist.name.replace(/\((.*?)\)/g, (_, suffix: string) => {
-    const key = GENERATION_KEYS[suffix];
-    return key ? t(`audioGuide.script.generations.${key}`) : suffix;
-  });
+  return formatArtistName(artist.name, t).replace(/[()]/g, '');
 }
 
 /** Names no role: a record does not say who drew, engraved or published the work. */
