@@ -24,6 +24,8 @@ import {
   TOURS_FILE_NAME,
   TRANSPORT_STOPS_FILE_NAME,
   NAMES_FILE_NAME,
+  HOLDERS_FILE_NAME,
+  WORK_INDEX_FILE_NAMES,
 } from '../domain/catalogue/snapshot';
 import { LANGUAGES } from '../domain/language';
 
@@ -65,6 +67,8 @@ async function buildBundledSnapshot() {
     ...LANGUAGES.map(getStoriesFileName),
     TOURS_FILE_NAME,
     TRANSPORT_STOPS_FILE_NAME,
+    ...Object.values(WORK_INDEX_FILE_NAMES),
+    HOLDERS_FILE_NAME,
     NAMES_FILE_NAME,
     OUTLINES_FILE_NAME,
   ];

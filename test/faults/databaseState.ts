@@ -22,7 +22,7 @@ async function hashTables(database: Database) {
   const hashesByTableName: Record<string, string> = {};
   for (const { name } of await database.query<{ name: string }>(SELECT_TABLE_NAMES)) {
     // A contentless index does not support a scan.
-    if (name === 'work_search' || name === 'artist_search') continue;
+    if (['work_search', 'artist_search', 'stop_search'].includes(name)) continue;
     const rows = await database.query(`SELECT * FROM ${name}`);
     hashesByTableName[name] = createHash('sha1').update(JSON.stringify(rows)).digest('hex');
   }
