@@ -30,14 +30,8 @@ function listSentences({ works, artists, techniques }) {
 describe.each(LANGUAGES)('the guide texts in %s', (language) => {
   const { works, artists, techniques } = guideTexts[language];
 
-  it('describe every daily work', () => {
-    const dailyWorkIds = dailyWorks.map((work) => work.id);
-
-    expect(Object.keys(works)).toEqual(expect.arrayContaining(dailyWorkIds));
-  });
-
-  it('describe only bundled works', () => {
-    expect(bundledWorkIds).toEqual(expect.arrayContaining(Object.keys(works)));
+  it('describe exactly the bundled works', () => {
+    expect(new Set(Object.keys(works))).toEqual(new Set(bundledWorkIds));
   });
 
   it('introduce exactly the artists of the bundled works and three others', () => {
