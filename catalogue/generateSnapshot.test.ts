@@ -52,6 +52,10 @@ describe('a build without sources', () => {
     expect(content.sources.filter(({ fileName }) => !log.includes(fileName))).toEqual([]);
   });
 
+  it('reports no conflict of a tour with the absent opening hours', () => {
+    expect(log).not.toContain('has unknown hours');
+  });
+
   it('has the daily works in their curated order', () => {
     const workIds = project.readOutput('snapshot.ts').match(/(?<="id":")nb-\d+/g);
 

@@ -8,7 +8,8 @@ import { computeFingerprint } from './output/fingerprint';
 import { isOutputCurrent, type OutputLocation, replaceOutput } from './output/outputDirectory';
 import { buildSnapshotFiles } from './output/snapshotFiles';
 import type { Reporter } from './reporter';
-import { formatMissingSources, loadSources, type SourceOrigin } from './sources/loadSources';
+import { formatMissingSources, loadSources } from './sources/loadSources';
+import type { SourceOrigin } from './sources/sourceOrigin';
 import { reportHoursConflicts } from './tours/tourHours';
 import { validateCatalogue } from './validateCatalogue';
 

@@ -21,10 +21,31 @@ export function readJsonFile<Value>(filePath: string, schema: Schema<Value>): Va
   return parseJson(readFileSync(filePath), schema, filePath);
 }
 
-/** Returns the paths of the JSON files in `directory`, sorted by name. */
-export function listJsonFilePaths(directory: string): string[] {
+/** Returns the content of each JSON file in `directory` by its base name, in name order. */
+export function readJsonDirectory<Value>(
+  directory: string,
+  schema: Schema<Value>,
+): Record<string, Value> {
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
-  return fileNames.sort().map((fileName) => path.join(directory, fileName));
+  return Object.fromEntries(
+    fileNames
+      .sort()
+      .map((fileName) => [
+        path.basename(fileName, '.json'),
+        readJsonFile(path.join(directory, fileName), schema),
+      ]),
+  );
+}
+
+/** Reads the files named `<list position>-<id>.json` in `directory`, in list order. */
+export function readNumberedJsonFiles<Value>(
+  directory: string,
+  schema: Schema<Value>,
+): (Value & { id: string })[] {
+  return Object.entries(readJsonDirectory(directory, schema)).map(([baseName, value]) => ({
+    id: baseName.replace(/^\d+-/, ''),
+    ...value,
+  }));
 }
 
 export function writeSortedJsonFile(filePath: string, valuesByKey: Record<string, unknown>): void {

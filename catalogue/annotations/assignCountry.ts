@@ -1,7 +1,7 @@
 import type { CountryCode } from '../../src/domain/catalogue/annotations/country';
 import type { Work } from '../../src/domain/catalogue/work';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { listMatchingKeys } from './listMatchingKeys';
+import { listMatchingKeys } from '../patterns/listMatchingKeys';
 
 /**
  * A photograph's title begins with the territory's name at the time. Where that territory is now

@@ -2,7 +2,9 @@ import type { WorkAnnotations } from '../../src/domain/catalogue/annotations/wor
 import type { ThemeId } from '../../src/domain/catalogue/theme';
 import type { Work } from '../../src/domain/catalogue/work';
 import { normalizeText } from '../../src/domain/search/normalizeText';
+import { groupBy } from '../groupBy';
 
+type GroupKey = string | undefined;
 type GroupFields = Pick<WorkAnnotations, 'seriesKey' | 'seriesIndex' | 'viewKey'>;
 
 /** A bound volume has a number: `GS-GUGE-83`, `GS-GUGE-WOLF-7`. Loose sheets have a letter A to F. */
@@ -25,17 +27,17 @@ const VIEW_THEME_IDS: ThemeId[] = [
   'towns',
 ];
 
-function getSeriesKey({ shelfMark, seriesTitle }: Work): string | undefined {
+function getSeriesKey({ shelfMark, seriesTitle }: Work): GroupKey {
   const titleKey = seriesTitle && normalizeText(seriesTitle.replace(/\(.*/, ''));
   return shelfMark.match(VOLUME_PATTERN)?.[0] ?? titleKey;
 }
 
-function getSheetKey({ shelfMark }: Work): string | undefined {
+function getSheetKey({ shelfMark }: Work): GroupKey {
   return shelfMark.match(SHEET_VERSION_PATTERN)?.[0];
 }
 
 /** Equal titles denote one view when they state the viewpoint, or when one artist made both. */
-function getTitleKey(work: Work): string | undefined {
+function getTitleKey(work: Work): GroupKey {
   const isView =
     work.placeId !== null ||
     work.settlement !== undefined ||
@@ -47,13 +49,8 @@ function getTitleKey(work: Work): string | undefined {
 }
 
 /** Omits the works without a key and the groups of one work. */
-function listGroups(works: Work[], getKey: (work: Work) => string | undefined): [string, Work[]][] {
-  const groups = new Map<string, Work[]>();
-  for (const work of works) {
-    const key = getKey(work);
-    if (key) groups.set(key, [...(groups.get(key) ?? []), work]);
-  }
-  return [...groups].filter(([, group]) => group.length > 1);
+function listGroups(works: Work[], getKey: (work: Work) => GroupKey): [GroupKey, Work[]][] {
+  return [...groupBy(works, getKey)].filter(([key, group]) => key && group.length > 1);
 }
 
 /** Returns the series and the view of the National Library's prints, by work id. */

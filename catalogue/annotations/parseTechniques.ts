@@ -4,7 +4,7 @@ import type {
   TechniqueQualifier,
 } from '../../src/domain/catalogue/annotations/technique';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { listMatchingKeys } from './listMatchingKeys';
+import { listMatchingKeys } from '../patterns/listMatchingKeys';
 
 const TECHNIQUE_PATTERNS: Record<TechniqueId, RegExp> = {
   outlineEtching: /umrissradierung/,

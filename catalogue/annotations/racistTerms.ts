@@ -1,5 +1,5 @@
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { compileTerms } from '../classification/compileTerms';
+import { compileTerms } from '../patterns/compileTerms';
 
 const RACIST_TERM_PATTERN = compileTerms([
   '*neger* nigger* negro negroes negre negres negresse* mohr mohren mohrin mohrenknabe mulatt*',

@@ -2,7 +2,7 @@ import type { Artist, ArtistReference } from '../../src/domain/catalogue/artist'
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { CuratedArtist } from '../curated/artists';
 import { findSamePerson, hasConflictingLifeYears } from './findSamePerson';
-import { createArtist, listIds, mergeArtists, mergeCuratedArtists } from './mergeArtists';
+import { createArtist, listArtistIds, mergeArtists, mergeCuratedArtists } from './mergeArtists';
 import { formatCreatorName, formatPersonName, hasGeneration } from './personName';
 
 /** The maker of a work, as Wikidata records that person. */
@@ -30,7 +30,7 @@ export function createArtistRegistry(
 ): ArtistRegistry {
   const artists = mergeCuratedArtists(curatedArtists, sikartArtists);
   const artistsById = new Map(
-    artists.flatMap((artist) => listIds(artist).map((id) => [id, artist] as const)),
+    artists.flatMap((artist) => listArtistIds(artist).map((id) => [id, artist] as const)),
   );
   const idsByNameKey = indexNames(curatedArtists);
 

@@ -4,7 +4,7 @@ import type { CuratedArtist } from '../curated/artists';
 import { findSamePerson } from './findSamePerson';
 import { formatPersonName } from './personName';
 
-export function listIds({ id, mergedIds }: Artist): string[] {
+export function listArtistIds({ id, mergedIds }: Artist): string[] {
   return [id, ...mergedIds];
 }
 
@@ -20,7 +20,7 @@ export function createArtist(
 
 /** Keeps the id and name of `artist`, and fills its empty fields from `duplicate`. */
 export function mergeArtists(artist: Artist, duplicate: Artist): Artist {
-  const ids = new Set([...artist.mergedIds, ...listIds(duplicate)]);
+  const ids = new Set([...artist.mergedIds, ...listArtistIds(duplicate)]);
   const names = [...artist.otherNames, duplicate.name, ...duplicate.otherNames];
   const namesByKey = new Map(names.map((name) => [normalizeText(name), name]));
   ids.delete(artist.id);
@@ -47,13 +47,15 @@ export function mergeCuratedArtists(
     const artist = createArtist(reference, mergedIds, aliases?.map(formatPersonName));
     return findSikartRecords(artist, sikartArtists).reduce(mergeArtists, artist);
   });
-  const curatedIds = new Set(mergedArtists.flatMap(listIds));
+  const curatedIds = new Set(mergedArtists.flatMap(listArtistIds));
   return [...mergedArtists, ...sikartArtists.filter(({ id }) => !curatedIds.has(id))];
 }
 
 function findSikartRecords(artist: Artist, sikartArtists: Artist[]): Artist[] {
-  const ids = listIds(artist);
-  const records = sikartArtists.filter((record) => listIds(record).some((id) => ids.includes(id)));
+  const ids = listArtistIds(artist);
+  const records = sikartArtists.filter((record) =>
+    listArtistIds(record).some((id) => ids.includes(id)),
+  );
   if (records.length > 0 || artist.sikartId !== null) return records;
   const record = findSamePerson(artist, sikartArtists);
   return record ? [record] : [];

@@ -2,9 +2,9 @@ import type { Place } from '../../src/domain/catalogue/place';
 import { THEME_IDS, type ThemeId } from '../../src/domain/catalogue/theme';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { ThemeRules } from '../curated/themes';
+import { compileTerms } from '../patterns/compileTerms';
 import { isSingleBuildingView } from './buildingWords';
 import type { ClassifiableRecord } from './classifiableRecord';
-import { compileTerms } from './compileTerms';
 
 interface ThemePatterns {
   themeId: ThemeId;

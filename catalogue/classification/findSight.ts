@@ -1,8 +1,8 @@
 import type { CantonCode } from '../../src/domain/catalogue/canton';
-import type { Place } from '../../src/domain/catalogue/place';
+import { listPlaceIds, type Place } from '../../src/domain/catalogue/place';
 import type { ToponymRules } from '../curated/toponymRules';
+import { compileTerms } from '../patterns/compileTerms';
 import { getTitleSubject, containsOtherCastle } from './buildingWords';
-import { compileTerms } from './compileTerms';
 import type { Mention } from './findMentions';
 import { getToponymKey, getToponymKeyVariants } from './toponymKey';
 
@@ -16,7 +16,7 @@ interface Sight {
 /** Skips the rules whose `placeId` is not in `places`, as when an inventory is missing. */
 export function buildSights(places: Place[], rules: ToponymRules): Sight[] {
   return rules.sights.flatMap(({ placeId, settlement, terms }) => {
-    const place = places.find(({ id }) => id === placeId);
+    const place = places.find((candidate) => listPlaceIds(candidate).includes(placeId));
     return place ? [{ place, settlement, pattern: compileTerms([terms]) }] : [];
   });
 }

@@ -1,6 +1,6 @@
 import { normalizeText } from '../../src/domain/search/normalizeText';
+import { compileTerms } from '../patterns/compileTerms';
 import type { ClassifiableRecord } from './classifiableRecord';
-import { compileTerms } from './compileTerms';
 
 /** In "Bern, Oberland" and "Heiden, Wasserfall", the town's name stands for the area around it. */
 const COUNTRYSIDE_PATTERN = compileTerms([

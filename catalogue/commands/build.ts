@@ -9,7 +9,7 @@ import {
 } from '../directories';
 import { generateSnapshot } from '../generateSnapshot';
 import { consoleReporter } from '../reporter';
-import { selectSourceOrigin } from '../sources/loadSources';
+import { selectSourceOrigin } from '../sources/sourceOrigin';
 import { runCommand } from './runCommand';
 
 /** Lists the project's modules that this process loaded. The lock file covers the dependencies. */

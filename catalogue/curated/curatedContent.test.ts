@@ -18,7 +18,7 @@ it('names the file and the field of an invalid entry', () => {
 
 it.each([
   'guide/techniques.json',
-  'place-categories.json',
+  'places/categories.json',
   'stories/99-test.json',
   'theme-search-terms.json',
   'themes.json',
@@ -73,7 +73,7 @@ describe('the featured works', () => {
     expect(featuredWorks.filter((work) => !imageMetrics[work.id])).toEqual([]);
   });
 
-  it('have no two neighbours by one artist', () => {
+  it('have no adjacent entries with the same artist', () => {
     const repeatingWorks = featuredWorks.filter(
       (work, index) => work.artistIds[0] === featuredWorks[index - 1]?.artistIds[0],
     );

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { type } from 'arktype';
 
-import { listJsonFilePaths, readJsonFile } from '../json';
+import { readJsonDirectory, readJsonFile } from '../json';
 import { buildLocalizedSchema } from './localizedSchema';
 
 // The player speaks each string as one utterance, so only its last character may end a sentence.
@@ -34,19 +34,10 @@ export interface GuideContent {
 
 export function readGuideContent(contentDirectory: string): GuideContent {
   const guideDirectory = path.join(contentDirectory, 'guide');
-  const works: GuideContent['works'] = {};
-  for (const filePath of listJsonFilePaths(path.join(guideDirectory, 'works'))) {
-    works[path.basename(filePath, '.json')] = readJsonFile(filePath, workFileSchema);
-  }
   return {
-    works,
+    works: readJsonDirectory(path.join(guideDirectory, 'works'), workFileSchema),
     artists: readJsonFile(path.join(guideDirectory, 'artists.json'), artistsFileSchema),
-    places: Object.fromEntries(
-      listJsonFilePaths(path.join(guideDirectory, 'places')).map((filePath) => [
-        path.basename(filePath, '.json'),
-        readJsonFile(filePath, placeFileSchema),
-      ]),
-    ),
+    places: readJsonDirectory(path.join(guideDirectory, 'places'), placeFileSchema),
     techniques: readJsonFile(path.join(guideDirectory, 'techniques.json'), techniquesFileSchema),
   };
 }

@@ -16,7 +16,7 @@ const tableSchema = type
  * one, or whose description gives a poor name. It maps a category to names by KGS number.
  */
 export function readPlaceOverrides(contentDirectory: string): PlaceOverride[] {
-  const table = readJsonFile(path.join(contentDirectory, 'place-categories.json'), tableSchema);
+  const table = readJsonFile(path.join(contentDirectory, 'places/categories.json'), tableSchema);
   return PLACE_CATEGORIES.flatMap((category) =>
     Object.entries(table[category] ?? {}).map(([kgsNumber, name]) => ({
       id: `kgs-${kgsNumber}`,

@@ -4,7 +4,7 @@ import { type, type Type } from 'arktype';
 
 import type { LocalizedText } from '../../src/domain/language';
 import { TEXT_LIMITS, type TextField } from '../../src/domain/library/limits';
-import { listJsonFilePaths, readJsonFile } from '../json';
+import { readNumberedJsonFiles } from '../json';
 import { buildLocalizedSchema } from './localizedSchema';
 
 /** The introduction of a story's copy ends with a credit of at most this length. */
@@ -27,10 +27,6 @@ const storySchema = type({
 
 export type StoryContent = typeof storySchema.infer & { id: string };
 
-/** A file in `stories/` is named `<list position>-<story id>.json`. */
 export function readStories(contentDirectory: string): StoryContent[] {
-  return listJsonFilePaths(path.join(contentDirectory, 'stories')).map((filePath) => ({
-    id: path.basename(filePath, '.json').replace(/^\d+-/, ''),
-    ...readJsonFile(filePath, storySchema),
-  }));
+  return readNumberedJsonFiles(path.join(contentDirectory, 'stories'), storySchema);
 }

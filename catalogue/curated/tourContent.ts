@@ -3,7 +3,7 @@ import path from 'node:path';
 import { type } from 'arktype';
 
 import { type Place, PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
-import { listJsonFilePaths, readJsonFile } from '../json';
+import { readNumberedJsonFiles } from '../json';
 import { buildLocalizedSchema } from './localizedSchema';
 import { createRequiredPlace, requiredPlaceSchema } from './placeContent';
 
@@ -35,12 +35,8 @@ const tourSchema = type({
 export type TourStopContent = typeof stopSchema.infer;
 export type TourContent = typeof tourSchema.infer & { id: string };
 
-/** A file in `tours/` is named `<list position>-<tour id>.json`. */
 export function readTours(contentDirectory: string): TourContent[] {
-  return listJsonFilePaths(path.join(contentDirectory, 'tours')).map((filePath) => ({
-    id: path.basename(filePath, '.json').replace(/^\d+-/, ''),
-    ...readJsonFile(filePath, tourSchema),
-  }));
+  return readNumberedJsonFiles(path.join(contentDirectory, 'tours'), tourSchema);
 }
 
 /** Returns each place that a tour visits, once. */

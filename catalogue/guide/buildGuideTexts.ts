@@ -1,15 +1,11 @@
 import type { GuideTexts } from '../../src/domain/catalogue/guideTexts';
 import type { Language } from '../../src/domain/language';
 import type { GuideContent } from '../curated/guideContent';
+import { mapLanguages } from '../mapLanguages';
 
 /** Splits `content` by language. */
 export function buildGuideTexts(content: GuideContent): Record<Language, GuideTexts> {
-  return {
-    de: selectGuideTexts(content, 'de'),
-    en: selectGuideTexts(content, 'en'),
-    fr: selectGuideTexts(content, 'fr'),
-    it: selectGuideTexts(content, 'it'),
-  };
+  return mapLanguages((language) => selectGuideTexts(content, language));
 }
 
 function selectGuideTexts(content: GuideContent, language: Language): GuideTexts {

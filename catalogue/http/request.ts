@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import pRetry from 'p-retry';
 
+import { buildUserAgent } from '../../src/sources/userAgent';
 import { getErrorMessage } from '../errorMessage';
 
 export interface RequestPolicy {
@@ -14,6 +15,12 @@ export interface RequestPolicy {
   maxRetryAfterMs: number;
   /** No retry starts later than this after the first attempt. The default is no limit. */
   maxRetryTimeMs?: number;
+}
+
+export interface ClientOptions {
+  /** An e-mail address or URL for the User-Agent. */
+  contact: string;
+  policy: RequestPolicy;
 }
 
 interface RequestFailure {
@@ -82,6 +89,20 @@ export function retryRequest<Result>(
       if (retriesLeft > 0 && isRetryable(error)) await sleep(error.retryAfterMs);
     },
   });
+}
+
+/** Sends a request with the build's User-Agent and retries, and returns the response body. */
+export async function fetchBody(
+  url: string,
+  { contact, policy }: ClientOptions,
+  init: RequestInit = {},
+): Promise<Uint8Array> {
+  const headers = { ...init.headers, 'User-Agent': buildUserAgent(contact) };
+  const { body } = await retryRequest(
+    () => sendRequest(url, { ...init, headers }, policy.timeoutMs),
+    policy,
+  );
+  return body;
 }
 
 /** `Retry-After` is a number of seconds or an HTTP date. Returns 0 when it is absent or invalid. */

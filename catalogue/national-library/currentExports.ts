@@ -2,10 +2,10 @@ import { parseCsv } from '../csv';
 import { getErrorMessage } from '../errorMessage';
 import type { Reporter } from '../reporter';
 import { SOURCE_FILE_NAMES, type SourceFiles } from '../sources/sourceFiles';
-import { isPlaceholderTitle } from '../works/isPlaceholderTitle';
 import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { parseExportArtists } from './exportArtists';
 import { isSupportedDate, parseExportDate } from './exportDate';
+import { isPlaceholderTitle } from './isPlaceholderTitle';
 
 type ExportRow = Record<string, string>;
 

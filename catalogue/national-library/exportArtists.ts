@@ -1,7 +1,7 @@
 import type { ArtistRole } from '../../src/domain/catalogue/annotations/credit';
-import { listMatchingKeys } from '../annotations/listMatchingKeys';
 import { formatPersonName } from '../artists/personName';
 import { parseCommonsArtists, ROLE_PATTERN } from '../commons/commonsArtists';
+import { listMatchingKeys } from '../patterns/listMatchingKeys';
 import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 
 /** A role is in the language of its record: German, French or Italian. */

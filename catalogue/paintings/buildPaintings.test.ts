@@ -1,3 +1,5 @@
+import { buildPlace } from '../../test/builders/catalogueBuilders';
+import { createPlaceIdResolver } from '../places/placeIdResolver';
 import { buildPaintings } from './buildPaintings';
 
 const FEATURED_WORK = {
@@ -9,7 +11,7 @@ const FEATURED_WORK = {
   commonsFileName: 'First.jpg',
 };
 
-function buildFrom(records, featuredWork = FEATURED_WORK) {
+function buildTestPaintings(records, featuredWork = FEATURED_WORK) {
   return buildPaintings({
     records,
     content: { featuredWorks: [featuredWork], imageMetrics: { 'wd-Q1': { colour: 'red' } } },
@@ -20,7 +22,7 @@ function buildFrom(records, featuredWork = FEATURED_WORK) {
     resolveCreatorId: () => 'sik-1',
     resolveInstitutionId: () => null,
     classifyPainting: () => ({ canton: null, placeId: null, themes: [] }),
-    placeIds: new Set(),
+    resolvePlaceId: createPlaceIdResolver([buildPlace({ id: 'kgs-2', mergedIds: ['kgs-1'] })]),
   });
 }
 
@@ -28,29 +30,37 @@ it.each([
   ['id', { id: 'wd-Q1', commonsFileName: 'Second.jpg' }],
   ['Commons file', { id: 'wd-Q2', commonsFileName: 'First.jpg' }],
 ])('replaces the record that has the %s of a featured work', (_field, record) => {
-  expect(buildFrom([record])).toMatchObject([{ title: 'Curated title', bundled: true }]);
+  expect(buildTestPaintings([record])).toMatchObject([{ title: 'Curated title', bundled: true }]);
 });
 
 it('keeps another version that has the title of a featured work', () => {
-  const works = buildFrom([{ id: 'wd-Q2', title: 'Curated title', commonsFileName: 'Second.jpg' }]);
+  const works = buildTestPaintings([
+    { id: 'wd-Q2', title: 'Curated title', commonsFileName: 'Second.jpg' },
+  ]);
 
   expect(works).toMatchObject([{ id: 'wd-Q1' }, { id: 'wd-Q2', bundled: false }]);
 });
 
 it("prefers the measured image's colour to the palette's", () => {
-  expect(buildFrom([])[0].colour).toBe('red');
+  expect(buildTestPaintings([])[0].colour).toBe('red');
 });
 
 it("uses the palette's colour for a work without a measured image", () => {
-  expect(buildFrom([{ id: 'wd-Q2', commonsFileName: 'Second.jpg' }])[1].colour).toBe('green');
+  expect(buildTestPaintings([{ id: 'wd-Q2', commonsFileName: 'Second.jpg' }])[1].colour).toBe(
+    'green',
+  );
 });
 
 it('drops a depicted place that the catalogue lacks', () => {
-  expect(buildFrom([], { ...FEATURED_WORK, placeId: 'isos-1' })[0].placeId).toBeNull();
+  expect(buildTestPaintings([], { ...FEATURED_WORK, placeId: 'isos-1' })[0].placeId).toBeNull();
+});
+
+it('follows the merged id of a depicted place', () => {
+  expect(buildTestPaintings([], { ...FEATURED_WORK, placeId: 'kgs-1' })[0].placeId).toBe('kgs-2');
 });
 
 it('links a work that only Commons describes to its file page', () => {
-  const [work] = buildFrom([], { ...FEATURED_WORK, source: 'commons' });
+  const [work] = buildTestPaintings([], { ...FEATURED_WORK, source: 'commons' });
 
   expect(work.recordUrl).toBe('https://commons.wikimedia.org/wiki/File:First.jpg');
 });

@@ -5,6 +5,7 @@ import type { ArtistRegistry } from '../artists/artistRegistry';
 import { isKnownPerson } from '../artists/personName';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { CuratedFeaturedWork } from '../curated/featuredWorks';
+import type { PlaceIdResolver } from '../places/placeIdResolver';
 import type { PaintingClassifier } from './classifyPainting';
 import type { InstitutionRegistry } from './institutionRegistry';
 import type { PaintingRecord } from './paintingRecord';
@@ -16,7 +17,7 @@ interface PaintingInputs {
   resolveCreatorId: ArtistRegistry['resolveCreatorId'];
   resolveInstitutionId: InstitutionRegistry['resolveInstitutionId'];
   classifyPainting: PaintingClassifier;
-  placeIds: ReadonlySet<string>;
+  resolvePlaceId: PlaceIdResolver;
 }
 
 type CommonField =
@@ -44,7 +45,7 @@ function buildFeaturedWork(featuredWork: CuratedFeaturedWork, inputs: PaintingIn
     ...buildCommonFields(facts, inputs),
     shelfMark,
     recordUrl: selectRecordUrl(featuredWork),
-    placeId: placeId && inputs.placeIds.has(placeId) ? placeId : null,
+    placeId: inputs.resolvePlaceId(placeId),
     scanWidth: scan?.scanWidth ?? null,
     scanHeight: scan?.scanHeight ?? null,
     bundled: true,

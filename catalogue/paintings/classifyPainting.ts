@@ -21,7 +21,7 @@ export type PaintingClassifier = (
   record: Pick<PaintingRecord, 'id' | 'source' | 'title' | 'labels' | 'genres' | 'depictedLabels'>,
 ) => Classification;
 
-/** Derives what a painting depicts. Its holder is no input, so it cannot affect the result. */
+/** Derives what a painting depicts. Its holder is not an input, so it cannot affect the result. */
 export function createPaintingClassifier(
   classifyWork: (record: ClassifiableRecord) => Classification,
   content: Pick<CuratedContent, 'themeRules' | 'paintingRules'>,

@@ -1,7 +1,8 @@
 import type { Institution } from '../../src/domain/catalogue/institution';
-import { listPlaceIds, type Place } from '../../src/domain/catalogue/place';
+import type { Place } from '../../src/domain/catalogue/place';
 import { normalizeText } from '../../src/domain/search/normalizeText';
 import type { InstitutionTable } from '../curated/institutions';
+import { createPlaceIdResolver } from '../places/placeIdResolver';
 
 export interface InstitutionRegistry {
   /** Returns the id of the first holder with a place, else of the first holder. */
@@ -17,10 +18,9 @@ export function createInstitutionRegistry(
   const ignoredKeys = new Set(table.ignoredLabels.map(getLabelKey));
   const ambiguousKeys = new Set(table.ambiguousLabels.map(getLabelKey));
   const institutionsByKey = new Map<string, Institution>();
-  for (const { id, name, placeId, labels = [] } of table.institutions) {
-    // The place is absent when its source is missing.
-    const place = places.find((candidate) => placeId && listPlaceIds(candidate).includes(placeId));
-    const institution = { id, name, placeId: place?.id ?? null };
+  const resolvePlaceId = createPlaceIdResolver(places);
+  for (const { id, name, placeId = null, labels = [] } of table.institutions) {
+    const institution = { id, name, placeId: resolvePlaceId(placeId) };
     for (const key of new Set([name, ...labels].map(getLabelKey))) {
       if (institutionsByKey.has(key) || ambiguousKeys.has(key)) {
         throw new Error(`The label ${key} of institution ${id} is ambiguous`);

@@ -1,7 +1,7 @@
 import { CANTON_CODES, type CantonCode } from '../../src/domain/catalogue/canton';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { compileTerms } from '../classification/compileTerms';
 import type { PaintingRules } from '../curated/paintingRules';
+import { compileTerms } from '../patterns/compileTerms';
 
 /** Parentheses often name the city of a version: "Saint Sebastian (Basel)". */
 const PARENTHESES_PATTERN = /\([^)]*\)?/g;

@@ -1,8 +1,8 @@
 import type { GenreId } from '../../src/domain/catalogue/paintings/genre';
 import { THEME_IDS, type ThemeId } from '../../src/domain/catalogue/theme';
 import { normalizeText } from '../../src/domain/search/normalizeText';
-import { compileTerms } from '../classification/compileTerms';
 import type { CuratedContent } from '../curated/curatedContent';
+import { compileTerms } from '../patterns/compileTerms';
 
 const THEMES_BY_GENRE: Partial<Record<GenreId, ThemeId>> = {
   portrait: 'portraits',

@@ -41,11 +41,11 @@ function listReferencedIds(
   ]);
 }
 
-/** Most castles that only OpenStreetMap lists are private houses or traces in a forest. */
+/** Most castles that only OpenStreetMap lists are private houses or earthworks. */
 function isUnlistedCastle(place: Place): boolean {
-  const hasVisitors =
+  const isVisitable =
     place.categories.includes('museum') || place.website !== null || place.openingHours !== null;
-  return isPlaceFromSource(place, 'osm') && !hasVisitors && place.curation === undefined;
+  return isPlaceFromSource(place, 'osm') && !isVisitable && place.curation === undefined;
 }
 
 function applyOverride(place: Place, { name, category, curation }: PlaceOverride): Place {

@@ -7,14 +7,14 @@ import { EXTRACT_DATE } from '../openstreetmap/extract';
 const MAX_PROMINENCE = 100;
 const MIN_WELL_KNOWN_PROMINENCE = 60;
 
-/** Below the well-known places, each sign of public interest adds to the prominence. */
+/** Below the well-known places, each indicator of public interest adds to the prominence. */
 function computeProminence(place: Place, wellKnownIds: string[]): number {
   const index = wellKnownIds.findIndex((id) => listPlaceIds(place).includes(id));
   if (index !== -1) {
     const range = MAX_PROMINENCE - MIN_WELL_KNOWN_PROMINENCE;
     return MAX_PROMINENCE - Math.round((range * index) / wellKnownIds.length);
   }
-  const signs: [isPresent: boolean, weight: number][] = [
+  const indicators: [isPresent: boolean, weight: number][] = [
     [place.category === 'townscape', 20],
     [place.summary !== null, 15],
     [place.isArtMuseum, 10],
@@ -23,7 +23,7 @@ function computeProminence(place: Place, wellKnownIds: string[]): number {
     [place.photograph !== null, 5],
     [place.website !== null, 5],
   ];
-  return signs.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
+  return indicators.reduce((sum, [isPresent, weight]) => (isPresent ? sum + weight : sum), 0);
 }
 
 function applyNames(place: Place, names: PlaceContent['names']): Place {

@@ -4,7 +4,7 @@ import { normalizeText } from '../../src/domain/search/normalizeText';
 const INVERTED_NAME_PATTERN =
   /^(van )?\p{Lu}[\p{L}-]+( \p{Lu}\p{L}+)?,( \p{Lu}[\p{L}-]+| \(.*?\))+( von)?$/u;
 
-function getSurname(invertedName: string): string | undefined {
+function getSurnameKey(invertedName: string): string | undefined {
   return normalizeText(invertedName.replace(/,.*/, '')).split(' ').at(-1);
 }
 
@@ -22,5 +22,6 @@ export function createCommonNameDetector(
   const givenNames = new Set(recordNames.map(getFirstGivenName));
   return (summary, recordName) =>
     INVERTED_NAME_PATTERN.test(summary) &&
-    (getSurname(summary) === getSurname(recordName) || givenNames.has(getFirstGivenName(summary)));
+    (getSurnameKey(summary) === getSurnameKey(recordName) ||
+      givenNames.has(getFirstGivenName(summary)));
 }

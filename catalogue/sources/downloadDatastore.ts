@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { type ClientOptions, fetchBody } from '../http/request';
 import { parseJson } from '../json';
 
 const pageSchema = type({ result: { records: 'unknown[]', total: 'number.integer' } });
@@ -10,14 +11,15 @@ const pageSchema = type({ result: { records: 'unknown[]', total: 'number.integer
  */
 export async function downloadDatastore(
   url: string,
+  clientOptions: ClientOptions,
   minRecordCount: number,
-  fetchBytes: (url: string) => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
   const pageUrl = new URL(url);
   let records: unknown[] = [];
   let total: number;
   do {
-    const { result } = parseJson(await fetchBytes(pageUrl.href), pageSchema, pageUrl.href);
+    const body = await fetchBody(pageUrl.href, clientOptions);
+    const { result } = parseJson(body, pageSchema, pageUrl.href);
     total = result.total;
     if (total < minRecordCount) {
       throw new Error(`Expected at least ${minRecordCount} records from ${url}, got ${total}`);

@@ -2,14 +2,13 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { unzipSync } from 'fflate';
-import pRetry from 'p-retry';
 
-import { buildUserAgent } from '../../src/sources/userAgent';
 import { writeFileAtomically } from '../atomicFile';
 import { splitIntoChunks } from '../chunks';
 import type { Source } from '../curated/sources';
 import { getErrorMessage } from '../errorMessage';
-import { type RequestPolicy, retryRequest, sendRequest } from '../http/request';
+import { findUnreachableOrigins } from '../http/findUnreachableOrigins';
+import { type ClientOptions, fetchBody, type RequestPolicy } from '../http/request';
 import type { Reporter } from '../reporter';
 import { computeSha256 } from '../sha256';
 import { downloadArtworks } from '../wikidata/downloadArtworks';
@@ -23,17 +22,14 @@ import {
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
-export interface DownloadOptions {
+export interface DownloadOptions extends ClientOptions {
   cacheDirectory: string;
-  /** An e-mail address or URL for the User-Agent. */
-  contact: string;
   /** Ignores the cached copies of the sources without a checksum. */
   refreshUnpinned: boolean;
   /** The server for current opening hours and websites. Without it, they are not requested. */
   overpassUrl?: string;
   /** A host that does not respond within this timeout counts as unreachable. */
   probeTimeoutMs: number;
-  policy: RequestPolicy;
   /** Replaces the SPARQL endpoint in `content/sources.json`. */
   wikidataUrl?: string;
   wikidataPolicy: RequestPolicy;
@@ -56,7 +52,8 @@ export async function downloadSources(
   }
   if (uncachedSources.length === 0) return results;
 
-  const unreachableOrigins = await findUnreachableOrigins(uncachedSources, options);
+  const urls = uncachedSources.map((source) => source.url);
+  const unreachableOrigins = await findUnreachableOrigins(urls, options);
   const tryDownload = async (source: Source): Promise<SourceResult> => {
     const { fileName } = source;
     const { origin } = new URL(source.url);
@@ -106,49 +103,24 @@ function writeCachedFile(fileName: string, bytes: Uint8Array, options: DownloadO
   writeFileAtomically(markerPath, new Date().toISOString());
 }
 
-/** One short probe per host lets an offline build skip the timeouts and retries of every file. */
-async function findUnreachableOrigins(
-  sources: Source[],
-  { contact, probeTimeoutMs }: DownloadOptions,
-): Promise<Set<string>> {
-  const origins = new Set(sources.map((source) => new URL(source.url).origin));
-  const headers = { 'User-Agent': buildUserAgent(contact) };
-  const signal = AbortSignal.timeout(probeTimeoutMs);
-  const probeOrigin = (origin: string): Promise<Response> =>
-    pRetry(() => fetch(origin, { method: 'HEAD', redirect: 'manual', headers, signal }), {
-      retries: 2,
-      minTimeout: 250,
-      signal,
-    });
-
-  const probes = await Promise.allSettled([...origins].map(probeOrigin));
-  return new Set([...origins].filter((_, index) => probes[index]?.status === 'rejected'));
-}
-
 async function downloadSource(
   source: Source,
-  { contact, policy, wikidataPolicy, minRecordCounts }: DownloadOptions,
+  options: DownloadOptions,
   reporter: Reporter,
 ): Promise<Uint8Array> {
+  const { fileName, url } = source;
+  const { contact, wikidataPolicy, minRecordCounts } = options;
   if (isWikidata(source)) {
-    const endpoint = { url: source.url, contact, policy: wikidataPolicy };
+    const endpoint = { url, contact, policy: wikidataPolicy };
     return downloadArtworks(endpoint, minRecordCounts.paintings, reporter);
   }
-  const headers = { 'User-Agent': buildUserAgent(contact) };
-  const fetchBytes = async (url: string): Promise<Uint8Array> => {
-    const response = await retryRequest(
-      () => sendRequest(url, { headers }, policy.timeoutMs),
-      policy,
-    );
-    return response.body;
-  };
+  if (fileName === SOURCE_FILE_NAMES.sikart) {
+    return downloadDatastore(url, options, minRecordCounts.artists);
+  }
 
-  const bytes =
-    source.fileName === SOURCE_FILE_NAMES.sikart
-      ? await downloadDatastore(source.url, minRecordCounts.artists, fetchBytes)
-      : await fetchBytes(source.url);
+  const bytes = await fetchBody(url, options);
   verifyChecksum(source, bytes);
   // The archives have no checksum. Reading the index keeps an error page out of the cache.
-  if (source.fileName.endsWith('.zip')) unzipSync(bytes, { filter: () => false });
+  if (fileName.endsWith('.zip')) unzipSync(bytes, { filter: () => false });
   return bytes;
 }

@@ -7,8 +7,9 @@ import { startLoopbackServer } from '../../test/loopbackServer';
 import { createTemporaryDirectory } from '../../test/temporaryDirectory';
 import { OVERPASS_FILE_NAME } from '../openstreetmap/overpass';
 import { computeSha256 } from '../sha256';
-import { loadSources, selectSourceOrigin } from './loadSources';
+import { loadSources } from './loadSources';
 import { SOURCE_FILE_NAMES } from './sourceFiles';
+import { selectSourceOrigin } from './sourceOrigin';
 
 function buildSource(overrides = {}) {
   return {
@@ -48,27 +49,6 @@ async function loadSource(source, origin) {
   const bytes = files.get(source.fileName);
   return { text: bytes && Buffer.from(bytes).toString(), reason: missingSources[0]?.reason };
 }
-
-describe('selectSourceOrigin', () => {
-  afterEach(() => jest.restoreAllMocks());
-
-  it.each([
-    { subdirectory: '', forceDownload: false, expectedKey: 'mirrorDirectory' },
-    { subdirectory: '', forceDownload: true, expectedKey: 'cacheDirectory' },
-    { subdirectory: 'absent', forceDownload: false, expectedKey: 'cacheDirectory' },
-  ])(
-    'selects $expectedKey for the mirror "$subdirectory" with forceDownload $forceDownload',
-    ({ subdirectory, forceDownload, expectedKey }) => {
-      const mirrorDirectory = path.join(createTemporaryDirectory(), subdirectory);
-      jest.replaceProperty(process, 'env', {
-        ...process.env,
-        CATALOGUE_MIRROR_DIR: mirrorDirectory,
-      });
-
-      expect(selectSourceOrigin({ forceDownload })).toHaveProperty(expectedKey);
-    },
-  );
-});
 
 describe('with a mirror', () => {
   it('reads a file', async () => {

@@ -1,6 +1,7 @@
 import type { Story } from '../../src/domain/catalogue/story';
 import type { Language } from '../../src/domain/language';
 import type { StoryContent } from '../curated/storyContent';
+import { mapLanguages } from '../mapLanguages';
 
 function validateStory({ id, works }: StoryContent, bundledWorkIds: string[]): void {
   const workIds = works.map((work) => work.workId);
@@ -19,18 +20,13 @@ export function buildStories(
 ): Record<Language, Story[]> {
   for (const story of stories) validateStory(story, bundledWorkIds);
 
-  const localizeStories = (language: Language): Story[] =>
+  return mapLanguages((language) =>
     stories.map(({ id, title, intro, works }) => ({
       id,
       title: title[language],
       intro: intro[language],
       workIds: works.map((work) => work.workId),
       workNotes: works.map(({ workId, text }) => ({ workId, note: text[language] })),
-    }));
-  return {
-    de: localizeStories('de'),
-    en: localizeStories('en'),
-    fr: localizeStories('fr'),
-    it: localizeStories('it'),
-  };
+    })),
+  );
 }

@@ -56,7 +56,7 @@ export function listHoursConflicts(tour: TourContent, places: Place[]): string[]
     .flatMap((date) => listConflictsOnDate(tour, places, date));
 }
 
-/** A conflict is no error, because downloaded hours can change at any time. */
+/** A conflict is not an error, because downloaded hours can change at any time. */
 export function reportHoursConflicts(
   tours: TourContent[],
   places: Place[],

@@ -50,7 +50,7 @@ export function buildArtwork(id: string, index: StatementIndex): WikidataArtwork
     index.listValues(id, field).flatMap((itemId) => selectLabel(itemId, index) ?? []);
   return {
     id,
-    labels: groupByLanguage(index.listStatements(id, 'label')),
+    labels: indexByLanguage(index.listStatements(id, 'label')),
     originalTitle: selectText(index.listStatements(id, 'title'), TITLE_LANGUAGES),
     creator: creatorId ? buildCreator(creatorId, index) : null,
     year: inception?.year ?? null,
@@ -83,12 +83,12 @@ function buildCreator(id: string, index: StatementIndex): WikidataArtwork['creat
   };
 }
 
-function groupByLanguage(texts: Statement[]): Record<string, string> {
+function indexByLanguage(texts: Statement[]): Record<string, string> {
   return Object.fromEntries(texts.map(({ language, value }) => [language, value]));
 }
 
 function selectText(texts: Statement[], preferredLanguages: string[]): string | null {
-  const textsByLanguage = groupByLanguage(texts);
+  const textsByLanguage = indexByLanguage(texts);
   return preferredLanguages.map((language) => textsByLanguage[language]).find(Boolean) ?? null;
 }
 

@@ -1,31 +1,26 @@
 import { type } from 'arktype';
 
-import { buildUserAgent } from '../../src/sources/userAgent';
-import { type RequestPolicy, retryRequest, sendRequest } from '../http/request';
+import { type ClientOptions, fetchBody } from '../http/request';
 import { parseJson } from '../json';
 
 const responseSchema = type({
   results: { bindings: type({ '[string]': { value: 'string' } }).array() },
 });
 
-export interface SparqlEndpoint {
+export interface SparqlEndpoint extends ClientOptions {
   url: string;
-  /** An e-mail address or URL for the User-Agent. */
-  contact: string;
-  policy: RequestPolicy;
 }
 
 /** Returns the rows of a SELECT query, each with the values of its bound variables. */
 export async function fetchRows(
   query: string,
-  { url, contact, policy }: SparqlEndpoint,
+  { url, ...clientOptions }: SparqlEndpoint,
 ): Promise<Record<string, string>[]> {
-  const request = {
+  const body = await fetchBody(url, clientOptions, {
     method: 'POST',
-    headers: { Accept: 'application/sparql-results+json', 'User-Agent': buildUserAgent(contact) },
+    headers: { Accept: 'application/sparql-results+json' },
     body: new URLSearchParams({ query }),
-  };
-  const { body } = await retryRequest(() => sendRequest(url, request, policy.timeoutMs), policy);
+  });
   return parseJson(body, responseSchema, url).results.bindings.map((binding) =>
     Object.fromEntries(Object.entries(binding).map(([variable, { value }]) => [variable, value])),
   );

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { groupBy } from '../groupBy';
 import { ENTITY_NAMESPACE, type FieldName } from './queries';
 
 /** Shortens an item's IRI to its id, and keeps any other value. */
@@ -26,11 +27,10 @@ export interface StatementIndex {
 
 /** Lists are sorted by value, so that a record does not depend on the order of the rows. */
 export function createStatementIndex(statements: Statement[]): StatementIndex {
-  const statementsByKey = new Map<string, Statement[]>();
-  for (const statement of [...statements].sort(compareValues)) {
-    const key = `${statement.item} ${statement.field}`;
-    statementsByKey.set(key, [...(statementsByKey.get(key) ?? []), statement]);
-  }
+  const statementsByKey = groupBy(
+    statements.toSorted(compareValues),
+    ({ item, field }) => `${item} ${field}`,
+  );
   const listStatements: StatementIndex['listStatements'] = (itemId, field) =>
     statementsByKey.get(`${itemId} ${field}`) ?? [];
   return {

@@ -1,5 +1,5 @@
 import { buildWork } from '../../test/builders/catalogueBuilders';
-import { mixWorks } from './browseOrder';
+import { sortInBrowseOrder } from './browseOrder';
 
 /** The first letter of an id is the artist. */
 function buildWorks(ids, bundled) {
@@ -10,13 +10,13 @@ it('alternates featured paintings and daily prints in both grid columns', () => 
   const featuredWorks = buildWorks(['a1', 'b1'], true);
   const dailyWorks = buildWorks(['c1', 'd1'], true);
 
-  const works = mixWorks([...dailyWorks, ...featuredWorks], { featuredWorks, dailyWorks });
+  const works = sortInBrowseOrder([...dailyWorks, ...featuredWorks], { featuredWorks, dailyWorks });
 
   expect(works.map(({ id }) => id)).toEqual(['a1', 'c1', 'd1', 'b1']);
 });
 
 it('separates the works of one artist', () => {
-  const works = mixWorks(buildWorks(['a1', 'a2', 'b1', 'b2'], false), {
+  const works = sortInBrowseOrder(buildWorks(['a1', 'a2', 'b1', 'b2'], false), {
     featuredWorks: [],
     dailyWorks: [],
   });

@@ -3,7 +3,7 @@ import { buildWorkIndexFiles, omitIndexFields } from '../../catalogue/output/wor
 import { buildHolderRecords } from '../../catalogue/search/buildHolderRecords';
 import { buildNameRecords } from '../../catalogue/search/buildNameRecords';
 import { buildSnapshotRecords } from '../../catalogue/search/buildSnapshotRecords';
-import { buildSnapshotTransportStops } from '../../catalogue/transport/transportStops';
+import { buildTransportStopRecords } from '../../catalogue/search/buildTransportStopRecords';
 import { buildWorkDetail } from '../../catalogue/works/buildWorkDetail';
 import themeSearchTerms from '../../content/theme-search-terms.json';
 import type { Artist } from '../../src/domain/catalogue/artist';
@@ -93,7 +93,7 @@ export function createFakeSnapshot({
     [HOLDERS_FILE_NAME, buildHolderRecords(institutions)],
     [NAMES_FILE_NAME, buildNameRecords(records)],
     [TOURS_FILE_NAME, tours],
-    [TRANSPORT_STOPS_FILE_NAME, buildSnapshotTransportStops(transportStops)],
+    [TRANSPORT_STOPS_FILE_NAME, buildTransportStopRecords(transportStops)],
     [OUTLINES_FILE_NAME, { type: 'FeatureCollection', features: [] }],
   ]);
   for (const language of LANGUAGES) {

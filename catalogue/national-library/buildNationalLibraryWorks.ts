@@ -3,9 +3,10 @@ import type { ArtistRegistry } from '../artists/artistRegistry';
 import type { CommonsRecord } from '../curated/commonsRecords';
 import type { CuratedContent } from '../curated/curatedContent';
 import type { CuratedDailyWork } from '../curated/dailyWorks';
-import { createScanRecord } from '../national-library/scanRecord';
+import type { PlaceIdResolver } from '../places/placeIdResolver';
+import type { SourceWorkRecord } from '../works/sourceWorkRecord';
 import { isPlaceholderTitle } from './isPlaceholderTitle';
-import type { SourceWorkRecord } from './sourceWorkRecord';
+import { createScanRecord } from './scanRecord';
 
 interface WorkInputs {
   records: SourceWorkRecord[];
@@ -14,11 +15,11 @@ interface WorkInputs {
   classifyWork(
     record: SourceWorkRecord,
   ): Pick<Work, 'canton' | 'themes' | 'placeId' | 'settlement'>;
-  placeIds: ReadonlySet<string>;
+  resolvePlaceId: PlaceIdResolver;
 }
 
 /** A field comes from the curated daily work, else the source record, else Commons. */
-export function buildWorks(inputs: WorkInputs): Work[] {
+export function buildNationalLibraryWorks(inputs: WorkInputs): Work[] {
   const { dailyWorks, commonsRecords } = inputs.content;
   const dailyWorksById = new Map(dailyWorks.map((dailyWork) => [dailyWork.id, dailyWork]));
   const recordIds = new Set(inputs.records.map((record) => record.id));
@@ -51,7 +52,7 @@ function completeRecord(record: SourceWorkRecord, commonsRecord: CommonsRecord):
 function buildWork(
   record: SourceWorkRecord,
   dailyWork: CuratedDailyWork | undefined,
-  { content, resolveArtistId, classifyWork, placeIds }: WorkInputs,
+  { content, resolveArtistId, classifyWork, resolvePlaceId }: WorkInputs,
 ): Work {
   const { artistNames, depictedLocation, isBlackAndWhite, ...recordFields } = record;
   const metrics = content.imageMetrics[record.id];
@@ -68,8 +69,7 @@ function buildWork(
       ...recordFields,
       ...imageFields,
       ...curatedFields,
-      // The place is absent when its inventory is missing or has dropped it.
-      placeId: placeId && placeIds.has(placeId) ? placeId : null,
+      placeId: resolvePlaceId(placeId),
     };
   }
   return {

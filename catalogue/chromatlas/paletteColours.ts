@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 
 import type { ColourId } from '../../src/domain/catalogue/colour';
+import { selectPaletteColour } from '../images/selectColour';
 import { parseJson } from '../json';
 import { PALETTE_DIRECTORY, type SourceFiles } from '../sources/sourceFiles';
-import { selectPaletteColour } from './selectColour';
 
 const rowSchema = type({
   id: /^commons-Q\d+$/,

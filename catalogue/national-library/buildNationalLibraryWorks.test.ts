@@ -1,6 +1,8 @@
+import { buildPlace } from '../../test/builders/catalogueBuilders';
 import { buildCuratedDailyWork } from '../../test/builders/catalogueFixtures';
-import { createScanRecord } from '../national-library/scanRecord';
-import { buildWorks } from './buildWorks';
+import { createPlaceIdResolver } from '../places/placeIdResolver';
+import { buildNationalLibraryWorks } from './buildNationalLibraryWorks';
+import { createScanRecord } from './scanRecord';
 
 const COMMONS_RECORD = {
   title: 'Testwil am See',
@@ -20,7 +22,7 @@ function buildRecord(overrides = {}) {
 }
 
 function buildTestWorks(records, content = {}) {
-  return buildWorks({
+  return buildNationalLibraryWorks({
     records,
     content: { dailyWorks: [], imageMetrics: {}, commonsRecords: {}, ...content },
     resolveArtistId: (name) => `id-${name}`,
@@ -29,7 +31,7 @@ function buildTestWorks(records, content = {}) {
       themes: [],
       placeId: null,
     }),
-    placeIds: new Set(['kgs-1']),
+    resolvePlaceId: createPlaceIdResolver([buildPlace({ id: 'kgs-1' })]),
   });
 }
 
