@@ -34,11 +34,12 @@ export function buildKgsObjectXml({
   municipality = 'Testwil',
   canton = 'BE',
   easting = '2600000',
+  northing = '1200000',
   typeCodes = ['521'],
 } = {}) {
   const references = typeCodes.map((code) => `<M.CatRef><Reference REF="t${code}"/></M.CatRef>`);
   return `<M.KGS_Inventar.KGS_Objekt TID="o${objectNumber}">
-    <Punktkoordinate><COORD><C1>${easting}</C1><C2>1200000</C2></COORD></Punktkoordinate>
+    <Punktkoordinate><COORD><C1>${easting}</C1><C2>${northing}</C2></COORD></Punktkoordinate>
     <Objekt_Nr>${objectNumber}</Objekt_Nr>
     <Objektart>${references.join('')}</Objektart>
     <Beschreibung>${rawDescription}</Beschreibung>

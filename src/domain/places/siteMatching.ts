@@ -7,6 +7,8 @@ const SAME_NAME_DISTANCE_KM = 0.25;
 const SIMILAR_NAME_DISTANCE_KM = 0.06;
 /** Exceeds `SAME_NAME_DISTANCE_KM`, and is cheaper to test. */
 const MAX_LATITUDE_DIFFERENCE = 0.003;
+/** Bounds the name comparisons when a faulty inventory has many objects on one point. */
+const MAX_CANDIDATE_COUNT = 30;
 
 /** Normalized words that state the type of a site and do not identify it. */
 const TYPE_WORD_PATTERNS: [PlaceCategory, RegExp][] = [
@@ -82,5 +84,6 @@ export function findSameSite(place: Place, sites: readonly Place[]): Place | und
     .map((site) => ({ site, distanceKm: getDistanceKm(place, site) }))
     .filter(({ distanceKm }) => distanceKm <= SAME_NAME_DISTANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .find(({ site, distanceKm }) => isSameSite(place, site, distanceKm))?.site;
 }
