@@ -32,6 +32,15 @@ describe('buildDotOverlay', () => {
       CATEGORY_COLOURS.museum,
     ]);
   });
+
+  it('groups the dots of a category in one feature', () => {
+    const { features } = buildDotOverlay([CASTLE, MUSEUM, { ...CASTLE, lat: 47, lon: 9 }]).data;
+
+    expect(features[0].geometry.coordinates).toEqual([
+      [CASTLE.lon, CASTLE.lat],
+      [9, 47],
+    ]);
+  });
 });
 
 describe('buildRouteStopOverlay', () => {

@@ -108,9 +108,15 @@ export function buildPinOverlay(places: readonly PlaceSummary[]): MapOverlay {
 /** One dot for each place, at the zoom levels where nearly every pin is inside a cluster. */
 export function buildDotOverlay(places: readonly PlaceSummary[]): MapOverlay {
   const source = 'dots';
-  const dots = places.map((place) =>
-    buildPoint(place, { colour: CATEGORY_COLOURS[place.category] }),
-  );
+  // The map receives its data as JSON text, which one feature for each category keeps short.
+  const categories = new Set(places.map((place) => place.category));
+  const dots = [...categories].map((category): Feature => {
+    const coordinates = places
+      .filter((place) => place.category === category)
+      .map(({ lon, lat }) => [lon, lat]);
+    const properties = { colour: CATEGORY_COLOURS[category] };
+    return { type: 'Feature', geometry: { type: 'MultiPoint', coordinates }, properties };
+  });
   const paint: CircleLayerSpecification['paint'] = {
     'circle-color': ['get', 'colour'],
     'circle-radius': 2,
