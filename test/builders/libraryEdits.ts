@@ -1,5 +1,6 @@
 import type { DayPlanInput } from '../../src/domain/library/dayPlan';
 import { COUNT_LIMITS, TEXT_LIMITS, type TextField } from '../../src/domain/library/limits';
+import type { JournalEntryInput } from '../../src/domain/library/records';
 import { getWorkNote } from '../../src/domain/library/workNotes';
 import type { Database } from '../../src/storage/database';
 import {
@@ -75,6 +76,11 @@ async function readEntry({ database }: EditContext) {
   return (await getJournalEntry(database, 'entry-1')) ?? buildJournalEntry({ text: '' });
 }
 
+async function editEntry(context: EditContext, changes: Partial<JournalEntryInput>) {
+  const entry = await readEntry(context);
+  await saveJournalEntry(context.database, { ...entry, ...changes }, context.now);
+}
+
 async function readExhibition({ database }: EditContext) {
   return (await getExhibition(database, 'exhibition-1')) ?? buildExhibition();
 }
@@ -138,13 +144,9 @@ export const LIBRARY_EDITS = {
     const text = context.token.padEnd(TEXT_LIMITS.journalText.max + 1, '.');
     await saveJournalDraft(context.database, { ...(await readEntry(context)), text }, context.now);
   },
-  async changeJournalDate(context) {
-    await saveJournalEntry(
-      context.database,
-      { ...(await readEntry(context)), date: '2026-12-24' },
-      context.now,
-    );
-  },
+  changeJournalDate: (context) => editEntry(context, { date: '2026-12-24' }),
+  linkJournalWork: (context) => editEntry(context, { workId: context.token }),
+  linkJournalPlace: (context) => editEntry(context, { placeId: context.token }),
   deleteJournalEntry: ({ database, now }) => moveEntryToTrash(database, 'entry-1', now),
   async editWishlistNote(context) {
     const item = await getWishlistItem(context.database, 'kgs-1');

@@ -6,6 +6,7 @@ import { renderWithLibrary } from '../../../test/controls/libraryControls';
 import { setAppState } from '../../../test/controls/systemEvents';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 import { getDraftsByKey } from '../../storage/library/draftRepository';
+import { upsertWishlistItems } from '../../storage/library/wishlistRepository';
 
 it('focuses the first input when the modal emits its show event', async () => {
   await renderApp({ link: 'library/exhibitions' });
@@ -35,6 +36,22 @@ describe.each([
 
     expect(await screen.findByDisplayValue('By boat')).toBeOnTheScreen();
   });
+});
+
+it('shows a draft together with the text that was imported since', async () => {
+  const link = 'library/wishlist';
+  const { services, library } = await renderWithLibrary(link, {
+    wishlistItems: [buildWishlistItem()],
+  });
+  await pressControl('Add a note');
+  await enterText('Note', 'By boat');
+  await setAppState('background');
+
+  await upsertWishlistItems(library, [buildWishlistItem({ note: 'In May' })]);
+  await renderApp({ services, link });
+  await pressControl(/^Edit note/);
+
+  expect(await screen.findByDisplayValue('In May\n\n* * *\n\nBy boat')).toBeOnTheScreen();
 });
 
 it.each(['Save', 'Close'])('deletes the draft after "%s"', async (buttonName) => {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { applyDraft } from '../../domain/library/draft';
 import { validateText, type TextField } from '../../domain/library/limits';
 import { Notice } from '../../ui/feedback/Notice';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';
@@ -42,9 +43,9 @@ export function TextFormSheet<Field extends TextField>({
   const confirmDiscard = useDiscardConfirmation();
   const firstInputRef = useRef<TextInput>(null);
   const acceptsInputRef = useRef(isOpen);
-  const draft = useDraft(draftKey);
+  const { draft, isRestored, setDraft, discardDraft } = useDraft(draftKey);
   const [wasOpen, setWasOpen] = useState(isOpen);
-  const texts: Record<Field, string> = { ...initialTexts, ...draft.texts };
+  const texts = draft ? applyDraft(initialTexts, draft, fields) : initialTexts;
   const hasChanges = fields.some(({ field }) => texts[field].trim() !== initialTexts[field]);
   const areTextsValid = fields.every(({ field }) => !validateText(field, texts[field]).violation);
   const { isSubmitted, submitForm, resetSubmission } = useFormSubmission({
@@ -52,7 +53,7 @@ export function TextFormSheet<Field extends TextField>({
     saveInput: () => onSave(texts),
     onSaved: closeForm,
   });
-  useDiscardGuard(isOpen && hasChanges, draft.discardTexts);
+  useDiscardGuard(isOpen && hasChanges, discardDraft);
 
   // On iOS the fields still emit events while the sheet is closing.
   useEffect(() => {
@@ -65,11 +66,12 @@ export function TextFormSheet<Field extends TextField>({
   }
 
   function changeText(field: Field, text: string): void {
-    if (acceptsInputRef.current) draft.setTexts({ ...draft.texts, [field]: text });
+    if (!acceptsInputRef.current) return;
+    setDraft({ texts: { ...texts, [field]: text }, baseTexts: initialTexts });
   }
 
   function closeForm(): void {
-    draft.discardTexts();
+    discardDraft();
     onClose();
   }
 
@@ -88,7 +90,7 @@ export function TextFormSheet<Field extends TextField>({
     >
       <ScrollScreen>
         <View style={styles.form}>
-          {draft.isRestored && hasChanges && <Notice message={t('library.draftRestored')} />}
+          {isRestored && hasChanges && <Notice message={t('library.draftRestored')} />}
           {fields.map(({ field, label, multiline }, index) => (
             <LimitedTextField
               key={field}

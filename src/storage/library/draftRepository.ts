@@ -1,31 +1,30 @@
+import type { Draft } from '../../domain/library/draft';
 import type { IsoTimestamp } from '../../domain/library/records';
 import type { SqlExecutor } from '../database';
-
-/** The unsaved input of a form, by field. */
-export type DraftTexts = Record<string, string>;
 
 export interface DraftChange {
   key: string;
   /** Null deletes the draft. */
-  texts: DraftTexts | null;
+  draft: Draft | null;
 }
 
-export async function getDraftsByKey(database: SqlExecutor): Promise<Map<string, DraftTexts>> {
-  const rows = await database.query<{ key: string; texts: string }>(
-    'SELECT key, texts FROM drafts',
+export async function getDraftsByKey(database: SqlExecutor): Promise<Map<string, Draft>> {
+  const rows = await database.query<{ key: string; draftJson: string }>(
+    `SELECT key, json_object('texts', json(texts), 'baseTexts', json(base_texts)) AS draftJson
+     FROM drafts`,
   );
-  return new Map(rows.map(({ key, texts }) => [key, JSON.parse(texts) as DraftTexts]));
+  return new Map(rows.map(({ key, draftJson }) => [key, JSON.parse(draftJson) as Draft]));
 }
 
 export function saveDraft(
   database: SqlExecutor,
-  { key, texts }: DraftChange,
+  { key, draft }: DraftChange,
   now: Date,
 ): Promise<void> {
-  if (texts === null) return database.execute('DELETE FROM drafts WHERE key = ?', [key]);
+  if (draft === null) return database.execute('DELETE FROM drafts WHERE key = ?', [key]);
   return database.execute(
-    'INSERT OR REPLACE INTO drafts (key, updated_at, texts) VALUES (?, ?, ?)',
-    [key, now.toISOString(), JSON.stringify(texts)],
+    'INSERT OR REPLACE INTO drafts (key, updated_at, texts, base_texts) VALUES (?, ?, ?, ?)',
+    [key, now.toISOString(), JSON.stringify(draft.texts), JSON.stringify(draft.baseTexts)],
   );
 }
 

@@ -139,7 +139,8 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
     `CREATE TABLE drafts (
       key TEXT PRIMARY KEY,
       updated_at TEXT NOT NULL,
-      texts TEXT NOT NULL
+      texts TEXT NOT NULL,
+      base_texts TEXT NOT NULL
     ) STRICT`,
 
     // `id` is not unique here: an entry can be emptied, rewritten and then deleted.

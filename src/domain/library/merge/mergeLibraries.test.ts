@@ -65,6 +65,20 @@ describe('journal entries', () => {
 
     expect(changes).toMatchObject({ added: [{ ...imported, id: 'entry-1~2' }], updated: [] });
   });
+
+  describe.each(['workId', 'placeId'])('with another %s on each side', (key) => {
+    const older = buildJournalEntry({ [key]: 'id-1' });
+    const newer = buildJournalEntry({ [key]: 'id-2', ...NEWER });
+
+    it.each([
+      ['local', older, newer],
+      ['imported', newer, older],
+    ])('reports an older %s version as a second entry', async (_, local, imported) => {
+      const { conflicts } = await mergeRecords('journalEntries', [local], [imported]);
+
+      expect(conflicts).toMatchObject([{ record: { ...older, id: 'entry-1~2' }, isOverflow: true }]);
+    });
+  });
 });
 
 describe('wishlist items', () => {

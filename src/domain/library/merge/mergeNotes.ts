@@ -15,20 +15,28 @@ function selectEntryTexts(fullText: string, versions: EntryTexts[]): EntryTexts 
   return { text: version?.text ?? fullText, draftText: version?.draftText ?? null };
 }
 
+function hasLinksOf(entry: JournalEntry, { workId, placeId }: JournalEntry): boolean {
+  return (workId === null || workId === entry.workId) && (placeId === null || placeId === entry.placeId);
+}
+
+/** A version overflows whole when the result has no room for its text, its work or its place. */
 export function mergeJournalEntry(
   local: JournalEntry,
   imported: JournalEntry,
 ): Resolution<JournalEntry> {
-  const { newer, older } = sortVersions(local, imported);
   const merged = mergeTexts('journalText', getFullText(local), getFullText(imported));
+  if (merged.overflowText !== '') return { record: local, overflow: imported };
+
+  const { newer, older } = sortVersions(local, imported);
+  const record = {
+    ...newer,
+    workId: newer.workId ?? older.workId,
+    placeId: newer.placeId ?? older.placeId,
+    ...selectEntryTexts(merged.text, [local, imported]),
+  };
   return {
-    record: {
-      ...newer,
-      workId: newer.workId ?? older.workId,
-      placeId: newer.placeId ?? older.placeId,
-      ...selectEntryTexts(merged.text, [local, imported]),
-    },
-    overflow: merged.overflowText === '' ? null : imported,
+    record,
+    overflow: hasLinksOf(record, older) ? null : older,
     hasJoinedTexts: merged.isJoined,
   };
 }
@@ -37,7 +45,8 @@ export function subtractJournalEntry(
   overflow: JournalEntry,
   other: JournalEntry,
 ): JournalEntry | null {
-  return subtractText(getFullText(overflow), getFullText(other)) === '' ? null : overflow;
+  const isTextContained = subtractText(getFullText(overflow), getFullText(other)) === '';
+  return isTextContained && hasLinksOf(other, overflow) ? null : overflow;
 }
 
 function convertNoteToEntry({ placeId, note, updatedAt }: WishlistItem): JournalEntry {

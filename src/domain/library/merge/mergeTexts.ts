@@ -19,17 +19,24 @@ export function subtractText(text: string, otherText: string): string {
     .join(VERSION_SEPARATOR);
 }
 
-/** Takes the text that contains the other, or else joins both. Timestamps play no part. */
-export function mergeTexts(field: TextField, localText: string, importedText: string): MergedText {
-  const unchanged = { text: localText, overflowText: '', isJoined: false };
-  const newText = subtractText(importedText, localText);
-  if (newText === '') return unchanged;
-  if (subtractText(localText, importedText) === '') return { ...unchanged, text: importedText };
+/** Returns the text that contains the other, or else both. */
+export function joinTexts(
+  firstText: string,
+  secondText: string,
+  separator = VERSION_SEPARATOR,
+): string {
+  const newText = subtractText(secondText, firstText);
+  if (newText === '') return firstText;
+  if (subtractText(firstText, secondText) === '') return secondText;
+  return subtractText(firstText, newText) + separator + newText;
+}
 
-  const joinedText = subtractText(localText, newText) + VERSION_SEPARATOR + newText;
-  return isWithinTextLimit(field, joinedText)
-    ? { text: joinedText, overflowText: '', isJoined: true }
-    : { ...unchanged, overflowText: newText };
+/** Joins the texts when the result is within the limit of `field`. Timestamps play no part. */
+export function mergeTexts(field: TextField, localText: string, importedText: string): MergedText {
+  const text = joinTexts(localText, importedText);
+  const isJoined = text !== localText && text !== importedText;
+  if (!isJoined || isWithinTextLimit(field, text)) return { text, overflowText: '', isJoined };
+  return { text: localText, overflowText: subtractText(importedText, localText), isJoined: false };
 }
 
 /** Takes `newerName` unless it is empty, and lists the name that is lost. */

@@ -11,6 +11,7 @@ export type RowCounts = Partial<Record<string, number>>;
 
 /** Invalid JSON in one of these columns would fail every query of its table. */
 const JSON_COLUMN_NAMES = [
+  'base_texts',
   'destination',
   'event_search_dates',
   'leg_durations',
