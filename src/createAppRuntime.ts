@@ -9,6 +9,7 @@ import { createImageRuntime, type ImageRuntime } from './queries/images/imageRun
 import { createQueryClient } from './queries/queryClient';
 import { createPersistOptions, type PersistOptions } from './queries/queryPersistence';
 import type { Services } from './services/services';
+import { peekSetting } from './storage/library/opening/libraryFile';
 import { getSetting } from './storage/library/settingsRepository';
 
 /** The objects that live as long as the app. */
@@ -22,17 +23,16 @@ export interface AppRuntime {
 
 async function readLanguage(
   databases: Databases,
-  { device, logError }: Services,
+  { device, logError, sqliteDriver }: Services,
 ): Promise<Language> {
-  // The app starts without its library; the screens that need it explain the failure.
-  const storedLanguage = await databases
-    .getLibrary()
-    .then((library) => getSetting(library, 'language'))
+  const storedLanguage = await peekSetting(sqliteDriver, 'language')
+    .catch(async () => getSetting(await databases.getLibrary(), 'language'))
+    // The app starts without its library; the screens that need it explain the failure.
     .catch((error: unknown) => logError('readLanguage', error));
   return selectLanguage(storedLanguage ? [storedLanguage] : device.getLanguageTags());
 }
 
-/** Waits only for the language setting. It does not open the catalogue. */
+/** Waits only for the language setting. The first query opens each database. */
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
   const { device, dialogs, logError } = services;
   const databases = createDatabases(services);

@@ -38,11 +38,14 @@ export function useJournalQuery(options: {
   return usePagedLibraryQuery(['journalEntries', 'list'], listJournalEntries, options);
 }
 
-export function useSubjectJournalQuery(subject: JournalSubject): UseQueryResult<JournalEntry[]> {
-  return useLibraryQuery(['journalEntries', 'list', subject], (library) =>
+export function useSubjectJournalQuery(
+  subject: JournalSubject,
+  mergedIds: string[],
+): UseQueryResult<JournalEntry[]> {
+  return useLibraryQuery(['journalEntries', 'list', subject, mergedIds], (library) =>
     'workId' in subject
       ? listJournalEntriesByWork(library, subject.workId)
-      : listJournalEntriesByPlace(library, subject.placeId),
+      : listJournalEntriesByPlace(library, [subject.placeId, ...mergedIds]),
   );
 }
 

@@ -4,6 +4,7 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 
+import { listPlaceIds, type Place } from '../domain/catalogue/place';
 import type { WishlistItem } from '../domain/library/records';
 import {
   addWishlistItem,
@@ -20,10 +21,13 @@ export function useWishlistQuery(): UseInfiniteQueryResult<WishlistItem[]> {
   return usePagedLibraryQuery(['wishlistItems', 'list'], listWishlistItems);
 }
 
-export function useWishlistItemQuery(placeId: string): UseQueryResult<WishlistItem | null> {
-  return useLibraryQuery(['wishlistItems', 'record', placeId], (library) =>
-    getWishlistItem(library, placeId),
-  );
+/** Also finds an item that was saved under one of the place's merged ids. */
+export function useWishlistItemQuery(place: Place): UseQueryResult<WishlistItem | null> {
+  const placeIds = listPlaceIds(place);
+  return useLibraryQuery(['wishlistItems', 'record', placeIds], async (library) => {
+    const items = await Promise.all(placeIds.map((placeId) => getWishlistItem(library, placeId)));
+    return items.find((item) => item !== null) ?? null;
+  });
 }
 
 export function useAddToWishlistMutation(): UseMutationResult<void, Error, string> {

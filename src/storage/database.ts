@@ -24,14 +24,8 @@ const CONNECTION_PRAGMAS = ['busy_timeout = 5000', 'foreign_keys = ON', 'journal
 /** A second attempt distinguishes a transient I/O error from a full disk. */
 const SHARED_OPEN_ATTEMPT_COUNT = 2;
 
-function createDatabase(
-  connection: SqliteConnection,
-  transactionMode: 'DEFERRED' | 'IMMEDIATE',
-): Database {
-  // All callers share one connection. Without the mutex, a statement issued during another
-  // caller's transaction would read its uncommitted rows and be rolled back with it.
-  const mutex = new Mutex();
-  const executor: SqlExecutor = {
+export function createExecutor(connection: SqliteConnection): SqlExecutor {
+  return {
     async query<Row>(sql: string, parameters: SqlValue[] = []) {
       return (await connection.execute(sql, parameters)) as Row[];
     },
@@ -39,6 +33,16 @@ function createDatabase(
       await connection.execute(sql, parameters);
     },
   };
+}
+
+function createDatabase(
+  connection: SqliteConnection,
+  transactionMode: 'DEFERRED' | 'IMMEDIATE',
+): Database {
+  // All callers share one connection. Without the mutex, a statement issued during another
+  // caller's transaction would read its uncommitted rows and be rolled back with it.
+  const mutex = new Mutex();
+  const executor = createExecutor(connection);
 
   return {
     query: (sql, parameters) => mutex.runExclusive(() => executor.query(sql, parameters)),

@@ -6,7 +6,7 @@ import BetterSqlite from 'better-sqlite3';
 import { importBackup, readLibraryContent } from '../../src/storage/library/backup';
 import { addFavourite, isFavourite } from '../../src/storage/library/favouriteRepository';
 import { upsertJournalEntries } from '../../src/storage/library/journalRepository';
-import { getLibraryCounts } from '../../src/storage/library/librarySummary';
+import { getLibraryCounts, listSavedWorkIds } from '../../src/storage/library/librarySummary';
 import { getLibraryFileName } from '../../src/storage/library/opening/libraryFile';
 import { getRecoveryReport } from '../../src/storage/library/opening/recoveryReport';
 import { openLibrary } from '../../src/storage/library/openLibrary';
@@ -61,6 +61,13 @@ describe.each([
     executeSql(filePath, `PRAGMA user_version = ${version}`);
 
     expect(await readLibraryContent(await openLibrary(driver))).toEqual(VERSION_1_CONTENT);
+  });
+
+  it('lists no saved work of a lost collection', async () => {
+    const { driver, filePath } = await installLibrary();
+    corruptTable(filePath, 'collections');
+
+    expect(await listSavedWorkIds(await openLibrary(driver), 'collections')).toEqual([]);
   });
 
   it('loses only the day plans when their table is overwritten', async () => {

@@ -1,4 +1,3 @@
-import { serializeBackup } from '../../src/domain/library/backupFormat';
 import { importBackup } from '../../src/storage/library/backup';
 import { getLibraryCounts } from '../../src/storage/library/librarySummary';
 import {
@@ -9,10 +8,11 @@ import {
 } from '../builders/libraryBuilders';
 import { openTestLibrary } from '../database/openTestLibrary';
 import { buildPickedFile } from '../fakes/fakeBackupFiles';
+import { VERSION_2_BACKUP_TEXT } from '../fixtures/version-2/content';
 
 /** `npm run test:faults` sets the size to just below the limit, and the heap to 512 MB. */
 const FILE_BYTES = Number(process.env.BACKUP_MEGABYTES ?? 0.5) * 1_000_000;
-const EMPTY_BACKUP = serializeBackup(buildLibraryContent(), LATER_TIME);
+const EMPTY_BACKUP = { ...JSON.parse(VERSION_2_BACKUP_TEXT), library: buildLibraryContent() };
 
 function formatId(index: number) {
   return `id-${String(index).padStart(7, '0')}`;
@@ -40,7 +40,7 @@ it.each([
   async function readText() {
     const records = Array.from({ length }, (_, index) => buildRecord(formatId(index)));
     return JSON.stringify({
-      ...JSON.parse(EMPTY_BACKUP),
+      ...EMPTY_BACKUP,
       version,
       library: buildLibraryContent({ [section]: records }),
     });
@@ -55,7 +55,7 @@ it.each([
 
 it.each([
   ['a foreign file', '[]', 'unknownFormat'],
-  ['a backup', EMPTY_BACKUP, 'malformed'],
+  ['a backup', JSON.stringify(EMPTY_BACKUP), 'malformed'],
 ])('rejects %s that is filled with empty objects', async (_, template, reason) => {
   const text = template.replace('[]', `[${'{},'.repeat(FILE_BYTES / 3)}{}]`);
 

@@ -17,12 +17,18 @@ import { JournalEntryRow } from './JournalEntryRow';
 /** The section is not virtualized, so it mounts its rows in batches. */
 const ROW_BATCH_SIZE = 5;
 
+interface JournalSectionProps {
+  subject: JournalSubject;
+  /** The other ids of a place, to which older entries can refer. */
+  mergedIds?: string[];
+}
+
 /** The journal entries about one work or place, and a button that creates an entry. */
-export function JournalSection({ subject }: { subject: JournalSubject }): ReactNode {
+export function JournalSection({ subject, mergedIds = [] }: JournalSectionProps): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
   const openJournalEntry = useOpenJournalEntry();
-  const { data: entries = [], error } = useSubjectJournalQuery(subject);
+  const { data: entries = [], error } = useSubjectJournalQuery(subject, mergedIds);
   const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
 
   return (

@@ -9,9 +9,11 @@ import {
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
+import { VERSION_2_BACKUP_TEXT, VERSION_2_CONTENT } from '../../../test/fixtures/version-2/content';
 import { parseBackup, serializeBackup } from './backupFormat';
 
-const backup = JSON.parse(serializeBackup(VERSION_1_CONTENT, LATER_TIME));
+const version1Backup = JSON.parse(VERSION_1_BACKUP_TEXT);
+const backup = JSON.parse(VERSION_2_BACKUP_TEXT);
 
 function matchBackupError(reason: string) {
   return expect.objectContaining({ name: 'BackupError', reason });
@@ -26,8 +28,11 @@ describe('parseBackup', () => {
       'offsets without a colon',
       VERSION_1_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T10:00:00+0200'),
     ],
-    ['tab indentation', JSON.stringify(backup, null, '\t')],
-    ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backup).reverse()))],
+    ['tab indentation', JSON.stringify(version1Backup, null, '\t')],
+    [
+      'reordered keys',
+      JSON.stringify(Object.fromEntries(Object.entries(version1Backup).reverse())),
+    ],
   ])('reads a file with %s', async (_, text) => {
     expect(await parseBackup(text)).toEqual(VERSION_1_CONTENT);
   });
@@ -82,10 +87,18 @@ describe('parseBackup', () => {
 });
 
 describe('serializeBackup', () => {
-  it('measures the size limit in UTF-8 bytes', () => {
+  it('writes the JSON of the current format', async () => {
+    const text = await serializeBackup(VERSION_2_CONTENT, new Date(backup.exportedAt));
+
+    expect(JSON.parse(text)).toEqual(backup);
+  });
+
+  it('measures the size limit in UTF-8 bytes', async () => {
     const draftText = '€'.repeat(17_000_000);
     const content = buildLibraryContent({ journalEntries: [buildJournalEntry({ draftText })] });
 
-    expect(() => serializeBackup(content, LATER_TIME)).toThrow(matchBackupError('tooLarge'));
+    await expect(serializeBackup(content, LATER_TIME)).rejects.toThrow(
+      matchBackupError('tooLarge'),
+    );
   });
 });

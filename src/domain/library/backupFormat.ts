@@ -1,8 +1,9 @@
 import { type } from 'arktype';
 
 import type { ProgressListener } from '../progress';
+import { mapInTimeSlices, yieldToEventLoop } from '../time/mapInTimeSlices';
 import { BackupError } from './errors';
-import type { LibraryContent } from './libraryContent';
+import { LIBRARY_SECTIONS, type LibraryContent } from './libraryContent';
 import { MAX_BACKUP_MEGABYTES } from './limits';
 import { BACKUP_VERSION, upgradeBackup } from './upgradeBackup';
 import { validateContent } from './validateContent';
@@ -11,6 +12,7 @@ const FORMAT_NAME = 'swiss-art-museum-guide-backup';
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 /** A valid file has at most one object or array per 25 bytes. Millions more would fill the heap. */
 const MAX_BRACKET_COUNT = MAX_BACKUP_BYTES / 25;
+const BRACKET_LIMIT_DETAIL = `expected at most ${MAX_BRACKET_COUNT} opening brackets`;
 
 export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_BYTES) {
@@ -21,20 +23,21 @@ export function assertBackupSize(sizeBytes: number): void {
   }
 }
 
-function assertBracketCount(text: string): void {
+function exceedsBracketLimit(text: string): boolean {
   const openingBracket = /[[{]/g;
   for (let count = 1; openingBracket.test(text); count += 1) {
-    if (count > MAX_BRACKET_COUNT)
-      throw new BackupError('malformed', `expected at most ${MAX_BRACKET_COUNT} opening brackets`);
+    if (count > MAX_BRACKET_COUNT) return true;
   }
+  return false;
 }
 
 /** Rejects a foreign file without parsing it. */
-function parseJson(text: string): unknown {
+async function parseJson(text: string): Promise<unknown> {
   if (text.trim() === '') throw new BackupError('malformed', 'the file is empty');
   if (!text.includes(FORMAT_NAME))
     throw new BackupError('unknownFormat', `the file does not contain ${FORMAT_NAME}`);
-  assertBracketCount(text);
+  if (exceedsBracketLimit(text)) throw new BackupError('malformed', BRACKET_LIMIT_DETAIL);
+  await yieldToEventLoop();
   try {
     // `trimStart` also removes a byte order mark.
     return JSON.parse(text.trimStart());
@@ -51,7 +54,7 @@ export async function parseBackup(
   const formatSchema = type({ format: type.unit(FORMAT_NAME) });
   const headerSchema = type({ version: 'number.integer >= 1', 'library?': 'unknown' });
 
-  const json = parseJson(text);
+  const json = await parseJson(text);
   if (!formatSchema.allows(json))
     throw new BackupError('unknownFormat', `format must be ${FORMAT_NAME}`);
 
@@ -68,15 +71,31 @@ export async function parseBackup(
   return validateContent(header.library, onProgress);
 }
 
-/** Throws `BackupError` instead of returning a text that is too large to import. */
-export function serializeBackup(library: LibraryContent, exportedAt: Date): string {
-  const text = JSON.stringify({
-    format: FORMAT_NAME,
-    version: BACKUP_VERSION,
-    exportedAt,
-    library,
+/** Yields the file's JSON with at most one record in each chunk. */
+function* generateChunks(library: LibraryContent, exportedAt: Date): Generator<string> {
+  yield `{"format":"${FORMAT_NAME}","version":${BACKUP_VERSION},`;
+  yield `"exportedAt":"${exportedAt.toISOString()}","library":{`;
+  for (const [sectionIndex, section] of LIBRARY_SECTIONS.entries()) {
+    yield `${sectionIndex > 0 ? ',' : ''}"${section}":[`;
+    for (const [index, record] of library[section].entries()) {
+      yield `${index > 0 ? ',' : ''}${JSON.stringify(record)}`;
+    }
+    yield ']';
+  }
+  yield '}}';
+}
+
+/** Rejects with `BackupError` instead of returning a text that is too large to import. */
+export async function serializeBackup(library: LibraryContent, exportedAt: Date): Promise<string> {
+  const encoder = new TextEncoder();
+  let sizeBytes = 0;
+  const chunks = await mapInTimeSlices(generateChunks(library, exportedAt), (chunk) => {
+    sizeBytes += encoder.encode(chunk).length;
+    assertBackupSize(sizeBytes);
+    return chunk;
   });
-  assertBackupSize(new TextEncoder().encode(text).length);
-  assertBracketCount(text);
+  const text = chunks.join('');
+  await yieldToEventLoop();
+  if (exceedsBracketLimit(text)) throw new BackupError('tooLarge', BRACKET_LIMIT_DETAIL);
   return text;
 }

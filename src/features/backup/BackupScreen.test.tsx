@@ -4,15 +4,16 @@ import { buildWork } from '../../../test/builders/catalogueBuilders';
 import {
   buildCollection,
   buildJournalEntry,
-  buildLibraryContent,
   buildWorkIds,
   LATER_TIME,
 } from '../../../test/builders/libraryBuilders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
+import { buildPickedBackup, buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { pressControl, renderApp } from '../../../test/renderApp';
-import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
+import { parseBackup } from '../../domain/library/backupFormat';
+import { saveJournalDraft } from '../../storage/library/journalRepository';
+import { openLibrary } from '../../storage/library/openLibrary';
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -25,10 +26,6 @@ async function importFile(file = buildPickedFile(VERSION_1_BACKUP_TEXT)) {
   services.backupFiles.pickFile.mockResolvedValueOnce(file);
   await pressControl('Choose a backup file');
   await screen.findByText(/^Added: |^Updated: |Your library is (up to date|unchanged)/);
-}
-
-function buildBackup(sections) {
-  return buildPickedFile(serializeBackup(buildLibraryContent(sections), LATER_TIME));
 }
 
 describe('export', () => {
@@ -44,7 +41,9 @@ describe('export', () => {
 
   it('shows the progress of a large library', async () => {
     await importFile(
-      buildBackup({ journalEntries: buildWorkIds(400).map((id) => buildJournalEntry({ id })) }),
+      buildPickedBackup({
+        journalEntries: buildWorkIds(400).map((id) => buildJournalEntry({ id })),
+      }),
     );
     services.backupFiles.saveFile.mockReturnValue(new Promise(() => undefined));
 
@@ -68,6 +67,16 @@ describe('export', () => {
 
     await screen.findByRole('button', { name: 'Save to a folder', busy: false });
     expect(screen.queryByText(/^Saved as/)).toBeNull();
+  });
+
+  it('writes no file for a library past the size limit, and names the remedy', async () => {
+    const entry = buildJournalEntry({ text: '['.repeat(2_000_000) });
+    await saveJournalDraft(await openLibrary(services.sqliteDriver), entry, LATER_TIME);
+
+    await pressControl('Save to a folder');
+
+    expect(await screen.findByText(/too large .+ Delete entries/)).toBeOnTheScreen();
+    expect(services.backupFiles.saveFile).not.toHaveBeenCalled();
   });
 
   it('shows a failed write', async () => {
@@ -99,8 +108,8 @@ describe('import', () => {
   });
 
   it('leads to a journal entry whose two texts were kept', async () => {
-    await importFile(buildBackup({ journalEntries: [buildJournalEntry({ text: 'Mist' })] }));
-    await importFile(buildBackup({ journalEntries: [buildJournalEntry({ text: 'Snow' })] }));
+    await importFile(buildPickedBackup({ journalEntries: [buildJournalEntry({ text: 'Mist' })] }));
+    await importFile(buildPickedBackup({ journalEntries: [buildJournalEntry({ text: 'Snow' })] }));
 
     await pressControl(/^Journal: 1 May 2026, Both texts were kept/);
 
@@ -108,19 +117,23 @@ describe('import', () => {
   });
 
   it('quotes the name that it did not keep', async () => {
-    await importFile(buildBackup({ collections: [buildCollection({ name: 'Lakes' })] }));
+    await importFile(buildPickedBackup({ collections: [buildCollection({ name: 'Lakes' })] }));
 
-    await importFile(buildBackup({ collections: [buildCollection({ name: 'Rivers & <ponds>' })] }));
+    await importFile(
+      buildPickedBackup({ collections: [buildCollection({ name: 'Rivers & <ponds>' })] }),
+    );
 
     expect(await screen.findByText('Name not kept: “Rivers & <ponds>”')).toBeOnTheScreen();
   });
 
   it('reports the record that holds what exceeded a limit', async () => {
     await importFile(
-      buildBackup({ collections: [buildCollection({ workIds: buildWorkIds(500) })] }),
+      buildPickedBackup({ collections: [buildCollection({ workIds: buildWorkIds(500) })] }),
     );
 
-    await importFile(buildBackup({ collections: [buildCollection({ workIds: ['nb-901'] })] }));
+    await importFile(
+      buildPickedBackup({ collections: [buildCollection({ workIds: ['nb-901'] })] }),
+    );
 
     expect(
       await screen.findByLabelText(/^Collection: Lakes, New\. Holds what did not fit/),
@@ -131,7 +144,11 @@ describe('import', () => {
     await importFile();
 
     await waitFor(() =>
-      expect(services.imageStore.saveImage).toHaveBeenCalledWith('nb-2', expect.any(String), expect.anything()),
+      expect(services.imageStore.saveImage).toHaveBeenCalledWith(
+        'nb-2',
+        expect.any(String),
+        expect.anything(),
+      ),
     );
   });
 

@@ -162,6 +162,16 @@ describe('deleting a plan', () => {
     expect(calendar.getAllEvents()).toHaveLength(expectedEventCount);
   });
 
+  it('deletes events whose ids a backup has not restored', async () => {
+    const { calendar, library } = await renderDayPlan();
+    await exportToCalendar();
+    await library.execute('DELETE FROM stop_events');
+
+    await pressControl('Delete plan');
+
+    await waitFor(() => expect(calendar.getAllEvents()).toEqual([]));
+  });
+
   it('keeps the plan when its events cannot be deleted', async () => {
     const { calendar, library } = await renderDayPlan();
     await exportToCalendar();

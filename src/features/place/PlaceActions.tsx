@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Place } from '../../domain/catalogue/place';
 import { useStartPlaylist } from '../../hooks/useStartPlaylist';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
@@ -17,9 +17,9 @@ import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { IconButton } from '../../ui/controls/IconButton';
 
-function WishlistButton({ placeId }: { placeId: string }): ReactNode {
+function WishlistButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
-  const item = useWishlistItemQuery(placeId).data;
+  const item = useWishlistItemQuery(place).data;
   const { mutate: addToWishlist } = useAddToWishlistMutation();
   const removeFromWishlist = useWishlistRemoval();
 
@@ -28,12 +28,12 @@ function WishlistButton({ placeId }: { placeId: string }): ReactNode {
       label={t(item ? 'place.removeFromWishlist' : 'place.addToWishlist')}
       icon={Bookmark}
       isSelected={Boolean(item)}
-      onPress={() => (item ? removeFromWishlist(item) : addToWishlist(placeId))}
+      onPress={() => (item ? removeFromWishlist(item) : addToWishlist(place.id))}
     />
   );
 }
 
-export function PlaceActions({ place }: { place: PlaceSummary }): ReactNode {
+export function PlaceActions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device, logError } = useServices();
@@ -48,7 +48,7 @@ export function PlaceActions({ place }: { place: PlaceSummary }): ReactNode {
   return (
     <>
       <HeaderActions>
-        <WishlistButton placeId={place.id} />
+        <WishlistButton place={place} />
         <IconButton label={t('work.share')} icon={Share} onPress={sharePlace} />
       </HeaderActions>
       <ButtonRow>

@@ -9,10 +9,14 @@ import {
   buildPlace,
   buildWork,
 } from '../../../test/builders/catalogueBuilders';
+import { buildJournalEntry, buildWishlistItem } from '../../../test/builders/libraryBuilders';
 import { SAMPLE_DAILY_WORK } from '../../../test/builders/sampleCatalogue';
 import { getMapPlaceIds } from '../../../test/controls/mapControls';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { enterText, pressControl, renderApp } from '../../../test/renderApp';
+import { upsertJournalEntries } from '../../storage/library/journalRepository';
+import { openLibrary } from '../../storage/library/openLibrary';
+import { upsertWishlistItems } from '../../storage/library/wishlistRepository';
 
 async function renderPlace(placeFields = {}, catalogue = {}) {
   const place = buildPlace(placeFields);
@@ -363,4 +367,16 @@ describe('collection', () => {
 
     expect(await screen.findByText(/^9 works/)).toBeOnTheScreen();
   });
+});
+
+it('shows the wishlist note and the journal entry that were saved under a merged id', async () => {
+  const services = createFakeServices({ places: [buildPlace({ mergedIds: ['kgs-9'] })] });
+  const library = await openLibrary(services.sqliteDriver);
+  await upsertWishlistItems(library, [buildWishlistItem({ placeId: 'kgs-9', note: 'By boat' })]);
+  await upsertJournalEntries(library, [buildJournalEntry({ placeId: 'kgs-9', text: 'Mist' })]);
+
+  await renderApp({ services, link: 'place/kgs-1' });
+
+  expect(await screen.findByText('By boat')).toBeOnTheScreen();
+  expect(await screen.findByText('Mist')).toBeOnTheScreen();
 });

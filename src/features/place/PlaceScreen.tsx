@@ -47,7 +47,7 @@ function PlaceContent({ detail }: { detail: PlaceDetail }): ReactNode {
       <ToursSection place={place} />
       <NearbySection place={place} hasMap={picture !== undefined} />
       <WishlistNoteSection place={place} />
-      <JournalSection subject={{ placeId: place.id }} />
+      <JournalSection subject={{ placeId: place.id }} mergedIds={place.mergedIds} />
       <InventoryEntry place={place} />
     </ScrollScreen>
   );

@@ -2,17 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WishlistNoteSheet } from '../../components/place/WishlistNoteSheet';
-import type { PlaceSummary } from '../../domain/catalogue/place';
+import type { Place } from '../../domain/catalogue/place';
 import { useWishlistItemQuery } from '../../queries/wishlist';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 
 /** Renders nothing unless `place` is on the wishlist. */
-export function WishlistNoteSection({ place }: { place: PlaceSummary }): ReactNode {
+export function WishlistNoteSection({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const item = useWishlistItemQuery(place.id).data;
+  const item = useWishlistItemQuery(place).data;
   if (!item) return null;
   const hasNote = item.note !== '';
 

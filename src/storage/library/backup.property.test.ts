@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { libraryContentArbitrary } from '../../../test/builders/libraryArbitraries';
 import { LATER_TIME } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { parseBackup, serializeBackup } from '../../domain/library/backupFormat';
+import { buildPickedBackup } from '../../../test/fakes/fakeBackupFiles';
+import { parseBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
 import { exportBackup, importBackup } from './backup';
 
 function importContent(database: Database, content: LibraryContent) {
-  return importBackup(database, buildPickedFile(serializeBackup(content, LATER_TIME)));
+  return importBackup(database, buildPickedBackup(content));
 }
 
 /** Also checks every limit, because `parseBackup` validates the content. */

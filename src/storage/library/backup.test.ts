@@ -9,10 +9,9 @@ import {
 } from '../../../test/builders/libraryBuilders';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
 import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
+import { buildPickedBackup, buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { VERSION_1_BACKUP_TEXT, VERSION_1_CONTENT } from '../../../test/fixtures/version-1/content';
 import { VERSION_2_BACKUP_TEXT, VERSION_2_CONTENT } from '../../../test/fixtures/version-2/content';
-import { serializeBackup } from '../../domain/library/backupFormat';
 import type { LibraryContent } from '../../domain/library/libraryContent';
 import type { Database } from '../database';
 import { exportBackup, importBackup, readLibraryContent } from './backup';
@@ -29,8 +28,7 @@ beforeEach(async () => {
 const version1File = buildPickedFile(VERSION_1_BACKUP_TEXT);
 
 function importContent(sections: Partial<LibraryContent>) {
-  const text = serializeBackup(buildLibraryContent(sections), LATER_TIME);
-  return importBackup(database, buildPickedFile(text));
+  return importBackup(database, buildPickedBackup(sections));
 }
 
 function buildFavourites(count: number) {

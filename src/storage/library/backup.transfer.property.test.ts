@@ -7,8 +7,7 @@ import {
   TEXT_EDIT_MODES,
 } from '../../../test/builders/libraryEdits';
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
-import { buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
-import { serializeBackup } from '../../domain/library/backupFormat';
+import { buildPickedBackup, buildPickedFile } from '../../../test/fakes/fakeBackupFiles';
 import { CapacityError, TextLengthError } from '../../domain/library/errors';
 import type { Database } from '../database';
 import { exportBackup, importBackup, readLibraryContent } from './backup';
@@ -34,7 +33,7 @@ function ignoreLimitError(error: unknown) {
 
 async function openNearlyFullLibrary() {
   const database = await openTestLibrary();
-  await importBackup(database, buildPickedFile(serializeBackup(NEARLY_FULL_LIBRARY, LATER_TIME)));
+  await importBackup(database, buildPickedBackup(NEARLY_FULL_LIBRARY));
   return database;
 }
 

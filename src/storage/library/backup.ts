@@ -64,7 +64,7 @@ export async function exportBackup(
   );
   // The name includes the seconds, because iOS cannot create a file whose name is in use.
   const utcTime = now.toISOString().replace(/:|\.\d+/g, '');
-  return { name: `swiss-art-backup-${utcTime}.json`, text: serializeBackup(content, now) };
+  return { name: `swiss-art-backup-${utcTime}.json`, text: await serializeBackup(content, now) };
 }
 
 /** A function of its own, so that the file's text can be garbage-collected before the merge. */

@@ -113,7 +113,7 @@ describe('with several entries', () => {
   });
 
   it('lists the entries of a place', async () => {
-    expect(await listJournalEntriesByPlace(database, 'kgs-1')).toMatchObject([{ id: 'july' }]);
+    expect(await listJournalEntriesByPlace(database, ['kgs-1'])).toMatchObject([{ id: 'july' }]);
   });
 
   it('deletes one entry', async () => {

@@ -31,11 +31,15 @@ export function listJournalEntriesByWork(
   return database.query(`${SELECT_ENTRIES} WHERE work_id = ? ${NEWEST_FIRST}`, [workId]);
 }
 
+/** `placeIds` are the id and the merged ids of one place. */
 export function listJournalEntriesByPlace(
   database: SqlExecutor,
-  placeId: string,
+  placeIds: string[],
 ): Promise<JournalEntry[]> {
-  return database.query(`${SELECT_ENTRIES} WHERE place_id = ? ${NEWEST_FIRST}`, [placeId]);
+  return database.query(
+    `${SELECT_ENTRIES} WHERE place_id IN (SELECT value FROM json_each(?)) ${NEWEST_FIRST}`,
+    [JSON.stringify(placeIds)],
+  );
 }
 
 export async function getJournalEntry(

@@ -118,7 +118,10 @@ describe('a file of version 2', () => {
   it('opens with its drafts', async () => {
     const drafts = await getDraftsByKey(await openVersion2File());
 
-    expect(drafts.get('wishlistNote/kgs-1')).toEqual({ texts: { wishlistNote: 'By boat or' }, baseTexts: { wishlistNote: 'By boat' } });
+    expect(drafts.get('wishlistNote/kgs-1')).toEqual({
+      texts: { wishlistNote: 'By boat or' },
+      baseTexts: { wishlistNote: 'By boat' },
+    });
   });
 
   it('opens with its trash', async () => {

@@ -76,7 +76,9 @@ describe('journal entries', () => {
     ])('reports an older %s version as a second entry', async (_, local, imported) => {
       const { conflicts } = await mergeRecords('journalEntries', [local], [imported]);
 
-      expect(conflicts).toMatchObject([{ record: { ...older, id: 'entry-1~2' }, isOverflow: true }]);
+      expect(conflicts).toMatchObject([
+        { record: { ...older, id: 'entry-1~2' }, isOverflow: true },
+      ]);
     });
   });
 });

@@ -16,7 +16,9 @@ function selectEntryTexts(fullText: string, versions: EntryTexts[]): EntryTexts 
 }
 
 function hasLinksOf(entry: JournalEntry, { workId, placeId }: JournalEntry): boolean {
-  return (workId === null || workId === entry.workId) && (placeId === null || placeId === entry.placeId);
+  return (
+    (workId === null || workId === entry.workId) && (placeId === null || placeId === entry.placeId)
+  );
 }
 
 /** A version overflows whole when the result has no room for its text, its work or its place. */

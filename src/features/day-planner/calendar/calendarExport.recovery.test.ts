@@ -1,11 +1,12 @@
 import { createExportContext } from '../../../../test/builders/calendarExportContext';
 import { simulateFullDisk } from '../../../../test/database/simulateFullDisk';
+import { removeStop } from '../../../domain/library/planEdits';
 import {
   clearStopEventId,
   listDayPlans,
   setStopEventId,
 } from '../../../storage/library/dayPlanRepository';
-import { exportSelectedStops } from './calendarExport';
+import { deleteStopEvents, exportSelectedStops } from './calendarExport';
 
 const ALL_TITLES = ['Burg Eins', 'Burg Zwei', 'Burg Drei'];
 
@@ -139,15 +140,28 @@ describe('an export after a failure', () => {
   });
 });
 
-it('moves the events of a plan that was restored on another phone and postponed', async () => {
-  await exportPlan();
-  const [portablePlan] = await listDayPlans(context.library);
-  context = { ...(await createExportContext(portablePlan)), calendar: context.calendar };
-  await context.editPlan(() => ({ date: '2027-05-29' }));
+describe('a plan that was restored on another phone', () => {
+  beforeEach(async () => {
+    await exportPlan();
+    const [portablePlan] = await listDayPlans(context.library);
+    context = { ...(await createExportContext(portablePlan)), calendar: context.calendar };
+  });
 
-  await exportPlan();
+  it('moves its events when it is postponed', async () => {
+    await context.editPlan(() => ({ date: '2027-05-29' }));
 
-  expect(context.calendar.getEventTitles()).toEqual(ALL_TITLES);
+    await exportPlan();
+
+    expect(context.calendar.getEventTitles()).toEqual(ALL_TITLES);
+  });
+
+  it('finds the obsolete event of a removed stop', async () => {
+    await context.editPlan(removeStop('stop-2'));
+
+    await deleteStopEvents(context, 'plan-1', 'obsolete');
+
+    expect(context.calendar.getEventTitles()).toEqual(['Burg Eins', 'Burg Drei']);
+  });
 });
 
 it('creates each event once when two exports overlap', async () => {

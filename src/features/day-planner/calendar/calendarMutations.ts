@@ -6,7 +6,6 @@ import { useLibraryMutation } from '../../../queries/libraryQuery';
 import { useServices } from '../../../services/services';
 import { getDayPlan } from '../../../storage/library/dayPlanRepository';
 import { deleteStopEvents, exportSelectedStops, type ExportResult } from './calendarExport';
-import { listStoredEvents } from './stopEvents';
 
 /** `CalendarStatus` shows the error, with a link to the system settings where that helps. */
 const INLINE_ERROR_META = { suppressesErrorAlert: true };
@@ -53,7 +52,7 @@ export function useExportPlanMutation(
   );
 }
 
-/** Offers to delete the events of a plan that is about to be deleted, when it has any. */
+/** Offers to delete the events of a plan that is about to be deleted, when it has been exported. */
 export function useDeletePlanEventsMutation(
   planId: string,
   places: readonly Place[],
@@ -66,7 +65,8 @@ export function useDeletePlanEventsMutation(
     'dayPlans',
     async (library) => {
       const plan = await getDayPlan(library, planId);
-      if (!plan || listStoredEvents(plan).length === 0) return;
+      // A plan from a backup has export dates, but no event ids.
+      if (!plan || plan.eventSearchDates.length === 0) return;
       const isConfirmed = await confirmDeletion(t('dayPlanner.calendar.deleteAll'));
       if (isConfirmed) await deleteStopEvents({ calendar, library, places, t }, planId, 'all');
     },

@@ -13,6 +13,11 @@ export function buildEventMarker(planId: string, stopId: string): string {
   return `${MARKER_PREFIX}${planId}/${stopId}]`;
 }
 
+/** Returns the stop id in the marker of `planId`, or undefined when `notes` has none. */
+export function parseMarkerStopId(notes: string, planId: string): string | undefined {
+  return notes.split(`${MARKER_PREFIX}${planId}/`)[1]?.match(/^(.+?)]/)?.[1];
+}
+
 export function containsAnyMarker(text: string): boolean {
   return text.includes(MARKER_PREFIX);
 }

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Place } from '../../../domain/catalogue/place';
-import type { DayPlan, WrittenEvent } from '../../../domain/library/dayPlan';
+import type { DayPlan, StopEvent, WrittenEvent } from '../../../domain/library/dayPlan';
 import { buildSchedule, type ScheduledStop } from '../../../domain/planning/schedule';
 import { addDays, getZurichInstant } from '../../../domain/time/zurichTime';
 import type { CalendarEvent, CalendarService } from '../../../services/calendar';
@@ -12,6 +12,7 @@ import {
   buildEventMarker,
   compareFields,
   containsAnyMarker,
+  parseMarkerStopId,
   serializeEventInput,
 } from './eventContent';
 
@@ -26,19 +27,12 @@ export interface CalendarContext {
   t: TFunction;
 }
 
-interface StopReference {
-  stopId: string;
-  calendarEventId: string | null;
-  writtenEvent: WrittenEvent | null;
-}
-
-/** Lists the current stops, and the removed stops that have an event id. */
-function listStopReferences(plan: DayPlan): StopReference[] {
-  return [...plan.stops.map((stop) => ({ ...stop, stopId: stop.id })), ...plan.removedStopEvents];
-}
-
-export function listStoredEvents(plan: DayPlan): StopReference[] {
-  return listStopReferences(plan).filter(({ calendarEventId }) => calendarEventId !== null);
+/** Lists the event ids of the current and the removed stops. */
+export function listStoredEvents(plan: DayPlan): StopEvent[] {
+  const currentEvents = plan.stops.flatMap(({ id, calendarEventId, writtenEvent }) =>
+    calendarEventId === null ? [] : { stopId: id, calendarEventId, writtenEvent },
+  );
+  return [...currentEvents, ...plan.removedStopEvents];
 }
 
 /**
@@ -67,9 +61,9 @@ function matchesWrittenEvent(event: CalendarEvent, written: WrittenEvent): boole
 async function getVerifiedEvent(
   { calendar, places, t }: CalendarContext,
   plan: DayPlan,
-  { stopId, calendarEventId, writtenEvent }: StopReference,
+  { stopId, calendarEventId, writtenEvent }: StopEvent,
 ): Promise<CalendarEvent | null> {
-  const event = calendarEventId === null ? null : await calendar.getEvent(calendarEventId);
+  const event = await calendar.getEvent(calendarEventId);
   if (!event) return null;
   if (containsAnyMarker(event.notes)) {
     return event.notes.includes(buildEventMarker(plan.id, stopId)) ? event : null;
@@ -94,21 +88,23 @@ async function listCandidateEvents(
 
 /**
  * Returns the plan's existing events by stop id, and clears each stored id that has none. The
- * search by marker finds an event whose id was never stored, or was changed by a calendar sync.
+ * search by marker finds an event whose id was never stored, was changed by a calendar sync, or was
+ * not restored from a backup, even when its stop has been removed since.
  */
 export async function reconcileStopEvents(
   context: CalendarContext,
   plan: DayPlan,
 ): Promise<Map<string, CalendarEvent>> {
-  const candidateEvents = await listCandidateEvents(context.calendar, plan);
   const eventsByStopId = new Map<string, CalendarEvent>();
-  for (const reference of listStopReferences(plan)) {
-    const { stopId, calendarEventId } = reference;
-    const event =
-      (await getVerifiedEvent(context, plan, reference)) ??
-      candidateEvents.find(({ notes }) => notes.includes(buildEventMarker(plan.id, stopId)));
+  for (const event of await listCandidateEvents(context.calendar, plan)) {
+    const stopId = parseMarkerStopId(event.notes, plan.id);
+    if (stopId !== undefined && !eventsByStopId.has(stopId)) eventsByStopId.set(stopId, event);
+  }
+  for (const storedEvent of listStoredEvents(plan)) {
+    const { stopId } = storedEvent;
+    const event = await getVerifiedEvent(context, plan, storedEvent);
     if (event) eventsByStopId.set(stopId, event);
-    else if (calendarEventId !== null) await clearStopEventId(context.library, plan.id, stopId);
+    if (!eventsByStopId.has(stopId)) await clearStopEventId(context.library, plan.id, stopId);
   }
   return eventsByStopId;
 }

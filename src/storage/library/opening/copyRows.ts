@@ -99,9 +99,9 @@ export async function copyRows(
 ): Promise<RowCounts> {
   for (const statement of migrations.slice(0, version).flat()) await target.execute(statement);
   await target.execute(`PRAGMA user_version = ${version}`);
-  // A table with a foreign key follows the table that it refers to.
+  // A table with a foreign key follows the table that it refers to. Triggers fill `*_works`.
   const tables = await target.query<{ name: string }>(
-    `SELECT name FROM sqlite_schema WHERE type = 'table'
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB '*_works'
      ORDER BY EXISTS (SELECT 1 FROM pragma_foreign_key_list(name)), rowid`,
   );
 

@@ -1,7 +1,8 @@
 import { LibraryUnavailableError } from '../../../domain/library/errors';
 import type { SqliteConnection, SqliteDriver } from '../../../services/sqlite';
-import { openMemoryDatabase, openReadableConnection } from '../../database';
+import { createExecutor, openMemoryDatabase, openReadableConnection } from '../../database';
 import type { Migration } from '../migrations';
+import { getSetting, type SettingKey } from '../settingsRepository';
 import { queryUnlessCorrupt, readLeniently } from './lenientReads';
 
 export interface LibraryFile {
@@ -100,14 +101,28 @@ async function inspectFile(
   return { generation, version: validVersion, isCorrupt: true, connection };
 }
 
+async function getLatestGeneration(driver: SqliteDriver): Promise<number> {
+  let generation = 1;
+  while (await driver.hasDatabase(getLibraryFileName(generation + 1))) generation += 1;
+  return generation;
+}
+
+/**
+ * Reads a setting before `openLibrary`, without its `integrity_check`. It writes nothing, and
+ * `openLibrary` takes over its connection. Rejects when the file is new or cannot be read.
+ */
+export async function peekSetting(driver: SqliteDriver, key: SettingKey): Promise<string | null> {
+  const fileName = getLibraryFileName(await getLatestGeneration(driver));
+  const connection = await getConnection(driver, fileName);
+  return getSetting(createExecutor(connection), key);
+}
+
 /** Returns the latest generation. Rejects when its version is newer than `migrations`. */
 export async function inspectCurrentFile(
   driver: SqliteDriver,
   migrations: readonly Migration[],
 ): Promise<LibraryFile> {
-  let generation = 1;
-  while (await driver.hasDatabase(getLibraryFileName(generation + 1))) generation += 1;
-
+  const generation = await getLatestGeneration(driver);
   const file = await inspectFile(driver, generation, migrations);
   const isInterruptedRecovery = generation > 1 && file.version === 0;
   if (!isInterruptedRecovery) return file;
