@@ -14,3 +14,7 @@ export interface Playlist {
   /** True when `introduction` and the items' texts are the app's content, not the user's. */
   isModelWritten?: boolean;
 }
+
+export function buildWorkPlaylist(title: string, workIds: readonly string[]): Playlist {
+  return { title, items: workIds.map((id) => ({ kind: 'work', id })) };
+}

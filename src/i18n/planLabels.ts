@@ -18,6 +18,11 @@ export function formatZurichTime(instant: Date): string {
   return formatMinuteOfDay(getZurichMinuteOfDay(instant));
 }
 
+/** Returns, for example, `09:00–10:30`. */
+export function formatTimeSlot({ start, end }: ScheduledStop): string {
+  return `${formatZurichTime(start)}–${formatZurichTime(end)}`;
+}
+
 /** Names the next stop after `now`, or else the current one or the destination. */
 export function formatPlanProgress(schedule: Schedule, now: Date, t: TFunction): string {
   const remainingStops = schedule.stops.filter((stop) => stop.end > now && !isUnavailable(stop));

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { MS_PER_MINUTE } from '../../domain/time/zurichTime';
+import { MS_PER_MINUTE } from '../../domain/time/units';
 import { useServices } from '../../services/services';
 
 function subscribeToMinutes(listener: () => void): () => void {

@@ -1,3 +1,4 @@
+import { listPlaceIds, type Place } from './place';
 import type { BundledSnapshot } from './snapshot';
 import type { WorkDetail } from './work';
 
@@ -12,4 +13,13 @@ export function findBundledWork(
   workId: string,
 ): WorkDetail | undefined {
   return listBundledWorks(snapshot).find((work) => work.id === workId);
+}
+
+/** Returns the featured works of the institutions that `place` houses. */
+export function listFeaturedWorksByPlace(
+  { featuredWorks }: BundledWorkLists,
+  place: Place,
+): WorkDetail[] {
+  const placeIds = listPlaceIds(place);
+  return featuredWorks.filter((work) => placeIds.some((id) => id === work.institution?.placeId));
 }

@@ -133,7 +133,15 @@ export function listPlaceIds(place: Pick<Place, 'id' | 'mergedIds'>): string[] {
   return [place.id, ...place.mergedIds];
 }
 
+/** Unlike `isPlaceFromSource`, it also tests the merged ids. */
+export function hasSourceRecord(
+  place: Pick<Place, 'id' | 'mergedIds'>,
+  sourceId: PlaceSourceId | 'osm',
+): boolean {
+  return listPlaceIds(place).some((id) => isPlaceFromSource({ id }, sourceId));
+}
+
 /** Such a place's visitor information needs the credit "© OpenStreetMap contributors". */
 export function hasOpenStreetMapData(place: Pick<Place, 'id' | 'mergedIds'>): boolean {
-  return listPlaceIds(place).some((id) => isPlaceFromSource({ id }, 'osm'));
+  return hasSourceRecord(place, 'osm');
 }

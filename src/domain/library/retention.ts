@@ -1,9 +1,8 @@
+import { MS_PER_DAY } from '../time/units';
 import type { IsoTimestamp } from './records';
 
 /** How long a deleted journal entry and an abandoned draft are kept. */
 export const RETENTION_DAYS = 30;
-
-const MS_PER_DAY = 86_400_000;
 
 /** Returns the timestamp before which a deleted entry or a draft has expired. */
 export function getRetentionCutoff(now: Date): IsoTimestamp {

@@ -10,6 +10,9 @@ export const SWITZERLAND_CENTER: Coordinates = { lat: 46.81, lon: 8.225 };
 /** Both values hold at the latitude of Switzerland. */
 const KM_PER_DEGREE = { lat: 111, lon: 76 };
 
+/** Lower bounds in and around Switzerland. */
+const MIN_KM_PER_DEGREE = { lat: 111, lon: 74 };
+
 function getRange(values: number[], minSpan: number): [min: number, max: number] {
   const min = Math.min(...values);
   const max = Math.max(...values);
@@ -28,6 +31,13 @@ export function getBounds(points: readonly Coordinates[], minSpanKm: number): Bo
   const [west, east] = getRange(longitudes, minSpanKm / KM_PER_DEGREE.lon);
   const [south, north] = getRange(latitudes, minSpanKm / KM_PER_DEGREE.lat);
   return [west, south, east, north];
+}
+
+/** Returns bounds that contain every point within `radiusKm` of a point in or near Switzerland. */
+export function getRadiusBounds({ lat, lon }: Coordinates, radiusKm: number): Bounds {
+  const latDelta = radiusKm / MIN_KM_PER_DEGREE.lat;
+  const lonDelta = radiusKm / MIN_KM_PER_DEGREE.lon;
+  return [lon - lonDelta, lat - latDelta, lon + lonDelta, lat + latDelta];
 }
 
 /** Fractions of the visible width and height. A negative value moves west or south. */

@@ -1,12 +1,10 @@
 import type { PlaceSummary } from '../catalogue/place';
+import { getRadiusBounds } from '../map/bounds';
 import { getDistanceKm, type Coordinates } from '../map/coordinates';
 import { sortByDistance } from './placeOrder';
 
 const NEARBY_RADIUS_KM = 10;
 export const WIDENED_RADIUS_KM = 25;
-
-/** Lower bounds in and around Switzerland. */
-const MIN_KM_PER_DEGREE: Coordinates = { lat: 111, lon: 74 };
 
 interface NearbyPlaces {
   /** The nearest first. */
@@ -19,10 +17,7 @@ function findPlacesWithin(
   origin: Coordinates,
   radiusKm: number,
 ): NearbyPlaces {
-  const south = origin.lat - radiusKm / MIN_KM_PER_DEGREE.lat;
-  const north = origin.lat + radiusKm / MIN_KM_PER_DEGREE.lat;
-  const west = origin.lon - radiusKm / MIN_KM_PER_DEGREE.lon;
-  const east = origin.lon + radiusKm / MIN_KM_PER_DEGREE.lon;
+  const [west, south, east, north] = getRadiusBounds(origin, radiusKm);
   const matches = places
     // The bounding box excludes most places without trigonometry.
     .filter(({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east)

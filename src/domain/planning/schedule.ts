@@ -1,12 +1,12 @@
 import type { Place } from '../catalogue/place';
 import type { DayPlanInput, DayPlanStopInput } from '../library/dayPlan';
 import { getEndpointId } from '../library/planLegs';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import {
   countDaysBetween,
   getZurichDate,
   getZurichInstant,
   getZurichMinuteOfDay,
-  MS_PER_MINUTE,
   type IsoDate,
 } from '../time/zurichTime';
 import {
@@ -16,8 +16,6 @@ import {
   type ScheduledLeg,
   type Waypoint,
 } from './travel';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 interface ResolvedStop extends DayPlanStopInput {
   /** Null for a break, a custom stop and a place that is missing from the catalogue. */

@@ -1,4 +1,5 @@
 import { getDayHours, type OpeningHours, type OpenInterval } from '../catalogue/openingHours';
+import { MINUTES_PER_DAY } from '../time/units';
 import {
   addDays,
   getZurichDate,
@@ -7,8 +8,6 @@ import {
   type IsoDate,
 } from '../time/zurichTime';
 import type { ScheduledStop } from './schedule';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** `outsideHours` means that the place opens on the day, but not for the whole time slot. */
 export type StopHours =

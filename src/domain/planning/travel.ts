@@ -3,11 +3,11 @@ import type { TransportStop } from '../catalogue/transportStop';
 import type { Leg, LegDuration, PlanEndpoint } from '../library/dayPlan';
 import { isSameLeg } from '../library/planLegs';
 import { getDistanceKm, type Coordinates } from '../map/coordinates';
+import { MINUTES_PER_HOUR } from '../time/units';
 
 export const TRAVEL_SPEED_KMH = 40;
 const WALKING_SPEED_KMH = 4;
 const MAX_WALKING_DISTANCE_KM = 1.5;
-const MINUTES_PER_HOUR = 60;
 
 export interface Waypoint {
   name: string;

@@ -1,4 +1,5 @@
-import { MS_PER_MINUTE, type IsoDate } from './zurichTime';
+import { MS_PER_MINUTE } from './units';
+import type { IsoDate } from './zurichTime';
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function getDeviceDate(instant: Date): IsoDate {

@@ -1,4 +1,4 @@
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from './units';
 
 /** Formats a `minuteOfDay` from 0 to 1439 as `HH:MM`. */
 export function formatMinuteOfDay(minuteOfDay: number): string {

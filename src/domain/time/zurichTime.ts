@@ -1,12 +1,11 @@
 // Europe/Zurich time is computed arithmetically because `Intl` time zone output on Hermes differs
 // between iOS and Android.
 
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './units';
+
 /** A calendar date as `YYYY-MM-DD`. */
 export type IsoDate = string;
 
-export const MS_PER_MINUTE = 60_000;
-const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-const MS_PER_DAY = 24 * MS_PER_HOUR;
 const MARCH_INDEX = 2;
 const OCTOBER_INDEX = 9;
 

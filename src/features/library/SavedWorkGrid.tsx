@@ -6,6 +6,7 @@ import { PlayAllButton } from '../../components/PlayAllButton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { UnavailableRow } from '../../components/states/UnavailableRow';
 import { WorkCard } from '../../components/work/WorkCard';
+import { buildWorkPlaylist } from '../../domain/playlist';
 import { usePagedWorkReferences, type WorkReference } from '../../queries/workReferences';
 import { TextLink } from '../../ui/controls/TextLink';
 import { Sheet } from '../../ui/layout/Sheet';
@@ -58,7 +59,7 @@ export function SavedWorkGrid({
       )}
       {playlistTitle !== undefined && (
         <PlayAllButton
-          playlist={{ title: playlistTitle, items: workIds.map((id) => ({ kind: 'work', id })) }}
+          playlist={buildWorkPlaylist(playlistTitle, workIds)}
           variant="primary"
           style={styles.playButton}
         />

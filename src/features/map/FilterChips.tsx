@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { PLACE_CATEGORY_ICONS } from '../../components/place/placeCategoryIcons';
+import { moveMatchesToFront } from '../../domain/moveMatchesToFront';
 import type { Action } from '../../ui/controls/action';
 import { Chip } from '../../ui/controls/Chip';
 import { Icon } from '../../ui/Icon';
@@ -105,12 +106,10 @@ export function FilterChips({
       clearAction: clearAreaAction,
     });
   }
-  const activeChips = chips.filter((chip) => chip.isSelected);
-  const otherChips = chips.filter((chip) => !chip.isSelected);
 
   return (
     <HorizontalScroll ref={scrollRef}>
-      {[...activeChips, ...otherChips].map((chip) => (
+      {moveMatchesToFront(chips, (chip) => chip.isSelected).map((chip) => (
         <FilterChip key={chip.id} {...chip} />
       ))}
     </HorizontalScroll>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayAllButton } from '../../components/PlayAllButton';
-import { listPlaceIds, type Place } from '../../domain/catalogue/place';
+import { listFeaturedWorksByPlace } from '../../domain/catalogue/bundledWorks';
+import type { Place } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';
+import { buildWorkPlaylist } from '../../domain/playlist';
 import type { ResultPage } from '../../domain/search/workQuery';
 import { useServices } from '../../services/services';
 import { Section } from '../../ui/layout/Section';
@@ -18,12 +20,8 @@ import { WorkPreview } from './WorkPreview';
 function HighlightsGuide({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { featuredWorks } = useServices().snapshot;
-  const placeIds = listPlaceIds(place);
-  const items = featuredWorks
-    .filter(({ institution }) => placeIds.some((placeId) => placeId === institution?.placeId))
-    .map(({ id }) => ({ kind: 'work' as const, id }));
-  if (items.length === 0) return null;
+  const workIds = listFeaturedWorksByPlace(useServices().snapshot, place).map(({ id }) => id);
+  if (workIds.length === 0) return null;
 
   return (
     <View style={[styles.guide, { backgroundColor: palette.surface }]}>
@@ -31,9 +29,9 @@ function HighlightsGuide({ place }: { place: Place }): ReactNode {
         <Text variant="caption" colour="textSecondary">
           {t('place.audioGuide')}
         </Text>
-        <Text variant="heading">{t('place.highlightCount', { count: items.length })}</Text>
+        <Text variant="heading">{t('place.highlightCount', { count: workIds.length })}</Text>
       </View>
-      <PlayAllButton playlist={{ title: place.name, items }} />
+      <PlayAllButton playlist={buildWorkPlaylist(place.name, workIds)} />
     </View>
   );
 }

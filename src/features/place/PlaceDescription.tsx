@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { GuideTexts } from '../../domain/catalogue/guideTexts';
-import { listPlaceIds, type Place, type WikipediaSummary } from '../../domain/catalogue/place';
+import { findPlaceText, type PlaceText } from '../../domain/catalogue/guideTexts';
+import type { Place, WikipediaSummary } from '../../domain/catalogue/place';
 import { useOpenWebUrl } from '../../hooks/useOpenUrl';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
@@ -14,7 +14,7 @@ import { spacing } from '../../ui/tokens';
 import { CaptionLink } from './CaptionLink';
 
 /** Starts with the sentence that says what the place is, so that today's hours follow closely. */
-function GuideText({ sentences, historicalDictionaryId }: GuideTexts['places'][string]): ReactNode {
+function GuideText({ sentences, historicalDictionaryId }: PlaceText): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const openWebUrl = useOpenWebUrl();
@@ -64,7 +64,7 @@ function Summary({ text, articleTitle, articleUrl }: WikipediaSummary): ReactNod
 export function PlaceDescription({ place }: { place: Place }): ReactNode {
   const { data: texts, isPending } = useGuideTextsQuery();
   if (isPending) return null;
-  const [guideText] = listPlaceIds(place).flatMap((placeId) => texts?.places[placeId] ?? []);
+  const guideText = texts && findPlaceText(texts, place);
   if (guideText) return <GuideText {...guideText} />;
   return place.summary && <Summary {...place.summary} />;
 }

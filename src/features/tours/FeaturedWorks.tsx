@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WorkCarousel } from '../../components/work/WorkCarousel';
+import { listFeaturedWorksByPlace } from '../../domain/catalogue/bundledWorks';
+import type { Place } from '../../domain/catalogue/place';
 import { useServices } from '../../services/services';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
 const MAX_WORK_COUNT = 12;
 
-/** The featured paintings that the place holds. Renders nothing for a place without any. */
-export function FeaturedWorks({ placeId }: { placeId: string }): ReactNode {
+/** The featured paintings that `place` holds. Renders nothing for a place without any. */
+export function FeaturedWorks({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
-  const { featuredWorks } = useServices().snapshot;
-  const works = featuredWorks.filter((work) => work.institution?.placeId === placeId);
+  const works = listFeaturedWorksByPlace(useServices().snapshot, place);
   if (works.length === 0) return null;
 
   return (

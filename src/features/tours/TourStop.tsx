@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PlaceStop } from '../../domain/planning/schedule';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
-import { formatZurichTime } from '../../i18n/planLabels';
+import { formatTimeSlot } from '../../i18n/planLabels';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -27,9 +27,9 @@ export function TourStop({ stop, stopNumber, sentence, nextLegMin }: TourStopPro
   const { t } = useTranslation();
   const palette = usePalette();
   const openPlace = useOpenPlace();
-  const { place, start, end } = stop;
+  const { place } = stop;
   const subtitle = formatPlaceSubtitle(place, t);
-  const timeSlot = `${formatZurichTime(start)}–${formatZurichTime(end)}`;
+  const timeSlot = formatTimeSlot(stop);
 
   return (
     <View style={[styles.stop, { borderColor: palette.separator }]}>
@@ -53,7 +53,7 @@ export function TourStop({ stop, stopNumber, sentence, nextLegMin }: TourStopPro
       <Text variant="prose" selectable>
         {sentence}
       </Text>
-      <FeaturedWorks placeId={place.id} />
+      <FeaturedWorks place={place} />
       {nextLegMin !== undefined && (
         <Text variant="caption" colour="textSecondary">
           {t('tours.travel', { minutes: nextLegMin })}

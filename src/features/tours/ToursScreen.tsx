@@ -2,18 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
-import type { Tour } from '../../domain/catalogue/tour';
+import { moveMatchesToFront } from '../../domain/moveMatchesToFront';
 import { useToursQuery } from '../../queries/tours';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { TourCard } from './TourCard';
-
-function sortArtMuseumsFirst(tours: Tour[]): Tour[] {
-  return [
-    ...tours.filter((tour) => tour.theme === 'paintings'),
-    ...tours.filter((tour) => tour.theme !== 'paintings'),
-  ];
-}
 
 export function ToursScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +16,7 @@ export function ToursScreen(): ReactNode {
     <QueryContent query={toursQuery}>
       {(tours) => (
         <List
-          data={sortArtMuseumsFirst(tours)}
+          data={moveMatchesToFront(tours, (tour) => tour.theme === 'paintings')}
           keyExtractor={(tour) => tour.id}
           renderItem={({ item }) => <TourCard tour={item} />}
           ListHeaderComponent={

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { moveMatchesToFront } from '../../domain/moveMatchesToFront';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../useIsOnline';
 import { useSavedImages } from './savedImages';
@@ -16,7 +17,6 @@ export function useOfflineOrder<Item extends { id: string }>(works: Item[] | und
   const leadingWorkIds = useLeadingWorkIds();
   return useMemo(() => {
     const ids = new Set(leadingWorkIds);
-    const items = works ?? [];
-    return [...items.filter(({ id }) => ids.has(id)), ...items.filter(({ id }) => !ids.has(id))];
+    return moveMatchesToFront(works ?? [], ({ id }) => ids.has(id));
   }, [leadingWorkIds, works]);
 }

@@ -2,6 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findBundledWork } from '../../../domain/catalogue/bundledWorks';
 import type { PlaylistItem } from '../../../domain/playlist';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useDatabases } from '../../../queries/databases';
@@ -28,15 +29,12 @@ function useSubjectQuery(item: PlaylistItem | undefined): UseQueryResult<GuideSu
       return place && { kind, place };
     }
     // A bundled work is available before the import finishes.
-    const bundledWork = [...snapshot.dailyWorks, ...snapshot.featuredWorks].find(
-      (work) => work.id === id,
-    );
-    const work = bundledWork ?? (await getWork(await getCatalogue(), id));
+    const work = findBundledWork(snapshot, id) ?? (await getWork(await getCatalogue(), id));
     return work && { kind, work };
   }
 
   return useQuery({
-    queryKey: queryKeys.catalogue('guideSubject', item?.id),
+    queryKey: queryKeys.catalogue('guideSubject', item?.kind, item?.id),
     queryFn: item ? () => readSubject(item) : skipToken,
     // A run of cached missing records would be skipped in one render, past React's re-render limit.
     gcTime: 0,

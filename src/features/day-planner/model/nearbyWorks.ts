@@ -1,6 +1,7 @@
 import type { PlaceSummary } from '../../../domain/catalogue/place';
 import type { WorkSummary } from '../../../domain/catalogue/work';
 import { interleaveGroups } from '../../../domain/interleaveGroups';
+import { moveMatchesToFront } from '../../../domain/moveMatchesToFront';
 import { listPlaceIdsWithin } from '../../../storage/catalogue/places/nearbyPlaceIds';
 import { listWorksByPlaces } from '../../../storage/catalogue/workRepository';
 import type { SqlExecutor } from '../../../storage/database';
@@ -15,7 +16,7 @@ interface NearbyWorksOptions {
   bundledWorkIds: ReadonlySet<string>;
 }
 
-/** Takes one work for each stop in turn, so that a much-depicted stop does not fill the list. */
+/** Interleaves the works by stop, so that one stop cannot take all of `MAX_WORK_COUNT`. */
 export async function listNearbyWorks(
   catalogue: SqlExecutor,
   { stopPlaces, bundledWorkIds }: NearbyWorksOptions,
@@ -24,10 +25,7 @@ export async function listNearbyWorks(
   for (const stopPlace of stopPlaces) {
     const nearbyPlaceIds = await listPlaceIdsWithin(catalogue, stopPlace, NEARBY_RADIUS_KM);
     const works = await listWorksByPlaces(catalogue, nearbyPlaceIds);
-    const orderedWorks = [
-      ...works.filter((work) => bundledWorkIds.has(work.id)),
-      ...works.filter((work) => !bundledWorkIds.has(work.id)),
-    ];
+    const orderedWorks = moveMatchesToFront(works, (work) => bundledWorkIds.has(work.id));
     candidates.push(...orderedWorks.slice(0, MAX_WORK_COUNT).map((work) => ({ work, stopPlace })));
   }
 

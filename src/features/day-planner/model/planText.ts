@@ -11,7 +11,12 @@ import { hasHoursConflict } from '../../../domain/planning/stopHours';
 import type { ScheduledLeg } from '../../../domain/planning/travel';
 import { formatDate } from '../../../i18n/format';
 import { formatPlaceSubtitle } from '../../../i18n/placeLabels';
-import { formatPlanTitle, formatStopName, formatZurichTime } from '../../../i18n/planLabels';
+import {
+  formatPlanTitle,
+  formatStopName,
+  formatTimeSlot,
+  formatZurichTime,
+} from '../../../i18n/planLabels';
 import { buildWebMapUrl } from '../../../sources/directionsUrl';
 import { listLegLinks } from './legLinks';
 import { formatLeg, formatStopHours } from './timelineLabels';
@@ -38,7 +43,7 @@ export function formatPlanText(
 
   function formatStopParagraph(stop: ScheduledStop): string {
     return joinLines([
-      `${formatZurichTime(stop.start)}–${formatZurichTime(stop.end)} ${formatStopName(stop, t)}`,
+      `${formatTimeSlot(stop)} ${formatStopName(stop, t)}`,
       stop.place && formatPlaceSubtitle(stop.place, t),
       hasHoursConflict(stop) && formatStopHours(stop, language, t),
       stop.note,

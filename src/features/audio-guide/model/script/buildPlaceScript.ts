@@ -1,9 +1,5 @@
-import {
-  isPlaceFromSource,
-  listPlaceIds,
-  PLACE_SOURCE_IDS,
-  type Place,
-} from '../../../../domain/catalogue/place';
+import { findPlaceText } from '../../../../domain/catalogue/guideTexts';
+import { hasSourceRecord, PLACE_SOURCE_IDS, type Place } from '../../../../domain/catalogue/place';
 import { getRegionLanguage } from '../../../../domain/map/regionLanguage';
 import type { GuideScript } from '../guideScript';
 import { quoteName } from './catalogueSentences';
@@ -23,9 +19,9 @@ function describeLocation({ canton, municipality }: Place, { t }: ScriptContext)
 }
 
 function describeInventories(place: Place, { t }: ScriptContext): string[] {
-  return PLACE_SOURCE_IDS.filter((sourceId) =>
-    listPlaceIds(place).some((id) => isPlaceFromSource({ id }, sourceId)),
-  ).map((sourceId) => t(`audioGuide.script.inventories.${sourceId}`));
+  return PLACE_SOURCE_IDS.filter((sourceId) => hasSourceRecord(place, sourceId)).map((sourceId) =>
+    t(`audioGuide.script.inventories.${sourceId}`),
+  );
 }
 
 export function buildPlaceScript(
@@ -35,9 +31,7 @@ export function buildPlaceScript(
 ): GuideScript {
   const { language, texts, t } = context;
   const name = quoteName(place.name, getRegionLanguage(place.canton, place.lon));
-  const placeText = listPlaceIds(place)
-    .map((id) => texts.places[id])
-    .find(Boolean);
+  const placeText = findPlaceText(texts, place);
   const description = [...itemText, ...markModelWritten(placeText?.sentences ?? [], language)];
   return joinScriptParts(language, [
     ...introduction,
