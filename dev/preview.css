@@ -9,3 +9,13 @@
 [style*='touch-action: none']:has(> button:only-child) {
   touch-action: pan-y !important;
 }
+
+/* Draws the browser's focus ring around the whole search field instead of its inner input. */
+input[role='searchbox'] {
+  outline: none;
+}
+
+:has(> input[role='searchbox']:focus-visible) {
+  outline: auto;
+  outline-offset: -1px;
+}

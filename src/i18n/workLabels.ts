@@ -5,21 +5,22 @@ import type { WorkSummary } from '../domain/catalogue/work';
 import type { PartialDate, WorkDate } from '../domain/catalogue/workDate';
 import { WORK_SOURCES } from '../domain/catalogue/workSource';
 
-/** Keyed by the suffix that distinguishes relatives, as in `Gabriel Lory (père)`. */
-const GENERATION_KEYS: Record<string, 'elder' | 'younger' | 'father' | 'son'> = {
+/** Keyed by the suffix that distinguishes namesakes, as in `Gabriel Lory (père)`. */
+const NAME_SUFFIX_KEYS: Record<string, 'elder' | 'younger' | 'father' | 'son' | 'school'> = {
   'der Ältere': 'elder',
   'der Jüngere': 'younger',
   Vater: 'elder',
   Sohn: 'younger',
   père: 'father',
   fils: 'son',
+  Schule: 'school',
 };
 
-/** Translates the generation suffix of `name`: `Hans Holbein (the Younger)`. */
+/** Translates the suffix of `name`: `Hans Holbein (the Younger)`. */
 export function formatArtistName(name: string, t: TFunction): string {
   return name.replace(/\((.*?)\)/g, (match, suffix: string) => {
-    const key = GENERATION_KEYS[suffix];
-    return key ? `(${t(`artist.generations.${key}`)})` : match;
+    const key = NAME_SUFFIX_KEYS[suffix];
+    return key ? `(${t(`artist.nameSuffixes.${key}`)})` : match;
   });
 }
 

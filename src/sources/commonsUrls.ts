@@ -40,5 +40,5 @@ export function buildCommonsImageUrl(scan: CommonsScan, rendition: ImageRenditio
 }
 
 export function buildCommonsPageUrl(commonsFileName: string): string {
-  return `${COMMONS_ORIGIN}/wiki/File:${encodeURIComponent(commonsFileName)}`;
+  return `${COMMONS_ORIGIN}/wiki/File:${encodeURIComponent(commonsFileName.replaceAll(' ', '_'))}`;
 }

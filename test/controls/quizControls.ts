@@ -16,7 +16,10 @@ const GUIDE_TEXT = {
 const CORRECT_CANTON_LABEL = 'Bern';
 
 /** Ten daily works, `Testberg A` to `Testberg J`, that allow only questions of `questionType`. */
-export function createQuizServices(questionType = 'canton', { hasImages = true } = {}) {
+export function createQuizServices(
+  questionType = 'canton',
+  { hasImages = true, guideText = GUIDE_TEXT } = {},
+) {
   const works = [...'ABCDEFGHIJ'].map((letter, index) => {
     const fieldsByType = {
       artist: { artistIds: [ARTISTS[index % ARTISTS.length].id] },
@@ -31,7 +34,7 @@ export function createQuizServices(questionType = 'canton', { hasImages = true }
       ...fieldsByType[questionType],
     });
   });
-  const workTexts = Object.fromEntries(works.map((work) => [work.id, GUIDE_TEXT]));
+  const workTexts = Object.fromEntries(works.map((work) => [work.id, guideText]));
   const guideTexts = { en: { works: workTexts, artists: {}, places: {}, techniques: {} } };
   return createFakeServices({ works, artists: ARTISTS, guideTexts, hasImages });
 }

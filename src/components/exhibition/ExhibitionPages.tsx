@@ -5,12 +5,14 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { WorkSummary } from '../../domain/catalogue/work';
 import { useOpenWork } from '../../hooks/useOpenWork';
 import { formatHolderName } from '../../i18n/paintingLabels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { formatFullByline, formatWorkTitle } from '../../i18n/workLabels';
+import { useWorkQuery } from '../../queries/works';
 import { useServices } from '../../services/services';
 import { TextLink } from '../../ui/controls/TextLink';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { layout, spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import { UnavailableRow } from '../states/UnavailableRow';
 import { useImageAspectRatio } from '../work/useImageAspectRatio';
@@ -18,7 +20,12 @@ import { useImageLabel } from '../work/useImageLabel';
 import { WorkImage } from '../work/WorkImage';
 
 /** Of the window's height. Each leaves the text visible below a portrait-format work. */
-const MAX_IMAGE_HEIGHT_FRACTIONS = { cover: 0.3, withNote: 0.4, withoutNote: 0.55 };
+const MAX_IMAGE_HEIGHT_FRACTIONS = {
+  cover: 0.3,
+  compactCover: 0.2,
+  withNote: 0.4,
+  withoutNote: 0.55,
+};
 /** On a 320 pt window, a word of this length overflows a line of the larger title style. */
 const LONG_WORD_PATTERN = /\S{15}/;
 
@@ -68,16 +75,20 @@ export function TitlePage({
 }: TitlePageProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCompact = useWindowDimensions().height < layout.minRegularHeight;
+  const hasSmallTitle = isCompact || LONG_WORD_PATTERN.test(title);
   return (
     <Page>
-      {coverWork && <PageImage work={coverWork} size="cover" />}
+      {coverWork && <PageImage work={coverWork} size={isCompact ? 'compactCover' : 'cover'} />}
       <View style={[styles.rule, { borderColor: palette.textPrimary }]} />
-      <Text variant={LONG_WORD_PATTERN.test(title) ? 'title' : 'screenTitle'} role="heading">
+      <Text variant={hasSmallTitle ? 'title' : 'screenTitle'} role="heading">
         {title}
       </Text>
       <View>
-        <Text>{subtitle}</Text>
-        <Text colour="textSecondary">{t('common.workCount', { count: workCount })}</Text>
+        <Text>{t('common.workCount', { count: workCount })}</Text>
+        <Text variant="caption" colour="textSecondary">
+          {subtitle}
+        </Text>
       </View>
       {children}
     </Page>
@@ -101,6 +112,8 @@ export function WorkPage({ work, note }: { work: WorkSummary; note: string }): R
   const openWork = useOpenWork();
   const { institutions } = useServices().snapshot;
   const institution = institutions.find(({ id }) => id === work.institutionId) ?? null;
+  const language = useLanguage();
+  const subtitle = useWorkQuery(work.id).data?.labels?.[language];
   return (
     <Page>
       <PageImage work={work} size={note === '' ? 'withoutNote' : 'withNote'} />
@@ -108,6 +121,7 @@ export function WorkPage({ work, note }: { work: WorkSummary; note: string }): R
         <Text variant="heading" role="heading">
           {formatWorkTitle(work, t)}
         </Text>
+        {subtitle !== undefined && <Text colour="textSecondary">{subtitle}</Text>}
         <Text>{formatFullByline(work, t)}</Text>
         <Text variant="caption" colour="textSecondary">
           {formatHolderName({ ...work, institution }, t)}

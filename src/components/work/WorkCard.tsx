@@ -33,7 +33,7 @@ export const WorkCard = memo(function WorkCard({ work, caption }: WorkCardProps)
       <Text variant="captionStrong" numberOfLines={3}>
         {title}
       </Text>
-      <Text variant="caption" colour="textSecondary" numberOfLines={2}>
+      <Text variant="caption" colour="textSecondary" numberOfLines={3}>
         {subtitle}
       </Text>
     </Touchable>

@@ -7,27 +7,23 @@ import type { Artist } from '../../domain/catalogue/artist';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useGuideTextsQuery } from '../../queries/snapshotFiles';
 import { buildSikartUrl } from '../../sources/recordUrls';
+import { Section } from '../../ui/layout/Section';
 import { FieldRow } from '../../ui/lists/FieldRow';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/tokens';
 
-export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
+function RecordedFacts({ artist }: { artist: Artist }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const guideSentences = useGuideTextsQuery().data?.artists[artist.id];
-  const { sikartId } = artist;
-
+  const { bio, places, sikartId } = artist;
   return (
-    <View style={styles.profile}>
-      {artist.bio === '' && !guideSentences && (
-        <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
-      )}
-      {artist.bio !== '' && (
+    <>
+      {bio !== '' && (
         <Text variant="prose" selectable>
-          {artist.bio}
+          {bio}
         </Text>
       )}
-      <FieldRow label={t('artist.places')} value={artist.places.join(', ')} />
+      <FieldRow label={t('artist.places')} value={places.join(', ')} />
       {sikartId !== null && (
         <FieldRow
           label={t('vocabulary.fields.source')}
@@ -35,7 +31,27 @@ export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
           onPress={() => openUrl(buildSikartUrl(sikartId))}
         />
       )}
-      <ModelWrittenSection title={t('artist.inBrief')} text={guideSentences?.join(' ')} />
+    </>
+  );
+}
+
+/** The introduction, which is in the app's language, precedes the lexicon's entry. */
+export function ArtistProfile({ artist }: { artist: Artist }): ReactNode {
+  const { t } = useTranslation();
+  const introduction = useGuideTextsQuery().data?.artists[artist.id]?.join(' ');
+  const facts = <RecordedFacts artist={artist} />;
+
+  return (
+    <View style={styles.profile}>
+      {artist.bio === '' && !introduction && (
+        <FieldRow label={t('artist.biography')} value={t('common.notRecorded')} />
+      )}
+      <ModelWrittenSection title={t('artist.inBrief')} text={introduction} />
+      {artist.bio !== '' && introduction ? (
+        <Section title={t('artist.lexiconEntry')}>{facts}</Section>
+      ) : (
+        facts
+      )}
     </View>
   );
 }

@@ -75,6 +75,17 @@ describe('Artist with works', () => {
     expect(await screen.findByRole('button', { name: 'Wald, 1905' })).toBeOnTheScreen();
   });
 
+  it('begins with a row of works when none of many is bundled', async () => {
+    await renderWorks([
+      { title: 'Wald', date: { year: 1890 } },
+      ...Array(23).fill({ date: { year: 1905 } }),
+    ]);
+
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: 'Wald, 1890' })).toHaveLength(2),
+    );
+  });
+
   it('groups many works by decade', async () => {
     await renderWorks(Array(24).fill({ date: { year: 1905 } }));
 

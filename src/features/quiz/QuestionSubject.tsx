@@ -27,6 +27,8 @@ export function QuestionSubject({
   const aspectRatio = useImageAspectRatio(work);
   // The later sentences of a description can name the place.
   const firstSentence = useGuideTextsQuery().data?.works[work.id]?.description[0];
+  const cantonName = work.canton && t(`vocabulary.cantons.${work.canton}`);
+  const description = cantonName && firstSentence?.includes(cantonName) ? undefined : firstSentence;
 
   if (!(work.id in snapshot.images)) {
     return (
@@ -46,7 +48,7 @@ export function QuestionSubject({
       <WorkImage
         work={work}
         rendition="display"
-        accessibilityLabel={firstSentence ?? t('quiz.image')}
+        accessibilityLabel={description ?? t('quiz.image')}
         style={{ aspectRatio, width }}
       />
       {type !== 'canton' && (

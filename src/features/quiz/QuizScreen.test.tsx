@@ -43,6 +43,15 @@ describe('Quiz question', () => {
     expect(screen.queryByLabelText(/Testberg/)).toBeNull();
   });
 
+  it('hides a description that names the canton from screen readers', async () => {
+    const guideText = { description: ['Bern lies above a river.'], lookingPrompt: '' };
+    await renderQuiz(createQuizServices('canton', { guideText }));
+
+    await waitForPressGuard();
+
+    expect(screen.getByLabelText('The picture for this question')).toBeOnTheScreen();
+  });
+
   it('reveals the title when a canton question is answered', async () => {
     await renderQuiz();
 

@@ -36,8 +36,9 @@ function DimensionsRow({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { scanWidth: width, scanHeight: height } = work;
-  const lines = [formatDimensions(work, language) || t('common.notRecorded')];
-  if (width && height) lines.push(t('work.scanSize', { width, height }));
+  const dimensions = formatDimensions(work, language);
+  const lines = [dimensions || t('common.notRecorded')];
+  if (!dimensions && width && height) lines.push(t('work.scanSize', { width, height }));
   return <FieldRow label={t('vocabulary.fields.dimensions')} value={lines.join('\n')} />;
 }
 

@@ -13,6 +13,7 @@ import { OptionRow } from '../../../ui/lists/OptionRow';
 import { ResultSummary } from '../../../ui/lists/ResultSummary';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useIsTextLarge } from '../../../ui/useIsTextLarge';
 
 /** `stored` begins with the works whose images are on the phone. */
 export type ListOrder = WorkOrder | 'stored';
@@ -78,12 +79,15 @@ export function WorkListSummary<Order extends ListOrder>({
   ...sortProps
 }: SortButtonProps<Order> & { page: ResultPage<WorkSummary> }): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <ResultSummary
-        countLabel={t('common.workCount', { count: totalCount })}
-        correctedText={correctedText}
-      />
+      <View style={[styles.summary, isTextLarge && styles.fullWidth]}>
+        <ResultSummary
+          countLabel={t('common.workCount', { count: totalCount })}
+          correctedText={correctedText}
+        />
+      </View>
       {totalCount > 1 && <SortButton {...sortProps} />}
     </View>
   );
@@ -96,7 +100,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    paddingTop: spacing.xxs,
   },
+  summary: { flexBasis: '30%', flexGrow: 1 },
+  fullWidth: { flexBasis: '100%' },
   // The padding aligns the label with the text of `ResultSummary`.
   button: {
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +61,7 @@ function ExhibitionEditor({ exhibition }: { exhibition: Exhibition }): ReactNode
       <ButtonRow>
         <Button
           label={t('exhibitions.preview')}
-          icon={Play}
+          icon={Eye}
           variant="primary"
           onPress={() => navigation.navigate('ExhibitionPreview', { exhibitionId: id })}
         />

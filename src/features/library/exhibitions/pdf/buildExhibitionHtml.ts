@@ -39,7 +39,7 @@ function formatRights(work: WorkDetail, t: TFunction): string {
   return t('exhibitions.pdf.rights', { rights: parts.filter(Boolean).join(' · ') });
 }
 
-function buildSection(entry: PdfEntry, index: number, t: TFunction): string {
+function buildSection(entry: PdfEntry, index: number, language: Language, t: TFunction): string {
   const { work, imageUri, note } = entry;
   const title = escapeHtml(formatEntryTitle(entry, t));
   const picture = imageUri
@@ -49,6 +49,7 @@ function buildSection(entry: PdfEntry, index: number, t: TFunction): string {
   ${picture}
   <div class="texts">
     <h2>${index + 1}. ${title}</h2>
+    ${buildParagraph('byline', work?.labels?.[language] ?? '')}
     ${work ? buildParagraph('byline', formatFullByline(work, t)) : ''}
     ${buildParagraph('prose', note)}
     ${work ? buildParagraph('caption', formatCitation(work, t)) : ''}
@@ -77,7 +78,7 @@ export function buildExhibitionHtml(
   ${buildParagraph('byline', t('common.workCount', { count: entries.length }))}
   ${buildParagraph('prose', intro)}
 </header>
-${entries.map((entry, index) => buildSection(entry, index, t)).join('\n')}
+${entries.map((entry, index) => buildSection(entry, index, language, t)).join('\n')}
 </body>
 </html>`;
 }
