@@ -37,7 +37,7 @@ it('lists the featured works of a museum first', async () => {
 
 it.each([
   [true, 'Highlights first'],
-  [false, 'Stored images first'],
+  [false, 'Offline images first'],
 ])('with isOnline %s, changes the order from "%s" to the date', async (isOnline, defaultOrder) => {
   onlineManager.setOnline(isOnline);
   await renderMuseumWorks();
