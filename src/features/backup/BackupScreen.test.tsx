@@ -79,6 +79,15 @@ describe('export', () => {
     expect(services.backupFiles.saveFile).not.toHaveBeenCalled();
   });
 
+  it('names an invalid record as the cause of a failure', async () => {
+    const library = await openLibrary(services.sqliteDriver);
+    await library.execute("INSERT INTO favourites VALUES ('nb-1', 'today')");
+
+    await pressControl('Save to a folder');
+
+    expect(await screen.findByText(/entry in your library is damaged/)).toBeOnTheScreen();
+  });
+
   it('shows a failed write', async () => {
     services.backupFiles.saveFile.mockRejectedValue(new Error('No space left on device'));
 

@@ -10,10 +10,10 @@ const SIZE_LIMIT = { maxMegabytes: MAX_BACKUP_MEGABYTES };
 
 export function getExportErrorMessage(error: Error, t: TFunction): string {
   if (error instanceof LibraryUnavailableError) return getErrorMessage(error, 'load', t);
-  const isTooLarge = error instanceof BackupError && error.reason === 'tooLarge';
-  return isTooLarge
+  if (!(error instanceof BackupError)) return t('backup.export.errors.failed');
+  return error.reason === 'tooLarge'
     ? t('backup.export.errors.tooLarge', SIZE_LIMIT)
-    : t('backup.export.errors.failed');
+    : t('backup.export.errors.malformed');
 }
 
 export function getImportErrorMessage(error: Error, t: TFunction): string {
