@@ -2,7 +2,6 @@ import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../src/domain/catalogue/place';
-import { serializeBackup } from '../../src/domain/library/backupFormat';
 import type { Databases } from '../../src/queries/databases';
 import { openCatalogue } from '../../src/storage/catalogue/openCatalogue';
 import { refreshPlaces } from '../../src/storage/catalogue/places/placeRefresh';
@@ -31,11 +30,10 @@ import {
   buildDayPlan,
   buildExhibition,
   buildJournalEntry,
-  buildLibraryContent,
   LATER_TIME,
 } from '../builders/libraryBuilders';
 import { corruptTable } from '../database/corruptTable';
-import { buildPickedFile } from '../fakes/fakeBackupFiles';
+import { buildPickedBackup } from '../fakes/fakeBackupFiles';
 import { createFakePlacesSource } from '../fakes/fakePlacesSource';
 import { buildRecords, createVersionedSnapshot, type Scenario } from './scenario';
 
@@ -92,14 +90,14 @@ async function refreshSource({ getCatalogue }: Databases, sourceId: PlaceSourceI
 
 async function importLargeBackup({ getLibrary }: Databases) {
   const createdAt = LATER_TIME.toISOString();
-  const content = buildLibraryContent({
+  const file = buildPickedBackup({
     favourites: buildRecords((index) => ({ workId: `nb-${index}`, createdAt })),
     collections: buildRecords((index) => buildCollection({ id: `collection-${index}` })),
     exhibitions: buildRecords((index) => buildExhibition({ id: `exhibition-${index}` })),
     journalEntries: buildRecords((index) => buildJournalEntry({ id: `entry-${index}` })),
     dayPlans: buildRecords((index) => buildDayPlan({ id: `plan-${index}` })),
   });
-  await importBackup(await getLibrary(), buildPickedFile(serializeBackup(content, LATER_TIME)));
+  await importBackup(await getLibrary(), file);
 }
 
 export const APP_SCENARIOS: Record<string, Scenario> = {
