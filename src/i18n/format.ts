@@ -14,6 +14,10 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+// Creating a formatter takes much longer than using it.
+const dateFormats: Record<string, Intl.DateTimeFormat> = {};
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
 /** Returns the locale that formats `language` with Swiss date and number conventions. */
 export function getSwissLocale(language: Language): string {
   return `${language}-CH`;
@@ -26,11 +30,14 @@ export function formatDate(
 ): string {
   // An ISO date parses as midnight UTC, which is the previous day in a western time zone.
   const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
-  return new Date(date).toLocaleDateString(getSwissLocale(language), options);
+  const cacheKey = `${language}/${style}`;
+  dateFormats[cacheKey] ??= new Intl.DateTimeFormat(getSwissLocale(language), options);
+  return dateFormats[cacheKey].format(new Date(date));
 }
 
 export function formatNumber(value: number, language: Language): string {
-  return value.toLocaleString(getSwissLocale(language));
+  numberFormats[language] ??= new Intl.NumberFormat(getSwissLocale(language));
+  return numberFormats[language].format(value);
 }
 
 /** Returns `items` in the alphabetical order of their labels in `language`. */

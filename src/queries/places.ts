@@ -19,10 +19,17 @@ export function useAllPlacesQuery(): UseQueryResult<PlaceSummary[]> {
   return useCatalogueQuery(['allPlaces'], listPlaces);
 }
 
+interface OpenPlaces {
+  /** Null until a date has been given and has loaded. */
+  openPlaceIds: string[] | null;
+}
+
 /** Omits the places whose hours on `date` are unknown. */
-export function useOpenPlaceIdsQuery(date: IsoDate): UseQueryResult<string[]> {
-  return useCatalogueQuery(['openPlaceIds', date], (catalogue) =>
-    listOpenPlaceIds(catalogue, date),
+export function useOpenPlaceIdsQuery(date: IsoDate | null): UseQueryResult<OpenPlaces> {
+  return useCatalogueQuery<OpenPlaces>(
+    ['openPlaceIds', date],
+    async (catalogue) => ({ openPlaceIds: date ? await listOpenPlaceIds(catalogue, date) : null }),
+    { placeholderData: keepPreviousData },
   );
 }
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Palette } from './tokens';
@@ -12,8 +12,11 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-/** A decorative icon. The control that contains it supplies the accessibility label. */
-export function Icon({
+/**
+ * A decorative icon. The control that contains it supplies the accessibility label. Memoized,
+ * because each shape of the glyph is a component.
+ */
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 24,
   colour = 'textPrimary',
@@ -25,4 +28,4 @@ export function Icon({
       <Glyph size={size} color={stroke} fill={isFilled ? stroke : 'none'} strokeWidth={1.75} />
     </View>
   );
-}
+});

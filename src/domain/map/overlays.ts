@@ -4,7 +4,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-react-native';
-import type { Feature, FeatureCollection } from 'geojson';
+import type { Feature, FeatureCollection, Position } from 'geojson';
 
 import type { PlaceSummary } from '../catalogue/place';
 import type { Coordinates } from './coordinates';
@@ -108,15 +108,16 @@ export function buildPinOverlay(places: readonly PlaceSummary[]): MapOverlay {
 /** One dot for each place, at the zoom levels where nearly every pin is inside a cluster. */
 export function buildDotOverlay(places: readonly PlaceSummary[]): MapOverlay {
   const source = 'dots';
-  // The map receives its data as JSON text, which one feature for each category keeps short.
-  const categories = new Set(places.map((place) => place.category));
-  const dots = [...categories].map((category): Feature => {
-    const coordinates = places
-      .filter((place) => place.category === category)
-      .map(({ lon, lat }) => [lon, lat]);
-    const properties = { colour: CATEGORY_COLOURS[category] };
-    return { type: 'Feature', geometry: { type: 'MultiPoint', coordinates }, properties };
-  });
+  const positionsByColour: Record<string, Position[]> = {};
+  for (const { category, lon, lat } of places) {
+    (positionsByColour[CATEGORY_COLOURS[category]] ??= []).push([lon, lat]);
+  }
+  // The map receives its data as JSON text, which one feature for each colour keeps short.
+  const dots = Object.entries(positionsByColour).map(([colour, coordinates]): Feature => ({
+    type: 'Feature',
+    geometry: { type: 'MultiPoint', coordinates },
+    properties: { colour },
+  }));
   const paint: CircleLayerSpecification['paint'] = {
     'circle-color': ['get', 'colour'],
     'circle-radius': 2,

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScheduledStop } from '../../domain/planning/schedule';
@@ -9,7 +9,11 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { formatStopHours } from './model/timelineLabels';
 import { StatusLine } from './StatusLine';
 
-export function StopHoursLine({ stop }: { stop: ScheduledStop }): ReactNode {
+export const StopHoursLine = memo(function StopHoursLine({
+  stop,
+}: {
+  stop: ScheduledStop;
+}): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   if (!stop.place) return null;
@@ -24,4 +28,4 @@ export function StopHoursLine({ stop }: { stop: ScheduledStop }): ReactNode {
       isWarning={hasConflict}
     />
   );
-}
+});

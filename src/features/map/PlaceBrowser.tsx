@@ -29,7 +29,8 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const { viewMode, setViewMode, areTilesAvailable } = useViewMode(text.trim());
   const searchQuery = usePlaceSearchQuery(text);
-  const openPlaceIdsQuery = useOpenPlaceIdsQuery(useZurichDate());
+  const today = useZurichDate();
+  const openPlaceIdsQuery = useOpenPlaceIdsQuery(filters.isOpenToday ? today : null);
 
   function showAreaResults(area: Area): void {
     setText('');
@@ -76,7 +77,7 @@ export function PlaceBrowser({ allPlaces }: { allPlaces: PlaceSummary[] }): Reac
       <QueryContent query={searchQuery}>
         {(searchResult) => (
           <QueryContent query={openPlaceIdsQuery}>
-            {(openPlaceIds) => (
+            {({ openPlaceIds }) => (
               <PlaceResultsView
                 allPlaces={allPlaces}
                 openPlaceIds={openPlaceIds}

@@ -6,6 +6,7 @@ import type { PlaceSearchResult } from '../../storage/catalogue/search/searchPla
 import {
   filterByArea,
   filterPlaces,
+  listMatches,
   type FilteredPlaces,
   type PlaceFilters,
 } from './model/placeFilters';
@@ -14,7 +15,7 @@ const MIN_SPAN_KM = 1;
 
 export interface PlaceResultInputs {
   allPlaces: PlaceSummary[];
-  openPlaceIds: string[];
+  openPlaceIds: string[] | null;
   searchResult: PlaceSearchResult;
   filters: PlaceFilters;
 }
@@ -28,18 +29,12 @@ export interface PlaceResults extends FilteredPlaces, Pick<PlaceSearchResult, 'c
 export function usePlaceResults({
   allPlaces,
   openPlaceIds,
-  searchResult: { placeIds, correctedText },
+  searchResult,
   filters,
 }: PlaceResultInputs): PlaceResults {
   const { area } = filters;
-  const placesById = useMemo(
-    () => new Map(allPlaces.map((place) => [place.id, place])),
-    [allPlaces],
-  );
-  const matches = useMemo(
-    () => placeIds.map((placeId) => placesById.get(placeId)).filter((place) => place !== undefined),
-    [placeIds, placesById],
-  );
+  const { correctedText } = searchResult;
+  const matches = useMemo(() => listMatches(allPlaces, searchResult), [allPlaces, searchResult]);
 
   // Independent of the other filters, so that selecting one does not move the camera.
   const areaBounds = useMemo(

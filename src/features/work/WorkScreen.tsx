@@ -41,19 +41,25 @@ function ZoomEntryImage({ work }: { work: WorkDetail }): ReactNode {
   );
 }
 
-function WorkContent({ work }: { work: WorkDetail }): ReactNode {
-  const { t } = useTranslation();
-  const imageDescription = useImageDescription(work.id);
-  const significance = useGuideTextsQuery().data?.works[work.id]?.significance;
+/** A component, so that the mutation's status changes do not render the whole screen again. */
+function ViewRecorder({ workId }: { workId: string }): null {
   const { mutate: recordView } = useRecordViewMutation();
   const isRestored = useIsScreenRestored();
   // On the first mount, not on focus: going back through several works would reverse their order.
   useEffect(() => {
-    if (!isRestored) recordView(work.id);
-  }, [isRestored, recordView, work.id]);
+    if (!isRestored) recordView(workId);
+  }, [isRestored, recordView, workId]);
+  return null;
+}
+
+function WorkContent({ work }: { work: WorkDetail }): ReactNode {
+  const { t } = useTranslation();
+  const imageDescription = useImageDescription(work.id);
+  const significance = useGuideTextsQuery().data?.works[work.id]?.significance;
 
   return (
     <ScrollScreen>
+      <ViewRecorder workId={work.id} />
       <WorkActions work={work} />
       <ZoomEntryImage work={work} />
       <WorkHeading work={work} />

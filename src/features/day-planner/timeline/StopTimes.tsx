@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,11 @@ interface StopTimesProps {
   isInline: boolean;
 }
 
-export function StopTimes({ stop, planDate, isInline }: StopTimesProps): ReactNode {
+export const StopTimes = memo(function StopTimes({
+  stop,
+  planDate,
+  isInline,
+}: StopTimesProps): ReactNode {
   const { t } = useTranslation();
   const startTime = formatZurichTime(stop.start);
   const endTime = formatZurichTime(stop.end);
@@ -39,7 +43,7 @@ export function StopTimes({ stop, planDate, isInline }: StopTimesProps): ReactNo
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   times: { paddingTop: spacing.sm },

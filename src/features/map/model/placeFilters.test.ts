@@ -1,5 +1,5 @@
 import { buildPlace } from '../../../../test/builders/catalogueBuilders';
-import { EMPTY_FILTERS, filterPlaces } from './placeFilters';
+import { EMPTY_FILTERS, filterPlaces, listMatches } from './placeFilters';
 
 /** The gallery is 16 km north of the others. */
 const PLACES = [
@@ -8,6 +8,16 @@ const PLACES = [
   buildPlace({ id: 'gallery', category: 'museum', isArtMuseum: true, lat: 46.9 }),
 ];
 const OPEN_PLACE_IDS = ['gallery'];
+
+describe('listMatches', () => {
+  it('keeps the order of a search that matches every place', () => {
+    const placeIds = ['gallery', 'ruin', 'palace'];
+
+    const places = listMatches(PLACES, { placeIds, isTextBlank: false, correctedText: null });
+
+    expect(places.map((place) => place.id)).toEqual(placeIds);
+  });
+});
 
 describe('filterPlaces', () => {
   it.each([

@@ -2,6 +2,7 @@ import type { CantonCode } from '../../../domain/catalogue/canton';
 import type { PlaceCategory, PlaceSummary } from '../../../domain/catalogue/place';
 import type { Coordinates } from '../../../domain/map/coordinates';
 import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
+import type { PlaceSearchResult } from '../../../storage/catalogue/search/searchPlaces';
 
 export type Area =
   | { kind: 'country' }
@@ -33,6 +34,16 @@ export function countActiveFilters({ categories, area, isOpenToday }: PlaceFilte
   return categories.length + Number(area.kind !== 'country') + Number(isOpenToday);
 }
 
+/** Returns the places that a search found, in its order. */
+export function listMatches(
+  allPlaces: PlaceSummary[],
+  { placeIds, isTextBlank }: PlaceSearchResult,
+): PlaceSummary[] {
+  if (isTextBlank) return allPlaces;
+  const placesById = new Map(allPlaces.map((place) => [place.id, place]));
+  return placeIds.flatMap((placeId) => placesById.get(placeId) ?? []);
+}
+
 function matchesCategory(place: PlaceSummary, category: CategoryFilter): boolean {
   return category === 'artMuseum' ? place.isArtMuseum : place.categories.includes(category);
 }
@@ -48,11 +59,11 @@ export function filterByArea(places: PlaceSummary[], area: Area): FilteredPlaces
   }
 }
 
-/** `openPlaceIds` are the places that are known to be open today. */
+/** `openPlaceIds` are the places that are known to be open today, or null while they load. */
 export function filterPlaces(
   places: PlaceSummary[],
   { categories, area, isOpenToday }: PlaceFilters,
-  openPlaceIds: readonly string[],
+  openPlaceIds: readonly string[] | null,
 ): FilteredPlaces {
   let matches = places;
   if (categories.length > 0) {
@@ -60,7 +71,7 @@ export function filterPlaces(
       categories.some((category) => matchesCategory(place, category)),
     );
   }
-  if (isOpenToday) {
+  if (isOpenToday && openPlaceIds) {
     const openIds = new Set(openPlaceIds);
     matches = matches.filter((place) => openIds.has(place.id));
   }

@@ -10,6 +10,8 @@ const PROMINENCE_PER_TIER = 12;
 
 export interface PlaceSearchResult {
   placeIds: string[];
+  /** When true, `placeIds` has every place, in the order of `listPlaces`. */
+  isTextBlank: boolean;
   /** The text that was searched for, when it differs from the typed text. */
   correctedText: string | null;
 }
@@ -54,5 +56,5 @@ export async function searchPlaces(
     text,
     (terms) => (terms.length > 0 ? selectPlaceIds(database, terms) : selectAllPlaceIds(database)),
   );
-  return { placeIds: rows, correctedText };
+  return { placeIds: rows, isTextBlank: text.trim() === '', correctedText };
 }
