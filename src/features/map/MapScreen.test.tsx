@@ -126,7 +126,7 @@ describe('Map', () => {
 
     await pressControl('Open today');
 
-    expect(getMapPlaceIds('pins')).toEqual(['kgs-3']);
+    await waitFor(() => expect(getMapPlaceIds('pins')).toEqual(['kgs-3']));
     expect(screen.getByText(/unknown hours are left out/)).toBeOnTheScreen();
   });
 
