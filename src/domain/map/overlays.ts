@@ -186,6 +186,26 @@ export function buildRouteLineOverlay(stops: readonly Coordinates[], theme: MapT
   };
 }
 
+/** A ring for each of a route's origin and destination. */
+export function buildRouteEndpointOverlay(
+  endpoints: readonly Coordinates[],
+  theme: MapTheme,
+): MapOverlay {
+  const source = 'route-endpoints';
+  const paint = {
+    'circle-color': theme.landColour,
+    'circle-radius': 6,
+    'circle-stroke-color': theme.routeColour,
+    'circle-stroke-width': 3,
+  };
+  return {
+    sourceId: source,
+    data: buildFeatureCollection(endpoints.map((endpoint) => buildPoint(endpoint, {}))),
+    layers: [{ id: 'route-endpoints', type: 'circle', source, paint }],
+    isPressable: false,
+  };
+}
+
 /** A marker has an offset for each zoom level, so that it covers no other stop. */
 export function buildRouteStopOverlay(stops: readonly PlaceSummary[]): MapOverlay {
   const source = 'route-stops';

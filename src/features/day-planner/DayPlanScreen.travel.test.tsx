@@ -8,6 +8,7 @@ import {
 import { buildStops, PLAN_PLACES } from '../../../test/builders/dayPlanFixtures';
 import { buildEndpoint } from '../../../test/builders/libraryBuilders';
 import { getStopNames, renderDayPlan } from '../../../test/controls/dayPlanControls';
+import { getMapOverlay } from '../../../test/controls/mapControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
 
@@ -88,6 +89,19 @@ describe('the endpoints', () => {
     await pressControl('Back to Seedorf, Post');
 
     expect(await screen.findByLabelText(/^Arrival, Seedorf, Post/)).toBeOnTheScreen();
+  });
+
+  it('draws the route on the map from the origin to the destination', async () => {
+    await renderTwoStops({
+      origin: buildEndpoint({ lat: 46.4 }),
+      destination: buildEndpoint({ number: 8500002, lat: 46.7 }),
+    });
+
+    await pressControl('Show on the map');
+
+    await screen.findByText('Departure 09:00 · Seedorf, Post');
+    const [line] = getMapOverlay('route-line').data.features;
+    expect(line.geometry.coordinates.map(([, lat]) => lat)).toEqual([46.4, 46.5, 46.59, 46.7]);
   });
 
   it('removes the origin', async () => {
