@@ -141,6 +141,15 @@ describe('messages', () => {
 
     expect(await screen.findAllByText(/a connection/)).toHaveLength(1);
   });
+
+  it('offers no Retry for an image without a source', async () => {
+    const works = [SAMPLE_DAILY_WORK, { ...REMOTE_WORK, commonsFileName: null }];
+
+    await renderApp({ services: createFakeServices({ works }), link: 'work/nb-2' });
+
+    await screen.findByRole('heading', { name: REMOTE_WORK.title });
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  });
 });
 
 describe('recovery', () => {

@@ -60,7 +60,9 @@ export function CatalogueImage({
   }, [isMissing, onMissing]);
 
   const { registerMissingImage } = useScreenImages();
-  const needsNotice = status === 'unavailable' || (status === 'offline' && !hasCaption);
+  const isRetriable = candidates.urls.length > 0;
+  const needsNotice =
+    (status === 'unavailable' && isRetriable) || (status === 'offline' && !hasCaption);
   useEffect(() => {
     if (needsNotice) return registerMissingImage();
   }, [needsNotice, registerMissingImage]);

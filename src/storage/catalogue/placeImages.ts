@@ -5,7 +5,7 @@ import { getPlaceDetail } from './placeDetail';
 
 /**
  * Returns, without duplicates, each place's photograph, the first page of the works that it holds,
- * and the first page of those that depict it.
+ * and the first page of those that depict it. Omits an image that has no file to download.
  */
 export async function listPlaceImages(
   database: SqlExecutor,
@@ -17,7 +17,7 @@ export async function listPlaceImages(
     if (!detail) continue;
     const { place, heldWorks, views } = detail;
     for (const image of [getPlaceImage(place), ...heldWorks.items, ...views.slice(0, PAGE_SIZE)]) {
-      if (image) imagesById.set(image.id, image);
+      if (image?.commonsFileName) imagesById.set(image.id, image);
     }
   }
   return [...imagesById.values()];
