@@ -6,8 +6,10 @@ import { snapshot } from '../generated/snapshot';
 import { App } from '../src/App';
 import { cancelUnmountedImages } from './cancelUnmountedImages';
 import { createPreviewServices } from './createPreviewServices';
+import { disableLazyImages } from './disableLazyImages';
 
 cancelUnmountedImages();
+disableLazyImages();
 
 const services = createPreviewServices(snapshot);
 
