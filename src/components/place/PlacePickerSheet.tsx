@@ -5,6 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { PlaceSummary } from '../../domain/catalogue/place';
+import { getDistanceKm } from '../../domain/map/coordinates';
+import { listSuggestedPlaces } from '../../domain/places/suggestedPlaces';
+import { formatDistance } from '../../i18n/placeLabels';
+import { useLanguage } from '../../i18n/useLanguage';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useAllPlacesQuery, usePlaceSearchQuery } from '../../queries/places';
 import { useWishlistQuery } from '../../queries/wishlist';
@@ -21,23 +25,59 @@ import { PlaceRow } from './PlaceRow';
 
 const TABS = ['search', 'wishlist'] as const;
 
-interface TabProps {
-  places: PlaceSummary[];
+interface PlacePickerProps {
+  /** The route that the place will extend. Each row shows its distance from the route's end. */
+  routePlaces?: readonly PlaceSummary[];
   onSelect: (placeId: string) => void;
+}
+
+interface TabProps extends PlacePickerProps {
+  places: PlaceSummary[];
 }
 
 type PlaceListProps = TabProps & {
   placeIds: string[];
 } & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'onEndReached'>;
 
-function PlaceList({ places, placeIds, onSelect, ...slotProps }: PlaceListProps): ReactNode {
+function PlaceList({
+  places,
+  placeIds,
+  routePlaces,
+  onSelect,
+  ...slotProps
+}: PlaceListProps): ReactNode {
+  const language = useLanguage();
+  const origin = routePlaces?.at(-1);
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
   return (
     <List
       data={placeIds.flatMap((placeId) => placesById.get(placeId) ?? [])}
       keyExtractor={(place) => place.id}
-      renderItem={({ item }) => <PlaceRow place={item} onPress={() => onSelect(item.id)} />}
+      renderItem={({ item }) => (
+        <PlaceRow
+          place={item}
+          detail={origin && formatDistance(getDistanceKm(origin, item), language)}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
       {...slotProps}
+    />
+  );
+}
+
+function SuggestionList(props: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const { places, routePlaces = [] } = props;
+  return (
+    <PlaceList
+      {...props}
+      placeIds={listSuggestedPlaces(places, routePlaces).map((place) => place.id)}
+      ListHeaderComponent={
+        <ResultSummary
+          countLabel={t(routePlaces.length > 0 ? 'map.suggestionsNear' : 'map.suggestions')}
+          correctedText={null}
+        />
+      }
     />
   );
 }
@@ -52,23 +92,27 @@ function SearchTab(props: TabProps): ReactNode {
         <SearchField placeholder={t('map.searchPlaces')} value={text} onChangeText={setText} />
       </ContentColumn>
       <QueryContent query={usePlaceSearchQuery(text)}>
-        {({ placeIds, correctedText }) => (
-          <PlaceList
-            // A new search starts at the top of the list.
-            key={text}
-            {...props}
-            placeIds={placeIds}
-            ListHeaderComponent={
-              <ResultSummary
-                countLabel={t('map.placeCount', { count: placeIds.length })}
-                correctedText={correctedText}
-              />
-            }
-            ListEmptyComponent={
-              <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
-            }
-          />
-        )}
+        {({ placeIds, correctedText }) =>
+          text.trim() === '' ? (
+            <SuggestionList {...props} />
+          ) : (
+            <PlaceList
+              // A new search starts at the top of the list.
+              key={text}
+              {...props}
+              placeIds={placeIds}
+              ListHeaderComponent={
+                <ResultSummary
+                  countLabel={t('map.placeCount', { count: placeIds.length })}
+                  correctedText={correctedText}
+                />
+              }
+              ListEmptyComponent={
+                <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
+              }
+            />
+          )
+        }
       </QueryContent>
     </>
   );
@@ -97,7 +141,7 @@ function WishlistTab(props: TabProps): ReactNode {
   );
 }
 
-function PlacePicker({ onSelect }: Pick<TabProps, 'onSelect'>): ReactNode {
+function PlacePicker(props: PlacePickerProps): ReactNode {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('search');
   const SelectedTab = tab === 'search' ? SearchTab : WishlistTab;
@@ -112,23 +156,27 @@ function PlacePicker({ onSelect }: Pick<TabProps, 'onSelect'>): ReactNode {
         />
       </ContentColumn>
       <QueryContent query={useAllPlacesQuery()}>
-        {(places) => <SelectedTab places={places} onSelect={onSelect} />}
+        {(places) => <SelectedTab places={places} {...props} />}
       </QueryContent>
     </>
   );
 }
 
-interface PlacePickerSheetProps extends Pick<TabProps, 'onSelect'> {
+interface PlacePickerSheetProps extends PlacePickerProps {
   title: string;
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** Selects one place, by search or from the wishlist. */
-export function PlacePickerSheet({ onSelect, ...sheetProps }: PlacePickerSheetProps): ReactNode {
+export function PlacePickerSheet({
+  routePlaces,
+  onSelect,
+  ...sheetProps
+}: PlacePickerSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps}>
-      <PlacePicker onSelect={onSelect} />
+      <PlacePicker routePlaces={routePlaces} onSelect={onSelect} />
     </Sheet>
   );
 }

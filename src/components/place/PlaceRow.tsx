@@ -23,6 +23,8 @@ export function PlaceRow({ place, detail, ...rowProps }: PlaceRowProps): ReactNo
       title={place.name}
       {...texts}
       leading={<Icon icon={PLACE_CATEGORY_ICONS[place.category]} />}
+      // `detail` replaces the chevron, which would make most names wrap on a narrow screen.
+      indicator={detail ? null : undefined}
       {...rowProps}
     />
   );

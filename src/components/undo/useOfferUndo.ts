@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export interface UndoOffer {
-  /** Says what was removed. */
+  /** Says what was changed. */
   message: string;
   /** A mutation's `mutateAsync`. When it rejects, the offer stays. */
   undoChange: () => Promise<unknown>;

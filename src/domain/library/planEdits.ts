@@ -118,3 +118,11 @@ export function changeStopDuration(stopId: string, deltaMinutes: number): PlanEd
 export function reorderStops(orderedStopIds: string[]): PlanEdit {
   return ({ stops }) => ({ stops: sortByKeys(stops, orderedStopIds, (stop) => stop.id) });
 }
+
+/** Returns to the order of `previousPlan`, with the durations of its legs. */
+export function restoreStopOrder(previousPlan: DayPlanInput): PlanEdit {
+  return (plan) => ({
+    ...reorderStops(previousPlan.stops.map((stop) => stop.id))(plan),
+    legDurations: [...plan.legDurations, ...previousPlan.legDurations],
+  });
+}

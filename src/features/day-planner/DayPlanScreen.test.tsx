@@ -21,6 +21,14 @@ describe('the timeline', () => {
     expect(screen.getByText(/20 km in a straight line, estimated at 40 km\/h/)).toBeOnTheScreen();
   });
 
+  it('names no speed when every leg has its own duration', async () => {
+    const legDurations = [{ fromId: 'stop-1', toId: 'stop-2', durationMin: 30 }];
+
+    await renderDayPlan({ stops: buildStops(1, 2), legDurations });
+
+    expect(screen.getByText(/^10 km in a straight line\. /)).toBeOnTheScreen();
+  });
+
   it('says that a plan passes midnight', async () => {
     await renderDayPlan();
 
@@ -167,6 +175,19 @@ describe('"Shortest route"', () => {
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Zwei', 'Burg Drei']));
   });
 
+  it('restores the order and the leg durations on "Undo"', async () => {
+    const stops = buildStops(1, 3, 2);
+    const legDurations = [{ fromId: 'stop-1', toId: 'stop-3', durationMin: 75 }];
+    const { library } = await renderDayPlan({ stops, legDurations });
+    await pressControl('Shortest route');
+
+    await pressControl('Undo');
+
+    await waitFor(async () =>
+      expect(await getDayPlan(library, 'plan-1')).toMatchObject({ stops, legDurations }),
+    );
+  });
+
   it('says so when no order is shorter', async () => {
     const { dialogs } = await renderDayPlan();
 
@@ -186,6 +207,14 @@ describe('adding a stop', () => {
     await doubleTapControl(/^Burg Drei/);
 
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Drei']));
+  });
+
+  it('suggests places with their distance from the last stop', async () => {
+    await renderDayPlan({ stops: buildStops(1, 2) });
+
+    await pressControl('Add a stop');
+
+    expect(await screen.findByRole('button', { name: /^Burg Drei.*10 km$/ })).toBeOnTheScreen();
   });
 
   it('says when no place matches the search', async () => {

@@ -73,6 +73,7 @@ function OfflineControls({ plan, images }: { plan: DayPlan; images: ImageReferen
         <TextButton
           label={t('dayPlanner.offline.remove')}
           icon={Trash}
+          colour="textSecondary"
           onPress={() => flagUpdate.mutate(false)}
         />
       )}

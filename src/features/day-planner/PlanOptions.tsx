@@ -21,10 +21,16 @@ export function PlanOptions({ isBusy, onRename, onDelete }: PlanOptionsProps): R
 
   return (
     <View style={[styles.options, { borderColor: palette.separator }]}>
-      <TextButton label={t('dayPlanner.rename')} icon={Pencil} onPress={onRename} />
+      <TextButton
+        label={t('dayPlanner.rename')}
+        icon={Pencil}
+        colour="textSecondary"
+        onPress={onRename}
+      />
       <TextButton
         label={t('dayPlanner.delete')}
         icon={Trash}
+        colour="textSecondary"
         isDisabled={isBusy}
         onPress={onDelete}
       />

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useOfferUndo } from '../../components/undo/useOfferUndo';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
-import { reorderStops, type PlanEdit } from '../../domain/library/planEdits';
-import { getRouteLengthKm, type Schedule } from '../../domain/planning/schedule';
+import { reorderStops, restoreStopOrder, type PlanEdit } from '../../domain/library/planEdits';
+import { getRouteLengthKm, listScheduledLegs, type Schedule } from '../../domain/planning/schedule';
 import { TRAVEL_SPEED_KMH } from '../../domain/planning/travel';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -29,22 +30,29 @@ export function RouteSummary({ plan, schedule, onSaveEdit }: RouteSummaryProps):
   const { t } = useTranslation();
   const language = useLanguage();
   const { dialogs } = useServices();
+  const offerUndo = useOfferUndo();
   const reordering = useMutation({
     async mutationFn() {
       const stopIds = await findShortestRoute(plan, schedule);
-      if (stopIds) await onSaveEdit(reorderStops(stopIds));
-      dialogs.showToast(t(stopIds ? 'dayPlanner.reordered' : 'dayPlanner.noShorterRoute'));
+      if (!stopIds) return dialogs.showToast(t('dayPlanner.noShorterRoute'));
+      await onSaveEdit(reorderStops(stopIds));
+      offerUndo({
+        message: t('dayPlanner.reordered'),
+        undoChange: () => onSaveEdit(restoreStopOrder(plan)),
+      });
     },
     meta: { suppressesErrorAlert: true },
   });
   const lengthKm = getRouteLengthKm(schedule);
   const isReorderable = listMovableStops(plan, schedule).length > 1;
+  const hasEstimate = listScheduledLegs(schedule).some((leg) => leg.isEstimate);
   const sentences = [
     lengthKm > 0 &&
-      t('dayPlanner.travelNote', {
+      t(hasEstimate ? 'dayPlanner.estimatedRouteLength' : 'dayPlanner.routeLength', {
         distance: formatDistance(lengthKm, language),
         speedKmh: TRAVEL_SPEED_KMH,
       }),
+    lengthKm > 0 && t('dayPlanner.leg.hint'),
     t('dayPlanner.timeZoneNote'),
     schedule.stops.some((stop) => stop.place?.openingHours) && t('dayPlanner.hours.credit'),
   ];

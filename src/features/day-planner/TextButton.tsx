@@ -10,11 +10,18 @@ import { spacing } from '../../ui/tokens';
 
 interface TextButtonProps extends Action {
   icon: LucideIcon;
+  colour?: 'textPrimary' | 'textSecondary';
   isDisabled?: boolean;
 }
 
 /** A button without a border, for an action of low emphasis. */
-export function TextButton({ label, icon, isDisabled, onPress }: TextButtonProps): ReactNode {
+export function TextButton({
+  label,
+  icon,
+  colour = 'textPrimary',
+  isDisabled,
+  onPress,
+}: TextButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
@@ -22,8 +29,8 @@ export function TextButton({ label, icon, isDisabled, onPress }: TextButtonProps
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon icon={icon} size={20} colour="textSecondary" />
-      <Text colour="textSecondary" style={styles.label}>
+      <Icon icon={icon} size={20} colour={colour} />
+      <Text colour={colour} style={styles.label}>
         {label}
       </Text>
     </Touchable>

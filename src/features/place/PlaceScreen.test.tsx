@@ -213,7 +213,7 @@ describe('lead picture', () => {
   it('repeats the photograph beside the oldest view', async () => {
     await renderPlace({ photograph }, { works: buildViews([1790]) });
 
-    expect(screen.getByText('In our time')).toBeOnTheScreen();
+    expect(screen.getByText('Present-day view')).toBeOnTheScreen();
   });
 });
 

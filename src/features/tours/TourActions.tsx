@@ -10,10 +10,9 @@ import { buildTourTemplate } from '../../domain/planning/tourPlan';
 import type { Playlist } from '../../domain/playlist';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import { useStartDayPlan } from '../../hooks/useStartDayPlan';
-import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/controls/Button';
-import { Text } from '../../ui/Text';
+import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { spacing } from '../../ui/tokens';
 
 function buildTourPlaylist(tour: Tour, places: Place[], language: Language): Playlist {
@@ -44,21 +43,20 @@ export function TourActions({ tour, places, date }: TourActionsProps): ReactNode
 
   return (
     <View style={styles.actions}>
-      <Text variant="caption" colour="textSecondary">
-        {t('tours.suggestedDate', { date: formatDate(date, language, 'full') })}
-      </Text>
-      <Button
-        variant="primary"
-        label={t('tours.startAsDayPlan')}
-        isBusy={isPending}
-        isDisabled={places.length === 0}
-        onPress={() => startDayPlan({ ...buildTourTemplate(tour, places), title, date })}
-      />
-      <PlayAllButton playlist={buildTourPlaylist(tour, places, language)} />
+      <ButtonRow>
+        <Button
+          variant="primary"
+          label={t('tours.startAsDayPlan')}
+          isBusy={isPending}
+          isDisabled={places.length === 0}
+          onPress={() => startDayPlan({ ...buildTourTemplate(tour, places), title, date })}
+        />
+        <PlayAllButton playlist={buildTourPlaylist(tour, places, language)} />
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xs, paddingVertical: spacing.sm },
+  actions: { paddingBottom: spacing.md },
 });

@@ -10,6 +10,7 @@ import type { Place } from '../../domain/catalogue/place';
 import type { Tour } from '../../domain/catalogue/tour';
 import { buildTourSchedule, findTourDate } from '../../domain/planning/tourPlan';
 import { useOpenWork } from '../../hooks/useOpenWork';
+import { formatDate } from '../../i18n/format';
 import { formatZurichTime } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { usePlacesByIdsQuery } from '../../queries/places';
@@ -36,10 +37,14 @@ function TourItinerary({ tour, places }: { tour: Tour; places: Place[] }): React
 
   return (
     <>
+      <TourActions tour={tour} places={places} date={date} />
+      <Text variant="prose" selectable>
+        {tour.introByLang[language]}
+      </Text>
       <FieldRow label={t('tours.start')} value={t('tours.startAndEnd', times)} />
       <FieldRow label={t('tours.season')} value={formatSeason(tour.season, language, t)} />
-      <TourActions tour={tour} places={places} date={date} />
-      <Text variant="caption" colour="textSecondary">
+      <FieldRow label={t('tours.suggestedDate')} value={formatDate(date, language, 'full')} />
+      <Text variant="caption" colour="textSecondary" style={styles.footnote}>
         {t('tours.modelWritten')}
       </Text>
       <TourRoute tour={tour} places={places} schedule={schedule} />
@@ -63,11 +68,8 @@ function TourContent({ tour }: { tour: Tour }): ReactNode {
           {coverWork.creditLine}
         </Text>
       ) : null}
-      <View style={styles.introduction}>
+      <View style={styles.title}>
         <ScreenTitle variant="title" title={title} subtitle={t(`tours.themes.${tour.theme}`)} />
-        <Text variant="prose" selectable>
-          {tour.introByLang[language]}
-        </Text>
       </View>
       <QueryContent query={placesQuery}>
         {(places) => <TourItinerary tour={tour} places={places} />}
@@ -91,5 +93,6 @@ export function TourScreen({ route }: StaticScreenProps<{ tourId: string }>): Re
 
 const styles = StyleSheet.create({
   credit: { marginTop: spacing.xxs },
-  introduction: { paddingVertical: spacing.md },
+  title: { paddingTop: spacing.md },
+  footnote: { marginTop: spacing.xs },
 });

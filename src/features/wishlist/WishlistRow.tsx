@@ -30,10 +30,11 @@ export function WishlistRow({ place, note, onEditNote, onRemove }: WishlistRowPr
   const hasNote = note !== '';
 
   return (
-    <View style={[styles.row, { borderColor: palette.textPrimary }]}>
+    <View style={[styles.row, { borderColor: palette.separator }]}>
       {place ? (
         <PlaceRow
           place={place}
+          hasSeparator={false}
           onPress={() => openPlace(place.id)}
           actions={
             <IconButton
@@ -68,8 +69,13 @@ export function WishlistRow({ place, note, onEditNote, onRemove }: WishlistRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { borderTopWidth: 2, paddingBottom: spacing.xs },
-  note: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
+  row: { borderBottomWidth: 1 },
+  note: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingTop: spacing.xxs,
+  },
   // As wide as the category icon, so that the note aligns with the place's name.
   noteIcon: { padding: spacing.xxs },
   noteText: { flex: 1 },

@@ -8,6 +8,7 @@ import { QueryContent } from '../../../components/states/QueryContent';
 import type { DayPlanInput, EndpointRole, PlanEndpoint } from '../../../domain/library/dayPlan';
 import type { PlanEdit } from '../../../domain/library/planEdits';
 import { useTransportStopSearchQuery } from '../../../queries/transportStops';
+import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/controls/Button';
 import { SearchField } from '../../../ui/controls/SearchField';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
@@ -59,6 +60,7 @@ function SearchResults({
   onSelect,
 }: { text: string } & Pick<EndpointPickerProps, 'onSelect'>): ReactNode {
   const { t } = useTranslation();
+  const isCatalogueIncomplete = useServices().snapshot.manifest.missingSources.length > 0;
   return (
     <QueryContent query={useTransportStopSearchQuery(text)}>
       {({ rows: stops, correctedText }) => (
@@ -81,7 +83,11 @@ function SearchResults({
             />
           }
           ListEmptyComponent={
-            <EmptyState icon={SearchX} title={t('dayPlanner.endpoint.noMatch')} />
+            <EmptyState
+              icon={SearchX}
+              title={t('dayPlanner.endpoint.noMatch')}
+              message={isCatalogueIncomplete ? t('settings.incompleteCatalogue') : undefined}
+            />
           }
         />
       )}

@@ -10,7 +10,11 @@ import {
   createUserStop,
   insertStop,
 } from '../../../domain/library/planEdits';
-import { listScheduledLegs, type Schedule } from '../../../domain/planning/schedule';
+import {
+  listPlaceStops,
+  listScheduledLegs,
+  type Schedule,
+} from '../../../domain/planning/schedule';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { useServices } from '../../../services/services';
 import { findLunchIndex } from '../model/lunchIndex';
@@ -92,6 +96,7 @@ export function PlanSheets({
       <PlacePickerSheet
         title={t('dayPlanner.addStop')}
         isOpen={openType === 'addPlace'}
+        routePlaces={listPlaceStops(schedule).map((stop) => stop.place)}
         onSelect={addPlace}
         onClose={onClose}
       />

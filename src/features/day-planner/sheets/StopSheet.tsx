@@ -1,4 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -98,7 +98,7 @@ function StopDetails({ planId, stop, writer, onClose }: StopDetailsProps): React
         <ListRow
           role="link"
           title={t('dayPlanner.hours.checkWebsite')}
-          indicator={<Icon icon={ExternalLink} size={20} colour="textSecondary" />}
+          indicator={<Icon icon={ArrowUpRight} size={20} colour="textSecondary" />}
           onPress={() => openWebUrl(website)}
         />
       ) : null}
