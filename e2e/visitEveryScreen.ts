@@ -5,6 +5,7 @@ import { de } from '../src/i18n/locales/de';
 import {
   buildCollection,
   buildDayPlan,
+  buildEndpoint,
   buildExhibition,
   buildJournalEntry,
   buildLibraryContent,
@@ -29,9 +30,10 @@ const BACKUP = {
     collections: [buildCollection({ workIds: WORK_IDS })],
     exhibitions: [buildExhibition({ workIds: WORK_IDS })],
     journalEntries: [buildJournalEntry({ workId: WORK_ID, placeId: PLACE_ID })],
-    wishlistItems: [buildWishlistItem({ placeId: PLACE_ID })],
+    wishlistItems: [buildWishlistItem({ placeId: PLACE_ID, note: '' })],
     dayPlans: [
       buildDayPlan({
+        origin: buildEndpoint(),
         stops: [buildStop({ placeId: PLACE_ID }), buildStop({ id: 'stop-2', placeId: 'kgs-5889' })],
       }),
     ],
@@ -41,7 +43,7 @@ const BACKUP = {
 interface Screen {
   path: string;
   /** Each opens a sheet, which counts as another screen. */
-  sheetControlNames?: string[];
+  sheetControlNames?: (string | RegExp)[];
   hasHeading?: boolean;
 }
 
@@ -54,7 +56,7 @@ const SCREENS: Screen[] = [
       `${de.work.list.sort}: ${de.work.list.orders.relevance}`,
     ],
   },
-  { path: 'map' },
+  { path: 'map', sheetControlNames: [de.map.nearMe] },
   { path: 'library' },
   { path: 'settings' },
   { path: `work/${WORK_ID}` },
@@ -70,15 +72,25 @@ const SCREENS: Screen[] = [
   { path: 'story/turner-in-switzerland' },
   { path: `place/${PLACE_ID}` },
   { path: `place/${PLACE_ID}/works` },
+  { path: `place/${PLACE_ID}/guide` },
   { path: `place/${MUSEUM_ID}` },
   { path: `place/${MUSEUM_ID}/collection` },
   { path: `place/${PLACE_ID}/add` },
   { path: 'tours' },
   { path: 'tour/lake-geneva-to-chillon' },
+  { path: 'tour/basel-holbein-to-monet' },
   { path: 'day-plans' },
   {
     path: 'day-plans/plan-1',
-    sheetControlNames: [de.dayPlanner.addStop, de.dayPlanner.addBreak, de.dayPlanner.origin.add],
+    sheetControlNames: [
+      de.dayPlanner.addStop,
+      de.dayPlanner.addBreak,
+      de.dayPlanner.customStop,
+      de.dayPlanner.destination.add,
+      de.dayPlanner.rename,
+      /^Château de Chillon, /,
+      /^Strecke bis Château de Chillon/,
+    ],
   },
   { path: 'day-plans/plan-1/map' },
   { path: 'library/favourites', sheetControlNames: [de.library.removeWorks] },
@@ -86,12 +98,12 @@ const SCREENS: Screen[] = [
   { path: 'library/collections', sheetControlNames: [de.collections.create] },
   { path: 'library/collections/collection-1', sheetControlNames: [de.library.addWorks] },
   { path: 'library/exhibitions' },
-  { path: 'library/exhibitions/exhibition-1' },
+  { path: 'library/exhibitions/exhibition-1', sheetControlNames: [de.exhibitions.editTexts] },
   { path: 'library/exhibitions/exhibition-1/preview' },
   { path: 'library/journal' },
   { path: 'library/journal/entry-1' },
   { path: 'library/journal-trash' },
-  { path: 'library/wishlist' },
+  { path: 'library/wishlist', sheetControlNames: [de.wishlist.addNote] },
   { path: 'settings/voice' },
   { path: 'settings/backup' },
   { path: 'settings/privacy' },
@@ -104,7 +116,7 @@ export function getHeadings(page: Page) {
   return page.getByRole('heading', { name: /\S/ });
 }
 
-export function pressControl(page: Page, name: string) {
+export function pressControl(page: Page, name: string | RegExp) {
   const options = { name, exact: true };
   return page.getByRole('button', options).or(page.getByRole('link', options)).last().click();
 }
