@@ -82,38 +82,50 @@ function SuggestionList(props: TabProps): ReactNode {
   );
 }
 
+interface SearchResultListProps extends TabProps {
+  text: string;
+  onClear: () => void;
+}
+
+function SearchResultList({ text, onClear, ...props }: SearchResultListProps): ReactNode {
+  const { t } = useTranslation();
+  const clearAction = { label: t('common.clearSearch'), onPress: onClear };
+  return (
+    <QueryContent query={usePlaceSearchQuery(text)}>
+      {({ placeIds, correctedText }) => (
+        <PlaceList
+          // A new search starts at the top of the list.
+          key={text}
+          {...props}
+          placeIds={placeIds}
+          ListHeaderComponent={
+            <ResultSummary
+              countLabel={t('map.placeCount', { count: placeIds.length })}
+              correctedText={correctedText}
+            />
+          }
+          ListEmptyComponent={
+            <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
 function SearchTab(props: TabProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const clearAction = { label: t('common.clearSearch'), onPress: () => setText('') };
   return (
     <>
       <ContentColumn style={styles.searchField}>
         <SearchField placeholder={t('map.searchPlaces')} value={text} onChangeText={setText} />
       </ContentColumn>
-      <QueryContent query={usePlaceSearchQuery(text)}>
-        {({ placeIds, correctedText }) =>
-          text.trim() === '' ? (
-            <SuggestionList {...props} />
-          ) : (
-            <PlaceList
-              // A new search starts at the top of the list.
-              key={text}
-              {...props}
-              placeIds={placeIds}
-              ListHeaderComponent={
-                <ResultSummary
-                  countLabel={t('map.placeCount', { count: placeIds.length })}
-                  correctedText={correctedText}
-                />
-              }
-              ListEmptyComponent={
-                <EmptyState icon={SearchX} title={t('map.noPlaces')} action={clearAction} />
-              }
-            />
-          )
-        }
-      </QueryContent>
+      {text.trim() === '' ? (
+        <SuggestionList {...props} />
+      ) : (
+        <SearchResultList {...props} text={text} onClear={() => setText('')} />
+      )}
     </>
   );
 }

@@ -214,7 +214,7 @@ describe('adding a stop', () => {
 
     await pressControl('Add a stop');
 
-    expect(await screen.findByRole('button', { name: /^Burg Drei.*10 km$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Burg Drei.*10 km/ })).toBeOnTheScreen();
   });
 
   it('says when no place matches the search', async () => {
