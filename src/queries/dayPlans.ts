@@ -18,11 +18,7 @@ import {
 } from '../storage/library/dayPlanRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 import { usePlacesByIdsQuery } from './places';
-
-interface NewDayPlan {
-  planId: string;
-  template: PlanTemplate;
-}
+import { useServices } from '../services/services';
 
 interface DayPlanUpdate {
   planId: string;
@@ -45,14 +41,14 @@ export function usePlanPlacesQuery({ stops }: DayPlanInput): UseQueryResult<Plac
   return usePlacesByIdsQuery([...new Set(stops.flatMap((stop) => stop.placeId ?? []))].sort());
 }
 
-/** Does nothing when `planId` exists, so a repeated call never overwrites a plan. */
-export function useCreateDayPlanMutation(): UseMutationResult<void, Error, NewDayPlan> {
-  return useLibraryMutation('dayPlans', (library, { planId, template }: NewDayPlan, now) =>
-    library.runTransaction(async (transaction) => {
-      if (await getDayPlan(transaction, planId)) return;
-      await saveDayPlan(transaction, createPlan(planId, template, now), now);
-    }),
-  );
+/** The mutation's result is the id of the new plan. */
+export function useCreateDayPlanMutation(): UseMutationResult<string, Error, PlanTemplate> {
+  const { device } = useServices();
+  return useLibraryMutation('dayPlans', async (library, template: PlanTemplate, now) => {
+    const plan = createPlan(device.createUuid(), template, now);
+    await saveDayPlan(library, plan, now);
+    return plan.id;
+  });
 }
 
 export function useUpdateDayPlanMutation(): UseMutationResult<void, Error, DayPlanUpdate> {

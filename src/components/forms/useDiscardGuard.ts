@@ -1,14 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { useCloseGuard } from '../../hooks/useCloseGuard';
 
 /** While `hasUnsavedInput` is true, removing the screen from the stack requires confirmation. */
 export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard: () => void): void {
-  const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (!(await confirmDiscard())) return;
-    onDiscard();
-    navigation.dispatch(data.action);
+  useCloseGuard(hasUnsavedInput, async () => {
+    const isConfirmed = await confirmDiscard();
+    if (isConfirmed) onDiscard();
+    return isConfirmed;
   });
 }

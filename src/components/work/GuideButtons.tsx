@@ -1,43 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import Headphones from 'lucide-react-native/icons/headphones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStartPlaylist } from '../../hooks/useStartPlaylist';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
-
-const GUIDES = [
-  { screen: 'AudioGuide', labelKey: 'work.listen', icon: Headphones },
-  { screen: 'LookClosely', labelKey: 'work.lookClosely', icon: undefined },
-] as const;
+import { ListenButton } from '../audio/ListenButton';
 
 interface GuideButtonsProps {
   workId: string;
   /** Its button comes first and has the accent colour. */
-  primaryScreen: (typeof GUIDES)[number]['screen'];
+  primaryScreen: 'AudioGuide' | 'LookClosely';
 }
 
 export function GuideButtons({ workId, primaryScreen }: GuideButtonsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const startPlaylist = useStartPlaylist();
-  const actions = {
-    AudioGuide: () => startPlaylist({ items: [{ kind: 'work', id: workId }] }),
-    LookClosely: () => navigation.navigate('LookClosely', { workId }),
+  const item = { kind: 'work', id: workId } as const;
+  const lookCloselyAction = {
+    label: t('work.lookClosely'),
+    onPress: () => navigation.navigate('LookClosely', { workId }),
   };
-  const guides = GUIDES[0].screen === primaryScreen ? GUIDES : [...GUIDES].reverse();
-  return (
+  return primaryScreen === 'AudioGuide' ? (
     <ButtonRow>
-      {guides.map(({ screen, labelKey, icon }) => (
-        <Button
-          key={screen}
-          label={t(labelKey)}
-          icon={icon}
-          variant={screen === primaryScreen ? 'primary' : 'secondary'}
-          onPress={actions[screen]}
-        />
-      ))}
+      <ListenButton item={item} variant="primary" />
+      <Button {...lookCloselyAction} />
+    </ButtonRow>
+  ) : (
+    <ButtonRow>
+      <Button {...lookCloselyAction} variant="primary" />
+      <ListenButton item={item} />
     </ButtonRow>
   );
 }

@@ -45,15 +45,17 @@ function PlanPicker({ place, plans, onEndReached }: PlanPickerProps): ReactNode 
   const guardNavigation = useNavigationGuard();
 
   /** Each write closes this screen, so a tap during the transition must not start another. */
-  function saveAndNavigate(write: () => Promise<void>, navigate: () => void): void {
-    guardNavigation(() => guardWrite(write, () => guardNavigation(navigate)));
+  function saveAndNavigate<Result>(
+    write: () => Promise<Result>,
+    navigate: (result: Result) => void,
+  ): void {
+    guardNavigation(() => guardWrite(write, (result) => guardNavigation(() => navigate(result))));
   }
 
   function addToNewPlan(): void {
-    const planId = device.createUuid();
     saveAndNavigate(
-      () => createPlan({ planId, template: { title: '', stops: [{ placeId: place.id }] } }),
-      () => navigation.dispatch(StackActions.replace('DayPlan', { planId })),
+      () => createPlan({ title: '', stops: [{ placeId: place.id }] }),
+      (planId) => navigation.dispatch(StackActions.replace('DayPlan', { planId })),
     );
   }
 

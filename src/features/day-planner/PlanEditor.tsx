@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place } from '../../domain/catalogue/place';
@@ -21,21 +21,16 @@ import { EndpointRow } from './timeline/EndpointRow';
 import { LegRow } from './timeline/LegRow';
 import { StopRow } from './timeline/StopRow';
 import { usePlanActions } from './usePlanActions';
+import { useSheetState } from '../../hooks/useSheetState';
 
 export function PlanEditor({ plan, places }: { plan: DayPlan; places: Place[] }): ReactNode {
   const { t } = useTranslation();
   const { calendarState, writer, exportPlan, deletePlan } = usePlanActions(plan.id, places);
-  const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { target, isOpen, openSheet, closeSheet } = useSheetState<SheetTarget | null>(null);
   const schedule = useMemo(() => buildSchedule(plan, places), [plan, places]);
   const syncStatus = getSyncStatus(plan, schedule, t);
   const { finalLeg } = schedule;
   const hasStops = plan.stops.length > 0;
-
-  function openSheet(target: SheetTarget): void {
-    setSheetTarget(target);
-    setIsSheetOpen(true);
-  }
 
   return (
     <>
@@ -111,9 +106,9 @@ export function PlanEditor({ plan, places }: { plan: DayPlan; places: Place[] })
         plan={plan}
         schedule={schedule}
         writer={writer}
-        target={sheetTarget}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        target={target}
+        isOpen={isOpen}
+        onClose={closeSheet}
       />
     </>
   );

@@ -8,9 +8,9 @@ import { HeaderActions } from '../../components/HeaderActions';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { listPlaceStops, type Schedule } from '../../domain/planning/schedule';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/controls/IconButton';
 import { formatPlanText } from './model/planText';
+import { useShareText } from '../../hooks/useShareText';
 
 interface PlanHeaderActionsProps {
   plan: DayPlanInput;
@@ -21,13 +21,7 @@ export function PlanHeaderActions({ plan, schedule }: PlanHeaderActionsProps): R
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { device, logError } = useServices();
-
-  function sharePlan(): void {
-    device
-      .shareText(formatPlanText(plan, schedule, language, t))
-      .catch((error: unknown) => logError('sharePlan', error));
-  }
+  const shareText = useShareText();
 
   return (
     <HeaderActions>
@@ -41,7 +35,7 @@ export function PlanHeaderActions({ plan, schedule }: PlanHeaderActionsProps): R
         label={t('dayPlanner.share')}
         icon={Share}
         isDisabled={plan.stops.length === 0}
-        onPress={sharePlan}
+        onPress={() => shareText(formatPlanText(plan, schedule, language, t))}
       />
     </HeaderActions>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WorkKind } from '../../domain/catalogue/work';
@@ -13,6 +13,7 @@ import {
   type FilterOption,
 } from './filterOption';
 import { FilterOptionList } from './FilterOptionList';
+import { useSheetState } from '../../hooks/useSheetState';
 
 interface FilterBarProps {
   query: WorkQuery & { kind: WorkKind };
@@ -22,9 +23,12 @@ interface FilterBarProps {
 
 export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
-  // The name outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
-  const [sheetFilterName, setSheetFilterName] = useState<FilterName>('canton');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {
+    target: sheetFilterName,
+    isOpen,
+    openSheet,
+    closeSheet,
+  } = useSheetState<FilterName>('canton');
 
   function getOtherOptions(name: FilterName): FilterOption[] {
     return selectedOptions.filter((option) => option.name !== name);
@@ -33,11 +37,8 @@ export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps):
   function renderChip(name: FilterName): ReactNode {
     const filterLabel = t(`explore.filters.${name}`);
     const selectedOption = selectedOptions.find((option) => option.name === name);
-    const openSheet = (): void => {
-      setSheetFilterName(name);
-      setIsSheetOpen(true);
-    };
-    if (!selectedOption) return <Chip key={name} label={filterLabel} onPress={openSheet} />;
+    const openOptions = (): void => openSheet(name);
+    if (!selectedOption) return <Chip key={name} label={filterLabel} onPress={openOptions} />;
 
     const optionLabel = formatFilterOption(selectedOption, t);
     return (
@@ -46,7 +47,7 @@ export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps):
         isSelected
         label={optionLabel}
         accessibilityLabel={`${filterLabel}: ${optionLabel}`}
-        onPress={openSheet}
+        onPress={openOptions}
         clearAction={{
           label: t('explore.clearFilter', { name: optionLabel }),
           onPress: () => onChange(getOtherOptions(name)),
@@ -60,18 +61,14 @@ export function FilterBar({ query, selectedOptions, onChange }: FilterBarProps):
       <HorizontalScroll key={query.kind}>
         {FILTER_NAMES[query.kind].map(renderChip)}
       </HorizontalScroll>
-      <Sheet
-        title={t(`explore.filters.${sheetFilterName}`)}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <Sheet title={t(`explore.filters.${sheetFilterName}`)} isOpen={isOpen} onClose={closeSheet}>
         <FilterOptionList
           key={sheetFilterName}
           name={sheetFilterName}
           query={query}
           onSelect={(option) => {
             onChange([...getOtherOptions(option.name), option]);
-            setIsSheetOpen(false);
+            closeSheet();
           }}
         />
       </Sheet>

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Headphones from 'lucide-react-native/icons/headphones';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderActions } from '../../components/HeaderActions';
 import type { Place } from '../../domain/catalogue/place';
-import { useStartPlaylist } from '../../hooks/useStartPlaylist';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
-import { useServices } from '../../services/services';
 import { buildWebMapUrl } from '../../sources/directionsUrl';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { IconButton } from '../../ui/controls/IconButton';
+import { useShareText } from '../../hooks/useShareText';
+import { ListenButton } from '../../components/audio/ListenButton';
 
 function WishlistButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
@@ -36,13 +35,10 @@ function WishlistButton({ place }: { place: Place }): ReactNode {
 export function PlaceActions({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device, logError } = useServices();
-  const startPlaylist = useStartPlaylist();
+  const shareText = useShareText();
 
   function sharePlace(): void {
-    device
-      .shareText([place.name, formatPlaceSubtitle(place, t), buildWebMapUrl(place)].join('\n'))
-      .catch((error: unknown) => logError('sharePlace', error));
+    shareText([place.name, formatPlaceSubtitle(place, t), buildWebMapUrl(place)].join('\n'));
   }
 
   return (
@@ -57,11 +53,7 @@ export function PlaceActions({ place }: { place: Place }): ReactNode {
           label={t('place.addToDayPlan')}
           onPress={() => navigation.navigate('AddToDayPlan', { placeId: place.id })}
         />
-        <Button
-          label={t('work.listen')}
-          icon={Headphones}
-          onPress={() => startPlaylist({ items: [{ kind: 'place', id: place.id }] })}
-        />
+        <ListenButton item={{ kind: 'place', id: place.id }} />
       </ButtonRow>
     </>
   );

@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WishlistNoteSheet } from '../../components/place/WishlistNoteSheet';
@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { WishlistRow } from './WishlistRow';
+import { useSheetState } from '../../hooks/useSheetState';
 
 interface WishlistContentProps {
   items: WishlistItem[];
@@ -27,7 +28,7 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const removeItem = useWishlistRemoval({ alwaysConfirms: true });
-  const [editor, setEditor] = useState({ isOpen: false, placeId: '', note: '' });
+  const noteSheet = useSheetState({ placeId: '', note: '' });
   const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
   const itemCount = useLibraryCountsQuery().data?.wishlistItems;
   const countLabel = itemCount ? t('wishlist.placeCount', { count: itemCount }) : '';
@@ -41,7 +42,7 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
           <WishlistRow
             place={placesById.get(placeId) ?? null}
             note={note}
-            onEditNote={() => setEditor({ isOpen: true, placeId, note })}
+            onEditNote={() => noteSheet.openSheet({ placeId, note })}
             onRemove={() => removeItem({ placeId, note })}
           />
         )}
@@ -57,10 +58,10 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
         }
       />
       <WishlistNoteSheet
-        item={editor}
-        title={placesById.get(editor.placeId)?.name ?? t('wishlist.editNote')}
-        isOpen={editor.isOpen}
-        onClose={() => setEditor({ ...editor, isOpen: false })}
+        item={noteSheet.target}
+        title={placesById.get(noteSheet.target.placeId)?.name ?? t('wishlist.editNote')}
+        isOpen={noteSheet.isOpen}
+        onClose={noteSheet.closeSheet}
       />
     </>
   );

@@ -9,20 +9,14 @@ import { HeaderActions } from '../../components/HeaderActions';
 import { FavouriteButton } from '../../components/work/FavouriteButton';
 import type { WorkDetail } from '../../domain/catalogue/work';
 import { formatShareText } from '../../i18n/citation';
-import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/controls/IconButton';
+import { useShareText } from '../../hooks/useShareText';
 
 export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device, logError } = useServices();
+  const shareText = useShareText();
   const workId = work.id;
-
-  function shareWork(): void {
-    device
-      .shareText(formatShareText(work, t))
-      .catch((error: unknown) => logError('shareWork', error));
-  }
 
   return (
     <HeaderActions>
@@ -37,7 +31,11 @@ export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
         icon={Columns2}
         onPress={() => navigation.navigate('Compare', { workId })}
       />
-      <IconButton label={t('work.share')} icon={Share} onPress={shareWork} />
+      <IconButton
+        label={t('work.share')}
+        icon={Share}
+        onPress={() => shareText(formatShareText(work, t))}
+      />
     </HeaderActions>
   );
 }

@@ -197,3 +197,19 @@ describe('failures', () => {
     expect(result).toHaveLength(40);
   });
 });
+
+it('logs a failed probe for Retry-After', async () => {
+  const probeError = new Error('Network request failed');
+  const logError = jest.fn();
+  const queue = createImageQueue({
+    fetchRetryAfterMs: () => Promise.reject(probeError),
+    isOnline: () => true,
+    logError,
+  });
+  const requestImage = () => Promise.reject(new Error('Failed to load'));
+
+  const result = queue.runRequest(requestImage, { url: 'image', purpose: 'backgroundDownload' });
+
+  await expect(result).rejects.toThrow('Failed to load');
+  expect(logError).toHaveBeenCalledWith('probeImageHost', probeError);
+});

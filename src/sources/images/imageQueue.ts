@@ -88,7 +88,10 @@ export function createImageQueue(queueOptions: ImageQueueOptions): ImageQueue {
   /** Image loaders expose no headers, so failures that are close in time share one extra request. */
   function probeHost(url: string): Promise<number | null> {
     if (!probe || Date.now() >= probe.expiresAt) {
-      const retryAfterMs = fetchRetryAfterMs(url).catch(() => null);
+      const retryAfterMs = fetchRetryAfterMs(url).catch((error: unknown) => {
+        logError('probeImageHost', error);
+        return null;
+      });
       probe = { expiresAt: Date.now() + timing.minPauseMs, retryAfterMs };
     }
     return probe.retryAfterMs;

@@ -23,6 +23,7 @@ import {
 } from './exhibitionQueries';
 import { ExhibitionWorkRow } from './ExhibitionWorkRow';
 import { WorkNoteSheet } from './WorkNoteSheet';
+import { useSheetState } from '../../../hooks/useSheetState';
 
 interface ExhibitionWorkListProps {
   exhibition: Exhibition;
@@ -39,18 +40,12 @@ export function ExhibitionWorkList({ exhibition, header }: ExhibitionWorkListPro
   const referencesQuery = useWorkReferencesQuery(workIds);
   const { mutateAsync: reorderWorks } = useReorderExhibitionMutation(exhibitionId);
   const { mutate: setMembership } = useSetExhibitionMembershipMutation();
-  const [openSheet, setOpenSheet] = useState<'addWorks' | 'note' | null>(null);
-  // Stays set while the note's sheet is closing.
-  const [noteWork, setNoteWork] = useState<WorkSummary | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const noteSheet = useSheetState<WorkSummary | null>(null);
   const maxCount = COUNT_LIMITS.exhibitionWorks;
 
   function removeWork(workId: string): void {
     setMembership({ groupId: exhibitionId, workId, isMember: false });
-  }
-
-  function editNote(work: WorkSummary): void {
-    setNoteWork(work);
-    setOpenSheet('note');
   }
 
   function renderRow({ workId, work }: WorkReference, handle: ReactNode): ReactNode {
@@ -60,7 +55,7 @@ export function ExhibitionWorkList({ exhibition, header }: ExhibitionWorkListPro
         work={work}
         note={getWorkNote(exhibition, workId)}
         dragHandle={handle}
-        onEditNote={() => editNote(work)}
+        onEditNote={() => noteSheet.openSheet(work)}
       />
     );
   }
@@ -74,7 +69,7 @@ export function ExhibitionWorkList({ exhibition, header }: ExhibitionWorkListPro
         label={t('library.addWorks')}
         icon={Plus}
         isDisabled={workIds.length >= maxCount}
-        onPress={() => setOpenSheet('addWorks')}
+        onPress={() => setIsPickerOpen(true)}
       />
     </View>
   );
@@ -110,17 +105,17 @@ export function ExhibitionWorkList({ exhibition, header }: ExhibitionWorkListPro
       <AddWorksSheet
         groupId={exhibitionId}
         workIds={workIds}
-        isOpen={openSheet === 'addWorks'}
+        isOpen={isPickerOpen}
         onChangeMembership={setMembership}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setIsPickerOpen(false)}
       />
-      {noteWork && (
+      {noteSheet.target && (
         <WorkNoteSheet
-          key={noteWork.id}
+          key={noteSheet.target.id}
           exhibition={exhibition}
-          work={noteWork}
-          isOpen={openSheet === 'note'}
-          onClose={() => setOpenSheet(null)}
+          work={noteSheet.target}
+          isOpen={noteSheet.isOpen}
+          onClose={noteSheet.closeSheet}
         />
       )}
     </>

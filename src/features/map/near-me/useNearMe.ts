@@ -5,6 +5,7 @@ import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
 import type { DevicePosition } from '../../../services/location';
 import { useServices } from '../../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
+import { useSheetState } from '../../../hooks/useSheetState';
 
 export type NearMeFailure = LocationFailure | 'outOfRange';
 
@@ -12,7 +13,7 @@ interface NearMe {
   /** The last position found. It exists only in this hook's state and is never stored. */
   position: DevicePosition | null;
   isLocating: boolean;
-  /** Outlives `isPickerOpen`, so that the canton picker keeps its message while it closes. */
+  /** The reason for which the canton picker was last opened. */
   failure: NearMeFailure;
   isPickerOpen: boolean;
   requestPosition: () => Promise<void>;
@@ -27,32 +28,26 @@ export function useNearMe(
   const { location, logError } = useServices();
   const [position, setPosition] = useState<DevicePosition | null>(null);
   const [isLocating, setIsLocating] = useState(false);
-  const [failure, setFailure] = useState<NearMeFailure>('unavailable');
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function openPicker(reason: NearMeFailure): void {
-    setFailure(reason);
-    setIsPickerOpen(true);
-  }
+  const picker = useSheetState<NearMeFailure>('unavailable');
 
   async function requestPosition(): Promise<void> {
     if (isLocating) return;
     setIsLocating(true);
     const result = await locateDevice(location, logError);
     setIsLocating(false);
-    if (result.status !== 'success') return openPicker(result.status);
+    if (result.status !== 'success') return picker.openSheet(result.status);
     setPosition(result.position);
     const hasNearbyPlaces = findNearbyPlaces(places, result.position).places.length > 0;
-    if (!hasNearbyPlaces) return openPicker('outOfRange');
+    if (!hasNearbyPlaces) return picker.openSheet('outOfRange');
     onSuccess(result.position);
   }
 
   return {
     position,
     isLocating,
-    failure,
-    isPickerOpen,
+    failure: picker.target,
+    isPickerOpen: picker.isOpen,
     requestPosition,
-    closePicker: () => setIsPickerOpen(false),
+    closePicker: picker.closeSheet,
   };
 }
