@@ -8,6 +8,7 @@ import type { Place } from '../domain/catalogue/place';
 import type { DayPlan, DayPlanInput, PortableDayPlan } from '../domain/library/dayPlan';
 import type { PlanEdit } from '../domain/library/planEdits';
 import { createPlan, type PlanTemplate } from '../domain/planning/planTemplate';
+import { useServices } from '../services/services';
 import { useZurichDate } from '../services/useZurichDate';
 import {
   deleteDayPlan,
@@ -18,7 +19,6 @@ import {
 } from '../storage/library/dayPlanRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
 import { usePlacesByIdsQuery } from './places';
-import { useServices } from '../services/services';
 
 interface DayPlanUpdate {
   planId: string;

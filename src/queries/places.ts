@@ -4,6 +4,7 @@ import type { Place, PlaceSummary } from '../domain/catalogue/place';
 import type { IsoDate } from '../domain/time/zurichTime';
 import {
   getPlace,
+  getPlaceLookup,
   getPlacesByIds,
   listOpenPlaceIds,
   listPlaces,
@@ -17,6 +18,11 @@ export function usePlaceQuery(placeId: string): UseQueryResult<Place | null> {
 
 export function useAllPlacesQuery(): UseQueryResult<PlaceSummary[]> {
   return useCatalogueQuery(['allPlaces'], listPlaces);
+}
+
+/** For the ids that the library stores, which can be merged ids. */
+export function usePlaceLookupQuery(): UseQueryResult<Map<string, PlaceSummary>> {
+  return useCatalogueQuery(['placeLookup'], getPlaceLookup);
 }
 
 interface OpenPlaces {

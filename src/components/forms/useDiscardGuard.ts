@@ -1,5 +1,5 @@
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** While `hasUnsavedInput` is true, removing the screen from the stack requires confirmation. */
 export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard: () => void): void {

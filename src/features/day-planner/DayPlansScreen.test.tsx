@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
 import { buildStops, buildThreeStopPlan } from '../../../test/builders/dayPlanFixtures';
 import { renderWithPlans } from '../../../test/controls/dayPlanControls';
 import { doubleTapControl } from '../../../test/controls/libraryControls';
@@ -22,6 +23,14 @@ describe('Day plans', () => {
     const row = await screen.findByRole('button', { name: /Burg Zwei, Burg Eins/ });
 
     expect(row).toHaveTextContent(/15 May 2027\s2 stops/);
+  });
+
+  it('names a stop that was saved under a merged id', async () => {
+    const places = [buildPlace({ id: 'kgs-1', mergedIds: ['kgs-2'], name: 'Burg Eins' })];
+
+    await renderWithPlans('day-plans', [buildThreeStopPlan({ stops: buildStops(2) })], { places });
+
+    expect(await screen.findByRole('button', { name: /Burg Eins/ })).toBeOnTheScreen();
   });
 
   it('opens one of several plans', async () => {

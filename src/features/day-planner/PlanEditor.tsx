@@ -5,6 +5,7 @@ import type { Place } from '../../domain/catalogue/place';
 import type { DayPlan } from '../../domain/library/dayPlan';
 import { reorderStops } from '../../domain/library/planEdits';
 import { buildSchedule, getExportableStops } from '../../domain/planning/schedule';
+import { useSheetState } from '../../hooks/useSheetState';
 import { formatStopName } from '../../i18n/planLabels';
 import { ReorderableList } from '../../ui/lists/ReorderableList';
 import { AddStopActions } from './AddStopActions';
@@ -21,7 +22,6 @@ import { EndpointRow } from './timeline/EndpointRow';
 import { LegRow } from './timeline/LegRow';
 import { StopRow } from './timeline/StopRow';
 import { usePlanActions } from './usePlanActions';
-import { useSheetState } from '../../hooks/useSheetState';
 
 export function PlanEditor({ plan, places }: { plan: DayPlan; places: Place[] }): ReactNode {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { HeaderActions } from '../../components/HeaderActions';
 import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { listPlaceStops, type Schedule } from '../../domain/planning/schedule';
+import { useShareText } from '../../hooks/useShareText';
 import { useLanguage } from '../../i18n/useLanguage';
 import { IconButton } from '../../ui/controls/IconButton';
 import { formatPlanText } from './model/planText';
-import { useShareText } from '../../hooks/useShareText';
 
 interface PlanHeaderActionsProps {
   plan: DayPlanInput;

@@ -6,7 +6,7 @@ import type { DayPlanInput } from '../../domain/library/dayPlan';
 import { formatDate } from '../../i18n/format';
 import { formatPlanTitle } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useAllPlacesQuery } from '../../queries/places';
+import { usePlaceLookupQuery } from '../../queries/places';
 import { ListRow, type ListRowProps } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -20,9 +20,10 @@ interface PlanRowProps extends Omit<ListRowProps, 'title'> {
 export function PlanRow({ plan, statusLabel, ...rowProps }: PlanRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const places = useAllPlacesQuery().data;
+  const placesById = usePlaceLookupQuery().data;
   const stopNames = plan.stops
-    .flatMap((stop) => places?.find((place) => place.id === stop.placeId)?.name ?? [])
+    .flatMap((stop) => stop.placeId ?? [])
+    .flatMap((placeId) => placesById?.get(placeId)?.name ?? [])
     .join(', ');
   const contents = [
     t('dayPlanner.stopCount', { count: plan.stops.length }),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkKind } from '../../domain/catalogue/work';
 import type { WorkQuery } from '../../domain/search/workQuery';
+import { useSheetState } from '../../hooks/useSheetState';
 import { Chip } from '../../ui/controls/Chip';
 import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
 import { Sheet } from '../../ui/layout/Sheet';
@@ -13,7 +14,6 @@ import {
   type FilterOption,
 } from './filterOption';
 import { FilterOptionList } from './FilterOptionList';
-import { useSheetState } from '../../hooks/useSheetState';
 
 interface FilterBarProps {
   query: WorkQuery & { kind: WorkKind };

@@ -1,6 +1,6 @@
 import { useDiscardConfirmation } from '../../components/forms/useDiscardConfirmation';
-import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
 
 /** Defers closing the screen until `flushChange` succeeds or the user discards the change. */
 export function useSaveBeforeClose(

@@ -4,8 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListenButton } from '../../components/audio/ListenButton';
 import { HeaderActions } from '../../components/HeaderActions';
 import type { Place } from '../../domain/catalogue/place';
+import { useShareText } from '../../hooks/useShareText';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
@@ -13,8 +15,6 @@ import { buildWebMapUrl } from '../../sources/directionsUrl';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { IconButton } from '../../ui/controls/IconButton';
-import { useShareText } from '../../hooks/useShareText';
-import { ListenButton } from '../../components/audio/ListenButton';
 
 function WishlistButton({ place }: { place: Place }): ReactNode {
   const { t } = useTranslation();

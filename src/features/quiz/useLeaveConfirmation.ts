@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 import { useCloseGuard } from '../../hooks/useCloseGuard';
+import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 
 /** While `isRoundInProgress` is true, removing the screen from the stack requires confirmation. */
 export function useLeaveConfirmation(isRoundInProgress: boolean): void {

@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildPlace } from '../../../test/builders/catalogueBuilders';
 import { buildWishlistItem } from '../../../test/builders/libraryBuilders';
 import { renderWithLibrary } from '../../../test/controls/libraryControls';
-import { enterText, pressControl } from '../../../test/renderApp';
-import { listWishlistItems } from '../../storage/library/wishlistRepository';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { enterText, pressControl, renderApp } from '../../../test/renderApp';
+import { openLibrary } from '../../storage/library/openLibrary';
+import { addWishlistItem, listWishlistItems } from '../../storage/library/wishlistRepository';
 
 function renderWishlist(overrides = {}) {
   return renderWithLibrary('library/wishlist', { wishlistItems: [buildWishlistItem(overrides)] });
@@ -16,6 +19,15 @@ describe('Wishlist', () => {
     await pressControl('Schloss Testberg');
 
     expect(await screen.findByRole('heading', { name: 'Schloss Testberg' })).toBeOnTheScreen();
+  });
+
+  it('lists a place that was saved under a merged id', async () => {
+    const services = createFakeServices({ places: [buildPlace({ mergedIds: ['kgs-999'] })] });
+    await addWishlistItem(await openLibrary(services.sqliteDriver), 'kgs-999', new Date());
+
+    await renderApp({ services, link: 'library/wishlist' });
+
+    expect(await screen.findByText('Schloss Testberg')).toBeOnTheScreen();
   });
 
   it('shows a saved note', async () => {

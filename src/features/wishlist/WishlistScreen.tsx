@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WishlistNoteSheet } from '../../components/place/WishlistNoteSheet';
@@ -7,29 +7,28 @@ import { QueryContent } from '../../components/states/QueryContent';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WishlistItem } from '../../domain/library/records';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useSheetState } from '../../hooks/useSheetState';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { loadNextPage } from '../../queries/catalogueQuery';
 import { useLibraryCountsQuery } from '../../queries/libraryCounts';
-import { useAllPlacesQuery } from '../../queries/places';
+import { usePlaceLookupQuery } from '../../queries/places';
 import { useWishlistQuery } from '../../queries/wishlist';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { WishlistRow } from './WishlistRow';
-import { useSheetState } from '../../hooks/useSheetState';
 
 interface WishlistContentProps {
   items: WishlistItem[];
-  places: PlaceSummary[];
+  placesById: Map<string, PlaceSummary>;
   onEndReached: () => void;
 }
 
-function WishlistContent({ items, places, onEndReached }: WishlistContentProps): ReactNode {
+function WishlistContent({ items, placesById, onEndReached }: WishlistContentProps): ReactNode {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const removeItem = useWishlistRemoval({ alwaysConfirms: true });
   const noteSheet = useSheetState({ placeId: '', note: '' });
-  const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
   const itemCount = useLibraryCountsQuery().data?.wishlistItems;
   const countLabel = itemCount ? t('wishlist.placeCount', { count: itemCount }) : '';
 
@@ -69,15 +68,15 @@ function WishlistContent({ items, places, onEndReached }: WishlistContentProps):
 
 export function WishlistScreen(): ReactNode {
   const wishlistQuery = useWishlistQuery();
-  const placesQuery = useAllPlacesQuery();
+  const placesQuery = usePlaceLookupQuery();
   return (
     <QueryContent query={wishlistQuery}>
       {(items) => (
         <QueryContent query={placesQuery}>
-          {(places) => (
+          {(placesById) => (
             <WishlistContent
               items={items}
-              places={places}
+              placesById={placesById}
               onEndReached={() => loadNextPage(wishlistQuery)}
             />
           )}

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { HeaderActions } from '../../components/HeaderActions';
 import { FavouriteButton } from '../../components/work/FavouriteButton';
 import type { WorkDetail } from '../../domain/catalogue/work';
+import { useShareText } from '../../hooks/useShareText';
 import { formatShareText } from '../../i18n/citation';
 import { IconButton } from '../../ui/controls/IconButton';
-import { useShareText } from '../../hooks/useShareText';
 
 export function WorkActions({ work }: { work: WorkDetail }): ReactNode {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import type { WorkSummary } from '../../../domain/catalogue/work';
 import { COUNT_LIMITS } from '../../../domain/library/limits';
 import type { Exhibition } from '../../../domain/library/records';
 import { getWorkNote } from '../../../domain/library/workNotes';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { formatWorkTitle } from '../../../i18n/workLabels';
 import { useWorkReferencesQuery, type WorkReference } from '../../../queries/workReferences';
 import { Button } from '../../../ui/controls/Button';
@@ -23,7 +24,6 @@ import {
 } from './exhibitionQueries';
 import { ExhibitionWorkRow } from './ExhibitionWorkRow';
 import { WorkNoteSheet } from './WorkNoteSheet';
-import { useSheetState } from '../../../hooks/useSheetState';
 
 interface ExhibitionWorkListProps {
   exhibition: Exhibition;

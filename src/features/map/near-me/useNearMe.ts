@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { PlaceSummary } from '../../../domain/catalogue/place';
 import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
+import { useSheetState } from '../../../hooks/useSheetState';
 import type { DevicePosition } from '../../../services/location';
 import { useServices } from '../../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
-import { useSheetState } from '../../../hooks/useSheetState';
 
 export type NearMeFailure = LocationFailure | 'outOfRange';
 

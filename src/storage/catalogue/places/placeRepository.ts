@@ -41,6 +41,19 @@ export async function getPlacesByIds(
   });
 }
 
+/** Returns all places by id. As in `getPlacesByIds`, a merged id yields a place with that `id`. */
+export async function getPlaceLookup(database: SqlExecutor): Promise<Map<string, PlaceSummary>> {
+  const placesById = new Map((await listPlaces(database)).map((place) => [place.id, place]));
+  const rows = await database.query<{ mergedId: string; placeId: string }>(
+    'SELECT id AS mergedId, place_id AS placeId FROM place_ids WHERE id != place_id',
+  );
+  for (const { mergedId, placeId } of rows) {
+    const place = placesById.get(placeId);
+    if (place) placesById.set(mergedId, { ...place, id: mergedId });
+  }
+  return placesById;
+}
+
 export async function getPlace(database: SqlExecutor, placeId: string): Promise<Place | null> {
   const [place] = await getPlacesByIds(database, [placeId]);
   return place ?? null;
