@@ -23,11 +23,11 @@ const VOICE_REGIONS = [
 type VoiceRegion = (typeof VOICE_REGIONS)[number];
 
 /** Android does not flag the voices that send their text to a server. Google names them so. */
-const NETWORK_VOICE_ID = /network/i;
+const NETWORK_VOICE_ID_PATTERN = /network/i;
 /** Apple's sound effects, such as Bells and Zarvox, are listed as English voices. */
-const NOVELTY_VOICE_ID = /^com\.apple\.speech\.synthesis\.voice\./;
+const NOVELTY_VOICE_ID_PATTERN = /^com\.apple\.speech\.synthesis\.voice\./;
 /** Google's `-language` is an alias that the engine resolves; Eloquence voices sound robotic. */
-const LAST_RESORT_VOICE_ID = /-language$|\.eloquence\./;
+const FALLBACK_VOICE_ID_PATTERN = /-language$|\.eloquence\./;
 
 const MAX_FAILURES_PER_LANGUAGE = 3;
 
@@ -45,7 +45,8 @@ function getRegionRank(voice: Voice): number {
 function compareVoices(first: Voice, second: Voice): number {
   return (
     Number(second.isLocal) - Number(first.isLocal) ||
-    Number(LAST_RESORT_VOICE_ID.test(first.id)) - Number(LAST_RESORT_VOICE_ID.test(second.id)) ||
+    Number(FALLBACK_VOICE_ID_PATTERN.test(first.id)) -
+      Number(FALLBACK_VOICE_ID_PATTERN.test(second.id)) ||
     Number(second.isEnhanced) - Number(first.isEnhanced) ||
     getRegionRank(first) - getRegionRank(second) ||
     // Android returns a set, whose order can change between calls.
@@ -57,7 +58,10 @@ function compareVoices(first: Voice, second: Voice): number {
 export function listUsableVoices(voices: readonly Voice[], language: Language): Voice[] {
   return voices
     .filter((voice) => parseLanguageTag(voice.languageTag) === language)
-    .filter((voice) => !NETWORK_VOICE_ID.test(voice.id) && !NOVELTY_VOICE_ID.test(voice.id))
+    .filter(
+      (voice) =>
+        !NETWORK_VOICE_ID_PATTERN.test(voice.id) && !NOVELTY_VOICE_ID_PATTERN.test(voice.id),
+    )
     .sort(compareVoices);
 }
 

@@ -14,10 +14,14 @@ export function formatPlaceCategories(place: PlaceSummary, t: TFunction): string
   return labels.join(' · ');
 }
 
+/** Returns, for example, `Thun BE`. */
+export function formatPlaceLocation({ municipality, canton }: PlaceSummary): string {
+  return [municipality, canton].filter(Boolean).join(' ');
+}
+
 /** Returns, for example, `Castle · Thun BE`. */
 export function formatPlaceSubtitle(place: PlaceSummary, t: TFunction): string {
-  const location = [place.municipality, place.canton].filter(Boolean).join(' ');
-  return `${formatPlaceCategories(place, t)} · ${location}`;
+  return `${formatPlaceCategories(place, t)} · ${formatPlaceLocation(place)}`;
 }
 
 /** Rounds to 100 m below 10 km, and to whole kilometres from there. Only 0 becomes 0 km. */

@@ -71,3 +71,8 @@ export function formatLifeDates({ birthYear, deathYear }: ArtistReference, t: TF
     ? t('common.years.born', { year: birthYear })
     : `${birthYear}–${deathYear}`;
 }
+
+/** Returns, for example, `1790–1799`. */
+export function formatDecade(firstYear: number): string {
+  return `${firstYear}–${firstYear + 9}`;
+}

@@ -18,6 +18,7 @@ import {
 } from '../storage/library/journalRepository';
 import { copyEntryToTrash, moveEntryToTrash } from '../storage/library/journalTrashRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
+import { getFullText } from '../domain/library/journalText';
 
 export type JournalSubject = { workId: string } | { placeId: string };
 
@@ -90,7 +91,7 @@ export function useUnlinkJournalSubjectMutation(
   return useLibraryMutation('journalEntries', async (library, subjectKey: SubjectKey, now) => {
     const entry = await getJournalEntry(library, entryId);
     if (!entry) return;
-    const text = entry.draftText ?? entry.text;
+    const text = getFullText(entry);
     await saveEntryOrDraft(library, { ...entry, text, [subjectKey]: null }, now);
   });
 }

@@ -23,7 +23,7 @@ export function useGuideTextsQuery(options?: { enabled: boolean }): UseQueryResu
   return useSnapshotFileQuery(getGuideTextsFileName(useLanguage()), options);
 }
 
-/** Returns the model-written description of a daily work's image, in the app's language. */
+/** Returns the model-written description of a bundled work's image, in the app's language. */
 export function useImageDescription(workId: string): string | undefined {
   return useGuideTextsQuery().data?.works[workId]?.description.join(' ');
 }

@@ -11,11 +11,11 @@ export interface Utterance {
   usesAudioSession: boolean;
 }
 
-/** Some failures call none of these, and `onDone` can follow `stop()`. */
+/** Some failures call none of these, and `onDone` can follow `cancelUtterances`. */
 export interface UtteranceListener {
   onStart(): void;
   onDone(): void;
-  /** Follows `stop()`, or an interruption by another client of the engine. */
+  /** Follows `cancelUtterances`, or an interruption by another client of the engine. */
   onStopped(): void;
   onError(error?: unknown): void;
 }

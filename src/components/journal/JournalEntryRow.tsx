@@ -11,6 +11,7 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
+import { getFullText } from '../../domain/library/journalText';
 
 interface JournalEntryRowProps {
   entry: JournalEntry;
@@ -32,7 +33,7 @@ export function JournalEntryRow({
   const palette = usePalette();
   const openJournalEntry = useOpenJournalEntry();
   const date = formatDate(entry.date, useLanguage());
-  const excerpt = getExcerpt(entry.draftText ?? entry.text);
+  const excerpt = getExcerpt(getFullText(entry));
   const draftWarning = entry.draftText === null ? null : t('journal.draftWarning');
 
   return (

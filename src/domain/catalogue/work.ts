@@ -36,7 +36,7 @@ export interface Work extends WorkAnnotations, PaintingFacts {
   source: WorkSourceId;
   /** The holder of the original, which can differ from the publisher of the record. */
   institutionId: string | null;
-  /** A library's shelf mark or a museum's inventory number. */
+  /** The National Library's shelf mark or a museum's inventory number. */
   shelfMark: string;
   /** The record's own rights statement. */
   rights: string;

@@ -31,7 +31,7 @@ function exceedsBracketLimit(text: string): boolean {
   return false;
 }
 
-/** Rejects a foreign file without parsing it. */
+/** Rejects a file of an unknown format without parsing it. */
 async function parseJson(text: string): Promise<unknown> {
   if (text.trim() === '') throw new BackupError('malformed', 'the file is empty');
   if (!text.includes(FORMAT_NAME))

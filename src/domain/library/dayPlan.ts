@@ -91,6 +91,6 @@ export interface DayPlan extends PortableDayPlan {
   stops: DayPlanStop[];
   /** The calendar events of stops that were exported and later removed from the plan. */
   removedStopEvents: StopEvent[];
-  /** True when this device keeps the pictures of the plan's places. */
+  /** True when this device stores the images of the plan's places. */
   isSavedOffline: boolean;
 }

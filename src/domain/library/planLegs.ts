@@ -10,7 +10,7 @@ export function isSameLeg(first: Leg, second: Leg): boolean {
   return first.fromId === second.fromId && first.toId === second.toId;
 }
 
-/** Returns the legs in travel order. A break has no location, so a leg passes over it. */
+/** Returns the legs in travel order. A break has no location, so a leg skips it. */
 export function listLegs({ origin, stops, destination }: Route): Leg[] {
   const waypointIds = [
     ...(origin ? [getEndpointId(origin)] : []),

@@ -32,7 +32,7 @@ export const BACKUP_VERSION = UPGRADES.length + 1;
 
 /**
  * Converts the unvalidated `library` of a file with the given `version` to `BACKUP_VERSION`. It
- * mutates `library`, because the heap has no room for a copy of a file at the size limit.
+ * mutates `library`, because a copy of a file at the size limit would exhaust the heap.
  */
 export function upgradeBackup(library: unknown, version: number): void {
   if (!isJsonObject(library)) return;

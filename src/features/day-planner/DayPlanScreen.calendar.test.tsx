@@ -20,7 +20,7 @@ describe('exporting', () => {
     expect(screen.getByRole('button', { name: 'Add selected to calendar (0)' })).toBeDisabled();
   });
 
-  it('links to the system settings when permission is refused', async () => {
+  it('links to the system settings when permission is denied', async () => {
     const { calendar, device } = await renderDayPlan();
     calendar.requestPermission.mockResolvedValue(false);
 
@@ -40,7 +40,7 @@ describe('exporting', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/could not be fully updated/);
   });
 
-  it('succeeds once a refused permission is granted', async () => {
+  it('succeeds once a denied permission is granted', async () => {
     const { calendar } = await renderDayPlan();
     calendar.requestPermission.mockResolvedValueOnce(false);
     await pressControl(/^Add selected/);
@@ -60,7 +60,7 @@ describe('exporting', () => {
     expect(calendar.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('says that the calendar is up to date', async () => {
+  it('shows that the calendar is up to date', async () => {
     await renderDayPlan();
 
     await exportToCalendar();
@@ -78,7 +78,7 @@ describe('exporting', () => {
     expect(screen.getByRole('button', { name: 'Update calendar' })).toBeEnabled();
   });
 
-  it('withdraws the confirmation when the plan changes', async () => {
+  it('clears the confirmation when the plan changes', async () => {
     await renderDayPlan();
     await exportToCalendar();
 

@@ -29,7 +29,7 @@ describe('the timeline', () => {
     expect(screen.getByText(/^10 km in a straight line\. /)).toBeOnTheScreen();
   });
 
-  it('says that a plan passes midnight', async () => {
+  it('shows a notice when a plan passes midnight', async () => {
     await renderDayPlan();
 
     await enterText('Start time', '20:00');
@@ -38,7 +38,7 @@ describe('the timeline', () => {
     expect(screen.getByLabelText('23:30 to 01:00 on day 2')).toBeOnTheScreen();
   });
 
-  it('says that the clocks change during a plan', async () => {
+  it('shows a notice when the clocks change during a plan', async () => {
     await renderDayPlan({ startMinuteOfDay: 60 });
 
     await enterText('Date', '2027-03-28');
@@ -188,7 +188,7 @@ describe('"Shortest route"', () => {
     );
   });
 
-  it('says so when no order is shorter', async () => {
+  it('shows a message when no order is shorter', async () => {
     const { dialogs } = await renderDayPlan();
 
     await pressControl('Shortest route');
@@ -217,7 +217,7 @@ describe('adding a stop', () => {
     expect(await screen.findByRole('button', { name: /^Burg Drei.*10 km/ })).toBeOnTheScreen();
   });
 
-  it('says when no place matches the search', async () => {
+  it('shows the empty state when no place matches the search', async () => {
     await renderDayPlan();
     await pressControl('Add a stop');
 

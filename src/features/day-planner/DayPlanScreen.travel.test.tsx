@@ -166,7 +166,7 @@ describe('dates and opening hours', () => {
     expect(device.openUrl).toHaveBeenCalledWith('https://burg-zwei.example');
   });
 
-  it('points out a past date', async () => {
+  it('shows a notice for a past date', async () => {
     await renderTwoStops({ date: '2024-05-15' });
 
     expect(screen.getByText('This date is in the past.')).toBeOnTheScreen();

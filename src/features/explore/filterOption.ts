@@ -10,7 +10,7 @@ import type { ThemeId } from '../../domain/catalogue/theme';
 import type { HoldingCollectionId, WorkKind } from '../../domain/catalogue/work';
 import type { WorkFilters } from '../../domain/search/workQuery';
 import { formatInstitutionName } from '../../i18n/paintingLabels';
-import { formatArtistName } from '../../i18n/workLabels';
+import { formatArtistName, formatDecade } from '../../i18n/workLabels';
 
 export type FilterName = FilterOption['name'];
 
@@ -48,7 +48,7 @@ export function formatFilterOption(option: FilterOption, t: TFunction): string {
     case 'century':
       return `${option.value * 100 - 100}–${option.value * 100 - 1}`;
     case 'decade':
-      return `${option.value}–${option.value + 9}`;
+      return formatDecade(option.value);
     case 'country':
       return t(`vocabulary.countries.${option.value}`);
     case 'journey':

@@ -61,7 +61,7 @@ describe('Journal editor', () => {
     expect(await screen.findByRole('heading', { name: 'Journal' })).toBeOnTheScreen();
   });
 
-  it('stores nothing for an untouched new entry', async () => {
+  it('stores nothing for an unedited new entry', async () => {
     const { library } = await renderWithLibrary(`${LINK}?workId=nb-2`);
 
     await pressControl('Done');
@@ -115,7 +115,7 @@ describe('Journal editor', () => {
     expect(screen.getByText(/^Too long\. Use at most/)).toBeOnTheScreen();
   });
 
-  it('saves the kept text on a retry after a failed write', async () => {
+  it('saves the unsaved text on a retry after a failed write', async () => {
     const { library } = await renderWithLibrary(LINK);
     const freeDiskSpace = await simulateFullDisk(library);
     await enterText('Your notes', 'Snow');

@@ -26,7 +26,7 @@ export function JournalScreen(): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
   const openJournalEntry = useOpenJournalEntry();
-  // Beneath the editor, the list would otherwise load again after each autosave.
+  // Beneath the editor, the list would otherwise refetch after each autosave.
   const journalQuery = useJournalQuery({ enabled: useIsFocused() });
   const writeAction = {
     label: t('journal.write'),

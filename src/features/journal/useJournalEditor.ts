@@ -17,19 +17,20 @@ import {
 import { useServices } from '../../services/services';
 import { applyEntryChanges, createEditorState, isEntryBlank } from './model/editorState';
 import { useSaveBeforeClose } from './useSaveBeforeClose';
+import { getFullText } from '../../domain/library/journalText';
 
 interface JournalEditor {
   entry: JournalEntryInput;
   hasSaveFailed: boolean;
   updateEntry: (changes: Partial<JournalEntryInput>) => void;
   retrySave: () => void;
-  /** Asks first, and closes the editor. */
+  /** Requests confirmation, moves the entry to the trash and closes the editor. */
   deleteEntry: () => void;
 }
 
 function getEditableFields(entry: JournalEntry): JournalEntryInput {
-  const { id, date, workId, placeId, text, draftText } = entry;
-  return { id, date, workId, placeId, text: draftText ?? text };
+  const { id, date, workId, placeId } = entry;
+  return { id, date, workId, placeId, text: getFullText(entry) };
 }
 
 function buildNewEntry(params: JournalEntryParams, date: IsoDate): JournalEntryInput {

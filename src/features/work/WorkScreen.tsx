@@ -65,7 +65,7 @@ function WorkContent({ work }: { work: WorkDetail }): ReactNode {
       <WorkHeading work={work} />
       <View style={styles.actions}>
         <GuideButtons workId={work.id} primaryScreen="AudioGuide" />
-        {/* The library's collections are not exhibited, so the catalogue entry alone names them. */}
+        {/* A National Library collection is not exhibited, so only `CatalogueEntry` names it. */}
         {work.institution && !isHoldingCollectionId(work.source) && (
           <HolderBanner institution={work.institution} />
         )}

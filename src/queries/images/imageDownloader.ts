@@ -44,7 +44,9 @@ export function createImageDownloader(options: ImageDownloaderOptions): ImageDow
 
     async downloadImages({ imageIds, getImage, purpose, signal }, onSave) {
       // Images that have failed go last, so that they cannot end the batch before the others.
-      const pendingIds = [...imageIds].sort((a, b) => getFailureCount(a) - getFailureCount(b));
+      const pendingIds = [...imageIds].sort(
+        (first, second) => getFailureCount(first) - getFailureCount(second),
+      );
       let consecutiveFailureCount = 0;
 
       async function downloadImage(imageId: string, url: string): Promise<void> {

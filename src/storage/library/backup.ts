@@ -67,7 +67,7 @@ export async function exportBackup(
   return { name: `swiss-art-backup-${utcTime}.json`, text: await serializeBackup(content, now) };
 }
 
-/** A function of its own, so that the file's text can be garbage-collected before the merge. */
+/** A separate function, so that the file's text can be garbage-collected before the merge. */
 async function readBackupFile(
   file: PickedFile,
   onProgress: ProgressListener,

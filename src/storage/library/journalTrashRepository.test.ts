@@ -43,7 +43,7 @@ it.each([
   ]);
 });
 
-it('restores an entry once when asked twice', async () => {
+it('restores an entry once when called twice', async () => {
   await trashEntry();
 
   await Promise.all([restoreFirstEntry(), restoreFirstEntry()]);

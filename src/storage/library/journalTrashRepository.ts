@@ -7,6 +7,7 @@ import type {
 import { getRetentionCutoff } from '../../domain/library/retention';
 import type { Database, SqlExecutor } from '../database';
 import { deleteJournalEntry, getJournalEntry, upsertJournalEntries } from './journalRepository';
+import { getFullText } from '../../domain/library/journalText';
 
 const SELECT_TRASH = `SELECT trash_id AS trashId, id, date, work_id AS workId, place_id AS placeId,
   text, created_at AS createdAt, deleted_at AS deletedAt FROM journal_trash`;
@@ -21,7 +22,7 @@ export function listTrashedEntries(
   ]);
 }
 
-/** Renews the copy of this entry that has the same text, if there is one. The text has no limit. */
+/** Updates only `deleted_at` of a copy with the same id and text. The text has no length limit. */
 export function copyEntryToTrash(
   database: SqlExecutor,
   entry: JournalEntryInput,
@@ -42,7 +43,7 @@ export function moveEntryToTrash(database: Database, id: string, now: Date): Pro
   return database.runTransaction(async (transaction) => {
     const entry = await getJournalEntry(transaction, id);
     if (!entry) return;
-    await copyEntryToTrash(transaction, { ...entry, text: entry.draftText ?? entry.text }, now);
+    await copyEntryToTrash(transaction, { ...entry, text: getFullText(entry) }, now);
     await deleteJournalEntry(transaction, id);
   });
 }

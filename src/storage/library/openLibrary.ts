@@ -57,8 +57,8 @@ async function openReadOnlyCopy(
 }
 
 /**
- * Opens, creates, upgrades or recovers the library. While the storage refuses the writes which
- * that takes, the result can still be read. Rejects only with `LibraryUnavailableError`.
+ * Opens, creates, upgrades or recovers the library. When that fails with a storage error, the
+ * result reads from a copy in memory. Rejects only with `LibraryUnavailableError`.
  */
 export async function openLibrary(
   driver: SqliteDriver,

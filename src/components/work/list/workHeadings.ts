@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { WorkSummary } from '../../../domain/catalogue/work';
 import { getSortYear } from '../../../domain/catalogue/workDate';
 import type { ResultPage, WorkOrder } from '../../../domain/search/workQuery';
+import { formatDecade } from '../../../i18n/workLabels';
 
 /** From this number of works, a list in date order has headings. */
 export const LARGE_LIST_WORK_COUNT = 24;
@@ -12,8 +13,7 @@ export type WorkGridItem = WorkSummary | string;
 
 function formatPeriod({ date }: WorkSummary, t: TFunction): string {
   if (!date) return t('work.undated');
-  const decade = Math.floor(getSortYear(date) / 10) * 10;
-  return `${decade}–${decade + 9}`;
+  return formatDecade(Math.floor(getSortYear(date) / 10) * 10);
 }
 
 function formatJourney({ journey }: WorkSummary, t: TFunction): string {

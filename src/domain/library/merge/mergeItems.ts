@@ -29,7 +29,7 @@ export function mergeIds(
   };
 }
 
-/** An imported item overflows when the list, or the note of its local version, has no room. */
+/** An imported item overflows when the list, or the note of its local version, is at its limit. */
 export function mergeItems<ListItem extends Item>(
   noteField: TextField,
   localItems: ListItem[],

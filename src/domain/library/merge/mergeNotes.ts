@@ -1,13 +1,9 @@
 import type { JournalEntry, WishlistItem } from '../records';
 import { mergeTexts, subtractText } from './mergeTexts';
 import { sortVersions, type Resolution } from './resolution';
+import { getFullText } from '../journalText';
 
 type EntryTexts = Pick<JournalEntry, 'text' | 'draftText'>;
-
-/** The text that the editor shows. */
-function getFullText({ text, draftText }: EntryTexts): string {
-  return draftText ?? text;
-}
 
 /** A `fullText` that one of `versions` holds as a draft stays a draft. */
 function selectEntryTexts(fullText: string, versions: EntryTexts[]): EntryTexts {

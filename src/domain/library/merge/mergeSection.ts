@@ -5,7 +5,7 @@ import type { Resolution } from './resolution';
 export interface MergeConflict<LibraryRecord> {
   record: LibraryRecord;
   hasJoinedTexts: boolean;
-  /** True for a new record that holds what another one had no room for. */
+  /** True for a new record that holds what exceeded the limits of another one. */
   isOverflow: boolean;
   droppedNames: string[];
 }

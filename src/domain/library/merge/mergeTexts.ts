@@ -1,11 +1,11 @@
 import { isWithinTextLimit, normalizeUserText, type TextField } from '../limits';
 
-/** Stands between the versions of a text that a merge has joined. */
+/** Separates the versions of a text that a merge has joined. */
 const VERSION_SEPARATOR = '\n\n* * *\n\n';
 
 interface MergedText {
   text: string;
-  /** The imported text that `text` has no room for, or an empty string. */
+  /** The imported text that would exceed the limit of `text`, or an empty string. */
   overflowText: string;
   isJoined: boolean;
 }
@@ -31,7 +31,7 @@ export function joinTexts(
   return subtractText(firstText, newText) + separator + newText;
 }
 
-/** Joins the texts when the result is within the limit of `field`. Timestamps play no part. */
+/** Joins the texts when the result is within the limit of `field`. Timestamps are ignored. */
 export function mergeTexts(field: TextField, localText: string, importedText: string): MergedText {
   const text = joinTexts(localText, importedText);
   const isJoined = text !== localText && text !== importedText;

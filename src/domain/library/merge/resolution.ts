@@ -3,7 +3,7 @@ import type { IsoTimestamp } from '../records';
 /** The result of merging two versions of a record. */
 export interface Resolution<LibraryRecord, Overflow = LibraryRecord> {
   record: LibraryRecord;
-  /** The content that `record` has no room for. */
+  /** The content that would exceed the limits of `record`. */
   overflow?: Overflow | null;
   hasJoinedTexts?: boolean;
   droppedNames?: string[];

@@ -28,7 +28,7 @@ export function speakUtterance(
 
   function cancelUtterance(): void {
     if (!isActive) return;
-    // This comes first, because iOS can answer `stop()` with `onDone`.
+    // This comes first, because iOS can call `onDone` after `cancelUtterances`.
     deactivateUtterance();
     speech.cancelUtterances().catch((error: unknown) => logError('cancelSpeech', error));
   }

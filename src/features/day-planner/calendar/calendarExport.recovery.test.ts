@@ -43,18 +43,18 @@ describe('an export after changes outside the app', () => {
     expect(await readStoredEventIds()).toEqual(['event-1', 'event-4', 'event-3']);
   });
 
-  it('does not change a foreign event that has a stored id', async () => {
-    const foreignEvent = {
+  it('does not change an unrelated event that has a stored id', async () => {
+    const unrelatedEvent = {
       ...context.calendar.eventsById.get('event-2'),
       title: 'Dentist',
       location: 'Bern',
       notes: '',
     };
-    context.calendar.eventsById.set('event-2', { ...foreignEvent });
+    context.calendar.eventsById.set('event-2', { ...unrelatedEvent });
 
     await exportPlan();
 
-    expect(context.calendar.eventsById.get('event-2')).toEqual(foreignEvent);
+    expect(context.calendar.eventsById.get('event-2')).toEqual(unrelatedEvent);
     expect(await readStoredEventIds()).toEqual(['event-1', 'event-4', 'event-3']);
   });
 

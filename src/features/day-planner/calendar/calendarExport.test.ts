@@ -211,7 +211,7 @@ describe('deleteStopEvents', () => {
     });
   });
 
-  it('keeps a foreign event that has a stored id', async () => {
+  it('keeps an unrelated event that has a stored id', async () => {
     Object.assign(context.calendar.eventsById.get('event-2'), {
       title: 'Dentist',
       location: 'Bern',

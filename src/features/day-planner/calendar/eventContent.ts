@@ -5,6 +5,7 @@ import type { WrittenEvent } from '../../../domain/library/dayPlan';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
 import { formatStopName } from '../../../i18n/planLabels';
 import type { CalendarEventInput } from '../../../services/calendar';
+import { formatPlaceLocation } from '../../../i18n/placeLabels';
 
 const MARKER_PREFIX = `[${appIdentity.linkScheme}:`;
 
@@ -35,9 +36,7 @@ export function buildEventInput(
   ];
   return {
     title: formatStopName(stop, t),
-    location: place
-      ? `${place.name}, ${[place.municipality, place.canton].filter(Boolean).join(' ')}`
-      : '',
+    location: place ? `${place.name}, ${formatPlaceLocation(place)}` : '',
     notes: noteLines.filter(Boolean).join('\n'),
     startDate: stop.start,
     endDate: stop.end,
@@ -51,7 +50,7 @@ export function serializeEventInput(
   return { calendarId, ...texts, startAt: startDate.toISOString(), endAt: endDate.toISOString() };
 }
 
-/** Tells for each field whether `event` has the written value. */
+/** Returns, for each field, whether `event` equals `written`. */
 export function compareFields(
   event: CalendarEventInput,
   written: WrittenEvent,

@@ -57,7 +57,7 @@ function matchesWrittenEvent(event: CalendarEvent, written: WrittenEvent): boole
   return event.calendarId === written.calendarId && matchingFieldCount >= MIN_MATCHING_FIELD_COUNT;
 }
 
-/** A stored id is no proof: after a restore, Android can assign it to an unrelated event. */
+/** `calendarEventId` is not sufficient: after a restore, Android can assign it to an unrelated event. */
 async function getVerifiedEvent(
   { calendar, places, t }: CalendarContext,
   plan: DayPlan,

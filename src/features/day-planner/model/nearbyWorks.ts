@@ -6,7 +6,7 @@ import { listPlaceIdsWithin } from '../../../storage/catalogue/places/nearbyPlac
 import { listWorksByPlaces } from '../../../storage/catalogue/workRepository';
 import type { SqlExecutor } from '../../../storage/database';
 
-/** Wide enough that a museum gets the views of its town. */
+/** Includes the views of a museum's town. */
 const NEARBY_RADIUS_KM = 1.5;
 const MAX_WORK_COUNT = 10;
 

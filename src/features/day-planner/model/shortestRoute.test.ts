@@ -60,7 +60,7 @@ it.each([[[]], [[46]], [[46, 46.5, 47]], [[46.5, 46, 47]], [[46.5, 47, 46]]])(
   },
 );
 
-it('passes over the nearest neighbour when that gives a shorter route', async () => {
+it('skips the nearest neighbour when that gives a shorter route', async () => {
   const route = buildMeridianRoute([46.5, 46.6, 47.5, 46.3]);
 
   expect(await findStopIds(route)).toEqual(['stop-1', 'stop-4', 'stop-2', 'stop-3']);

@@ -15,13 +15,15 @@ import { TextLink } from '../../../ui/controls/TextLink';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 
-const { max: MAX_DURATION_MIN } = INTEGER_LIMITS.legDurationMin;
+const { max: MAX_DURATION_MINUTES } = INTEGER_LIMITS.legDurationMin;
 
 /** Returns null for an empty text, and undefined for an invalid one. */
 function parseDurationMin(text: string): number | null | undefined {
   const digits = text.trim();
   if (digits === '') return null;
-  return /^\d+$/.test(digits) && Number(digits) <= MAX_DURATION_MIN ? Number(digits) : undefined;
+  return /^\d+$/.test(digits) && Number(digits) <= MAX_DURATION_MINUTES
+    ? Number(digits)
+    : undefined;
 }
 
 interface LegDurationFieldProps {
@@ -38,7 +40,7 @@ export function LegDurationField({ leg, onEdit }: LegDurationFieldProps): ReactN
   const walkingMin = estimateWalkingMin(leg.distanceKm);
   const errorMessage =
     parseDurationMin(text) === undefined
-      ? t('dayPlanner.leg.invalidDuration', { max: MAX_DURATION_MIN })
+      ? t('dayPlanner.leg.invalidDuration', { max: MAX_DURATION_MINUTES })
       : undefined;
 
   function changeText(nextText: string): void {

@@ -33,7 +33,7 @@ interface PlanSheetsProps {
   plan: DayPlan;
   schedule: Schedule;
   writer: PlanWriter;
-  /** Outlasts `isOpen`, so that a sheet keeps its content while it closes. */
+  /** Stays set while `isOpen` is false, so that a closing sheet keeps its content. */
   target: SheetTarget | null;
   isOpen: boolean;
   onClose: () => void;

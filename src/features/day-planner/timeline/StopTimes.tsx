@@ -11,7 +11,7 @@ import { spacing } from '../../../ui/tokens';
 interface StopTimesProps {
   stop: ScheduledStop;
   planDate: IsoDate;
-  /** Sets the times on one line instead of in a column. */
+  /** Renders the times on one line instead of in a column. */
   isInline: boolean;
 }
 

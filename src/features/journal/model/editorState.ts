@@ -6,21 +6,24 @@ export interface EditorState {
   entry: JournalEntryInput;
   /** The text before the current run of deletions, so that holding backspace erases it whole. */
   textBeforeDeletions: string;
-  /** The texts that were erased in this editor. They belong in the trash. */
+  /** The texts that were erased in this editor. Each save copies them to the trash. */
   erasedTexts: string[];
 }
 
 /** Typing over a selection of the whole text leaves one character. */
-const ERASED_TEXT = /^\s*\S?\s*$/u;
-const SEVERAL_WORDS = /\S\s+\S/;
+const ERASED_TEXT_PATTERN = /^\s*\S?\s*$/u;
+const MULTIPLE_WORDS_PATTERN = /\S\s+\S/;
 
 export function createEditorState(entry: JournalEntryInput, isNew: boolean): EditorState {
   return { isNew, initialEntry: entry, entry, textBeforeDeletions: entry.text, erasedTexts: [] };
 }
 
 /** Erasing a single word that was just typed is a correction. */
-function isWorthRestoring({ initialEntry, textBeforeDeletions: text }: EditorState): boolean {
-  return SEVERAL_WORDS.test(text) || (initialEntry.text !== '' && text.includes(initialEntry.text));
+function shouldTrashErasedText({ initialEntry, textBeforeDeletions: text }: EditorState): boolean {
+  return (
+    MULTIPLE_WORDS_PATTERN.test(text) ||
+    (initialEntry.text !== '' && text.includes(initialEntry.text))
+  );
 }
 
 export function applyEntryChanges(
@@ -31,7 +34,8 @@ export function applyEntryChanges(
   if (entry.text === state.entry.text) return { ...state, entry };
   if (entry.text.length >= state.entry.text.length)
     return { ...state, entry, textBeforeDeletions: entry.text };
-  if (!ERASED_TEXT.test(entry.text) || !isWorthRestoring(state)) return { ...state, entry };
+  if (!ERASED_TEXT_PATTERN.test(entry.text) || !shouldTrashErasedText(state))
+    return { ...state, entry };
   const erasedTexts = [...state.erasedTexts, state.textBeforeDeletions];
   return { ...state, entry, textBeforeDeletions: entry.text, erasedTexts };
 }

@@ -58,7 +58,7 @@ describe.each([
 });
 
 describe('Add to…', () => {
-  it('refuses a 31st work of an exhibition', async () => {
+  it('rejects a 31st work of an exhibition', async () => {
     const { dialogs } = await renderGroups(buildWorkIds(30));
 
     await pressControl('Ice', 'checkbox');

@@ -75,7 +75,7 @@ describe('Collection', () => {
     expect(await listCollections(library)).toHaveLength(1);
   });
 
-  it('asks once on a double tap of the delete button', async () => {
+  it('requests one confirmation on a double tap of the delete button', async () => {
     const { dialogs } = await renderCollection();
 
     await doubleTapControl('Delete collection');

@@ -43,7 +43,7 @@ describe('Exhibition', () => {
   it.each([
     ['Exhibition title', 81],
     ['Introduction (optional)', 1001],
-  ])('refuses "%s" with %i characters', async (label, length) => {
+  ])('rejects "%s" with %i characters', async (label, length) => {
     const { library } = await renderExhibition();
 
     await pressControl('Edit texts');
@@ -146,12 +146,15 @@ describe('Exhibition', () => {
   it.each([
     [true, []],
     [false, [{ title: 'Ice' }]],
-  ])('follows the answer %s to the deletion question', async (isConfirmed, expectedExhibitions) => {
-    const { dialogs, library } = await renderExhibition();
-    dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+  ])(
+    'applies the result %s of the deletion confirmation',
+    async (isConfirmed, expectedExhibitions) => {
+      const { dialogs, library } = await renderExhibition();
+      dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-    await pressControl('Delete exhibition');
+      await pressControl('Delete exhibition');
 
-    await expectStoredExhibitions(library, expectedExhibitions);
-  });
+      await expectStoredExhibitions(library, expectedExhibitions);
+    },
+  );
 });

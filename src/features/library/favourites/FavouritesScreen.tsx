@@ -11,7 +11,7 @@ import { SavedWorkGrid } from '../SavedWorkGrid';
 
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation();
-  // Beneath Work detail, the list would otherwise load again each time the heart is toggled.
+  // Beneath Work detail, the list would otherwise refetch each time a favourite is toggled.
   const favouritesQuery = useFavouritesQuery({ enabled: useIsFocused() });
   const { mutateAsync: removeFavourites } = useRemoveFavouritesMutation();
 

@@ -36,7 +36,7 @@ function DailyWorkSuggestion(): ReactNode {
   );
 }
 
-/** One row below the carousel stands for all of its missing works. */
+/** Renders one `UnavailableRow` for all ids that are missing from the catalogue. */
 function HistoryCarousel({ workIds }: { workIds: string[] }): ReactNode {
   const referencesQuery = useWorkReferencesQuery(workIds.slice(0, CAROUSEL_WORK_COUNT));
   const { mutate: removeEntries } = useRemoveHistoryEntriesMutation();

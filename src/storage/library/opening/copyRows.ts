@@ -23,21 +23,21 @@ const JSON_COLUMN_NAMES = [
   'written_event',
 ];
 
-/** A page holds at most about 150 rows, so this passes more than ten corrupt pages in sequence. */
+/** A page holds at most about 150 rows, so this skips more than ten corrupt pages in sequence. */
 const MAX_SKIPPED_ROWID_COUNT = 2000;
 
 const MISSING_TABLE_PATTERN = /no such table/;
 const INVALID_ROW_PATTERN = /constraint failed|cannot store|datatype mismatch|malformed JSON/;
 
 /** A scan ends at the first corrupt page, but a search by rowid reaches the pages after it. */
-async function readRowsByRowid(source: SqliteConnection, tableName: string): Promise<Row[]> {
+async function readRowsByRowid(connection: SqliteConnection, tableName: string): Promise<Row[]> {
   const rows: Row[] = [];
   let lastRowid = 0;
   let skippedCount = 0;
   while (skippedCount <= MAX_SKIPPED_ROWID_COUNT) {
     const minRowid = lastRowid + skippedCount + 1;
     const result = await queryUnlessCorrupt<Row & { sourceRowid: number }>(
-      source,
+      connection,
       `SELECT rowid AS sourceRowid, * FROM ${tableName} NOT INDEXED
        WHERE rowid >= ${minRowid} ORDER BY rowid LIMIT 1`,
     );
@@ -55,10 +55,13 @@ async function readRowsByRowid(source: SqliteConnection, tableName: string): Pro
   return rows;
 }
 
-async function readRows(source: SqliteConnection, tableName: string): Promise<Row[]> {
+async function readRows(connection: SqliteConnection, tableName: string): Promise<Row[]> {
   try {
-    const rows = await queryUnlessCorrupt<Row>(source, `SELECT * FROM ${tableName} NOT INDEXED`);
-    return rows ?? (await readRowsByRowid(source, tableName));
+    const rows = await queryUnlessCorrupt<Row>(
+      connection,
+      `SELECT * FROM ${tableName} NOT INDEXED`,
+    );
+    return rows ?? (await readRowsByRowid(connection, tableName));
   } catch (error) {
     if (MISSING_TABLE_PATTERN.test(String(error))) return [];
     throw error;

@@ -23,7 +23,7 @@ interface PdfSharing {
   workIndex: number;
 }
 
-/** Loads the images, asks before it omits any, and shares the PDF. Unmounting cancels the loading. */
+/** Loads the images, confirms any omissions and shares the PDF. Unmounting aborts the loading. */
 export function useSharePdf(exhibition: ExhibitionContent): PdfSharing {
   const { t } = useTranslation();
   const language = useLanguage();
