@@ -53,7 +53,7 @@ const SCREENS: Screen[] = [
     path: 'explore',
     sheetControlNames: [
       ...FILTER_NAMES.artwork.map((name) => de.explore.filters[name]),
-      `${de.work.list.sort}: ${de.work.list.orders.relevance}`,
+      `${de.work.list.sort}: ${de.work.list.orders.featured}`,
     ],
   },
   { path: 'map', sheetControlNames: [de.map.nearMe] },

@@ -35,8 +35,6 @@ export const palettes = {
 export const spacing = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 
 export const layout = {
-  /** A shorter window, as on a small phone or in landscape, gets compact headers. */
-  minRegularHeight: 600,
   margin: 20,
   gutter: 12,
   minTouchSize: 48,

@@ -12,7 +12,7 @@ import { useServices } from '../../services/services';
 import { TextLink } from '../../ui/controls/TextLink';
 import { ContentColumn } from '../../ui/layout/ContentColumn';
 import { Text } from '../../ui/Text';
-import { layout, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
 import { UnavailableRow } from '../states/UnavailableRow';
 import { useImageAspectRatio } from '../work/useImageAspectRatio';
@@ -26,6 +26,8 @@ const MAX_IMAGE_HEIGHT_FRACTIONS = {
   withNote: 0.4,
   withoutNote: 0.55,
 };
+/** Below this window height, the title page shrinks so that its buttons stay visible. */
+const COMPACT_WINDOW_HEIGHT = 600;
 /** On a 320 pt window, a word of this length overflows a line of the larger title style. */
 const LONG_WORD_PATTERN = /\S{15}/;
 
@@ -75,7 +77,7 @@ export function TitlePage({
 }: TitlePageProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isCompact = useWindowDimensions().height < layout.minRegularHeight;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const hasSmallTitle = isCompact || LONG_WORD_PATTERN.test(title);
   return (
     <Page>

@@ -16,9 +16,12 @@ import { SegmentMatches } from './SegmentMatches';
 import { SEGMENTS, type Segment } from './segments';
 import { WorkResults } from './WorkResults';
 
+/** Below this window height, as on a phone in landscape, the title is hidden to fit the results. */
+const MIN_WINDOW_HEIGHT_FOR_TITLE = 480;
+
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasTitle = useWindowDimensions().height >= layout.minRegularHeight;
+  const hasTitle = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_TITLE;
   const [segment, setSegment] = useState<Segment>('artwork');
   const [text, setText] = useState('');
   const [selectedOptions, setSelectedOptions] = useState<FilterOption[]>([]);
@@ -53,7 +56,7 @@ export function ExploreScreen(): ReactNode {
 
   return (
     <>
-      <View style={[styles.header, !hasTitle && styles.compactHeader]}>
+      <View style={styles.header}>
         {hasTitle && <ScreenTitle title={t('common.tabs.Explore')} />}
         <View style={styles.controls}>
           <SearchField
@@ -87,6 +90,5 @@ export function ExploreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: layout.margin },
-  compactHeader: { paddingTop: spacing.xs },
   controls: { gap: spacing.xxs, paddingBottom: spacing.xxs },
 });
