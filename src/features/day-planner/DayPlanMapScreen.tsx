@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   map: { flex: 3, minHeight: 0 },
   legend: { flex: 2, paddingTop: spacing.md },
   endpoint: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
-  endpointText: { flex: 1 },
+  endpointText: { flex: 1, marginLeft: spacing.xs },
   stopNumber: { minWidth: spacing.xl },
 });

@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildWork } from '../../../test/builders/catalogueBuilders';
 import { buildStops } from '../../../test/builders/dayPlanFixtures';
 import { buildStop } from '../../../test/builders/libraryBuilders';
 import {
@@ -12,6 +14,8 @@ import { simulateFullDisk } from '../../../test/database/simulateFullDisk';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
 import { addWishlistItem } from '../../storage/library/wishlistRepository';
+
+afterEach(() => act(async () => onlineManager.setOnline(true)));
 
 describe('the timeline', () => {
   it('labels travel as a straight-line estimate', async () => {
@@ -52,6 +56,19 @@ describe('the timeline', () => {
 
     expect(await screen.findByRole('heading', { name: 'Pictured nearby' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Testberg, Schloss/ })).toBeOnTheScreen();
+  });
+
+  it('omits a nearby work without a local image while offline', async () => {
+    const works = [
+      buildWork({ id: 'nb-1', title: 'Bundled view', placeId: 'kgs-1', bundled: true }),
+      buildWork({ id: 'nb-2', title: 'Remote view', placeId: 'kgs-1', bundled: false }),
+    ];
+    onlineManager.setOnline(false);
+
+    await renderDayPlan({}, { works });
+
+    await screen.findByRole('button', { name: /^Bundled view/ });
+    expect(screen.queryByRole('button', { name: /^Remote view/ })).not.toBeOnTheScreen();
   });
 
   it('opens a map with a numbered list of the stops', async () => {

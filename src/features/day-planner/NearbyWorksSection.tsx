@@ -7,7 +7,8 @@ import { WorkCarousel } from '../../components/work/WorkCarousel';
 import type { PlaceSummary } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';
 import { useCatalogueQuery } from '../../queries/catalogueQuery';
-import { useOfflineOrder } from '../../queries/images/offlineOrder';
+import { useLeadingWorkIds } from '../../queries/images/offlineOrder';
+import { useIsOnline } from '../../queries/useIsOnline';
 import { useServices } from '../../services/services';
 import { Section } from '../../ui/layout/Section';
 import { listNearbyWorks } from './model/nearbyWorks';
@@ -25,11 +26,14 @@ function useNearbyWorksQuery(stopPlaces: PlaceSummary[]): UseQueryResult<WorkSum
   );
 }
 
+/** Offline, it omits works without a local image, whose notice would stay below the timeline. */
 export function NearbyWorksSection({ stopPlaces }: { stopPlaces: PlaceSummary[] }): ReactNode {
   const { t } = useTranslation();
   const worksQuery = useNearbyWorksQuery(stopPlaces);
-  const works = useOfflineOrder(worksQuery.data);
-  if (worksQuery.isPending || worksQuery.data?.length === 0) return null;
+  const isOnline = useIsOnline();
+  const localImageIds = useLeadingWorkIds();
+  const works = worksQuery.data?.filter(({ id }) => isOnline || localImageIds?.includes(id)) ?? [];
+  if (works.length === 0 && !worksQuery.isError) return null;
 
   return (
     <Section title={t('dayPlanner.nearbyWorks')}>

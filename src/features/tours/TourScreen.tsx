@@ -38,7 +38,7 @@ function TourItinerary({ tour, places }: { tour: Tour; places: Place[] }): React
   return (
     <>
       <TourActions tour={tour} places={places} date={date} />
-      <Text variant="prose" selectable>
+      <Text variant="prose" selectable style={styles.introduction}>
         {tour.introByLang[language]}
       </Text>
       <FieldRow label={t('tours.start')} value={t('tours.startAndEnd', times)} />
@@ -94,5 +94,6 @@ export function TourScreen({ route }: StaticScreenProps<{ tourId: string }>): Re
 const styles = StyleSheet.create({
   credit: { marginTop: spacing.xxs },
   title: { paddingTop: spacing.md },
+  introduction: { marginBottom: spacing.xs },
   footnote: { marginTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { UnavailableRow } from '../../../components/states/UnavailableRow';
 import { removeStop, type PlanEdit } from '../../../domain/library/planEdits';
@@ -27,6 +27,10 @@ export function StopRow({ stop, planDate, handle, onEdit, onOpenSheet }: StopRow
   const hasTimeColumn = useHasTimeColumn();
   const times = <StopTimes stop={stop} planDate={planDate} isInline={!hasTimeColumn} />;
 
+  function openStopSheet(): void {
+    onOpenSheet({ type: 'stop', id: stop.id });
+  }
+
   return (
     <>
       {stop.arrivalLeg && (
@@ -45,12 +49,15 @@ export function StopRow({ stop, planDate, handle, onEdit, onOpenSheet }: StopRow
             stop={stop}
             handle={handle}
             inlineTimes={hasTimeColumn ? null : times}
-            onPress={() => onOpenSheet({ type: 'stop', id: stop.id })}
+            onPress={openStopSheet}
             onEdit={onEdit}
           />
         )}
-        <StopHoursLine stop={stop} />
-        {stop.note !== '' && <Text variant="caption">{stop.note}</Text>}
+        {/* Extends the touch target of the name, which is the control for screen readers. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={openStopSheet}>
+          <StopHoursLine stop={stop} />
+          {stop.note !== '' && <Text variant="caption">{stop.note}</Text>}
+        </Pressable>
       </TimelineRow>
     </>
   );
