@@ -1,4 +1,4 @@
-import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
+import type { PlaceOverride } from '../../src/domain/places/placeInventory';
 import { type CuratedArtist, readArtists } from './artists';
 import { type CommonsRecord, readCommonsRecords } from './commonsRecords';
 import { type CuratedDailyWork, readDailyWorks } from './dailyWorks';

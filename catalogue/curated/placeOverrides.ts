@@ -3,7 +3,7 @@ import path from 'node:path';
 import { type } from 'arktype';
 
 import { PLACE_CATEGORIES } from '../../src/domain/catalogue/place';
-import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
+import type { PlaceOverride } from '../../src/domain/places/placeInventory';
 import { readJsonFile } from '../json';
 
 const tableSchema = type

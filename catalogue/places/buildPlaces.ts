@@ -4,8 +4,8 @@ import {
   type Place,
   type PlaceSourceId,
 } from '../../src/domain/catalogue/place';
-import type { PlaceOverride } from '../../src/domain/catalogue/placeInventory';
 import { joinInventory, mergePlaces } from '../../src/domain/places/joinInventory';
+import type { PlaceOverride } from '../../src/domain/places/placeInventory';
 import type { IsoDate } from '../../src/domain/time/zurichTime';
 import type { CuratedContent } from '../curated/curatedContent';
 import { listTourStops } from '../curated/tourContent';

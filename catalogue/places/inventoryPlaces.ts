@@ -2,7 +2,7 @@ import type { Place, PlaceSourceId } from '../../src/domain/catalogue/place';
 import {
   convertInventoryToPlaces,
   type PlaceOverride,
-} from '../../src/domain/catalogue/placeInventory';
+} from '../../src/domain/places/placeInventory';
 import type { IsoDate } from '../../src/domain/time/zurichTime';
 import { ARCHIVE_PARSERS } from '../../src/sources/places/createPlacesSources';
 import { REQUIRED_PLACES_DATE } from '../curated/placeContent';

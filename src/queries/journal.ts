@@ -4,6 +4,7 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 
+import { getFullText } from '../domain/library/journalText';
 import { validateText } from '../domain/library/limits';
 import type { JournalEntry, JournalEntryInput } from '../domain/library/records';
 import type { Database } from '../storage/database';
@@ -18,7 +19,6 @@ import {
 } from '../storage/library/journalRepository';
 import { copyEntryToTrash, moveEntryToTrash } from '../storage/library/journalTrashRepository';
 import { useLibraryMutation, useLibraryQuery, usePagedLibraryQuery } from './libraryQuery';
-import { getFullText } from '../domain/library/journalText';
 
 export type JournalSubject = { workId: string } | { placeId: string };
 

@@ -1,7 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { GuideTexts } from '../domain/catalogue/guideTexts';
-import { getGuideTextsFileName } from '../domain/catalogue/snapshot';
+import {
+  getGuideTextsFileName,
+  getStoriesFileName,
+  TOURS_FILE_NAME,
+} from '../domain/catalogue/snapshot';
+import type { Story } from '../domain/catalogue/story';
+import type { Tour } from '../domain/catalogue/tour';
 import { useLanguage } from '../i18n/useLanguage';
 import { useServices } from '../services/services';
 import { queryKeys } from './queryKeys';
@@ -26,4 +32,13 @@ export function useGuideTextsQuery(options?: { enabled: boolean }): UseQueryResu
 /** Returns the model-written description of a bundled work's image, in the app's language. */
 export function useImageDescription(workId: string): string | undefined {
   return useGuideTextsQuery().data?.works[workId]?.description.join(' ');
+}
+
+/** The stories in the app's language. */
+export function useStoriesQuery(): UseQueryResult<Story[]> {
+  return useSnapshotFileQuery(getStoriesFileName(useLanguage()));
+}
+
+export function useToursQuery(): UseQueryResult<Tour[]> {
+  return useSnapshotFileQuery(TOURS_FILE_NAME);
 }

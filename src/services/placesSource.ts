@@ -1,5 +1,5 @@
 import type { PlaceSourceId } from '../domain/catalogue/place';
-import type { PlaceInventory } from '../domain/catalogue/placeInventory';
+import type { PlaceInventory } from '../domain/places/placeInventory';
 
 export interface FetchPlacesOptions {
   /** The ETag of the saved places, or null to fetch unconditionally. */

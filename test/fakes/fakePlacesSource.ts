@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import type { PlaceSourceId } from '../../src/domain/catalogue/place';
-import type { PlaceRecord } from '../../src/domain/catalogue/placeInventory';
+import type { PlaceRecord } from '../../src/domain/places/placeInventory';
 import type { FetchPlacesOptions, PlacesSource } from '../../src/services/placesSource';
 
 /** Answers "not modified" until a test sets another response. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getExcerpt } from '../../domain/library/excerpt';
+import { getFullText } from '../../domain/library/journalText';
 import type { JournalEntry } from '../../domain/library/records';
 import { useOpenJournalEntry } from '../../hooks/useOpenJournalEntry';
 import { formatDate } from '../../i18n/format';
@@ -11,7 +12,6 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { usePalette } from '../../ui/usePalette';
-import { getFullText } from '../../domain/library/journalText';
 
 interface JournalEntryRowProps {
   entry: JournalEntry;

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import type { Settlement } from '../../domain/catalogue/annotations/workAnnotations';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { buildDirectionsUrl } from '../../sources/directionsUrl';
+import { buildDirectionsUrl } from '../../sources/mapUrls';
 import { Banner } from '../../ui/feedback/Banner';
 
 /** Opens directions to a settlement, which has no screen of its own. */

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StoryCard } from '../../components/exhibition/StoryCard';
 import type { WorkQuery } from '../../domain/search/workQuery';
-import { useStoriesQuery } from '../../queries/stories';
+import { useStoriesQuery } from '../../queries/snapshotFiles';
 import { HorizontalScroll } from '../../ui/layout/HorizontalScroll';
 import { Text } from '../../ui/Text';
 import { layout, spacing } from '../../ui/tokens';

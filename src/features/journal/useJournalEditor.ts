@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAutosave } from '../../components/forms/useAutosave';
+import { getFullText } from '../../domain/library/journalText';
 import type { JournalEntry, JournalEntryInput } from '../../domain/library/records';
 import { RETENTION_DAYS } from '../../domain/library/retention';
-import { getDeviceDate } from '../../domain/time/deviceDate';
 import type { IsoDate } from '../../domain/time/zurichTime';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
@@ -15,9 +15,9 @@ import {
   type JournalEntryChange,
 } from '../../queries/journal';
 import { useServices } from '../../services/services';
+import { getDeviceDate } from './model/deviceDate';
 import { applyEntryChanges, createEditorState, isEntryBlank } from './model/editorState';
 import { useSaveBeforeClose } from './useSaveBeforeClose';
-import { getFullText } from '../../domain/library/journalText';
 
 interface JournalEditor {
   entry: JournalEntryInput;

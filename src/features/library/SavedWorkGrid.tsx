@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayAllButton } from '../../components/PlayAllButton';
+import { PlayAllButton } from '../../components/audio/PlayAllButton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { UnavailableRow } from '../../components/states/UnavailableRow';
 import { WorkCard } from '../../components/work/WorkCard';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayAllButton } from '../../components/PlayAllButton';
+import { PlayAllButton } from '../../components/audio/PlayAllButton';
 import { listFeaturedWorksByPlace } from '../../domain/catalogue/bundledWorks';
 import type { Place } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';

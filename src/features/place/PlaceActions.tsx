@@ -11,7 +11,7 @@ import { useShareText } from '../../hooks/useShareText';
 import { useWishlistRemoval } from '../../hooks/useWishlistRemoval';
 import { formatPlaceSubtitle } from '../../i18n/placeLabels';
 import { useAddToWishlistMutation, useWishlistItemQuery } from '../../queries/wishlist';
-import { buildWebMapUrl } from '../../sources/directionsUrl';
+import { buildWebMapUrl } from '../../sources/mapUrls';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';
 import { IconButton } from '../../ui/controls/IconButton';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listPlaceIds, type Place } from '../../domain/catalogue/place';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useToursQuery } from '../../queries/tours';
+import { useToursQuery } from '../../queries/snapshotFiles';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/layout/Section';
 import { ListRow } from '../../ui/lists/ListRow';

@@ -3,15 +3,15 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlayAllButton } from '../../components/audio/PlayAllButton';
 import { ExhibitionPresentation } from '../../components/exhibition/ExhibitionPresentation';
-import { PlayAllButton } from '../../components/PlayAllButton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { UnavailableState } from '../../components/states/UnavailableState';
 import type { Story } from '../../domain/catalogue/story';
 import { buildExhibitionPlaylist } from '../../domain/library/exhibitionPlaylist';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { useCreateExhibitionMutation } from '../../queries/exhibitions';
-import { useStoriesQuery } from '../../queries/stories';
+import { useStoriesQuery } from '../../queries/snapshotFiles';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/Button';
 import { ButtonRow } from '../../ui/controls/ButtonRow';

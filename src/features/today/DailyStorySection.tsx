@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StoryCard } from '../../components/exhibition/StoryCard';
 import { getDailyItem } from '../../domain/catalogue/dailyWork';
 import type { IsoDate } from '../../domain/time/zurichTime';
-import { useStoriesQuery } from '../../queries/stories';
+import { useStoriesQuery } from '../../queries/snapshotFiles';
 import { Section } from '../../ui/layout/Section';
 
 export function DailyStorySection({ date }: { date: IsoDate }): ReactNode {

@@ -5,7 +5,6 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TodayPlanCards } from '../../components/plan/TodayPlanCards';
 import { WorkCard } from '../../components/work/WorkCard';
 import { getDailyWork } from '../../domain/catalogue/dailyWork';
 import { addDays, type IsoDate } from '../../domain/time/zurichTime';
@@ -21,6 +20,7 @@ import { DailyPaintingSection } from './DailyPaintingSection';
 import { DailyStorySection } from './DailyStorySection';
 import { DailyWorkCard } from './DailyWorkCard';
 import { DateHeading } from './DateHeading';
+import { TodayPlanCards } from './TodayPlanCards';
 
 const PREVIOUS_DAY_COUNT = 30;
 

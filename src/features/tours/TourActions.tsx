@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlayAllButton } from '../../components/PlayAllButton';
+import { PlayAllButton } from '../../components/audio/PlayAllButton';
 import type { Place } from '../../domain/catalogue/place';
 import type { Tour } from '../../domain/catalogue/tour';
 import type { Language } from '../../domain/language';

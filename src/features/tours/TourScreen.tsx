@@ -14,7 +14,7 @@ import { formatDate } from '../../i18n/format';
 import { formatZurichTime } from '../../i18n/planLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { usePlacesByIdsQuery } from '../../queries/places';
-import { useToursQuery } from '../../queries/tours';
+import { useToursQuery } from '../../queries/snapshotFiles';
 import { useServices } from '../../services/services';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { ScrollScreen } from '../../ui/layout/ScrollScreen';

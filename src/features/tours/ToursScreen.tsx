@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components/states/QueryContent';
 import { moveMatchesToFront } from '../../domain/moveMatchesToFront';
-import { useToursQuery } from '../../queries/tours';
+import { useToursQuery } from '../../queries/snapshotFiles';
 import { ScreenTitle } from '../../ui/layout/ScreenTitle';
 import { List } from '../../ui/lists/List';
 import { TourCard } from './TourCard';

@@ -11,7 +11,6 @@ import {
   formatHolderName,
   formatMaterials,
 } from '../../i18n/paintingLabels';
-import { formatWorkTechniques } from '../../i18n/techniqueLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { formatWorkDate } from '../../i18n/workLabels';
 import { Section } from '../../ui/layout/Section';
@@ -20,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { CreditRows, JourneyRow } from './AnnotationRows';
 import { CopyCitationButton } from './CopyCitationButton';
 import { RacistTermsNote } from './RecordNotes';
+import { formatWorkTechniques } from './techniqueLabels';
 
 function RightsRow({ work }: { work: Work }): ReactNode {
   const { t } = useTranslation();

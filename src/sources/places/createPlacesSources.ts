@@ -1,5 +1,5 @@
 import { PLACE_SOURCE_IDS, type PlaceSourceId } from '../../domain/catalogue/place';
-import type { PlaceInventory } from '../../domain/catalogue/placeInventory';
+import type { PlaceInventory } from '../../domain/places/placeInventory';
 import type { PlacesSource } from '../../services/placesSource';
 import { downloadArchive } from './downloadArchive';
 import { parseIsosArchive } from './parseIsosArchive';

@@ -1,5 +1,5 @@
-import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
 import { getRegionLanguage, type RegionLanguage } from '../../domain/map/regionLanguage';
+import type { PlaceInventory, PlaceRecord } from '../../domain/places/placeInventory';
 import { readInventoryArchive } from './inventoryArchive';
 import { readCoordinates } from './placeLocation';
 import { findText, type XmlElement } from './xmlRecordParser';

@@ -1,4 +1,4 @@
-import type { PlaceInventory, PlaceRecord } from '../../domain/catalogue/placeInventory';
+import type { PlaceInventory, PlaceRecord } from '../../domain/places/placeInventory';
 import { mapInTimeSlices } from '../../domain/time/mapInTimeSlices';
 import { readInventoryArchive } from './inventoryArchive';
 import { getKgsCategory } from './kgsCategory';

@@ -1,3 +1,4 @@
+import { getFullText } from '../../domain/library/journalText';
 import { replaceLoneSurrogates, validateText } from '../../domain/library/limits';
 import type {
   IsoTimestamp,
@@ -7,7 +8,6 @@ import type {
 import { getRetentionCutoff } from '../../domain/library/retention';
 import type { Database, SqlExecutor } from '../database';
 import { deleteJournalEntry, getJournalEntry, upsertJournalEntries } from './journalRepository';
-import { getFullText } from '../../domain/library/journalText';
 
 const SELECT_TRASH = `SELECT trash_id AS trashId, id, date, work_id AS workId, place_id AS placeId,
   text, created_at AS createdAt, deleted_at AS deletedAt FROM journal_trash`;

@@ -1,7 +1,7 @@
+import { getFullText } from '../journalText';
 import type { JournalEntry, WishlistItem } from '../records';
 import { mergeTexts, subtractText } from './mergeTexts';
 import { sortVersions, type Resolution } from './resolution';
-import { getFullText } from '../journalText';
 
 type EntryTexts = Pick<JournalEntry, 'text' | 'draftText'>;
 

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import appIdentity from '../../../domain/appIdentity.json';
 import type { WrittenEvent } from '../../../domain/library/dayPlan';
 import type { ScheduledStop } from '../../../domain/planning/schedule';
+import { formatPlaceLocation } from '../../../i18n/placeLabels';
 import { formatStopName } from '../../../i18n/planLabels';
 import type { CalendarEventInput } from '../../../services/calendar';
-import { formatPlaceLocation } from '../../../i18n/placeLabels';
 
 const MARKER_PREFIX = `[${appIdentity.linkScheme}:`;
 

@@ -1,7 +1,7 @@
 import type { Language } from '../../../domain/language';
 import { estimateWalkingMin, type ScheduledLeg } from '../../../domain/planning/travel';
 import { getZurichDate, getZurichMinuteOfDay } from '../../../domain/time/zurichTime';
-import { buildRouteUrl, type MapsProvider } from '../../../sources/routeUrls';
+import { buildRouteUrl, type MapsProvider } from '../../../sources/mapUrls';
 import { buildJourneyTimetableUrl } from '../../../sources/timetableUrls';
 
 interface LegLink {

@@ -17,7 +17,7 @@ import {
   formatTimeSlot,
   formatZurichTime,
 } from '../../../i18n/planLabels';
-import { buildWebMapUrl } from '../../../sources/directionsUrl';
+import { buildWebMapUrl } from '../../../sources/mapUrls';
 import { listLegLinks } from './legLinks';
 import { formatLeg, formatStopHours } from './timelineLabels';
 

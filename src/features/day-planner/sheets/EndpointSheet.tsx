@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { QueryContent } from '../../../components/states/QueryContent';
 import type { DayPlanInput, EndpointRole, PlanEndpoint } from '../../../domain/library/dayPlan';
 import type { PlanEdit } from '../../../domain/library/planEdits';
-import { useTransportStopSearchQuery } from '../../../queries/transportStops';
 import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/controls/Button';
 import { SearchField } from '../../../ui/controls/SearchField';
@@ -21,6 +20,7 @@ import { ResultSummary } from '../../../ui/lists/ResultSummary';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { TextButton } from '../TextButton';
+import { useTransportStopSearchQuery } from './useTransportStopSearchQuery';
 
 interface EndpointPickerProps {
   plan: DayPlanInput;

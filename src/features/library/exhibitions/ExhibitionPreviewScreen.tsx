@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlayAllButton } from '../../../components/audio/PlayAllButton';
 import { ExhibitionPresentation } from '../../../components/exhibition/ExhibitionPresentation';
-import { PlayAllButton } from '../../../components/PlayAllButton';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { buildExhibitionPlaylist } from '../../../domain/library/exhibitionPlaylist';
 import { useExhibitionQuery, useSetExhibitionMembershipMutation } from './exhibitionQueries';

@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PlayAllButton } from '../../../components/audio/PlayAllButton';
 import { HeaderActions } from '../../../components/HeaderActions';
-import { PlayAllButton } from '../../../components/PlayAllButton';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { buildExhibitionPlaylist } from '../../../domain/library/exhibitionPlaylist';
 import type { Exhibition } from '../../../domain/library/records';

@@ -14,7 +14,7 @@ import { getWebHost } from '../../../domain/webUrl';
 import { useOpenUrl, useOpenWebUrl } from '../../../hooks/useOpenUrl';
 import { formatDistance } from '../../../i18n/placeLabels';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { buildDirectionsUrl } from '../../../sources/directionsUrl';
+import { buildDirectionsUrl } from '../../../sources/mapUrls';
 import { buildStopTimetableUrl } from '../../../sources/timetableUrls';
 import { Section } from '../../../ui/layout/Section';
 import { OpeningHoursRow } from './OpeningHoursRow';

@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import type { Place, PlaceSourceId } from '../../../domain/catalogue/place';
-import { convertInventoryToPlaces } from '../../../domain/catalogue/placeInventory';
+import { convertInventoryToPlaces } from '../../../domain/places/placeInventory';
 import type { FetchPlacesResult, PlacesSource } from '../../../services/placesSource';
 import type { Database } from '../../database';
 import { getPlaceSourceStates, listSourcePlaces } from './placeRepository';

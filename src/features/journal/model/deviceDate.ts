@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE } from './units';
-import type { IsoDate } from './zurichTime';
+import { MS_PER_MINUTE } from '../../../domain/time/units';
+import type { IsoDate } from '../../../domain/time/zurichTime';
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function getDeviceDate(instant: Date): IsoDate {

@@ -1,13 +1,13 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
-import type { TransportStop } from '../domain/catalogue/transportStop';
-import { useServices } from '../services/services';
+import type { TransportStop } from '../../../domain/catalogue/transportStop';
+import { useCatalogueQuery } from '../../../queries/catalogueQuery';
+import { useServices } from '../../../services/services';
 import {
   importTransportStops,
   searchTransportStops,
-} from '../storage/catalogue/places/transportStopRepository';
-import type { CorrectedRows } from '../storage/catalogue/search/spellingCorrection';
-import { useCatalogueQuery } from './catalogueQuery';
+} from '../../../storage/catalogue/places/transportStopRepository';
+import type { CorrectedRows } from '../../../storage/catalogue/search/spellingCorrection';
 
 /** Searches all public transport stops offline. The first call imports them. */
 export function useTransportStopSearchQuery(

@@ -1,5 +1,5 @@
-import { buildWork } from '../../test/builders/catalogueBuilders';
-import { createI18n } from './createI18n';
+import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { createI18n } from '../../i18n/createI18n';
 import { formatWorkTechniques } from './techniqueLabels';
 
 const { t } = createI18n('it');

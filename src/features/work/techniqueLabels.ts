@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Technique } from '../domain/catalogue/annotations/technique';
-import type { Work } from '../domain/catalogue/work';
+import type { Technique } from '../../domain/catalogue/annotations/technique';
+import type { Work } from '../../domain/catalogue/work';
 
 function formatTechnique({ id, qualifier }: Technique, t: TFunction): string {
   const name = t(`vocabulary.techniques.${id}`);

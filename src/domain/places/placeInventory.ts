@@ -1,16 +1,16 @@
 import { type } from 'arktype';
 
-import { SWITZERLAND_BOUNDS } from '../map/bounds';
-import { mapInTimeSlices } from '../time/mapInTimeSlices';
-import { isIsoDate, type IsoDate } from '../time/zurichTime';
-import { isCantonCode } from './canton';
+import { isCantonCode } from '../catalogue/canton';
 import {
   createPlace,
   type Place,
   PLACE_CATEGORIES,
   type PlaceCategory,
   type PlaceSourceId,
-} from './place';
+} from '../catalogue/place';
+import { SWITZERLAND_BOUNDS } from '../map/bounds';
+import { mapInTimeSlices } from '../time/mapInTimeSlices';
+import { isIsoDate, type IsoDate } from '../time/zurichTime';
 
 /** An inventory entry before validation. */
 export interface PlaceRecord {

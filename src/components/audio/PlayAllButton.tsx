@@ -2,9 +2,9 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Playlist } from '../domain/playlist';
-import { useStartPlaylist } from '../hooks/useStartPlaylist';
-import { Button } from '../ui/controls/Button';
+import type { Playlist } from '../../domain/playlist';
+import { useStartPlaylist } from '../../hooks/useStartPlaylist';
+import { Button } from '../../ui/controls/Button';
 
 interface PlayAllButtonProps extends Pick<ComponentProps<typeof Button>, 'style' | 'variant'> {
   playlist: Playlist;

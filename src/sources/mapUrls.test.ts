@@ -1,5 +1,5 @@
 import { buildPlace } from '../../test/builders/catalogueBuilders';
-import { buildDirectionsUrl } from './directionsUrl';
+import { buildDirectionsUrl } from './mapUrls';
 
 describe('buildDirectionsUrl', () => {
   it.each([
