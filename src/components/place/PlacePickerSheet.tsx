@@ -1,6 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import { listSuggestedPlaces } from '../../domain/places/suggestedPlaces';
 import { formatDistance } from '../../i18n/placeLabels';
 import { useLanguage } from '../../i18n/useLanguage';
 import { loadNextPage } from '../../queries/catalogueQuery';
-import { useAllPlacesQuery, usePlaceSearchQuery } from '../../queries/places';
+import { useAllPlacesQuery, usePlaceLookupQuery, usePlaceSearchQuery } from '../../queries/places';
 import { useWishlistQuery } from '../../queries/wishlist';
 import { SearchField } from '../../ui/controls/SearchField';
 import { SegmentedTabs } from '../../ui/controls/SegmentedTabs';
@@ -32,7 +32,7 @@ interface PlacePickerProps {
 }
 
 interface TabProps extends PlacePickerProps {
-  places: PlaceSummary[];
+  placesById: Map<string, PlaceSummary>;
 }
 
 type PlaceListProps = TabProps & {
@@ -40,7 +40,7 @@ type PlaceListProps = TabProps & {
 } & Pick<ListProps<PlaceSummary>, 'ListEmptyComponent' | 'ListHeaderComponent' | 'onEndReached'>;
 
 function PlaceList({
-  places,
+  placesById,
   placeIds,
   routePlaces,
   onSelect,
@@ -48,7 +48,6 @@ function PlaceList({
 }: PlaceListProps): ReactNode {
   const language = useLanguage();
   const origin = routePlaces?.at(-1);
-  const placesById = useMemo(() => new Map(places.map((place) => [place.id, place])), [places]);
   return (
     <List
       data={placeIds.flatMap((placeId) => placesById.get(placeId) ?? [])}
@@ -67,18 +66,22 @@ function PlaceList({
 
 function SuggestionList(props: TabProps): ReactNode {
   const { t } = useTranslation();
-  const { places, routePlaces = [] } = props;
+  const { routePlaces = [] } = props;
   return (
-    <PlaceList
-      {...props}
-      placeIds={listSuggestedPlaces(places, routePlaces).map((place) => place.id)}
-      ListHeaderComponent={
-        <ResultSummary
-          countLabel={t(routePlaces.length > 0 ? 'map.suggestionsNear' : 'map.suggestions')}
-          correctedText={null}
+    <QueryContent query={useAllPlacesQuery()}>
+      {(places) => (
+        <PlaceList
+          {...props}
+          placeIds={listSuggestedPlaces(places, routePlaces).map((place) => place.id)}
+          ListHeaderComponent={
+            <ResultSummary
+              countLabel={t(routePlaces.length > 0 ? 'map.suggestionsNear' : 'map.suggestions')}
+              correctedText={null}
+            />
+          }
         />
-      }
-    />
+      )}
+    </QueryContent>
   );
 }
 
@@ -167,8 +170,8 @@ function PlacePicker(props: PlacePickerProps): ReactNode {
           onSelect={setTab}
         />
       </ContentColumn>
-      <QueryContent query={useAllPlacesQuery()}>
-        {(places) => <SelectedTab places={places} {...props} />}
+      <QueryContent query={usePlaceLookupQuery()}>
+        {(placesById) => <SelectedTab placesById={placesById} {...props} />}
       </QueryContent>
     </>
   );

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildWork } from '../../../test/builders/catalogueBuilders';
+import { buildPlace, buildWork } from '../../../test/builders/catalogueBuilders';
 import { buildStops } from '../../../test/builders/dayPlanFixtures';
 import { buildStop } from '../../../test/builders/libraryBuilders';
 import {
@@ -252,6 +252,18 @@ describe('adding a stop', () => {
     await pressControl(/^Burg (Zwei|Drei)/);
 
     await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins', 'Burg Zwei']));
+  });
+
+  it('adds a wishlist place that was saved under a merged id', async () => {
+    const places = [buildPlace({ id: 'kgs-1', mergedIds: ['kgs-2'], name: 'Burg Eins' })];
+    const { library } = await renderDayPlan({ stops: [] }, { places });
+    await addWishlistItem(library, 'kgs-2', new Date());
+    await pressControl('Add a stop');
+
+    await pressControl('Wishlist', 'tab');
+    await pressControl(/^Burg Eins/);
+
+    await waitFor(() => expect(getStopNames()).toEqual(['Burg Eins']));
   });
 
   it('states the limit when the plan has 20 stops', async () => {
