@@ -1,4 +1,4 @@
-import type { Place } from '../../domain/catalogue/place';
+import { listPlaceIds, type Place } from '../../domain/catalogue/place';
 import type { WorkSummary } from '../../domain/catalogue/work';
 import type { ResultPage } from '../../domain/search/workQuery';
 import type { SqlExecutor } from '../database';
@@ -14,6 +14,19 @@ export interface PlaceDetail {
   views: WorkSummary[];
 }
 
+async function listHeldWorks(
+  database: SqlExecutor,
+  place: Place,
+): Promise<ResultPage<WorkSummary>> {
+  // Most places have no institution, and the search scans all works.
+  const institutions = await database.query(
+    'SELECT 1 FROM institutions WHERE place_id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(listPlaceIds(place))],
+  );
+  if (institutions.length === 0) return { items: [], totalCount: 0, correctedText: null };
+  return searchWorks(database, { text: '', filters: { holderPlaceId: place.id } }, 0);
+}
+
 export async function getPlaceDetail(
   database: SqlExecutor,
   placeId: string,
@@ -22,7 +35,7 @@ export async function getPlaceDetail(
   if (!place) return null;
   return {
     place,
-    heldWorks: await searchWorks(database, { text: '', filters: { holderPlaceId: placeId } }, 0),
+    heldWorks: await listHeldWorks(database, place),
     views: await listWorksByPlaces(database, [placeId]),
   };
 }
