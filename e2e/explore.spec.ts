@@ -16,18 +16,22 @@ async function filterByBernAndBlue(page) {
 }
 
 async function readResultCount(page) {
-  const summary = await page.getByText(/^[\d’']+ works?$/).textContent();
+  // The story cards above the results have work counts too.
+  const workCounts = page.getByText(/^[\d’']+ works?$/);
+  const summary = await workCounts.last().textContent();
   return Number(summary.replace(/\D/g, ''));
 }
 
 test('lists exactly the blue works of canton Bern in the real catalogue', async ({ page }) => {
   const expectedWorks = artworks.filter((work) => work.canton === 'BE' && work.colour === 'blue');
+  // The grid renders only the cards near the viewport.
+  await page.setViewportSize({ width: 390, height: 400 + 150 * expectedWorks.length });
 
   await filterByBernAndBlue(page);
 
   expect(expectedWorks).not.toEqual([]);
   await expect.poll(() => readResultCount(page)).toBe(expectedWorks.length);
-  for (const { title } of expectedWorks) await expect(page.getByText(title)).toBeVisible();
+  for (const { title } of expectedWorks) await expect(page.getByText(title).first()).toBeVisible();
 });
 
 test('restores all artworks when the filters are cleared', async ({ page }) => {
