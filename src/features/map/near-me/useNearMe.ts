@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { PlaceSummary } from '../../../domain/catalogue/place';
 import { findNearbyPlaces } from '../../../domain/places/nearbyPlaces';
 import { useSheetState } from '../../../hooks/useSheetState';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import type { DevicePosition } from '../../../services/location';
 import { useServices } from '../../../services/services';
 import { locateDevice, type LocationFailure } from './locateDevice';
@@ -26,12 +27,12 @@ export function useNearMe(
   onSuccess: (position: DevicePosition) => void,
 ): NearMe {
   const { location, logError } = useServices();
+  const guardWrite = useWriteGuard();
   const [position, setPosition] = useState<DevicePosition | null>(null);
   const [isLocating, setIsLocating] = useState(false);
   const picker = useSheetState<NearMeFailure>('unavailable');
 
   async function requestPosition(): Promise<void> {
-    if (isLocating) return;
     setIsLocating(true);
     const result = await locateDevice(location, logError);
     setIsLocating(false);
@@ -47,7 +48,7 @@ export function useNearMe(
     isLocating,
     failure: picker.target,
     isPickerOpen: picker.isOpen,
-    requestPosition,
+    requestPosition: () => guardWrite(requestPosition),
     closePicker: picker.closeSheet,
   };
 }
