@@ -1,12 +1,9 @@
 import { HOLDING_COLLECTIONS } from '../../src/domain/catalogue/holdingCollection';
 import type { Institution } from '../../src/domain/catalogue/institution';
-import { LANGUAGES } from '../../src/domain/language';
 import { buildSearchText } from '../../src/domain/search/searchText';
 import type { SnapshotHolder } from '../../src/domain/search/snapshotRecords';
-import { createI18n } from '../../src/i18n/createI18n';
 import { formatInstitutionName } from '../../src/i18n/paintingLabels';
-
-const TRANSLATORS = LANGUAGES.map((language) => createI18n(language).t);
+import { TRANSLATORS } from './translators';
 
 /** Returns the search text of each institution and holding collection, in all languages. */
 export function buildHolderRecords(institutions: readonly Institution[]): SnapshotHolder[] {

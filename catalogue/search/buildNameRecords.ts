@@ -1,5 +1,6 @@
 import type { CantonCode } from '../../src/domain/catalogue/canton';
 import type { Place } from '../../src/domain/catalogue/place';
+import type { Work } from '../../src/domain/catalogue/work';
 import { listDeletions } from '../../src/domain/search/singleEdits';
 import type { SnapshotName } from '../../src/domain/search/snapshotRecords';
 import { listVocabularyNouns, listVocabularyPlaceNames } from '../../src/domain/search/synonyms';
@@ -11,6 +12,8 @@ import type { SnapshotRecords } from './buildSnapshotRecords';
 const MIN_PROMINENT_RECORD_COUNT = 3;
 /** Excludes canton codes, initials, and numerals such as in `Niklaus Manuel I.` */
 const MIN_NAME_LENGTH = 3;
+/** A photograph's title begins with its location: `USA, Savannah/GA: Hafen`. */
+const PHOTO_LOCATION_PATTERN = /^[^:]+(?=:)/;
 const GENERATION_WORDS = new Set([
   'altere',
   'jungere',
@@ -31,9 +34,12 @@ export function listNameWords(name: string): string[] {
 }
 
 /** Splits `Biel/Bienne` and `Les Pommerats (Saignelégier)` into two names each. */
-function listPlaceNames(places: readonly Place[]): string[] {
+function listPlaceNames(places: readonly Place[], works: readonly Work[]): string[] {
   const names = [
     ...listVocabularyPlaceNames(),
+    ...works
+      .filter((work) => work.kind === 'photo')
+      .flatMap((work) => PHOTO_LOCATION_PATTERN.exec(work.title) ?? []),
     ...places.map((place) => place.municipality),
     ...places.filter((place) => place.category === 'townscape').map((place) => place.name),
   ];
@@ -72,7 +78,7 @@ function mapTownsToCantons(places: readonly Place[]): Map<string, CantonCode | u
 
 /** Lists the surnames of artists with works, and the names of towns and regions. */
 export function buildNameRecords({ works, artists, places }: SnapshotRecords): SnapshotName[] {
-  const placeNames = listPlaceNames(places);
+  const placeNames = listPlaceNames(places, works);
   const surnames = artists
     .filter((artist) => artist.workCount > 0)
     .flatMap((artist) => listNameWords(artist.name).slice(-1));

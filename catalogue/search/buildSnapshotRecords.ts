@@ -16,7 +16,7 @@ import { countValues } from '../countValues';
 import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { listWorkCenturies } from './workCenturies';
-import { createWorkSearchTextBuilder } from './workSearchText';
+import { listArtistNames, createWorkSearchTextBuilder } from './workSearchText';
 
 interface CatalogueRecords {
   works: Work[];
@@ -60,8 +60,13 @@ function buildWorkRecords(records: CatalogueRecords): SnapshotWork[] {
     .sort((first, second) => first.browseTier - second.browseTier);
 }
 
-export function getArtistSearchFields({ name, otherNames, places }: Artist): SearchFields {
-  return { names: [], personNames: [name], aliases: otherNames, context: places };
+export function getArtistSearchFields(artist: Artist): SearchFields {
+  return {
+    names: [],
+    personNames: listArtistNames(artist),
+    aliases: artist.otherNames,
+    context: artist.places,
+  };
 }
 
 function buildArtistRecords({ works, artists }: CatalogueRecords): SnapshotArtist[] {

@@ -14,10 +14,12 @@ import deVocabulary from '../../src/i18n/locales/de/vocabulary.json';
 import enVocabulary from '../../src/i18n/locales/en/vocabulary.json';
 import frVocabulary from '../../src/i18n/locales/fr/vocabulary.json';
 import itVocabulary from '../../src/i18n/locales/it/vocabulary.json';
+import { formatArtistName } from '../../src/i18n/workLabels';
 import { getSurname } from '../artists/personName';
 import type { ThemeSearchTerms } from '../curated/themes';
 import type { Gazetteer } from '../geonames/gazetteer';
 import { createGazetteerAliasFinder } from './gazetteerAliases';
+import { TRANSLATORS } from './translators';
 
 const MAX_SEARCH_YEAR_COUNT = 5;
 const VOCABULARIES = [deVocabulary, enVocabulary, frVocabulary, itVocabulary];
@@ -57,6 +59,11 @@ function listSearchYears({ date }: Work): number[] {
   return Array.from({ length }, (_, index) => date.year + index);
 }
 
+/** Returns the name as each language displays it: `(der Jüngere)`, `(the Younger)`. */
+export function listArtistNames({ name }: Artist): string[] {
+  return [...new Set([name, ...TRANSLATORS.map((t) => formatArtistName(name, t))])];
+}
+
 /** The records that a work refers to. */
 interface RelatedRecords {
   artists: readonly Artist[];
@@ -72,7 +79,9 @@ export function createWorkSearchFieldReader({
   institutions,
   themeSearchTerms,
 }: RelatedRecords): (work: Work) => Required<SearchFields> {
-  const artistsById = new Map(artists.map((artist) => [artist.id, artist]));
+  const artistsById = new Map(
+    artists.map((artist) => [artist.id, { ...artist, names: listArtistNames(artist) }]),
+  );
   const placesById = new Map(places.map((place) => [place.id, place]));
   const institutionNames = new Map(institutions.map(({ id, name }) => [id, name]));
 
@@ -80,7 +89,7 @@ export function createWorkSearchFieldReader({
     const workArtists = work.artistIds.flatMap((artistId) => artistsById.get(artistId) ?? []);
     return {
       names: [work.title, ...Object.values(work.labels ?? {})],
-      personNames: workArtists.map((artist) => artist.name),
+      personNames: workArtists.flatMap((artist) => artist.names),
       aliases: [
         ...workArtists.flatMap((artist) => artist.otherNames.map(getSurname)),
         ...work.themes.flatMap((theme) => Object.values(themeSearchTerms[theme]).flat()),
@@ -89,12 +98,14 @@ export function createWorkSearchFieldReader({
       context: [
         work.catalogueText,
         ...listVocabularyLabels(work),
-        placesById.get(work.placeId ?? '')?.municipality ?? '',
         work.canton ? CANTON_NAMES[work.canton] : '',
         // The technique of a photograph says only how it is mounted.
         work.kind === 'artwork' ? work.technique : '',
         ...listSearchYears(work).map(String),
         work.shelfMark,
+      ],
+      contextNames: [
+        placesById.get(work.placeId ?? '')?.municipality ?? '',
         // "Schweizerische Nationalbibliothek" would make every print and photograph match "Schweiz".
         isHoldingCollectionId(work.source)
           ? ''

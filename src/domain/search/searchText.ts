@@ -17,6 +17,8 @@ export interface SearchFields {
   aliases?: readonly string[];
   /** Descriptive texts. They rank last, together with their synonyms and compound parts. */
   context: readonly string[];
+  /** They rank as context, and are translated but not split: the Sprengel Museum has no `Engel`. */
+  contextNames?: readonly string[];
 }
 
 function listDerivedWords(text: string, knownWords: ReadonlySet<string>): string[] {
@@ -29,7 +31,7 @@ function listDerivedWords(text: string, knownWords: ReadonlySet<string>): string
 
 /** `knownWords` extends the vocabulary by which compounds are split. */
 export function buildSearchText(
-  { names, personNames = [], aliases = [], context }: SearchFields,
+  { names, personNames = [], aliases = [], context, contextNames = [] }: SearchFields,
   knownWords: ReadonlySet<string> = new Set(),
 ): SearchText {
   // A word is indexed once, in its highest column.
@@ -48,8 +50,12 @@ export function buildSearchText(
       ...names.flatMap((name) => listDerivedWords(name, knownWords)),
       ...names.flatMap(joinCompounds),
     ]),
-    searchContext: joinNewWords(
-      context.flatMap((text) => [...listSpellings(text), ...listDerivedWords(text, knownWords)]),
-    ),
+    searchContext: joinNewWords([
+      ...context.flatMap((text) => [...listSpellings(text), ...listDerivedWords(text, knownWords)]),
+      ...contextNames.flatMap((name) => [
+        ...listSpellings(name),
+        ...listPhraseSynonyms(splitKeywords(name)),
+      ]),
+    ]),
   };
 }

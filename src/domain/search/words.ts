@@ -6,7 +6,7 @@ const STOP_WORDS = new Set(
     'am an auf aus bei beim das dem den der des die ein eine einem einen einer eines im in mit und vom von zu zum zur',
     'and at by from near of on the with',
     'a au aux d dans de du en et l la le les pres sur un une',
-    'al da dei del dell della delle di e ed il',
+    'al con da dei del dell della delle di e ed il',
     // Queries add these to a place name, and most titles omit them.
     'view views veduta kanton canton cantone',
   ].flatMap((words) => words.split(' ')),

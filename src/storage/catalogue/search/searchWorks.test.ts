@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { buildArtist, buildPlace, buildWork } from '../../../../test/builders/catalogueBuilders';
+import {
+  buildInstitution,
+  buildPainting,
+  buildArtist,
+  buildPlace,
+  buildWork,
+} from '../../../../test/builders/catalogueBuilders';
 import { openTestCatalogue } from '../../../../test/database/openTestCatalogue';
 import type { Work } from '../../../domain/catalogue/work';
 import { PAGE_SIZE, type WorkQuery } from '../../../domain/search/workQuery';
@@ -236,4 +242,30 @@ it('ranks the works in the canton of a named town above a namesake', async () =>
   });
 
   expect(await searchIds(database, { text: 'St. Moritz' })).toEqual(['nb-2', 'nb-1']);
+});
+
+it("finds a work by the translated suffix of its artist's name", async () => {
+  const artists = ['der Ältere', 'der Jüngere'].map((suffix, index) =>
+    buildArtist({ id: `sik-${index}`, name: `Hans Holbein (${suffix})` }),
+  );
+  const works = artists.map(({ id }, index) => buildWork({ id: `nb-${index}`, artistIds: [id] }));
+  const database = await openTestCatalogue({ works, artists });
+
+  expect(await searchIds(database, { text: 'holbein the younger' })).toEqual(['nb-1']);
+});
+
+it("does not split a holder's name into nouns", async () => {
+  const database = await openTestCatalogue({
+    works: [buildPainting({ institutionId: 'sprengel' })],
+    institutions: [buildInstitution({ id: 'sprengel', name: 'Sprengel Museum' })],
+  });
+
+  expect(await searchIds(database, { text: 'engel' })).toEqual([]);
+});
+
+it("keeps a photograph's location when it drops a word", async () => {
+  const titles = ['USA, Savannah: Hafen', 'USA, Savannah: Kirche', 'Kongo: Markt'];
+  const database = await openWorks(titles.map((title) => ({ title, kind: 'photo' })));
+
+  expect(await searchIds(database, { text: 'savannah markt' })).toEqual(['nb-0', 'nb-1']);
 });
