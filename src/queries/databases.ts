@@ -5,6 +5,7 @@ import { type CatalogueOpener, createCatalogueOpener } from '../storage/catalogu
 import { openCatalogue } from '../storage/catalogue/openCatalogue';
 import type { Database } from '../storage/database';
 import { memoizeOpening } from '../storage/delegation';
+import { LIBRARY_MIGRATIONS } from '../storage/library/migrations';
 import { openLibrary } from '../storage/library/openLibrary';
 
 export interface Databases extends CatalogueOpener {
@@ -16,7 +17,7 @@ export function createDatabases({ logError, snapshot, sqliteDriver }: Services):
     ...createCatalogueOpener((onWorksSearchable) =>
       openCatalogue(sqliteDriver, snapshot, logError, onWorksSearchable),
     ),
-    getLibrary: memoizeOpening(() => openLibrary(sqliteDriver)),
+    getLibrary: memoizeOpening(() => openLibrary(sqliteDriver, LIBRARY_MIGRATIONS, logError)),
   };
 }
 

@@ -17,6 +17,7 @@ type Operation =
   | 'loadImage'
   | 'locateDevice'
   | 'openCatalogue'
+  | 'openLibrary'
   | 'openSystemSettings'
   | 'openUrl'
   | 'persistQueries'

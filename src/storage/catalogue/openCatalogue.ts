@@ -127,6 +127,7 @@ export async function openCatalogue(
       await importSnapshot(database);
     } catch (error) {
       if (!isStorageError(error) || !(await hasCompleteImport(database))) throw error;
+      onError(error);
     }
   }
 

@@ -1,5 +1,6 @@
 import { LibraryUnavailableError } from '../../domain/library/errors';
 import { isStorageError } from '../../domain/sqliteErrors';
+import type { LogError } from '../../services/errorLog';
 import type { SqliteDriver } from '../../services/sqlite';
 import { type Database, openDatabase, openMemoryDatabase } from '../database';
 import { applyMigrations, LIBRARY_MIGRATIONS, type Migration } from './migrations';
@@ -63,11 +64,13 @@ async function openReadOnlyCopy(
 export async function openLibrary(
   driver: SqliteDriver,
   migrations = LIBRARY_MIGRATIONS,
+  logError?: LogError,
 ): Promise<Database> {
   const openFile = (): Promise<Database> => openWritableFile(driver, migrations);
   try {
     return await openFile().catch(async (error: unknown) => {
       if (!isStorageError(error)) throw error;
+      logError?.('openLibrary', error);
       return createFallbackDatabase(await openReadOnlyCopy(driver, migrations), openFile);
     });
   } catch (error) {
