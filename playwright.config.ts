@@ -18,6 +18,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
+    actionTimeout: 30_000,
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
     launchOptions: {
