@@ -53,6 +53,11 @@ Object.assign(NativeModules, {
   RNCTimePicker: {},
 });
 
+// React Native installs this implementation in place of Node's, and Expo adds `timeout` to it.
+const { AbortController, AbortSignal } = jest.requireActual('abort-controller');
+AbortSignal.timeout = globalThis.AbortSignal.timeout;
+Object.assign(globalThis, { AbortController, AbortSignal });
+
 globalThis.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 
 /** Returns the sample catalogue in the form of generated/snapshot.ts. */
@@ -146,6 +151,10 @@ it('opens the daily work from the link that it published to the widget', async (
   await launchApp(widgetUrl);
 
   expect(await screen.findByText(SAMPLE_DAILY_WORK.catalogueText)).toBeOnTheScreen();
+});
+
+it('defines `AbortSignal.throwIfAborted`, which the image queue needs', () => {
+  expect(new AbortController().signal).toHaveProperty('throwIfAborted', expect.any(Function));
 });
 
 it('keeps the splash screen until the first screen has rendered', async () => {

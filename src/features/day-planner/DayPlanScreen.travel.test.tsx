@@ -11,6 +11,7 @@ import { getStopNames, renderDayPlan } from '../../../test/controls/dayPlanContr
 import { getMapOverlay } from '../../../test/controls/mapControls';
 import { enterText, pressControl } from '../../../test/renderApp';
 import { getDayPlan } from '../../storage/library/dayPlanRepository';
+import { palettes } from '../../ui/tokens';
 
 const CATALOGUE = {
   places: [
@@ -157,6 +158,12 @@ describe('dates and opening hours', () => {
     expect(screen.getByText('Only open 10:00–17:00')).toBeOnTheScreen();
   });
 
+  it('shows a warning for a stop that is closed on the date', async () => {
+    await renderTwoStops({ date: '2027-05-17' });
+
+    expect(screen.getByText(/^Closed on this day/)).toHaveStyle({ color: palettes.light.accent });
+  });
+
   it('links the website of a stop with unknown hours', async () => {
     const { device } = await renderTwoStops();
 
@@ -164,6 +171,16 @@ describe('dates and opening hours', () => {
     await pressControl('Check hours on the website', 'link');
 
     expect(device.openUrl).toHaveBeenCalledWith('https://burg-zwei.example');
+  });
+
+  it('does not open a website whose scheme is not http or https', async () => {
+    const places = [{ ...PLAN_PLACES[0], website: 'tel:123' }];
+    const { device } = await renderDayPlan({ stops: buildStops(1) }, { places });
+
+    await pressControl(/^Burg Eins/);
+    await pressControl('Check hours on the website', 'link');
+
+    expect(device.openUrl).not.toHaveBeenCalled();
   });
 
   it('shows a notice for a past date', async () => {

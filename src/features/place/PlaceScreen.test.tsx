@@ -248,6 +248,12 @@ describe('description', () => {
     expect(screen.getByText('A castle. Climb the tower.')).toBeOnTheScreen();
   });
 
+  it('shows a guide text that is stored under a merged id', async () => {
+    await renderPlace({ id: 'osm-n1', mergedIds: ['kgs-1'] }, { guideTexts });
+
+    expect(await screen.findByText(/^A castle\./)).toBeOnTheScreen();
+  });
+
   it('links the Historical Dictionary', async () => {
     const { device } = await renderPlace({}, { guideTexts });
 
