@@ -1,3 +1,5 @@
+import '../../../test/mocks/mockTimeSlices';
+
 import fc from 'fast-check';
 
 import { openTestLibrary } from '../../../test/database/openTestLibrary';
