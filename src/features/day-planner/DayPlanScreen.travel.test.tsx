@@ -101,6 +101,7 @@ describe('the endpoints', () => {
     await pressControl('Show on the map');
 
     await screen.findByText('Departure 09:00 · Seedorf, Post');
+    await screen.findByTestId('map');
     const [line] = getMapOverlay('route-line').data.features;
     expect(line.geometry.coordinates.map(([, lat]) => lat)).toEqual([46.4, 46.5, 46.59, 46.7]);
   });
