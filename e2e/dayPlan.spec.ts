@@ -84,6 +84,7 @@ test('a journey from a station and a lunch break set the times of the events', a
   await getButton(page, 'Add the journey there').click();
   await page.getByRole('searchbox').fill('Bern');
   await getButton(page, /^Bern, Train$/).click();
+  await expect(page.getByRole('searchbox')).toBeHidden();
   await getButton(page, `Journey to ${CHILLON_NAME}`).click();
   await page.getByLabel('Travel time in minutes').fill('110');
   await getButton(page, 'Close').click();
