@@ -98,6 +98,15 @@ describe('a query whose words no record has together', () => {
     expect(result.titles).toEqual([town]);
   });
 
+  it('corrects an indexed word to a name before it drops one', async () => {
+    const result = await searchTitles('Fern Münster', {
+      towns: ['Bern'],
+      titles: ['Fern', 'Bern, Münster'],
+    });
+
+    expect(result.titles).toEqual(['Bern, Münster']);
+  });
+
   it('keeps the artist', async () => {
     const result = await searchTitles('Dampfer Anker', { titles: ['Dampfer'] });
 

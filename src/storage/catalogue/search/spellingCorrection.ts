@@ -85,20 +85,22 @@ async function replaceMisspelledName(
 
 async function listReplacements(
   { database, indexName }: SearchIndex,
-  { word, nameText }: CountedTerm,
+  { word, nameText, recordCount }: CountedTerm,
 ): Promise<string[]> {
-  if (nameText) return [nameText];
-  return isCorrectable(word) ? listSimilarWords(database, indexName, word) : [];
+  if (nameText) return nameText === word ? [] : [nameText];
+  if (!isCorrectable(word)) return [];
+  if (recordCount === 0) return listSimilarWords(database, indexName, word);
+  return (await listSimilarNames(database, word)).map((name) => name.text);
 }
 
-/** Returns `terms` with one unknown word replaced by one that is an edit away, if that matches. */
-async function replaceUnknownWord(
+/** Returns `terms` with one word corrected, if that matches. An indexed word can become only a name. */
+async function replaceMisspelledWord(
   index: SearchIndex,
   terms: readonly CountedTerm[],
 ): Promise<SearchTerm[] | null> {
-  for (const unknownTerm of terms.filter((term) => term.recordCount === 0)) {
-    for (const text of await listReplacements(index, unknownTerm)) {
-      const correctedTerms = replaceTerm(terms, unknownTerm, text);
+  for (const term of terms) {
+    for (const text of await listReplacements(index, term)) {
+      const correctedTerms = replaceTerm(terms, term, text);
       if (await hasMatch(index, correctedTerms)) return correctedTerms;
     }
   }
@@ -144,7 +146,9 @@ async function correctUnmatchedTerms(
     recordCount: recordCounts.get(term.word) ?? 0,
     nameText: nameTexts.get(term.word),
   }));
-  return (await replaceUnknownWord(index, countedTerms)) ?? omitUnmatchedWords(index, countedTerms);
+  return (
+    (await replaceMisspelledWord(index, countedTerms)) ?? omitUnmatchedWords(index, countedTerms)
+  );
 }
 
 /**
