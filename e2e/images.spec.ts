@@ -45,7 +45,9 @@ function listVisibleImageUrls(page) {
   );
 }
 
-test('requests the visible images next after a fast scroll through 2,000 cards', async ({ page }) => {
+test('requests the visible images next after a fast scroll through 2,000 cards', async ({
+  page,
+}) => {
   const requestedUrls = [];
   await page.route(IMAGE_HOST_PATTERN, (route) => {
     requestedUrls.push(route.request().url());
