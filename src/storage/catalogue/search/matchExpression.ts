@@ -49,12 +49,9 @@ export function buildWholeNameExpression(terms: readonly SearchTerm[]): string {
   return `{name aliases}: (${joinTerms(terms, formatWholeWord)})`;
 }
 
-/** The index of the only tier that does not require whole words. */
-export const NAME_PREFIX_TIER = 2;
-
 /** Returns the FTS5 queries for the matches of `terms` that rank first, from the best down. */
 export function listTierExpressions(terms: readonly SearchTerm[]): string[] {
-  if (isSingleCharacter(terms)) return [];
+  if (terms.length === 0 || isSingleCharacter(terms)) return [];
   const wholeWords = joinTerms(terms, formatWholeWord);
   return [
     `name: (${wholeWords})`,

@@ -1,8 +1,6 @@
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import { PAGE_SIZE, type ResultPage } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
-import { countRecordsByWord } from './indexedWords';
-import { NAME_PREFIX_TIER } from './matchExpression';
 import type { SearchIndexName } from './searchIndexSchema';
 import { selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
@@ -31,26 +29,11 @@ async function selectPositions(
   return JSON.parse(row?.positionsJson ?? '[]') as number[];
 }
 
-/** Omits the tiers of whole words while a word is still being typed. */
-async function listPossibleTiers(
-  database: SqlExecutor,
-  { indexName, listTiers }: PageRequest,
-  terms: readonly SearchTerm[],
-): Promise<SqlFragment[]> {
-  const tiers = listTiers(terms);
-  if (tiers.length === 0) return [];
-  const spellings = terms.map(({ word, transliteration }) => [word, transliteration]);
-  const recordCounts = await countRecordsByWord(database, indexName, spellings.flat());
-  const areWholeWords = spellings.every((words) => words.some((word) => recordCounts.has(word)));
-  return tiers.filter((_, tier) => areWholeWords || tier === NAME_PREFIX_TIER);
-}
-
 /** Returns one page of record positions. It ranks the matches only as far as the page reaches. */
 export async function selectPositionPage(
   database: SqlExecutor,
-  request: PageRequest,
+  { indexName, text, pageIndex, buildMatches, listTiers }: PageRequest,
 ): Promise<ResultPage<number>> {
-  const { indexName, text, pageIndex, buildMatches } = request;
   const {
     rows: positions,
     terms,
@@ -61,8 +44,7 @@ export async function selectPositionPage(
   const pageEnd = Math.min(positions.length, (pageIndex + 1) * PAGE_SIZE);
 
   let rankedPositions = new Set<number>();
-  const needsRanking = terms.length > 0 && positions.length > 1;
-  for (const tier of needsRanking ? await listPossibleTiers(database, request, terms) : []) {
+  for (const tier of positions.length > 1 ? listTiers(terms) : []) {
     if (rankedPositions.size >= pageEnd) break;
     rankedPositions = new Set([
       ...rankedPositions,

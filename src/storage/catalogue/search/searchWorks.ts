@@ -28,20 +28,31 @@ const BEST_TIER_SORT_KEYS = `browse_tier,
   works.canton = (SELECT names.canton FROM names WHERE spelling = ?) DESC,
   title_word_count != ?, position`;
 
-function buildWorkMatches(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment {
+function buildWorkMatches(
+  terms: readonly SearchTerm[],
+  query: WorkQuery,
+  sortKeys: string[] = [],
+  sortParameters: string[] = [],
+): SqlFragment {
   const { sql, parameters } = buildWorkFilterSql(terms, query);
-  const sortKeys = [...SORT_KEYS[query.order ?? 'relevance']];
-  if (terms.length === 0 && query.leadingWorkIds?.length) {
-    sortKeys.unshift('works.id NOT IN (SELECT value FROM json_each(?))');
-    parameters.push(JSON.stringify(query.leadingWorkIds));
-  }
   // The full-text index returns its rows in the order of their `rowid`, which is the position.
-  sortKeys.push(terms.length > 0 ? 'work_search.rowid' : 'position');
-  return { sql: `SELECT position ${sql} ORDER BY ${sortKeys.join(', ')}`, parameters };
+  const positionKey = terms.length > 0 ? 'work_search.rowid' : 'position';
+  return {
+    sql: `SELECT position ${sql} ORDER BY ${[...sortKeys, positionKey].join(', ')}`,
+    parameters: [...parameters, ...sortParameters],
+  };
 }
 
+/** Any order but relevance is one tier of all matches, which SQLite sorts only up to its LIMIT. */
 function listWorkTiers(terms: readonly SearchTerm[], query: WorkQuery): SqlFragment[] {
-  if ((query.order ?? 'relevance') !== 'relevance') return [];
+  const sortKeys = SORT_KEYS[query.order ?? 'relevance'];
+  if (terms.length === 0 && query.leadingWorkIds?.length) {
+    const leadingKey = 'works.id NOT IN (SELECT value FROM json_each(?))';
+    const leadingIdsJson = JSON.stringify(query.leadingWorkIds);
+    return [buildWorkMatches(terms, query, [leadingKey, ...sortKeys], [leadingIdsJson])];
+  }
+  if (sortKeys.length > 0) return [buildWorkMatches(terms, query, sortKeys)];
+
   const joinedWords = terms.map((term) => term.word).join('');
   return listTierExpressions(terms).map((expression, tier) => {
     const { sql, parameters } = buildWorkFilterSql(terms, query, expression);
