@@ -5,9 +5,6 @@ import type { SqlExecutor } from '../../database';
 import { updateIndexedWords } from '../search/indexedWords';
 import { replaceNames } from '../search/nameLookup';
 
-const SEARCH_TEXT_COLUMNS =
-  "record ->> '$.searchName', record ->> '$.searchAliases', record ->> '$.searchContext'";
-
 // Each file is bound as text, so SQLite parses it off the JavaScript thread.
 
 const WORK_COLUMN_NAMES = Object.keys(WORK_COLUMNS);
@@ -98,7 +95,9 @@ export async function replaceArtists(
   );
   await transaction.execute(
     `INSERT INTO artist_search (rowid, name, aliases, context)
-     SELECT position, ${SEARCH_TEXT_COLUMNS} FROM artists`,
+     SELECT position, record ->> '$.searchName', record ->> '$.searchAliases',
+       record ->> '$.searchContext'
+     FROM artists`,
   );
   await updateIndexedWords(transaction, 'artist_search');
 }

@@ -35,7 +35,7 @@ interface CountedTerm extends SearchTerm {
 async function countMatches(
   { database, indexName }: SearchIndex,
   matchExpression: string,
-  maxCount = 1,
+  maxCount: number,
 ): Promise<number> {
   const [row] = await database.query<{ matchCount: number }>(
     `SELECT count(*) AS matchCount FROM (SELECT 1 FROM ${indexName} WHERE ${indexName} MATCH ? LIMIT ${maxCount})`,
@@ -45,7 +45,7 @@ async function countMatches(
 }
 
 async function hasMatch(index: SearchIndex, terms: readonly SearchTerm[]): Promise<boolean> {
-  return (await countMatches(index, buildMatchExpression(terms))) > 0;
+  return (await countMatches(index, buildMatchExpression(terms), 1)) > 0;
 }
 
 function replaceTerm(
@@ -65,7 +65,7 @@ async function replaceMisspelledName(
     const names = await listSimilarNames(index.database, term.word);
     const [bestName] = names;
     // A whole word of a title is spelled correctly, however rare it is.
-    if (!bestName || (await countMatches(index, buildWholeNameExpression([term]))) > 0) continue;
+    if (!bestName || (await countMatches(index, buildWholeNameExpression([term]), 1)) > 0) continue;
 
     const recordCount = await countMatches(
       index,
