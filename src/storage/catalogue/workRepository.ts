@@ -3,6 +3,7 @@ import type { Institution } from '../../domain/catalogue/institution';
 import type { WorkDetail, WorkSummary } from '../../domain/catalogue/work';
 import type { SqlValue } from '../../services/sqlite';
 import type { SqlExecutor } from '../database';
+import { queryJsonArray } from '../queryJsonArray';
 import { ARTIST_REFERENCE_COLUMNS } from './artistRepository';
 import { buildPlaceIdsQuery } from './places/placeIdSql';
 
@@ -28,18 +29,16 @@ export async function getWork(database: SqlExecutor, id: string): Promise<WorkDe
 }
 
 /** `fromClause` must include the table `work_summaries`. */
-export async function selectWorkSummaries(
+export function selectWorkSummaries(
   database: SqlExecutor,
   fromClause: string,
   parameters: SqlValue[],
 ): Promise<WorkSummary[]> {
-  // One JSON array is cheaper than many rows. SQLite keeps a subquery's ORDER BY for an aggregate
-  // that depends on the order.
-  const [row] = await database.query<{ summariesJson: string }>(
-    `SELECT json_group_array(summary) AS summariesJson FROM (SELECT summary ${fromClause})`,
+  return queryJsonArray(
+    database,
+    `SELECT json_group_array(summary) AS jsonArray FROM (SELECT summary ${fromClause})`,
     parameters,
   );
-  return JSON.parse(row?.summariesJson ?? '[]') as WorkSummary[];
 }
 
 /** Returns the works in the order of `ids`. An id that is not in the catalogue is omitted. */

@@ -1,5 +1,6 @@
 import type { LibrarySection } from '../../domain/library/libraryContent';
 import type { SqlExecutor } from '../database';
+import { queryJsonArray } from '../queryJsonArray';
 
 export type LibraryCounts = Record<LibrarySection, number>;
 
@@ -23,16 +24,15 @@ export const SAVED_WORK_SECTIONS = ['favourites', 'collections', 'exhibitions'] 
 type SavedWorkSection = (typeof SAVED_WORK_SECTIONS)[number];
 
 /** Returns the distinct ids of the works in `section`, in no particular order. */
-export async function listSavedWorkIds(
+export function listSavedWorkIds(
   database: SqlExecutor,
   section: SavedWorkSection,
 ): Promise<string[]> {
   const tableName = section === 'favourites' ? section : `${section}_works`;
-  // One JSON array is cheaper to convert than thousands of rows.
-  const [row] = await database.query<{ workIdsJson: string }>(
-    `SELECT json_group_array(work_id) AS workIdsJson FROM ${tableName}`,
+  return queryJsonArray(
+    database,
+    `SELECT json_group_array(work_id) AS jsonArray FROM ${tableName}`,
   );
-  return JSON.parse(row?.workIdsJson ?? '[]') as string[];
 }
 
 /** Returns the distinct ids of the places in the day plans that are saved for offline use. */

@@ -9,16 +9,16 @@ import {
 import { mapInTimeSlices } from '../../../domain/time/mapInTimeSlices';
 import type { IsoDate } from '../../../domain/time/zurichTime';
 import type { SqlExecutor } from '../../database';
+import { queryJsonArray } from '../../queryJsonArray';
 import { buildSourceCondition } from './placeWrites';
 
 /** Returns all places, ordered by name without regard to case or accents. */
-export async function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
-  // One JSON array allocates less than thousands of rows, which shortens garbage collection.
-  const [row] = await database.query<{ jsonArray: string | null }>(
+export function listPlaces(database: SqlExecutor): Promise<PlaceSummary[]> {
+  return queryJsonArray(
+    database,
     `SELECT '[' || group_concat(summary) || ']' AS jsonArray
      FROM (SELECT summary FROM places ORDER BY sort_key, id)`,
   );
-  return JSON.parse(row?.jsonArray ?? '[]') as PlaceSummary[];
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import { PAGE_SIZE, type ResultPage } from '../../../domain/search/workQuery';
 import type { SqlExecutor } from '../../database';
+import { queryJsonArray } from '../../queryJsonArray';
 import type { SearchIndexName } from './searchIndexSchema';
 import { selectWithCorrection } from './spellingCorrection';
 import type { SqlFragment } from './sqlFragment';
@@ -15,18 +16,17 @@ interface PageRequest {
   listTiers(terms: readonly SearchTerm[]): SqlFragment[];
 }
 
-async function selectPositions(
+function selectPositions(
   database: SqlExecutor,
   { sql, parameters }: SqlFragment,
   maxCount = -1,
 ): Promise<number[]> {
-  // One JSON array is cheaper than many rows, and it keeps the order of the subquery. SQLite would
-  // compile the statement twice for a bound LIMIT.
-  const [row] = await database.query<{ positionsJson: string }>(
-    `SELECT json_group_array(position) AS positionsJson FROM (${sql} LIMIT ${maxCount})`,
+  // SQLite would compile the statement twice for a bound LIMIT.
+  return queryJsonArray(
+    database,
+    `SELECT json_group_array(position) AS jsonArray FROM (${sql} LIMIT ${maxCount})`,
     parameters,
   );
-  return JSON.parse(row?.positionsJson ?? '[]') as number[];
 }
 
 /** Returns one page of record positions. It ranks the matches only as far as the page reaches. */

@@ -1,5 +1,6 @@
 import type { SearchTerm } from '../../../domain/search/searchTerms';
 import type { SqlExecutor } from '../../database';
+import { queryJsonArray } from '../../queryJsonArray';
 import { buildMatchExpression, buildMatchTier } from './matchExpression';
 import { getNameTexts } from './nameLookup';
 import { selectWithCorrection } from './spellingCorrection';
@@ -38,11 +39,11 @@ export async function selectPlaceIds(
   return rows.map((row) => row.id);
 }
 
-async function selectAllPlaceIds(database: SqlExecutor): Promise<string[]> {
-  const [row] = await database.query<{ idsJson: string }>(
-    'SELECT json_group_array(id) AS idsJson FROM (SELECT id FROM places ORDER BY sort_key, id)',
+function selectAllPlaceIds(database: SqlExecutor): Promise<string[]> {
+  return queryJsonArray(
+    database,
+    'SELECT json_group_array(id) AS jsonArray FROM (SELECT id FROM places ORDER BY sort_key, id)',
   );
-  return JSON.parse(row?.idsJson ?? '[]') as string[];
 }
 
 /** Returns all matches, the best first. Blank text matches every place. */
